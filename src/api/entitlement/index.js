@@ -1,0 +1,36 @@
+import axios from 'axios';
+
+export const REQUEST_TIMEOUT_MS = 10000;
+
+/**
+ * Creates the entitlement server's client. Both calls reject on a network
+ * error, a timeout, an error status or a body of the wrong shape, such as a
+ * captive portal's page. A rejection says nothing about the purchase.
+ * @param {{baseUrl: string}} options
+ */
+export function createEntitlementApi({baseUrl}) {
+  const client = axios.create({baseURL: baseUrl, timeout: REQUEST_TIMEOUT_MS});
+
+  async function checkHealth() {
+    const {data} = await client.get('/health');
+    if (data?.status !== 'ok') {
+      throw new Error('GET /health response must have status "ok"');
+    }
+  }
+
+  /** @returns {Promise<{unlocked: boolean, verifiedAt: ?string}>} */
+  async function verifyReceipt({installId, receiptId}) {
+    const {data} = await client.post('/entitlement/verify', {
+      installId,
+      receiptId,
+    });
+    if (typeof data?.unlocked !== 'boolean') {
+      throw new Error(
+        'POST /entitlement/verify response must have a boolean "unlocked"',
+      );
+    }
+    return {unlocked: data.unlocked, verifiedAt: data.verifiedAt};
+  }
+
+  return {checkHealth, verifyReceipt};
+}
