@@ -1,0 +1,105 @@
+import Alea from 'alea';
+
+const BEATS_PER_BAR = 4;
+const MASTER_GAIN = 0.4;
+// A voice is rendered until its envelope has fallen by about 50 dB.
+const RENDERED_DECAY_COUNT = 6;
+// A minor, F major, C major and G major as MIDI notes, one chord per bar.
+const CHORDS = [
+  [57, 60, 64],
+  [53, 57, 60],
+  [60, 64, 67],
+  [55, 59, 62],
+];
+
+const sampleSine = cycles => Math.sin(2 * Math.PI * cycles);
+
+// A sine that sweeps from 170 Hz down to 50 Hz.
+const sampleKick = seconds =>
+  sampleSine(50 * seconds + 3 * (1 - Math.exp(-40 * seconds)));
+
+function createOscillator(midiNote) {
+  const frequencyHz = 440 * 2 ** ((midiNote - 69) / 12);
+  return seconds =>
+    sampleSine(frequencyHz * seconds) +
+    0.3 * sampleSine(2 * frequencyHz * seconds);
+}
+
+const ENVELOPES = {
+  kick: {gain: 0.8, attackSeconds: 0.001, decaySeconds: 0.08},
+  click: {gain: 0.35, attackSeconds: 0.0005, decaySeconds: 0.008},
+  clap: {gain: 0.3, attackSeconds: 0.001, decaySeconds: 0.045},
+  hiHat: {gain: 0.06, attackSeconds: 0.001, decaySeconds: 0.025},
+  bass: {gain: 0.25, attackSeconds: 0.01, decaySeconds: 0.09},
+  keys: {gain: 0.1, attackSeconds: 0.006, decaySeconds: 0.45},
+  pluck: {gain: 0.14, attackSeconds: 0.003, decaySeconds: 0.1},
+};
+
+function listBeatVoices(beatIndex, sampleNoise) {
+  const chord = CHORDS[Math.floor(beatIndex / BEATS_PER_BAR)];
+  const beatInBar = beatIndex % BEATS_PER_BAR;
+  const melodyNote = chord[beatInBar % chord.length] + 12;
+  const voices = [
+    {...ENVELOPES.kick, waveform: sampleKick},
+    {...ENVELOPES.click, waveform: sampleNoise},
+    {...ENVELOPES.pluck, waveform: createOscillator(melodyNote)},
+    {...ENVELOPES.hiHat, waveform: sampleNoise, delayBeats: 0.5},
+    {
+      ...ENVELOPES.bass,
+      waveform: createOscillator(chord[0] - 24),
+      delayBeats: 0.5,
+    },
+  ];
+  if (beatInBar % 2 === 1) {
+    voices.push({...ENVELOPES.clap, waveform: sampleNoise});
+  }
+  if (beatInBar === 0) {
+    for (const note of chord) {
+      voices.push({...ENVELOPES.keys, waveform: createOscillator(note)});
+    }
+  }
+  return voices;
+}
+
+/**
+ * Adds one note to `track.samples`. Its tail wraps to the start of the track,
+ * so that the track loops without a click.
+ * @param {{waveform: (seconds: number) => number, gain: number,
+ *   attackSeconds: number, decaySeconds: number}} voice
+ */
+export function mixVoice({samples, sampleRate}, voice, startSeconds) {
+  const {waveform, gain, attackSeconds, decaySeconds} = voice;
+  const startIndex = Math.round(startSeconds * sampleRate);
+  const sampleCount = RENDERED_DECAY_COUNT * decaySeconds * sampleRate;
+  for (let index = 0; index < sampleCount; index++) {
+    const seconds = index / sampleRate;
+    const envelope =
+      Math.min(1, seconds / attackSeconds) * Math.exp(-seconds / decaySeconds);
+    samples[(startIndex + index) % samples.length] +=
+      MASTER_GAIN * gain * envelope * waveform(seconds);
+  }
+}
+
+/** Synthesizes a loopable four-bar house track, with its beat times. */
+export function createDemoTrack({sampleRate = 44100, tempoBpm = 124} = {}) {
+  const periodSeconds = 60 / tempoBpm;
+  const beatCount = CHORDS.length * BEATS_PER_BAR;
+  const track = {
+    samples: new Float32Array(
+      Math.round(beatCount * periodSeconds * sampleRate),
+    ),
+    sampleRate,
+    beatTimesSeconds: [],
+  };
+  const random = new Alea('demo-track');
+  const sampleNoise = () => 2 * random() - 1;
+
+  for (let beatIndex = 0; beatIndex < beatCount; beatIndex++) {
+    track.beatTimesSeconds.push(beatIndex * periodSeconds);
+    for (const voice of listBeatVoices(beatIndex, sampleNoise)) {
+      const startBeats = beatIndex + (voice.delayBeats ?? 0);
+      mixVoice(track, voice, startBeats * periodSeconds);
+    }
+  }
+  return track;
+}

@@ -1,0 +1,22 @@
+import {createRollingWindow} from './rollingWindow';
+
+const OFFSET_WINDOW_MS = 2000;
+
+/**
+ * Maps the audio clock to `Date.now()` with a sliding minimum filter: delivery
+ * only ever delays a frame, so the smallest recent offset is the most accurate.
+ */
+export function createFrameClock(frameDurationMs) {
+  const offsetsMs = createRollingWindow(
+    Math.round(OFFSET_WINDOW_MS / frameDurationMs),
+  );
+
+  /** Call once per frame, on arrival. Returns the epoch time of its end. */
+  function timestampFrame({timeSeconds}) {
+    const audioEndMs = timeSeconds * 1000 + frameDurationMs;
+    offsetsMs.addValue(Date.now() - audioEndMs);
+    return audioEndMs + offsetsMs.getMin();
+  }
+
+  return {timestampFrame};
+}
