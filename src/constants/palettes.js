@@ -1,0 +1,33 @@
+export const DEFAULT_BEAT_PALETTE_ID = 'ember';
+
+// Stored settings refer to these ids, so an id must never change.
+export const BUILT_IN_PALETTES = [
+  {
+    id: 'ember',
+    name: 'Ember',
+    colors: ['#FF6F02', '#FF3D6E', '#B03DFF', '#FFC145'],
+  },
+  {id: 'neon', name: 'Neon', colors: ['#FF2E93', '#8A2BFF', '#3DE8FF']},
+  {
+    id: 'dusk',
+    name: 'Dusk',
+    colors: ['#0E5185', '#2EC4D6', '#A9508F', '#FFB070'],
+  },
+  {id: 'forest', name: 'Forest', colors: ['#0B5D3B', '#4CD97B', '#E4F58A']},
+  {
+    id: 'thunder',
+    name: 'Thunder',
+    colors: ['#1B1F6B', '#4A55D6', '#AFC0FF', '#FFFFFF'],
+  },
+  {id: 'flame', name: 'Flame', colors: ['#FF3D0C', '#FF7A1A', '#FFB43D']},
+  {id: 'phantom', name: 'Phantom', colors: ['#4A1C78', '#8A2BFF', '#63FF8E']},
+  {id: 'cinema', name: 'Cinema', colors: ['#1A2A80', '#3C5BE0', '#FFA94D']},
+  {
+    id: 'carnival',
+    name: 'Carnival',
+    colors: ['#FF4F9A', '#FFC145', '#43D9FF', '#9DFF7A'],
+  },
+  {id: 'drizzle', name: 'Drizzle', colors: ['#14476B', '#3A86C8', '#9AD0F5']},
+  {id: 'polar', name: 'Polar', colors: ['#3CFFB0', '#2EC4D6', '#B05CFF']},
+  {id: 'amber', name: 'Amber', colors: ['#FF8A1F', '#FFB43D']},
+].map(palette => ({...palette, builtIn: true}));
