@@ -1,0 +1,11 @@
+export function createFakeKeepAwake() {
+  let isEnabled = false;
+
+  return {
+    setKeepAwakeEnabled(nextIsEnabled) {
+      isEnabled = nextIsEnabled;
+    },
+
+    isEnabled: () => isEnabled,
+  };
+}

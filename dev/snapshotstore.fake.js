@@ -1,0 +1,18 @@
+/** An in-memory `snapshotStore`; `snapshots` maps light ids to LightSnapshots. */
+export function createFakeSnapshotStore({snapshots = {}} = {}) {
+  const storedSnapshots = {...snapshots};
+
+  return {
+    getSnapshots: () => ({...storedSnapshots}),
+    async saveSnapshots(newSnapshots) {
+      for (const snapshot of newSnapshots) {
+        storedSnapshots[snapshot.lightId] = snapshot;
+      }
+    },
+    async deleteSnapshots(lightIds) {
+      for (const lightId of lightIds) {
+        delete storedSnapshots[lightId];
+      }
+    },
+  };
+}
