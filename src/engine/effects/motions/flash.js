@@ -1,0 +1,73 @@
+import {interpolateLinear} from '../../../utils/math';
+import {samplePalette, scaleBrightness} from '../palette';
+import {getBeatEnvelope} from '../sceneHelpers/beatEnvelope';
+import {
+  getFlashEnvelope,
+  getSwellEnvelope,
+  scaleByIntensity,
+} from '../sceneHelpers/curves';
+import {
+  listRecentEvents,
+  listScheduledEvents,
+} from '../sceneHelpers/eventSchedule';
+import {mapLights, selectLightIndices} from '../sceneHelpers/lightLayout';
+
+const FLASH_SCHEDULE = {intervalMs: 3600, jitter: 0.55};
+const FLASH_LIGHT_COUNT = 2;
+const FLASH_DECAY_MS = 450;
+const SWELL_ATTACK_MS = 1200;
+const SWELL_RELEASE_MS = 1600;
+const PALETTE_PERIOD_MS = 90000;
+
+function getTimedEnvelopes(context) {
+  const envelopes = mapLights(context, () => 0);
+  const flashes = listRecentEvents(
+    context,
+    FLASH_SCHEDULE,
+    SWELL_ATTACK_MS + SWELL_RELEASE_MS,
+  );
+  for (const {index, ageMs} of flashes) {
+    const envelope = context.reduceFlashing
+      ? getSwellEnvelope(ageMs, SWELL_ATTACK_MS, SWELL_RELEASE_MS)
+      : getFlashEnvelope(ageMs, FLASH_DECAY_MS);
+    for (const lightIndex of selectLightIndices(
+      context,
+      index,
+      FLASH_LIGHT_COUNT,
+    )) {
+      envelopes[lightIndex] = Math.max(envelopes[lightIndex], envelope);
+    }
+  }
+  return envelopes;
+}
+
+/** Two lights at a time flash above a dim base, at irregular intervals. */
+export const flashMotion = {
+  renderLights(context) {
+    const {timeMs, colors} = context;
+    const minLevel = scaleByIntensity(context, 0.25, 0.14);
+    const maxLevel = scaleByIntensity(context, 0.45, 1);
+    const envelopes = context.beat
+      ? mapLights(context, lightIndex => getBeatEnvelope(context, lightIndex))
+      : getTimedEnvelopes(context);
+    return envelopes.map((envelope, lightIndex) =>
+      scaleBrightness(
+        samplePalette(
+          colors,
+          timeMs / PALETTE_PERIOD_MS + lightIndex / colors.length,
+        ),
+        interpolateLinear(minLevel, maxLevel, envelope),
+      ),
+    );
+  },
+
+  listEvents(context, previousTimeMs) {
+    if (context.beat) {
+      return [];
+    }
+    const strength = scaleByIntensity(context, 0.4, 1);
+    return listScheduledEvents(context, FLASH_SCHEDULE, previousTimeMs).map(
+      () => ({type: 'flash', strength, sounds: []}),
+    );
+  },
+};

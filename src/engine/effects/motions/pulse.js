@@ -1,0 +1,43 @@
+import {interpolateLinear} from '../../../utils/math';
+import {samplePalette, scaleBrightness} from '../palette';
+import {getBeatEnvelope} from '../sceneHelpers/beatEnvelope';
+import {getCosineWave, scaleByIntensity} from '../sceneHelpers/curves';
+import {
+  FIRST_EVENT_MS,
+  listScheduledEvents,
+} from '../sceneHelpers/eventSchedule';
+import {mapLights} from '../sceneHelpers/lightLayout';
+
+const PULSE_SCHEDULE = {intervalMs: 3200, jitter: 0};
+const PALETTE_PERIOD_MS = 60000;
+const PHASE_SPREAD = 0.35;
+
+/** The lights rise and fall regularly, each slightly after the previous one. */
+export const pulseMotion = {
+  renderLights(context) {
+    const {timeMs, colors, lightCount} = context;
+    const minLevel = scaleByIntensity(context, 0.3, 0.12);
+    const maxLevel = scaleByIntensity(context, 0.45, 1);
+    const phase = 0.5 + (timeMs - FIRST_EVENT_MS) / PULSE_SCHEDULE.intervalMs;
+    return mapLights(context, lightIndex => {
+      const offset = lightIndex / lightCount;
+      const envelope = context.beat
+        ? getBeatEnvelope(context, lightIndex)
+        : getCosineWave(phase - PHASE_SPREAD * offset);
+      return scaleBrightness(
+        samplePalette(colors, timeMs / PALETTE_PERIOD_MS + offset),
+        interpolateLinear(minLevel, maxLevel, envelope),
+      );
+    });
+  },
+
+  listEvents(context, previousTimeMs) {
+    if (context.beat) {
+      return [];
+    }
+    const strength = scaleByIntensity(context, 0.3, 0.8);
+    return listScheduledEvents(context, PULSE_SCHEDULE, previousTimeMs).map(
+      () => ({type: 'pulse', strength, sounds: []}),
+    );
+  },
+};

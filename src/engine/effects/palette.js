@@ -1,0 +1,73 @@
+import {colord} from 'colord';
+import {clamp, interpolateLinear} from '../../utils/math';
+
+const FULL_CIRCLE_DEGREES = 360;
+const HALF_CIRCLE_DEGREES = 180;
+
+/**
+ * Converts hex colors to `{hue: 0-360, saturation: 0-100, brightness: 0-100}`.
+ * @param {string[]} hexColors
+ */
+export function parsePalette(hexColors) {
+  return hexColors.map(hexColor => {
+    const {h, s, v} = colord(hexColor).toHsv();
+    return {hue: h, saturation: s, brightness: v};
+  });
+}
+
+/** Returns the signed shortest arc between two hues, in degrees. */
+export function getHueDifference(fromHue, toHue) {
+  const offset = toHue - fromHue + FULL_CIRCLE_DEGREES + HALF_CIRCLE_DEGREES;
+  return (offset % FULL_CIRCLE_DEGREES) - HALF_CIRCLE_DEGREES;
+}
+
+/** Interpolates two colors along the shortest hue arc; `fraction` is 0-1. */
+export function mixColors(from, to, fraction) {
+  // The hue of an achromatic color is arbitrary, so the other hue is used.
+  const fromHue = from.saturation === 0 ? to.hue : from.hue;
+  const toHue = to.saturation === 0 ? fromHue : to.hue;
+  const hue = fromHue + getHueDifference(fromHue, toHue) * fraction;
+  return {
+    hue: (hue + FULL_CIRCLE_DEGREES) % FULL_CIRCLE_DEGREES,
+    saturation: interpolateLinear(from.saturation, to.saturation, fraction),
+    brightness: interpolateLinear(from.brightness, to.brightness, fraction),
+  };
+}
+
+/**
+ * Samples `colors` as a cyclic gradient. `colors[i]` is at position
+ * `i / colors.length`; `position` is any number and wraps at 1.
+ */
+export function samplePalette(colors, position) {
+  const scaledPosition = (position - Math.floor(position)) * colors.length;
+  const index = Math.floor(scaledPosition);
+  return mixColors(
+    colors[index % colors.length],
+    colors[(index + 1) % colors.length],
+    scaledPosition - index,
+  );
+}
+
+/**
+ * Samples `colors` as a linear gradient from the first color at `position` 0
+ * to the last at 1. `position` is clamped.
+ */
+export function sampleGradient(colors, position) {
+  const lastIndex = colors.length - 1;
+  const scaledPosition = clamp(position, 0, 1) * lastIndex;
+  const index = Math.floor(scaledPosition);
+  return mixColors(
+    colors[index],
+    colors[Math.min(index + 1, lastIndex)],
+    scaledPosition - index,
+  );
+}
+
+/** Returns `color` with its brightness multiplied by `level`, clamped to 0-1. */
+export function scaleBrightness(color, level) {
+  return {
+    hue: color.hue,
+    saturation: color.saturation,
+    brightness: color.brightness * clamp(level, 0, 1),
+  };
+}

@@ -1,0 +1,36 @@
+import {getCosineWave, getFlashEnvelope} from './curves';
+
+const DEFAULT_PERIOD_MS = 500;
+const DECAY_PERIOD_FRACTION = 0.5;
+const SWELL_BEAT_COUNT = 8;
+
+// A bridge's 10 writes per second fit two pulses per beat at dance tempos.
+const GROUP_LIGHT_COUNT = 2;
+const MAX_GROUP_COUNT = 6;
+
+/** Returns the number of light groups that take consecutive beats in turn. */
+export const getBeatGroupCount = context =>
+  Math.min(MAX_GROUP_COUNT, Math.ceil(context.lightCount / GROUP_LIGHT_COUNT));
+
+/**
+ * Returns a light's response to `context.beat`, 0-1; 0 when there is no beat.
+ * With `reduceFlashing` it is one swell per SWELL_BEAT_COUNT beats.
+ */
+export function getBeatEnvelope(context, lightIndex) {
+  const {beat} = context;
+  if (!beat) {
+    return 0;
+  }
+  const periodMs = beat.periodMs ?? DEFAULT_PERIOD_MS;
+  const groupCount = getBeatGroupCount(context);
+  if (context.reduceFlashing) {
+    const beatPosition = beat.index + Math.min(1, beat.ageMs / periodMs);
+    return getCosineWave(
+      beatPosition / SWELL_BEAT_COUNT - lightIndex / groupCount,
+    );
+  }
+  if (lightIndex % groupCount !== beat.index % groupCount) {
+    return 0;
+  }
+  return getFlashEnvelope(beat.ageMs, periodMs * DECAY_PERIOD_FRACTION);
+}

@@ -1,0 +1,34 @@
+import {INTENSITY} from '../../../constants/limits';
+import {clamp, interpolateLinear} from '../../../utils/math';
+
+// A light takes one command per 100 ms, so a shorter peak can be skipped.
+export const MIN_FEATURE_MS = 130;
+
+/** Returns `valueAtMin` at intensity 0 and `valueAtMax` at intensity 100. */
+export const scaleByIntensity = (context, valueAtMin, valueAtMax) =>
+  interpolateLinear(valueAtMin, valueAtMax, context.intensity / INTENSITY.max);
+
+/** Smoothstep: 0 up to `fraction` 0, 1 from `fraction` 1. */
+export function easeInOut(fraction) {
+  const clamped = clamp(fraction, 0, 1);
+  return clamped * clamped * (3 - 2 * clamped);
+}
+
+/** Raised cosine: 0 at every integer `phase`, 1 halfway between. */
+export const getCosineWave = phase => 0.5 - 0.5 * Math.cos(2 * Math.PI * phase);
+
+/** Rises from 0 to 1 over `attackMs`, then falls to 0 over `releaseMs`. */
+export function getSwellEnvelope(ageMs, attackMs, releaseMs) {
+  if (ageMs < attackMs) {
+    return easeInOut(ageMs / attackMs);
+  }
+  return 1 - easeInOut((ageMs - attackMs) / releaseMs);
+}
+
+/** Steps to 1, holds for MIN_FEATURE_MS, then falls to 0 over `decayMs`. */
+export function getFlashEnvelope(ageMs, decayMs) {
+  if (ageMs < 0) {
+    return 0;
+  }
+  return (1 - clamp((ageMs - MIN_FEATURE_MS) / decayMs, 0, 1)) ** 2;
+}

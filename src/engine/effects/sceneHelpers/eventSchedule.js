@@ -1,0 +1,46 @@
+// Scene time. At the lowest speed, 0.25, this is 2.8 s of real time.
+export const FIRST_EVENT_MS = 700;
+
+function getEventTimeMs(noise, {intervalMs, jitter}, index) {
+  const offset = index === 0 ? 0 : noise.getRandom('eventTime', index) - 0.5;
+  return FIRST_EVENT_MS + (index + jitter * offset) * intervalMs;
+}
+
+/**
+ * Lists the events of a jittered grid with scene time in (fromMs, toMs].
+ * Consecutive events are at least `(1 - jitter) * intervalMs` apart.
+ * @param {{intervalMs: number, jitter: number}} schedule `jitter` is 0-1.
+ * @returns {{index: number, timeMs: number, ageMs: number}[]} Oldest first.
+ *   `timeMs` is scene time; `ageMs` is the real time since the event.
+ */
+export function listScheduledEvents(
+  context,
+  schedule,
+  fromMs,
+  toMs = context.timeMs,
+) {
+  const getGridIndex = timeMs =>
+    Math.round((timeMs - FIRST_EVENT_MS) / schedule.intervalMs);
+  const lastIndex = getGridIndex(toMs);
+  const events = [];
+  for (
+    let index = Math.max(0, getGridIndex(fromMs));
+    index <= lastIndex;
+    index++
+  ) {
+    const timeMs = getEventTimeMs(context.noise, schedule, index);
+    if (timeMs > fromMs && timeMs <= toMs) {
+      const ageMs = (context.timeMs - timeMs) / context.speed;
+      events.push({index, timeMs, ageMs});
+    }
+  }
+  return events;
+}
+
+/** Lists the events of the last `durationMs` of real time, oldest first. */
+export const listRecentEvents = (context, schedule, durationMs) =>
+  listScheduledEvents(
+    context,
+    schedule,
+    context.timeMs - durationMs * context.speed,
+  );
