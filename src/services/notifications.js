@@ -1,0 +1,88 @@
+import notifee, {
+  AndroidImportance,
+  AndroidVisibility,
+  AuthorizationStatus,
+} from '@notifee/react-native';
+import dayjs from 'dayjs';
+
+import {createTaskQueue} from '../utils/taskQueue';
+
+const COUNTDOWN_ID = 'sleep-timer';
+const COUNTDOWN_TITLE = 'Sleep timer';
+
+async function displayCountdown(endsAt) {
+  await notifee.createChannel({
+    id: COUNTDOWN_ID,
+    name: COUNTDOWN_TITLE,
+    importance: AndroidImportance.LOW,
+    badge: false,
+    vibration: false,
+  });
+  const remainingMs = endsAt - Date.now();
+  if (remainingMs <= 0) {
+    return;
+  }
+  await notifee.displayNotification({
+    id: COUNTDOWN_ID,
+    title: COUNTDOWN_TITLE,
+    // iOS notifications cannot count down, so the text gives the end time.
+    body: `Your lights fade out at ${dayjs(endsAt).format('HH:mm')}.`,
+    android: {
+      channelId: COUNTDOWN_ID,
+      smallIcon: 'ic_logo_monochrome',
+      visibility: AndroidVisibility.PUBLIC,
+      pressAction: {id: 'default'},
+      autoCancel: false,
+      ongoing: true,
+      showChronometer: true,
+      chronometerDirection: 'down',
+      timestamp: endsAt,
+      timeoutAfter: remainingMs,
+    },
+    ios: {
+      interruptionLevel: 'passive',
+      foregroundPresentationOptions: {
+        alert: false,
+        badge: false,
+        banner: false,
+        list: true,
+        sound: false,
+      },
+    },
+  });
+}
+
+function isAuthorized({authorizationStatus}) {
+  return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+}
+
+/** Creates the service for the sleep timer's silent countdown notification. */
+export function createNotificationsService() {
+  // Keeps a cancellation from overtaking the display call that preceded it.
+  const enqueueTask = createTaskQueue();
+
+  return {
+    /** @returns {Promise<boolean>} Whether notifications are allowed. */
+    async requestPermission() {
+      return isAuthorized(
+        await notifee.requestPermission({
+          alert: true,
+          badge: false,
+          carPlay: false,
+          sound: false,
+        }),
+      );
+    },
+
+    /** Does nothing without permission. `endsAt` is in epoch milliseconds. */
+    showCountdown: ({endsAt}) =>
+      enqueueTask(async () => {
+        if (isAuthorized(await notifee.getNotificationSettings())) {
+          await displayCountdown(endsAt);
+        }
+      }),
+
+    cancelCountdown: () =>
+      enqueueTask(() => notifee.cancelDisplayedNotification(COUNTDOWN_ID)),
+  };
+}

@@ -1,0 +1,92 @@
+import notifee, {AuthorizationStatus} from '@notifee/react-native';
+
+import {createNotificationsService} from './notifications';
+
+jest.mock('@notifee/react-native', () => ({
+  AndroidImportance: {LOW: 2},
+  AndroidVisibility: {PUBLIC: 1},
+  AuthorizationStatus: {DENIED: 0, AUTHORIZED: 1, PROVISIONAL: 2},
+  cancelDisplayedNotification: jest.fn(),
+  createChannel: jest.fn(),
+  displayNotification: jest.fn(),
+  getNotificationSettings: jest.fn(async () => ({authorizationStatus: 1})),
+  requestPermission: jest.fn(),
+}));
+
+const START_TIME = new Date(2026, 0, 1, 22, 50).getTime();
+const DURATION_MS = 15 * 60 * 1000;
+const endsAt = START_TIME + DURATION_MS;
+
+async function showTestCountdown() {
+  await createNotificationsService().showCountdown({endsAt});
+  return notifee.displayNotification.mock.lastCall?.[0];
+}
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  jest.setSystemTime(START_TIME);
+});
+
+test('counts down to endsAt on Android', async () => {
+  expect((await showTestCountdown()).android).toMatchObject({
+    showChronometer: true,
+    chronometerDirection: 'down',
+    timestamp: endsAt,
+  });
+});
+
+test('expires at endsAt on Android', async () => {
+  expect((await showTestCountdown()).android.timeoutAfter).toBe(DURATION_MS);
+});
+
+test('states the local end time', async () => {
+  expect((await showTestCountdown()).body).toContain('23:05');
+});
+
+test('appears silently on iOS', async () => {
+  const {ios} = await showTestCountdown();
+
+  expect(ios.foregroundPresentationOptions).toMatchObject({
+    banner: false,
+    sound: false,
+  });
+});
+
+test('shows nothing without permission', async () => {
+  notifee.getNotificationSettings.mockResolvedValueOnce({
+    authorizationStatus: AuthorizationStatus.DENIED,
+  });
+
+  expect(await showTestCountdown()).toBeUndefined();
+});
+
+test('shows nothing for an expired deadline', async () => {
+  jest.setSystemTime(endsAt);
+
+  expect(await showTestCountdown()).toBeUndefined();
+});
+
+test('cancels a countdown whose display is still pending', async () => {
+  const {showCountdown, cancelCountdown} = createNotificationsService();
+
+  await Promise.all([showCountdown({endsAt}), cancelCountdown()]);
+
+  const display = notifee.displayNotification.mock;
+  const cancel = notifee.cancelDisplayedNotification.mock;
+  expect(cancel.lastCall).toEqual([display.lastCall[0].id]);
+  expect(cancel.invocationCallOrder[0]).toBeGreaterThan(
+    display.invocationCallOrder[0],
+  );
+});
+
+test.each([
+  ['AUTHORIZED', true],
+  ['PROVISIONAL', true],
+  ['DENIED', false],
+])('resolves a permission request of %s to %s', async (status, expected) => {
+  notifee.requestPermission.mockResolvedValueOnce({
+    authorizationStatus: AuthorizationStatus[status],
+  });
+
+  expect(await createNotificationsService().requestPermission()).toBe(expected);
+});
