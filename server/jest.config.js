@@ -1,1 +1,0 @@
-module.exports = {displayName: 'server', testEnvironment: 'node'};

@@ -1,0 +1,8 @@
+/**
+ * A store or the database gave no usable answer; the response is 503.
+ * `message` is logged, so it must not contain a receipt. The original error is
+ * not attached, because Google's client puts the purchase token in it.
+ */
+export class UnavailableError extends Error {
+  name = 'UnavailableError';
+}

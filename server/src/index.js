@@ -1,0 +1,35 @@
+import {pino} from 'pino';
+
+import {loadConfig} from './config.js';
+import {runMigrations} from './migrate.js';
+import {startServer, waitForShutdownSignal} from './server.js';
+import {createAppleVerifier} from './verifiers/apple.js';
+import {
+  createGoogleAuthClient,
+  createGoogleVerifier,
+} from './verifiers/google.js';
+
+const logger = pino();
+
+async function runServer() {
+  const config = loadConfig(process.env);
+  const verifiers = {
+    apple: createAppleVerifier(config.apple),
+    google: createGoogleVerifier({
+      authClient: createGoogleAuthClient(config.googleServiceAccount),
+      logger,
+    }),
+  };
+  await runMigrations({databaseUrl: config.databaseUrl, logger});
+  const {port, stopServer} = await startServer({config, verifiers, logger});
+  const shutdownSignal = waitForShutdownSignal();
+  logger.info(`Listening on port ${port}`);
+
+  logger.info(`Received ${await shutdownSignal}; shutting down`);
+  await stopServer();
+}
+
+runServer().catch(error => {
+  logger.fatal(error);
+  process.exitCode = 1;
+});
