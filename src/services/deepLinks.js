@@ -1,0 +1,99 @@
+import {Linking, NativeModules, Platform} from 'react-native';
+import branch from 'react-native-branch';
+import Config from 'react-native-config';
+
+import {addNativeListener} from './nativeEvents';
+
+const SCHEME_PREFIX = 'emberbeat://';
+// Branch opens the app with this URL for a link that it has yet to resolve.
+const BRANCH_REDIRECT_URL = `${SCHEME_PREFIX}open`;
+// Branch reports a link after a network request, so long after Linking does.
+const DUPLICATE_WINDOW_MS = 30000;
+
+/** Strips the query; returns null for a URL that only Branch can resolve. */
+function toAppUrl(url) {
+  if (!url?.toLowerCase().startsWith(SCHEME_PREFIX)) {
+    return null;
+  }
+  const [appUrl] = url.split(/[?#]/);
+  return appUrl === BRANCH_REDIRECT_URL ? null : appUrl;
+}
+
+function addBranchListener(listener) {
+  // branch.json defers Branch's first request until `subscribe`.
+  branch.disableTracking(true);
+  return branch.subscribe(({params}) => {
+    if (params?.['+clicked_branch_link'] && params.$deeplink_path) {
+      listener(
+        SCHEME_PREFIX + String(params.$deeplink_path).replace(/^\//, ''),
+      );
+    }
+  });
+}
+
+/** Returns the URL of an iOS intent or quick action, once, or null. */
+async function consumeIntentUrl() {
+  return Platform.OS === 'ios'
+    ? NativeModules.EmberbeatShortcuts.consumePendingUrl()
+    : null;
+}
+
+const addIntentListener = listener =>
+  addNativeListener(NativeModules.EmberbeatShortcuts, 'pendingUrlChanged', () =>
+    consumeIntentUrl().then(listener),
+  );
+
+/**
+ * Creates the service that merges Linking, iOS intents and Branch into
+ * `emberbeat://` URLs. Without `branchKey`, Branch is never called.
+ */
+export function createDeepLinksService({branchKey = Config.BRANCH_KEY} = {}) {
+  let lastLinkingDelivery = null;
+
+  function recordLinkingUrl(url) {
+    lastLinkingDelivery = {appUrl: toAppUrl(url), receivedAt: Date.now()};
+  }
+
+  function isLinkingDuplicate(url) {
+    return (
+      lastLinkingDelivery?.appUrl === toAppUrl(url) &&
+      Date.now() - lastLinkingDelivery.receivedAt < DUPLICATE_WINDOW_MS
+    );
+  }
+
+  async function getInitialUrl() {
+    const launchUrl = await Linking.getInitialURL();
+    recordLinkingUrl(launchUrl);
+    return toAppUrl((await consumeIntentUrl()) ?? launchUrl);
+  }
+
+  function addUrlListener(listener) {
+    function deliverUrl(url) {
+      const appUrl = toAppUrl(url);
+      if (appUrl) {
+        listener(appUrl);
+      }
+    }
+
+    function handleBranchUrl(url) {
+      if (!isLinkingDuplicate(url)) {
+        deliverUrl(url);
+      }
+    }
+
+    const subscription = Linking.addEventListener('url', ({url}) => {
+      recordLinkingUrl(url);
+      deliverUrl(url);
+    });
+    const unsubscribers = [() => subscription.remove()];
+    if (Platform.OS === 'ios') {
+      unsubscribers.push(addIntentListener(deliverUrl));
+    }
+    if (branchKey) {
+      unsubscribers.push(addBranchListener(handleBranchUrl));
+    }
+    return () => unsubscribers.forEach(unsubscribe => unsubscribe());
+  }
+
+  return {getInitialUrl, addUrlListener};
+}

@@ -1,0 +1,101 @@
+import {Linking, NativeModules, Platform} from 'react-native';
+
+import {isTemperatureMode} from './colorMode';
+import {addNativeListener} from './nativeEvents';
+
+const HOMEKIT_COMMANDS_PER_SECOND = 10;
+// All users of the app share one Google Home quota of 30,000 queries a minute.
+const GOOGLE_LOCAL_COMMANDS_PER_SECOND = 4;
+const GOOGLE_CLOUD_COMMANDS_PER_SECOND = 1;
+
+const NON_DIMMABLE_BRIGHTNESS = 100;
+// A bridge that goes offline emits one change event for each of its lights.
+const CHANGE_BATCH_INTERVAL_MS = 100;
+
+function getMaxCommandsPerSecond(isLocal) {
+  if (Platform.OS === 'ios') {
+    return HOMEKIT_COMMANDS_PER_SECOND;
+  }
+  return isLocal
+    ? GOOGLE_LOCAL_COMMANDS_PER_SECOND
+    : GOOGLE_CLOUD_COMMANDS_PER_SECOND;
+}
+
+const toLight = ({isLocal, ...fields}) => ({
+  ...fields,
+  maxCommandsPerSecond: getMaxCommandsPerSecond(isLocal),
+});
+
+/** Keeps only the attributes of the light's current color mode. */
+function toLightState(reading) {
+  const isTemperature = isTemperatureMode(reading);
+  return {
+    on: reading.on,
+    brightness: Math.round(reading.brightness ?? NON_DIMMABLE_BRIGHTNESS),
+    hue: isTemperature ? null : reading.hue,
+    saturation: isTemperature ? null : reading.saturation,
+    colorTemperatureMireds: isTemperature
+      ? reading.colorTemperatureMireds
+      : null,
+  };
+}
+
+const pickWritableAttributes = state =>
+  Object.fromEntries(
+    Object.entries(state).filter(
+      ([, value]) => typeof value === 'boolean' || Number.isFinite(value),
+    ),
+  );
+
+/** Creates the lights service: HomeKit on iOS, Google Home on Android. */
+export function createLightsService() {
+  const {EmberbeatLights} = NativeModules;
+
+  async function read(id) {
+    const reading = await EmberbeatLights.readLight(id);
+    // A snapshot with a guessed power state could turn a lit room off.
+    if (reading.on === null) {
+      const error = new Error(`Light ${id} reported no power state`);
+      throw Object.assign(error, {code: 'unreachable'});
+    }
+    return toLightState(reading);
+  }
+
+  async function openAccessSettings() {
+    if (Platform.OS === 'ios') {
+      await Linking.openSettings();
+      return;
+    }
+    // Google Home access is an OAuth consent, which Settings cannot grant.
+    await EmberbeatLights.requestAccess();
+  }
+
+  function addChangeListener(listener) {
+    let timerId = null;
+    const unsubscribe = addNativeListener(
+      EmberbeatLights,
+      'lightsChanged',
+      () => {
+        timerId ??= setTimeout(() => {
+          timerId = null;
+          listener();
+        }, CHANGE_BATCH_INTERVAL_MS);
+      },
+    );
+    return () => {
+      clearTimeout(timerId);
+      unsubscribe();
+    };
+  }
+
+  return {
+    list: async () => (await EmberbeatLights.listLights()).map(toLight),
+    read,
+    write: (id, state) =>
+      EmberbeatLights.writeLight(id, pickWritableAttributes(state)),
+    getAccessStatus: () => EmberbeatLights.getAccessStatus(),
+    requestAccess: () => EmberbeatLights.requestAccess(),
+    openAccessSettings,
+    addChangeListener,
+  };
+}
