@@ -32,6 +32,7 @@ function parseServiceAccount(content) {
 
 const environmentSchema = z.object({
   DATABASE_URL: requiredString,
+  HOST: z.string().optional(),
   PORT: unsignedInteger.pipe(z.number().max(65535)).default(8787),
   TRUSTED_PROXY_COUNT: unsignedInteger,
   RATE_LIMIT_PER_MINUTE: unsignedInteger.pipe(z.number().min(1)).default(60),
@@ -64,6 +65,7 @@ export function loadConfig(environment) {
   }
   return {
     databaseUrl: data.DATABASE_URL,
+    host: data.HOST,
     port: data.PORT,
     trustedProxyCount: data.TRUSTED_PROXY_COUNT,
     rateLimitPerMinute: data.RATE_LIMIT_PER_MINUTE,
