@@ -71,3 +71,11 @@ export function scaleBrightness(color, level) {
     brightness: color.brightness * clamp(level, 0, 1),
   };
 }
+
+/** Returns a copy of `colors` ordered by HSL lightness, darkest first. */
+export function sortByLightness(colors) {
+  const getLightness = color => color.brightness * (1 - color.saturation / 200);
+  return [...colors].sort(
+    (first, second) => getLightness(first) - getLightness(second),
+  );
+}

@@ -3,32 +3,25 @@ import {samplePalette, scaleBrightness} from '../palette';
 import {getBeatEnvelope} from '../sceneHelpers/beatEnvelope';
 import {
   getFlashEnvelope,
-  getSwellEnvelope,
+  getSlowSwellEnvelope,
   scaleByIntensity,
+  SLOW_SWELL_MS,
 } from '../sceneHelpers/curves';
-import {
-  listRecentEvents,
-  listScheduledEvents,
-} from '../sceneHelpers/eventSchedule';
+import {listRecentEvents} from '../sceneHelpers/eventSchedule';
 import {mapLights, selectLightIndices} from '../sceneHelpers/lightLayout';
+import {listTimedEvents} from '../sceneHelpers/timedEvents';
 
 const FLASH_SCHEDULE = {intervalMs: 3600, jitter: 0.55};
 const FLASH_LIGHT_COUNT = 2;
 const FLASH_DECAY_MS = 450;
-const SWELL_ATTACK_MS = 1200;
-const SWELL_RELEASE_MS = 1600;
 const PALETTE_PERIOD_MS = 90000;
 
 function getTimedEnvelopes(context) {
   const envelopes = mapLights(context, () => 0);
-  const flashes = listRecentEvents(
-    context,
-    FLASH_SCHEDULE,
-    SWELL_ATTACK_MS + SWELL_RELEASE_MS,
-  );
+  const flashes = listRecentEvents(context, FLASH_SCHEDULE, SLOW_SWELL_MS);
   for (const {index, ageMs} of flashes) {
     const envelope = context.reduceFlashing
-      ? getSwellEnvelope(ageMs, SWELL_ATTACK_MS, SWELL_RELEASE_MS)
+      ? getSlowSwellEnvelope(ageMs)
       : getFlashEnvelope(ageMs, FLASH_DECAY_MS);
     for (const lightIndex of selectLightIndices(
       context,
@@ -62,12 +55,9 @@ export const flashMotion = {
   },
 
   listEvents(context, previousTimeMs) {
-    if (context.beat) {
-      return [];
-    }
-    const strength = scaleByIntensity(context, 0.4, 1);
-    return listScheduledEvents(context, FLASH_SCHEDULE, previousTimeMs).map(
-      () => ({type: 'flash', strength, sounds: []}),
-    );
+    return listTimedEvents(context, previousTimeMs, {
+      type: 'flash',
+      schedule: FLASH_SCHEDULE,
+    });
   },
 };

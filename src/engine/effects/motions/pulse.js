@@ -2,11 +2,9 @@ import {interpolateLinear} from '../../../utils/math';
 import {samplePalette, scaleBrightness} from '../palette';
 import {getBeatEnvelope} from '../sceneHelpers/beatEnvelope';
 import {getCosineWave, scaleByIntensity} from '../sceneHelpers/curves';
-import {
-  FIRST_EVENT_MS,
-  listScheduledEvents,
-} from '../sceneHelpers/eventSchedule';
+import {FIRST_EVENT_MS} from '../sceneHelpers/eventSchedule';
 import {mapLights} from '../sceneHelpers/lightLayout';
+import {listTimedEvents} from '../sceneHelpers/timedEvents';
 
 const PULSE_SCHEDULE = {intervalMs: 3200, jitter: 0};
 const PALETTE_PERIOD_MS = 60000;
@@ -32,12 +30,9 @@ export const pulseMotion = {
   },
 
   listEvents(context, previousTimeMs) {
-    if (context.beat) {
-      return [];
-    }
-    const strength = scaleByIntensity(context, 0.3, 0.8);
-    return listScheduledEvents(context, PULSE_SCHEDULE, previousTimeMs).map(
-      () => ({type: 'pulse', strength, sounds: []}),
-    );
+    return listTimedEvents(context, previousTimeMs, {
+      type: 'pulse',
+      schedule: PULSE_SCHEDULE,
+    });
   },
 };

@@ -9,7 +9,7 @@ const GROUP_LIGHT_COUNT = 2;
 const MAX_GROUP_COUNT = 6;
 
 /** Returns the number of light groups that take consecutive beats in turn. */
-export const getBeatGroupCount = context =>
+const getBeatGroupCount = context =>
   Math.min(MAX_GROUP_COUNT, Math.ceil(context.lightCount / GROUP_LIGHT_COUNT));
 
 /**

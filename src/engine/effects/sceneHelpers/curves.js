@@ -2,7 +2,10 @@ import {INTENSITY} from '../../../constants/limits';
 import {clamp, interpolateLinear} from '../../../utils/math';
 
 // A light takes one command per 100 ms, so a shorter peak can be skipped.
-export const MIN_FEATURE_MS = 130;
+const MIN_FEATURE_MS = 130;
+
+export const SLOW_SWELL_MS = 3200;
+const SLOW_SWELL_ATTACK_MS = 1400;
 
 /** Returns `valueAtMin` at intensity 0 and `valueAtMax` at intensity 100. */
 export const scaleByIntensity = (context, valueAtMin, valueAtMax) =>
@@ -32,3 +35,11 @@ export function getFlashEnvelope(ageMs, decayMs) {
   }
   return (1 - clamp((ageMs - MIN_FEATURE_MS) / decayMs, 0, 1)) ** 2;
 }
+
+/** The envelope that replaces a flash when `reduceFlashing` is set. */
+export const getSlowSwellEnvelope = ageMs =>
+  getSwellEnvelope(
+    ageMs,
+    SLOW_SWELL_ATTACK_MS,
+    SLOW_SWELL_MS - SLOW_SWELL_ATTACK_MS,
+  );

@@ -1,0 +1,127 @@
+import {interpolateLinear} from '../../../utils/math';
+import {scaleBrightness} from '../palette';
+import {
+  easeInOut,
+  getCosineWave,
+  getSlowSwellEnvelope,
+  getSwellEnvelope,
+  scaleByIntensity,
+  SLOW_SWELL_MS,
+} from '../sceneHelpers/curves';
+import {
+  listRecentEvents,
+  listScheduledEvents,
+} from '../sceneHelpers/eventSchedule';
+import {createSound} from '../sceneHelpers/eventSounds';
+import {
+  getLightPosition,
+  mapLights,
+  selectLightIndex,
+} from '../sceneHelpers/lightLayout';
+import {sampleSteppedGradient} from '../sceneHelpers/steppedGradient';
+
+// Falters and shadows alternate on one schedule.
+const EVENT_SCHEDULE = {intervalMs: 7000, jitter: 0.5};
+const COLOR_PERIOD_MS = 34000;
+const LEVEL_PERIOD_MS = 11000;
+// The golden ratio keeps the phases of any number of lights apart.
+const COLOR_PHASE_STEP = 0.618;
+
+// Brightness multipliers, one per step of real time, so at most 2.5 flashes
+// per second. The light then recovers from the last value.
+const FALTER_PATTERNS = [
+  [0.1, 1.7, 0.1, 0.1, 1.4, 0.2, 1.9, 0, 0, 0],
+  [1.8, 0.1, 1.3, 1.3, 0.1, 1.6, 0, 0, 0],
+  [0, 0, 1.5, 0.1, 0.1, 0.1, 1.9, 0.3, 1.2, 0, 0],
+];
+const FALTER_STEP_MS = 200;
+const FALTER_RECOVERY_MS = 900;
+
+const SHADOW_TRAVEL_MS = 3000;
+const SHADOW_ATTACK_MS = 700;
+const SHADOW_RELEASE_MS = 1300;
+
+const isFalter = index => index % 2 === 0;
+
+function getFalterMultiplier(context, {index, ageMs}, lightIndex) {
+  if (lightIndex !== selectLightIndex(context, index)) {
+    return 1;
+  }
+  if (context.reduceFlashing) {
+    return 1 - getSlowSwellEnvelope(ageMs);
+  }
+  const patternIndex = Math.floor(
+    context.noise.getRandom('pattern', index) * FALTER_PATTERNS.length,
+  );
+  const pattern = FALTER_PATTERNS[patternIndex];
+  const recoveryAgeMs = ageMs - pattern.length * FALTER_STEP_MS;
+  return (
+    pattern[Math.floor(ageMs / FALTER_STEP_MS)] ??
+    easeInOut(recoveryAgeMs / FALTER_RECOVERY_MS)
+  );
+}
+
+function getShadowMultiplier(context, {index, ageMs}, lightIndex) {
+  const position = getLightPosition(context, lightIndex);
+  const isReversed = context.noise.getRandom('direction', index) < 0.5;
+  const distance = isReversed ? 1 - position : position;
+  const lightAgeMs = ageMs - (distance * SHADOW_TRAVEL_MS) / context.speed;
+  const envelope = context.reduceFlashing
+    ? getSlowSwellEnvelope(lightAgeMs)
+    : getSwellEnvelope(lightAgeMs, SHADOW_ATTACK_MS, SHADOW_RELEASE_MS);
+  return (1 - envelope) ** 2;
+}
+
+/** Slow color changes; one light falters, then a shadow crosses the room. */
+export const hauntedHouseEffect = {
+  renderLights(context) {
+    const {noise, timeMs, colors, speed} = context;
+    const meanLevel = scaleByIntensity(context, 0.28, 0.46);
+    const eventDepth = scaleByIntensity(context, 0.65, 0.98);
+    const events = listRecentEvents(
+      context,
+      EVENT_SCHEDULE,
+      SLOW_SWELL_MS + SHADOW_TRAVEL_MS / speed,
+    );
+
+    return mapLights(context, lightIndex => {
+      const deviation = noise.getSmooth(
+        'level',
+        timeMs / LEVEL_PERIOD_MS,
+        lightIndex,
+      );
+      let level = meanLevel * (1 + 0.22 * deviation);
+      for (const event of events) {
+        const multiplier = isFalter(event.index)
+          ? getFalterMultiplier(context, event, lightIndex)
+          : getShadowMultiplier(context, event, lightIndex);
+        level *= interpolateLinear(1, multiplier, eventDepth);
+      }
+      const colorPhase =
+        timeMs / COLOR_PERIOD_MS +
+        COLOR_PHASE_STEP * (lightIndex + 2) +
+        0.03 * deviation;
+      return scaleBrightness(
+        sampleSteppedGradient(colors, getCosineWave(colorPhase)),
+        level,
+      );
+    });
+  },
+
+  listEvents(context, previousTimeMs) {
+    const strength = scaleByIntensity(context, 0.45, 1);
+    const events = listScheduledEvents(context, EVENT_SCHEDULE, previousTimeMs);
+    return events.map(({index}) => {
+      const sound = createSound(context, {
+        oneShotName: isFalter(index) ? 'creak' : 'gust',
+        variantIndex: Math.floor(index / 2),
+        volume: strength,
+      });
+      return {
+        type: isFalter(index) ? 'falter' : 'shadow',
+        strength,
+        sounds: [sound],
+      };
+    });
+  },
+};

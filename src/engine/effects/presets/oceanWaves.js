@@ -1,0 +1,103 @@
+import {SURF_ATTACK_MS} from '../../../constants/soundscapes';
+import {interpolateLinear} from '../../../utils/math';
+import {mixColors, scaleBrightness} from '../palette';
+import {getSwellEnvelope, scaleByIntensity} from '../sceneHelpers/curves';
+import {listScheduledEvents} from '../sceneHelpers/eventSchedule';
+import {createSound} from '../sceneHelpers/eventSounds';
+import {getLightPosition, mapLights} from '../sceneHelpers/lightLayout';
+
+const SWELL_SCHEDULE = {intervalMs: 8500, jitter: 0.35};
+// Scene time: speed scales the whole swell.
+const RISE_MS = 2400;
+const FALL_MS = 4600;
+const TRAVEL_MS = 2600;
+const RIPPLE_PERIOD_MS = 5000;
+// Real time: the shortest rise when `reduceFlashing` is set.
+const REDUCED_FLASHING_RISE_MS = 1400;
+// A crest loses saturation from FOAM_HEIGHT and is white at WHITE_HEIGHT.
+const FOAM_HEIGHT = 0.58;
+const WHITE_HEIGHT = 0.84;
+
+const getSwellHeight = (context, index) =>
+  0.65 + 0.35 * context.noise.getRandom('height', index);
+
+function getRiseMs({reduceFlashing, speed}) {
+  return reduceFlashing
+    ? Math.max(RISE_MS, REDUCED_FLASHING_RISE_MS * speed)
+    : RISE_MS;
+}
+
+/**
+ * The water is the first color and the swell the second. The highest crests
+ * pass through white to one of the other colors.
+ */
+function getWaterColor(colors, height, swellIndex) {
+  const color = mixColors(colors[0], colors[1], height);
+  const foam = Math.max(0, height - FOAM_HEIGHT) / (WHITE_HEIGHT - FOAM_HEIGHT);
+  if (foam > 1 && colors.length > 2) {
+    const crestColor = colors[2 + (swellIndex % (colors.length - 2))];
+    color.hue = crestColor.hue;
+    color.saturation = crestColor.saturation;
+  }
+  color.saturation *= Math.abs(1 - foam);
+  return color;
+}
+
+/** One swell at a time travels from the first light to the last. */
+export const oceanWavesEffect = {
+  renderLights(context) {
+    const {noise, timeMs, colors} = context;
+    const minLevel = scaleByIntensity(context, 0.34, 0.24);
+    const maxLevel = scaleByIntensity(context, 0.42, 1);
+    const riseMs = getRiseMs(context);
+    const swells = listScheduledEvents(
+      context,
+      SWELL_SCHEDULE,
+      timeMs - TRAVEL_MS - riseMs - FALL_MS,
+    );
+
+    return mapLights(context, lightIndex => {
+      const delayMs = TRAVEL_MS * getLightPosition(context, lightIndex);
+      let height = 0;
+      let swellIndex = 0;
+      for (const swell of swells) {
+        const envelope = getSwellEnvelope(
+          timeMs - swell.timeMs - delayMs,
+          riseMs,
+          FALL_MS,
+        );
+        const swellHeight = envelope * getSwellHeight(context, swell.index);
+        if (swellHeight > height) {
+          height = swellHeight;
+          swellIndex = swell.index;
+        }
+      }
+      const ripple = noise.getSmooth(
+        'ripple',
+        timeMs / RIPPLE_PERIOD_MS,
+        lightIndex,
+      );
+      return scaleBrightness(
+        getWaterColor(colors, height, swellIndex),
+        interpolateLinear(minLevel, maxLevel, height) + 0.04 * ripple,
+      );
+    });
+  },
+
+  listEvents(context, previousTimeMs) {
+    // The surf peaks when the crest reaches the middle of the room.
+    const crestDelayMs = (getRiseMs(context) + TRAVEL_MS / 2) / context.speed;
+    const swells = listScheduledEvents(context, SWELL_SCHEDULE, previousTimeMs);
+    return swells.map(({index}) => {
+      const strength =
+        scaleByIntensity(context, 0.55, 1) * getSwellHeight(context, index);
+      const surf = createSound(context, {
+        oneShotName: 'surf',
+        variantIndex: index,
+        volume: strength,
+        delayMs: crestDelayMs - SURF_ATTACK_MS,
+      });
+      return {type: 'swell', strength, sounds: [surf]};
+    });
+  },
+};

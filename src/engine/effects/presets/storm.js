@@ -1,0 +1,124 @@
+import {interpolateLinear} from '../../../utils/math';
+import {
+  mixColors,
+  sampleGradient,
+  scaleBrightness,
+  sortByLightness,
+} from '../palette';
+import {
+  getFlashEnvelope,
+  getSlowSwellEnvelope,
+  scaleByIntensity,
+  SLOW_SWELL_MS,
+} from '../sceneHelpers/curves';
+import {
+  listRecentEvents,
+  listScheduledEvents,
+} from '../sceneHelpers/eventSchedule';
+import {createSound} from '../sceneHelpers/eventSounds';
+import {mapLights, selectLightIndices} from '../sceneHelpers/lightLayout';
+
+const STRIKE_SCHEDULE = {intervalMs: 7500, jitter: 0.7};
+const CLOUD_PERIOD_MS = 9000;
+const MAX_STRIKE_LIGHT_COUNT = 3;
+const STROKE_DECAY_MS = 180;
+const LAST_STROKE_DECAY_MS = 600;
+const RETURN_STROKE_DELAY_MS = 400;
+// At higher speeds, two strikes with return strokes can fit in one second.
+const RETURN_STROKE_MAX_SPEED = 2;
+const LIGHTNING_SATURATION_SCALE = 0.6;
+const NEAR_DISTANCE = 0.35;
+const THUNDER_DELAY_MS = {min: 300, max: 5000};
+
+/** `distance` is 0 overhead and 1 at the horizon; the first strike is overhead. */
+function describeStrike(context, index) {
+  const distance =
+    index === 0 ? 0 : context.noise.getRandom('distance', index) ** 1.4;
+  const strength = scaleByIntensity(context, 0.45, 1) * (1 - 0.55 * distance);
+  return {distance, strength, isNear: distance < NEAR_DISTANCE};
+}
+
+function getStrikeEnvelope(context, ageMs, hasReturnStroke) {
+  if (context.reduceFlashing) {
+    return 0.6 * getSlowSwellEnvelope(ageMs);
+  }
+  if (!hasReturnStroke || context.speed > RETURN_STROKE_MAX_SPEED) {
+    return getFlashEnvelope(ageMs, LAST_STROKE_DECAY_MS);
+  }
+  return Math.max(
+    getFlashEnvelope(ageMs, STROKE_DECAY_MS),
+    0.85 *
+      getFlashEnvelope(ageMs - RETURN_STROKE_DELAY_MS, LAST_STROKE_DECAY_MS),
+  );
+}
+
+function renderClouds(context, [darkColor, lightColor]) {
+  const {noise, timeMs} = context;
+  const depth = scaleByIntensity(context, 0.03, 0.09);
+  return mapLights(context, lightIndex => {
+    const cloud = noise.getSmooth(
+      'cloud',
+      timeMs / CLOUD_PERIOD_MS,
+      lightIndex,
+    );
+    const colorFraction = 0.1 + 0.5 * noise.getRandom('color', lightIndex);
+    return scaleBrightness(
+      mixColors(darkColor, lightColor, colorFraction),
+      0.21 + depth * cloud,
+    );
+  });
+}
+
+/** Dim clouds in the darkest colors; lightning in the lightest. */
+export const stormEffect = {
+  renderLights(context) {
+    const colors = sortByLightness(context.colors);
+    const lightStates = renderClouds(context, colors);
+
+    const strikes = listRecentEvents(context, STRIKE_SCHEDULE, SLOW_SWELL_MS);
+    for (const {index, ageMs} of strikes) {
+      const {distance, strength, isNear} = describeStrike(context, index);
+      const lightningColor = sampleGradient(colors, 0.9 - 0.35 * distance);
+      lightningColor.saturation *= LIGHTNING_SATURATION_SCALE;
+      const peakState = scaleBrightness(lightningColor, 0.15 + strength);
+      const lightCount = Math.ceil(strength ** 2 * MAX_STRIKE_LIGHT_COUNT);
+      selectLightIndices(context, index, lightCount).forEach(
+        (lightIndex, order) => {
+          const envelope = getStrikeEnvelope(
+            context,
+            ageMs,
+            isNear && order === 0,
+          );
+          lightStates[lightIndex] = mixColors(
+            lightStates[lightIndex],
+            peakState,
+            envelope,
+          );
+        },
+      );
+    }
+    return lightStates;
+  },
+
+  listEvents(context, previousTimeMs) {
+    const strikes = listScheduledEvents(
+      context,
+      STRIKE_SCHEDULE,
+      previousTimeMs,
+    );
+    return strikes.map(({index}) => {
+      const {distance, strength, isNear} = describeStrike(context, index);
+      const thunder = createSound(context, {
+        oneShotName: isNear ? 'nearThunder' : 'farThunder',
+        variantIndex: index,
+        volume: strength,
+        delayMs: interpolateLinear(
+          THUNDER_DELAY_MS.min,
+          THUNDER_DELAY_MS.max,
+          distance,
+        ),
+      });
+      return {type: 'strike', strength, sounds: [thunder]};
+    });
+  },
+};
