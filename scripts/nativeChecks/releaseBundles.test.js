@@ -1,0 +1,74 @@
+import {execFileSync} from 'node:child_process';
+import {mkdtempSync, rmSync, statSync} from 'node:fs';
+import {tmpdir} from 'node:os';
+import path from 'node:path';
+
+import {PROJECT_ROOT, readText} from './projectFiles';
+import {runReactNativeCli} from './reactNativeCli';
+
+const BUILD_TIMEOUT_MS = 600000;
+const HERMESC_PATHS = {
+  'darwin-arm64': 'osx-bin/hermesc',
+  'darwin-x64': 'osx-bin/hermesc',
+  'linux-x64': 'linux64-bin/hermesc',
+  'win32-x64': 'win64-bin/hermesc.exe',
+};
+const hermescPath = HERMESC_PATHS[`${process.platform}-${process.arch}`];
+// hermes-compiler has no binary for other hosts, such as Linux on Arm.
+const testWithHermesc = hermescPath ? test : test.skip;
+
+jest.setTimeout(BUILD_TIMEOUT_MS);
+
+describe.each(['ios', 'android'])('the %s release bundle', platform => {
+  let outputDirectory;
+  let bundlePath;
+  let sourcePaths;
+
+  beforeAll(() => {
+    outputDirectory = mkdtempSync(path.join(tmpdir(), 'emberbeat-bundle-'));
+    bundlePath = path.join(outputDirectory, 'main.jsbundle');
+    runReactNativeCli([
+      'bundle',
+      `--platform=${platform}`,
+      '--entry-file=index.js',
+      '--dev=false',
+      // Xcode and Gradle also leave minification to Hermes.
+      '--minify=false',
+      `--bundle-output=${bundlePath}`,
+      `--sourcemap-output=${bundlePath}.map`,
+      `--assets-dest=${outputDirectory}`,
+    ]);
+    const {sources} = JSON.parse(readText(`${bundlePath}.map`));
+    sourcePaths = sources.map(source => path.relative(PROJECT_ROOT, source));
+  });
+
+  afterAll(() => rmSync(outputDirectory, {recursive: true}));
+
+  test('contains the real lights adapter', () => {
+    expect(sourcePaths).toContain(path.normalize('src/services/lights.js'));
+  });
+
+  test.each(['dev', 'bench', 'e2e', 'scripts', 'server'])(
+    'contains nothing from %s/',
+    directory => {
+      const isInDirectory = source => source.startsWith(directory + path.sep);
+
+      expect(sourcePaths.filter(isInDirectory)).toEqual([]);
+    },
+  );
+
+  testWithHermesc('compiles with hermesc', () => {
+    const bytecodePath = `${bundlePath}.hbc`;
+
+    execFileSync(
+      path.join(
+        PROJECT_ROOT,
+        'node_modules/hermes-compiler/hermesc',
+        hermescPath,
+      ),
+      ['-emit-binary', '-O', '-w', '-out', bytecodePath, bundlePath],
+    );
+
+    expect(statSync(bytecodePath).size).toBeGreaterThan(0);
+  });
+});
