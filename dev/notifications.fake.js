@@ -4,7 +4,7 @@ export function createFakeNotifications({
   let countdown = null;
 
   return {
-    requestPermission: async () => permissionRequestResult,
+    requestPermission: async () => permissionRequestResult === 'granted',
     async showCountdown({endsAt}) {
       if (permissionRequestResult === 'granted') {
         countdown = {endsAt};

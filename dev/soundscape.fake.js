@@ -26,7 +26,7 @@ export function createFakeSoundscape() {
     fadeVolume(targetVolume, durationMs) {
       fade = {targetVolume, durationMs};
     },
-    stopAllSounds() {
+    async stopAllSounds() {
       loopKey = null;
       fade = null;
     },

@@ -1,0 +1,32 @@
+import {
+  BUILT_IN_PALETTES,
+  DEFAULT_BEAT_PALETTE_ID,
+} from '../../../src/constants/palettes';
+import {PRESETS} from '../../../src/constants/presets';
+
+const getPaletteColors = paletteId =>
+  BUILT_IN_PALETTES.find(palette => palette.id === paletteId).colors;
+
+export const createBeatProgram = overrides => ({
+  mode: 'beat',
+  sceneId: null,
+  colors: getPaletteColors(DEFAULT_BEAT_PALETTE_ID),
+  pattern: 'pulse',
+  ...overrides,
+});
+
+export function createPresetProgram(presetKey, overrides) {
+  const preset = PRESETS.find(entry => entry.presetKey === presetKey);
+  return {
+    mode: 'scene',
+    sceneId: presetKey,
+    presetKey,
+    motion: preset.motion,
+    colors: getPaletteColors(preset.paletteId),
+    intensity: preset.intensity,
+    speed: 1,
+    soundscape: preset.isSoundEnabled ? preset.soundscape : null,
+    beatReactive: preset.beatReactive,
+    ...overrides,
+  };
+}

@@ -1,0 +1,103 @@
+import {createSlidingWindowLimit} from '../../utils/rateLimit';
+import {getFlashSignals} from './flashSignals';
+
+export const MAX_FLASH_COUNT = 3;
+export const FLASH_WINDOW_MS = 1000;
+
+// 10%, less a margin for floating-point error.
+const TRANSITION_THRESHOLD = 0.0999;
+
+/**
+ * Counts the transitions of one signal. A transition is a change of at least
+ * 10% against the direction of the previous one, so a flash is two of them.
+ */
+function createTransitionCounter(initialValue) {
+  const limit = createSlidingWindowLimit(2 * MAX_FLASH_COUNT, FLASH_WINDOW_MS);
+  let direction = null;
+  let minValue = initialValue;
+  let maxValue = initialValue;
+  let currentValue = initialValue;
+
+  function getTransition(value) {
+    if (direction !== 'rise' && value - minValue >= TRANSITION_THRESHOLD) {
+      return 'rise';
+    }
+    if (direction !== 'fall' && maxValue - value >= TRANSITION_THRESHOLD) {
+      return 'fall';
+    }
+    return null;
+  }
+
+  function recordChange(delta, now) {
+    currentValue += delta;
+    const transition = getTransition(currentValue);
+    if (transition) {
+      direction = transition;
+      limit.recordEvent(now);
+    }
+    minValue = transition ? currentValue : Math.min(minValue, currentValue);
+    maxValue = transition ? currentValue : Math.max(maxValue, currentValue);
+  }
+
+  const getWaitMs = (delta, now) =>
+    getTransition(currentValue + delta) ? limit.getWaitMs(now) : 0;
+
+  return {getWaitMs, recordChange};
+}
+
+/**
+ * Allows at most 3 flashes in any second, of each light and of the lights'
+ * mean. It judges the writes themselves, so no effect or delay can bypass it.
+ */
+export function createFlashLimiter() {
+  const lights = new Map();
+  const meanBrightnessCounter = createTransitionCounter(0);
+  const meanLuminanceCounter = createTransitionCounter(0);
+
+  function addLight(lightId, state) {
+    const signals = getFlashSignals(state);
+    lights.set(lightId, {
+      signals,
+      brightnessCounter: createTransitionCounter(signals.brightness),
+      luminanceCounter: createTransitionCounter(signals.luminance),
+      redCounter: createTransitionCounter(signals.saturatedRed),
+    });
+  }
+
+  function listChanges(light, signals) {
+    const brightness = signals.brightness - light.signals.brightness;
+    const luminance = signals.luminance - light.signals.luminance;
+    const saturatedRed = signals.saturatedRed - light.signals.saturatedRed;
+    return [
+      {counter: light.brightnessCounter, delta: brightness},
+      {counter: light.luminanceCounter, delta: luminance},
+      {counter: light.redCounter, delta: saturatedRed},
+      {counter: meanBrightnessCounter, delta: brightness / lights.size},
+      {counter: meanLuminanceCounter, delta: luminance / lights.size},
+    ];
+  }
+
+  /**
+   * Records the change of a light to `nextState` and returns 0, or refuses it
+   * and returns the time in ms until it is allowed.
+   */
+  function requestChange(lightId, nextState, now) {
+    const light = lights.get(lightId);
+    const signals = getFlashSignals(nextState);
+    const changes = listChanges(light, signals);
+    const waitMs = Math.max(
+      ...changes.map(({counter, delta}) => counter.getWaitMs(delta, now)),
+    );
+    if (waitMs === 0) {
+      light.signals = signals;
+      changes.forEach(({counter, delta}) => counter.recordChange(delta, now));
+    }
+    return waitMs;
+  }
+
+  return {
+    addLight,
+    removeLight: lightId => lights.delete(lightId),
+    requestChange,
+  };
+}

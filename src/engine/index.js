@@ -1,0 +1,93 @@
+import {createNanoEvents} from 'nanoevents';
+import {isShallowEqual} from '../utils/equality';
+import {createId} from '../utils/ids';
+import {createLifecycleMonitor} from './session/lifecycleMonitor';
+import {createSessionOutputs} from './session/sessionOutputs';
+import {selectStatus} from './session/sessionSelectors';
+import * as transitions from './session/sessionState';
+import {createStateStore} from './session/stateStore';
+
+export const INITIAL_STATUS = selectStatus(transitions.INITIAL_STATE);
+
+/**
+ * Creates the engine that runs sessions and previews. docs/engine.md lists its
+ * methods and events.
+ * @param {object} options.snapshotStore Has `getSnapshots()`, and the async
+ *   `saveSnapshots(snapshots)` and `deleteSnapshots(lightIds)`.
+ */
+export function createSessionEngine({services, snapshotStore}) {
+  const emitter = createNanoEvents();
+  let status = INITIAL_STATUS;
+
+  const {dispatch} = createStateStore(transitions.INITIAL_STATE, state => {
+    outputs.applyState(state);
+    publishStatus(selectStatus(state));
+  });
+  const outputs = createSessionOutputs({
+    services,
+    snapshotStore,
+    emitter,
+    dispatch,
+  });
+  const lifecycleMonitor = createLifecycleMonitor({...services, dispatch});
+  const setFields = fields => dispatch(transitions.assignFields, fields);
+
+  function publishStatus(nextStatus) {
+    if (!isShallowEqual(status, nextStatus)) {
+      status = nextStatus;
+      emitter.emit('status', status);
+    }
+  }
+
+  function startSession(program) {
+    dispatch(transitions.startSession, {
+      id: createId(),
+      program,
+      now: Date.now(),
+    });
+    lifecycleMonitor.refreshInterruption();
+  }
+
+  function stopSession({forceRestore = false} = {}) {
+    dispatch(transitions.stopSession, {forceRestore});
+    return outputs.waitUntilReleased();
+  }
+
+  function stopPreview() {
+    dispatch(transitions.stopPreview);
+    return outputs.waitUntilReleased();
+  }
+
+  function setSleepTimer(durationMs) {
+    dispatch(transitions.setSleepTimer, {durationMs, now: Date.now()});
+    if (durationMs !== null) {
+      lifecycleMonitor.runSystemDialog(outputs.requestNotificationPermission);
+    }
+  }
+
+  /** Releases every resource. It writes to no light, so stop a session first. */
+  function dispose() {
+    emitter.events = {};
+    lifecycleMonitor.dispose();
+    setFields({...transitions.INITIAL_STATE, exitAction: 'skipRestore'});
+  }
+
+  return {
+    updateSettings: changes => dispatch(transitions.updateSettings, changes),
+    updateLights: lights => setFields({lights}),
+    startSession,
+    updateProgram: changes => dispatch(transitions.updateProgram, changes),
+    stopSession,
+    setSleepTimer,
+    setKeepScreenDark: keepScreenDark => setFields({keepScreenDark}),
+    startPreview: preview => dispatch(transitions.startPreview, preview),
+    stopPreview,
+    startLevelMeter: () => setFields({isLevelMeterEnabled: true}),
+    stopLevelMeter: () => setFields({isLevelMeterEnabled: false}),
+    restoreStoredSnapshots: outputs.restoreStoredSnapshots,
+    runSystemDialog: lifecycleMonitor.runSystemDialog,
+    getStatus: () => status,
+    addListener: (eventName, listener) => emitter.on(eventName, listener),
+    dispose,
+  };
+}

@@ -1,0 +1,136 @@
+import {createRestartableTimer} from '../../utils/timers';
+import {isTimeCritical, rankBridgeWrites} from './writePriority';
+import {BRIDGE_INTERVAL_MS} from './commands';
+import {
+  dropLateBeat,
+  getRateLimitWaitMs,
+  recordWrite,
+  recordWriteFailure,
+  recordWriteSuccess,
+} from './lightChannel';
+import {getNextBackoffMs, isBackoffError} from './lightErrors';
+
+// A reservation lapses if its command is this late.
+const RESERVATION_TIMEOUT_MS = 100;
+
+/**
+ * Sends the commands of lights that share capacity: all the lights of one
+ * bridge, or one light that has no bridge.
+ */
+export function createCommandQueue({
+  isBridge,
+  lightsService,
+  requestLimiter,
+  flashLimiter,
+  onStateSent,
+}) {
+  const channels = new Set();
+  const dispatchTimer = createRestartableTimer(dispatchCommand);
+  let availableAt = 0;
+  let reservedAt = null;
+  let backoffMs = 0;
+
+  async function writeAttributes(channel, attributes) {
+    const {light} = channel;
+    let writeError = null;
+    try {
+      await requestLimiter.runRequest(light, () =>
+        lightsService.write(light.id, attributes),
+      );
+      recordWriteSuccess(channel, Date.now());
+      backoffMs = 0;
+    } catch (error) {
+      writeError = error;
+      recordWriteFailure(channel, attributes, Date.now());
+      if (isBackoffError(error)) {
+        backoffMs = getNextBackoffMs(backoffMs);
+        availableAt = Date.now() + backoffMs;
+      }
+    }
+    if (channels.has(channel)) {
+      channel.onWriteSettled(writeError);
+    }
+    dispatchCommand();
+  }
+
+  /** Starts a write and returns 0, or returns the time in ms until a retry. */
+  function attemptWrite({channel, attributes}, now) {
+    if (!requestLimiter.hasCapacity(channel.light)) {
+      return BRIDGE_INTERVAL_MS;
+    }
+    const nextState = {...channel.state, ...attributes};
+    const waitMs =
+      getRateLimitWaitMs(channel, now) ||
+      flashLimiter.requestChange(channel.light.id, nextState, now);
+    if (waitMs === 0) {
+      availableAt = isBridge ? now + BRIDGE_INTERVAL_MS : now;
+      recordWrite(channel, nextState, now);
+      onStateSent(channel.light, nextState);
+      writeAttributes(channel, attributes);
+    }
+    return waitMs;
+  }
+
+  function listPendingWrites(now) {
+    const isReserved =
+      reservedAt !== null &&
+      now > reservedAt - BRIDGE_INTERVAL_MS &&
+      now < reservedAt + RESERVATION_TIMEOUT_MS;
+    const pendingChannels = [];
+    let deferralMs = Infinity;
+    channels.forEach(channel => {
+      dropLateBeat(channel, now);
+      if (channel.changes && isReserved && !isTimeCritical(channel)) {
+        deferralMs = reservedAt + RESERVATION_TIMEOUT_MS - now;
+      } else if (channel.changes) {
+        pendingChannels.push(channel);
+      }
+    });
+    const writes = isBridge
+      ? rankBridgeWrites(pendingChannels, now)
+      : pendingChannels.map(channel => ({
+          channel,
+          attributes: channel.changes,
+        }));
+    return {writes, deferralMs};
+  }
+
+  /** Starts the most important write that the limits allow. */
+  function dispatchCommand() {
+    const now = Date.now();
+    dispatchTimer.cancel();
+    if (now < availableAt && channels.size > 0) {
+      dispatchTimer.start(availableAt - now);
+      return;
+    }
+    const {writes, deferralMs} = listPendingWrites(now);
+    let retryMs = deferralMs;
+    for (const write of writes) {
+      const waitMs = attemptWrite(write, now);
+      if (waitMs === 0) {
+        retryMs = isBridge ? BRIDGE_INTERVAL_MS : Infinity;
+        break;
+      }
+      retryMs = Math.min(retryMs, waitMs);
+    }
+    if (retryMs < Infinity) {
+      dispatchTimer.start(retryMs);
+    }
+  }
+
+  function removeChannel(channel) {
+    channels.delete(channel);
+    if (channels.size === 0) {
+      dispatchTimer.cancel();
+    }
+  }
+
+  return {
+    addChannel: channel => channels.add(channel),
+    removeChannel,
+    dispatchCommand,
+    setReservation(timeMs) {
+      reservedAt = timeMs;
+    },
+  };
+}

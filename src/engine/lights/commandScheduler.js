@@ -1,0 +1,97 @@
+import {getOrCreateValue} from '../../utils/maps';
+import {createFlashLimiter} from '../effects/flashLimiter';
+import {createCommandQueue} from './commandQueue';
+import {getCommandIntervalMs, getQueueKey} from './commands';
+import {createChannel, setCommand, updateChanges} from './lightChannel';
+
+/**
+ * Turns Commands into `lights.write` calls within the rate limits, brightness
+ * caps and flash limit. It ignores commands for lights that were not added.
+ * @param {(light, state) => void} options.onStateSent Runs for each write.
+ */
+export function createCommandScheduler({
+  lightsService,
+  requestLimiter,
+  onStateSent,
+}) {
+  const flashLimiter = createFlashLimiter();
+  const queues = new Map();
+  const routes = new Map();
+
+  const getQueue = light =>
+    getOrCreateValue(queues, getQueueKey(light), () =>
+      createCommandQueue({
+        isBridge: Boolean(light.bridgeId),
+        lightsService,
+        requestLimiter,
+        flashLimiter,
+        onStateSent,
+      }),
+    );
+
+  /** The parameters are those of `createChannel`. */
+  function addLight(light, initialState, onWriteSettled) {
+    const channel = createChannel(light, initialState, onWriteSettled);
+    const queue = getQueue(light);
+    routes.set(light.id, {channel, queue});
+    queue.addChannel(channel);
+    flashLimiter.addLight(light.id, channel.state);
+  }
+
+  function updateLight(light) {
+    const route = routes.get(light.id);
+    if (route) {
+      route.channel.light = light;
+      updateChanges(route.channel, Date.now());
+      route.queue.dispatchCommand();
+    }
+  }
+
+  /** Cancels the light's pending command. A write in flight still completes. */
+  function removeLight(lightId) {
+    const route = routes.get(lightId);
+    route?.queue.removeChannel(route.channel);
+    routes.delete(lightId);
+    flashLimiter.removeLight(lightId);
+  }
+
+  function enqueueCommands(commands) {
+    const now = Date.now();
+    const changedQueues = new Set();
+    for (const command of commands) {
+      const route = routes.get(command.lightId);
+      if (route) {
+        setCommand(route.channel, command, now);
+        changedQueues.add(route.queue);
+      }
+    }
+    changedQueues.forEach(queue => queue.dispatchCommand());
+  }
+
+  /** Keeps the lights free for a time-critical command at `timeMs`, or null. */
+  function setReservation(timeMs) {
+    queues.forEach(queue => queue.setReservation(timeMs));
+  }
+
+  function cancelCommands() {
+    routes.forEach(({channel}) => setCommand(channel, null, Date.now()));
+    setReservation(null);
+  }
+
+  /** Returns the shortest time between two commands that `light` can follow. */
+  function getMinIntervalMs(light) {
+    const responseMs = routes.get(light.id)?.channel.responseMs ?? 0;
+    return Math.max(getCommandIntervalMs(light), responseMs);
+  }
+
+  return {
+    addLight,
+    updateLight,
+    removeLight,
+    enqueueCommands,
+    cancelCommands,
+    setReservation,
+    getMinIntervalMs,
+    getSentState: lightId => routes.get(lightId)?.channel.state ?? null,
+  };
+}

@@ -1,0 +1,87 @@
+import {clamp} from '../../utils/math';
+import {getHueDifference} from '../effects/palette';
+
+const MAX_COMMANDS_PER_SECOND = 10;
+
+/** A Hue bridge drops attribute writes above 10 a second, for all its lights. */
+export const BRIDGE_INTERVAL_MS = 100;
+
+/**
+ * @typedef {object} Command The state that an effect requests for one light.
+ * @property {string} lightId
+ * @property {'ambient'|'event'|'pulseStart'|'pulseEnd'} type Sets its priority.
+ * @property {number} brightness
+ * @property {number} [hue] With `saturation`; omit both to keep the color.
+ * @property {number} [saturation]
+ */
+
+/**
+ * Returns the Command that shows an effect's `color` on `light`. Brightness is
+ * scaled to `brightnessCap`, because clipping would flatten the effect.
+ */
+export function createCommand(light, color, type = 'ambient') {
+  return {
+    lightId: light.id,
+    type,
+    brightness: (color.brightness * light.brightnessCap) / 100,
+    hue: color.hue,
+    saturation: color.saturation,
+  };
+}
+
+export function getCommandIntervalMs(light) {
+  const rate = Math.min(light.maxCommandsPerSecond, MAX_COMMANDS_PER_SECOND);
+  return Math.ceil(1000 / rate);
+}
+
+/**
+ * Returns the attributes to write to bring `light` from `state` to `command`,
+ * or null if there are none. A null attribute in `state` is unknown.
+ */
+export function getChangedAttributes(light, state, command) {
+  const target = {on: true};
+  if (light.supportsBrightness) {
+    // Many bulbs power off at brightness 0.
+    target.brightness = clamp(
+      Math.round(command.brightness),
+      1,
+      light.brightnessCap,
+    );
+  }
+  if (light.supportsColor && command.hue !== undefined) {
+    target.hue = Math.round(command.hue) % 360;
+    target.saturation = Math.round(command.saturation);
+  }
+
+  let changes = null;
+  for (const name in target) {
+    if (target[name] !== state[name]) {
+      changes ??= {};
+      changes[name] = target[name];
+    }
+  }
+  return changes;
+}
+
+/** Returns how visible the change of one attribute is, from 0 to about 100. */
+export function getChangeSize({light, state, changes}, name) {
+  if (changes[name] === undefined) {
+    return 0;
+  }
+  // A light that is off ignores every other attribute.
+  if (name === 'on') {
+    return Infinity;
+  }
+  if (state[name] === null) {
+    return 100;
+  }
+  if (name === 'hue') {
+    return (Math.abs(getHueDifference(state.hue, changes.hue)) * 100) / 180;
+  }
+  const range = name === 'brightness' ? light.brightnessCap : 100;
+  return (Math.abs(changes[name] - state[name]) * 100) / range;
+}
+
+/** Lights with the same key share their capacity. */
+export const getQueueKey = light =>
+  light.bridgeId ? `bridge:${light.bridgeId}` : `light:${light.id}`;

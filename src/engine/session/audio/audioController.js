@@ -1,0 +1,129 @@
+import {isShallowEqual} from '../../../utils/equality';
+import {createTaskQueue} from '../../../utils/taskQueue';
+import {createMicrophoneCapture} from './microphoneCapture';
+import {createSoundPlayback} from './soundPlayback';
+
+const NO_AUDIO = {
+  captureMode: null,
+  loopKey: null,
+  isFading: false,
+  isPaused: false,
+};
+
+/**
+ * Brings the audio session, the microphone and the soundscape to a target:
+ * - `captureMode`: 'required', 'optional' (only with permission) or null.
+ * - `loopKey`: the soundscape, or null. `isFading` fades it out.
+ * - `isPaused`: stops both, but keeps the audio session active, because iOS
+ *   reports a call only to an active session.
+ */
+export function createAudioController({
+  services,
+  onFrame,
+  onCaptureReset,
+  onStallChange,
+  onError,
+}) {
+  const {audioSession, microphone, soundscape} = services;
+  const enqueueTask = createTaskQueue();
+  const playback = createSoundPlayback({
+    soundscape,
+    onError: () => onError('sound_failed'),
+  });
+  const capture = createMicrophoneCapture({
+    microphone,
+    onFrame,
+    onReset: onCaptureReset,
+    onStallChange,
+    onRestartNeeded: reactivateAudio,
+    onError() {
+      if (target.captureMode === 'required') {
+        onError('microphone_failed');
+      }
+    },
+  });
+  let target = NO_AUDIO;
+  // Null when the system may have deactivated the audio session.
+  let activeCategory = 'none';
+
+  async function isCaptureAllowed(captureMode) {
+    if (captureMode !== 'optional') {
+      return captureMode === 'required';
+    }
+    return (
+      (await microphone.getPermissionStatus().catch(() => null)) === 'granted'
+    );
+  }
+
+  async function activateCategory(category) {
+    if (category === activeCategory) {
+      return;
+    }
+    activeCategory = category;
+    try {
+      await audioSession.setAudioCategory(category);
+    } catch {
+      // Capture and playback fail next, and report it.
+      activeCategory = null;
+    }
+  }
+
+  // Each change of the target enqueues this again, so a stale run just returns.
+  async function startAudio() {
+    const ownTarget = target;
+    const {captureMode, loopKey, isFading, isPaused} = ownTarget;
+    const shouldCapture = await isCaptureAllowed(captureMode);
+    const playbackCategory = loopKey ? 'playback' : 'none';
+    await activateCategory(shouldCapture ? 'record' : playbackCategory);
+    if (target !== ownTarget || isPaused) {
+      return;
+    }
+    if (loopKey && !isFading) {
+      playback.playLoop(loopKey);
+    }
+    if (shouldCapture) {
+      capture.start();
+    }
+  }
+
+  // The audio session may change only after its streams have stopped.
+  const blockQueueUntil = promise => enqueueTask(() => promise);
+
+  function reactivateAudio() {
+    activeCategory = null;
+    enqueueTask(startAudio);
+  }
+
+  /** Stops what `nextTarget` excludes at once, and starts the rest in order. */
+  function updateTarget(nextTarget) {
+    if (isShallowEqual(target, nextTarget)) {
+      return;
+    }
+    const previousTarget = target;
+    target = nextTarget;
+    if (target.isPaused || target.captureMode === null) {
+      blockQueueUntil(capture.stop());
+    }
+    if (
+      target.isPaused ||
+      !target.loopKey ||
+      (previousTarget.isFading && !target.isFading)
+    ) {
+      blockQueueUntil(playback.stopSounds());
+    } else if (target.isFading && !previousTarget.isFading) {
+      playback.fadeOut();
+    }
+    if (previousTarget.isPaused && activeCategory !== 'none') {
+      activeCategory = null;
+    }
+    enqueueTask(startAudio);
+  }
+
+  return {
+    updateTarget,
+    playSound: playback.playSound,
+    isReceivingFrames: capture.isReceivingFrames,
+    /** Resolves once the latest target has been applied. */
+    waitUntilApplied: () => enqueueTask(() => {}),
+  };
+}

@@ -1,0 +1,93 @@
+import {createRestartableTimer} from '../../../utils/timers';
+
+const STALL_TIMEOUT_MS = 2000;
+
+/**
+ * Runs the microphone and watches for frames that stop without an event.
+ * @param {() => void} options.onReset The audio clock will restart.
+ * @param {(isStalled: boolean) => void} options.onStallChange
+ * @param {() => void} options.onRestartNeeded Runs every 2 s during a stall.
+ * @param {() => void} options.onError Runs once per series of failed starts.
+ */
+export function createMicrophoneCapture({
+  microphone,
+  onFrame,
+  onReset,
+  onStallChange,
+  onRestartNeeded,
+  onError,
+}) {
+  const watchdogTimer = createRestartableTimer(checkForStall);
+  let state = 'stopped';
+  let lastActivityAt = 0;
+  let hasReportedError = false;
+  // Incremented to invalidate the frames and errors of the previous capture.
+  let captureId = 0;
+
+  /** @param {'stopped'|'starting'|'receiving'|'stalled'} nextState */
+  function setState(nextState) {
+    const wasStalled = state === 'stalled';
+    state = nextState;
+    if (wasStalled !== (state === 'stalled')) {
+      onStallChange(!wasStalled);
+    }
+  }
+
+  function checkForStall() {
+    const remainingMs = lastActivityAt + STALL_TIMEOUT_MS - Date.now();
+    watchdogTimer.start(remainingMs > 0 ? remainingMs : STALL_TIMEOUT_MS);
+    if (remainingMs <= 0) {
+      setState('stalled');
+      onRestartNeeded();
+    }
+  }
+
+  function handleFrame(frame) {
+    lastActivityAt = Date.now();
+    hasReportedError = false;
+    setState('receiving');
+    onFrame(frame);
+  }
+
+  /** Starts capture, or restarts it if it has stalled. Never rejects. */
+  async function start() {
+    if (state === 'starting' || state === 'receiving') {
+      return;
+    }
+    if (state === 'stopped') {
+      state = 'starting';
+      lastActivityAt = Date.now();
+      watchdogTimer.start(STALL_TIMEOUT_MS);
+    }
+    captureId += 1;
+    const ownCaptureId = captureId;
+    onReset();
+    try {
+      await microphone.startCapture(frame => {
+        if (captureId === ownCaptureId) {
+          handleFrame(frame);
+        }
+      });
+    } catch {
+      if (captureId === ownCaptureId && !hasReportedError) {
+        hasReportedError = true;
+        onError();
+      }
+    }
+  }
+
+  async function stop() {
+    if (state === 'stopped') {
+      return;
+    }
+    captureId += 1;
+    hasReportedError = false;
+    watchdogTimer.cancel();
+    setState('stopped');
+    onReset();
+    // A recorder that fails to stop has already been stopped by the system.
+    await microphone.stopCapture().catch(() => {});
+  }
+
+  return {start, stop, isReceivingFrames: () => state === 'receiving'};
+}

@@ -1,0 +1,48 @@
+import {createSlidingWindowLimit} from '../../utils/rateLimit';
+import {createRestartableTimer} from '../../utils/timers';
+import {FLASH_WINDOW_MS, MAX_FLASH_COUNT} from '../effects/flashLimiter';
+
+const MIN_LIGHTS_EVENT_INTERVAL_MS = 50;
+
+/** Emits the `beat` and `lights` events that animate the screen, rate limited. */
+export function createFrameEvents(emitter) {
+  const beatLimit = createSlidingWindowLimit(MAX_FLASH_COUNT, FLASH_WINDOW_MS);
+  const lightsTimer = createRestartableTimer(emitLights);
+  let changedLights = {};
+  let lightsEmittedAt = -Infinity;
+
+  function emitBeat(beat) {
+    if (beatLimit.getWaitMs(Date.now()) === 0) {
+      beatLimit.recordEvent(Date.now());
+      emitter.emit('beat', beat);
+    }
+  }
+
+  function emitLights() {
+    const lights = changedLights;
+    changedLights = {};
+    lightsEmittedAt = Date.now();
+    emitter.emit('lights', lights);
+  }
+
+  function recordLightState(light, {hue, saturation, brightness}) {
+    const hasColor = light.supportsColor && hue !== null && saturation !== null;
+    changedLights[light.id] = {
+      hue: hasColor ? hue : null,
+      saturation: hasColor ? saturation : null,
+      brightness: light.supportsBrightness ? (brightness ?? 0) : 100,
+    };
+    if (!lightsTimer.isPending()) {
+      lightsTimer.start(
+        lightsEmittedAt + MIN_LIGHTS_EVENT_INTERVAL_MS - Date.now(),
+      );
+    }
+  }
+
+  function discardLightStates() {
+    lightsTimer.cancel();
+    changedLights = {};
+  }
+
+  return {emitBeat, recordLightState, discardLightStates};
+}

@@ -1,0 +1,91 @@
+import {createRestartableTimer} from '../../utils/timers';
+import {
+  assignFields,
+  enterBackground,
+  enterForeground,
+  leaveForeground,
+  suspendSession,
+} from './sessionState';
+
+// A dialog's result arrives before the app is reported as `active` again.
+const DIALOG_CLOSE_TIMEOUT_MS = 1000;
+
+/** Turns app state changes and audio interruptions into state transitions. */
+export function createLifecycleMonitor({appLifecycle, audioSession, dispatch}) {
+  const dialogCloseTimer = createRestartableTimer(() =>
+    handleAppState(appLifecycle.getState()),
+  );
+  let openDialogCount = 0;
+  let appState = 'active';
+  let interruptionEventCount = 0;
+
+  /** Queries the call state, since its event can be late or never delivered. */
+  async function refreshInterruption() {
+    const previousEventCount = interruptionEventCount;
+    const isInterrupted = await audioSession.isInterrupted().catch(() => false);
+    // An event that arrived during the query is newer than its result.
+    if (interruptionEventCount === previousEventCount) {
+      dispatch(assignFields, {isInterrupted});
+    }
+  }
+
+  // `background` can arrive before the event of the call that caused it.
+  async function handleBackground() {
+    dispatch(leaveForeground);
+    await refreshInterruption();
+    if (appState === 'background') {
+      dispatch(enterBackground, {now: Date.now()});
+    }
+  }
+
+  function handleAppState(nextAppState) {
+    const isDialogOpen = openDialogCount > 0 || dialogCloseTimer.isPending();
+    if (nextAppState === 'active') {
+      dialogCloseTimer.cancel();
+    } else if (isDialogOpen) {
+      return;
+    }
+    appState = nextAppState;
+    if (appState === 'active') {
+      dispatch(enterForeground, {now: Date.now()});
+      refreshInterruption();
+    } else if (appState === 'inactive') {
+      dispatch(suspendSession, {now: Date.now()});
+    } else {
+      handleBackground();
+    }
+  }
+
+  /** Runs `task`, ignoring the `inactive` or `background` that its dialog causes. */
+  async function runSystemDialog(task) {
+    openDialogCount += 1;
+    try {
+      return await task();
+    } finally {
+      openDialogCount -= 1;
+      if (appLifecycle.getState() !== appState) {
+        dialogCloseTimer.start(DIALOG_CLOSE_TIMEOUT_MS);
+      }
+    }
+  }
+
+  const removeAppStateListener = appLifecycle.addChangeListener(handleAppState);
+  const removeInterruptionListener = audioSession.addInterruptionListener(
+    isInterrupted => {
+      interruptionEventCount += 1;
+      dispatch(assignFields, {isInterrupted});
+    },
+  );
+
+  function dispose() {
+    removeAppStateListener();
+    removeInterruptionListener();
+    dialogCloseTimer.cancel();
+  }
+
+  if (appLifecycle.getState() !== appState) {
+    handleAppState(appLifecycle.getState());
+  }
+
+  return {runSystemDialog, refreshInterruption, dispose};
+}

@@ -1,0 +1,79 @@
+import {getDriftColor} from '../../effects/beatLevels';
+import {createCommand} from '../../lights/commands';
+import {BEAT_TIMEOUT_MS, FRAME_INTERVAL_MS} from './timing';
+import {createPulseRenderer} from './pulseRenderer';
+
+// A detector beat has no period; its pulse is planned as if at 120 BPM.
+const DEFAULT_PERIOD_MS = 500;
+const SWELL_BEAT_COUNT = 8;
+
+/**
+ * Plays Beat Sync. Lights pulse on beats, and otherwise drift. With
+ * `reduceFlashing` they always drift, and swell once every 8 beats.
+ */
+export function startBeatPlayer({scheduler, timers, getInput, emitBeat}) {
+  const pulseRenderer = createPulseRenderer({scheduler, timers, getInput});
+  const startedAt = Date.now();
+  let lastBeat = {index: -1, timeMs: -Infinity};
+  let swell = {startedAt: -Infinity, durationMs: 1};
+
+  function getSwellLevel(now) {
+    const phase = Math.min(1, (now - swell.startedAt) / swell.durationMs);
+    return Math.sin(Math.PI * phase) ** 2;
+  }
+
+  function renderDrift() {
+    const {lights, colors, settings} = getInput();
+    const now = Date.now();
+    const isPulsing =
+      !settings.reduceFlashing && now - lastBeat.timeMs < BEAT_TIMEOUT_MS;
+    if (!isPulsing) {
+      pulseRenderer.clearPulses();
+    }
+    const commands = [];
+    lights.forEach((light, lightIndex) => {
+      if (
+        !isPulsing ||
+        !pulseRenderer.isFollowingBeats(light, lastBeat.periodMs)
+      ) {
+        const color = getDriftColor({
+          colors,
+          lightIndex,
+          timeMs: now - startedAt,
+          swell: getSwellLevel(now),
+        });
+        commands.push(createCommand(light, color));
+      }
+    });
+    scheduler.enqueueCommands(commands);
+  }
+
+  function startSwellIfDue(periodMs) {
+    const remainingMs = swell.startedAt + swell.durationMs - Date.now();
+    if (remainingMs < periodMs / 2) {
+      swell = {startedAt: Date.now(), durationMs: SWELL_BEAT_COUNT * periodMs};
+    }
+  }
+
+  function handleBeat({timeMs, periodMs, loudness}) {
+    lastBeat = {
+      index: lastBeat.index + 1,
+      timeMs,
+      periodMs: periodMs ?? DEFAULT_PERIOD_MS,
+      isPredicted: periodMs !== null,
+      loudness,
+    };
+    if (getInput().settings.reduceFlashing) {
+      startSwellIfDue(lastBeat.periodMs);
+    } else {
+      pulseRenderer.renderBeat(lastBeat);
+    }
+    timers.schedule(timeMs - Date.now(), () =>
+      emitBeat({type: 'beat', strength: 1}),
+    );
+  }
+
+  timers.repeat(FRAME_INTERVAL_MS, renderDrift);
+
+  return {handleBeat, listPauseCommands: pulseRenderer.listEndCommands};
+}

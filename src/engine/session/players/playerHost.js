@@ -1,0 +1,71 @@
+import {createTimerGroup} from '../../../utils/timers';
+import {parsePalette} from '../../effects/palette';
+import {startBeatPlayer} from './beatPlayer';
+import {
+  startBrightnessCapPlayer,
+  startLatencyTestPlayer,
+  startPalettePlayer,
+} from './previewPlayers';
+import {startScenePlayer} from './scenePlayer';
+import {startSleepFadePlayer} from './sleepFadePlayer';
+
+/**
+ * A player produces light commands over time. It schedules only through
+ * `timers`, reads the current `{program, colors, lights, settings}` from
+ * `getInput()`, and returns an object with two optional methods:
+ * `handleBeat(beat)`, and `listPauseCommands()` to end a flash in progress.
+ */
+const PLAYERS = {
+  beat: startBeatPlayer,
+  scene: startScenePlayer,
+  sleepFade: startSleepFadePlayer,
+  palette: startPalettePlayer,
+  brightnessCap: startBrightnessCapPlayer,
+  latencyTest: startLatencyTestPlayer,
+};
+
+/**
+ * Runs at most one player at a time.
+ * @param {object} playerContext Passed on to every player; has a `scheduler`.
+ */
+export function createPlayerHost(playerContext) {
+  const {scheduler} = playerContext;
+  const timers = createTimerGroup();
+  let player = {};
+  let playbackKey = null;
+  let input = null;
+
+  /**
+   * Restarts the player if `key` changed; otherwise only its input changes.
+   * @param {?{key, type, program, lights, settings}} playback Null holds the lights.
+   */
+  function updatePlayback(playback) {
+    if (playback) {
+      input = {
+        ...playback,
+        colors: parsePalette(playback.program.colors ?? []),
+      };
+    }
+    const nextKey = playback?.key ?? null;
+    if (nextKey === playbackKey) {
+      return;
+    }
+    playbackKey = nextKey;
+    timers.cancelAll();
+    scheduler.cancelCommands();
+    const pauseCommands = player.listPauseCommands?.() ?? [];
+    if (playback) {
+      player = PLAYERS[playback.type]({
+        ...playerContext,
+        timers,
+        pauseCommands,
+        getInput: () => input,
+      });
+    } else {
+      player = {};
+      scheduler.enqueueCommands(pauseCommands);
+    }
+  }
+
+  return {updatePlayback, handleBeat: beat => player.handleBeat?.(beat)};
+}

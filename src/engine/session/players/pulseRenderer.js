@@ -1,0 +1,114 @@
+import {getBaseBrightness, getPeakBrightness} from '../../effects/beatLevels';
+import {getAutoPattern, getPatternStep} from '../../effects/beatPatterns';
+import {createCommand} from '../../lights/commands';
+import {
+  createPulsePlanner,
+  EARLY_PULSE_MS,
+  getBeatResponse,
+  getMaxEarlyMs,
+} from '../../lights/pulsePlanner';
+
+const PULSE_DUTY_CYCLE = 0.4;
+const MAX_PULSE_MS = 250;
+
+/** Turns each beat into commands that start and end pulses on exact timers. */
+export function createPulseRenderer({scheduler, timers, getInput}) {
+  const planner = createPulsePlanner();
+  // The command that ends each pulse in progress, by light id.
+  const endCommands = new Map();
+  let autoPattern = null;
+
+  const getResponse = (light, periodMs) =>
+    light.supportsBrightness && scheduler.getSentState(light.id)
+      ? getBeatResponse(scheduler.getMinIntervalMs(light), periodMs)
+      : 'drift';
+
+  // The pattern covers only lights that can follow it, so no beat is lost on
+  // one that is slow, not dimmable or not responding.
+  function listPatternSteps({index: beatIndex, periodMs, loudness}) {
+    const {lights, program} = getInput();
+    autoPattern = getAutoPattern(autoPattern, beatIndex, loudness);
+    const pattern = program.pattern === 'auto' ? autoPattern : program.pattern;
+    return lights
+      .filter(light => getResponse(light, periodMs) !== 'drift')
+      .map((light, lightIndex, {length: lightCount}) => ({
+        light,
+        ...getPatternStep(pattern, {beatIndex, lightIndex, lightCount}),
+      }));
+  }
+
+  function createPulse({light, colorIndex, isEarly}, {periodMs, loudness}) {
+    const {colors, settings} = getInput();
+    const color = colors[colorIndex % colors.length];
+    const peakColor = {
+      ...color,
+      brightness: getPeakBrightness(color, loudness),
+    };
+    const baseColor = {
+      ...color,
+      brightness: getBaseBrightness(colors, settings.sensitivity),
+    };
+    const pulseMs = Math.min(periodMs * PULSE_DUTY_CYCLE, MAX_PULSE_MS);
+    const isToggle = getResponse(light, periodMs) === 'toggle';
+    return {
+      offsetMs: isEarly ? -EARLY_PULSE_MS : 0,
+      durationMs: isToggle
+        ? null
+        : Math.max(pulseMs, scheduler.getMinIntervalMs(light)),
+      // On a bridge, color writes during the pulse would delay its end.
+      startCommand: createCommand(
+        light,
+        light.bridgeId ? {brightness: peakColor.brightness} : peakColor,
+        'pulseStart',
+      ),
+      endCommand: createCommand(light, baseColor, 'pulseEnd'),
+    };
+  }
+
+  function endPulse(lightId) {
+    if (endCommands.has(lightId)) {
+      scheduler.enqueueCommands([endCommands.get(lightId)]);
+      endCommands.delete(lightId);
+    }
+  }
+
+  function startPulse({startCommand, endCommand, durationMs}) {
+    endCommands.set(endCommand.lightId, endCommand);
+    scheduler.enqueueCommands([startCommand]);
+    if (durationMs !== null) {
+      timers.schedule(durationMs, () => endPulse(endCommand.lightId));
+    }
+  }
+
+  /** @param {{index, timeMs, periodMs, loudness, isPredicted}} beat */
+  function renderBeat(beat) {
+    const {lights, settings} = getInput();
+    const sendAt = beat.timeMs - settings.latencyMs;
+    const delayMs = Math.round(sendAt - Date.now());
+    // A toggling light that the previous beat raised is lowered by this one.
+    const raisedLightIds = [...endCommands.keys()];
+
+    for (const step of planner.selectPulses(listPatternSteps(beat), {
+      beatIndex: beat.index,
+      periodMs: beat.periodMs,
+    })) {
+      if (!raisedLightIds.includes(step.light.id)) {
+        const pulse = createPulse(step, beat);
+        timers.schedule(delayMs + pulse.offsetMs, () => startPulse(pulse));
+      }
+    }
+    timers.schedule(delayMs, () => {
+      raisedLightIds.forEach(endPulse);
+      const nextSendAt = sendAt + beat.periodMs - getMaxEarlyMs(lights);
+      scheduler.setReservation(beat.isPredicted ? nextSendAt : null);
+    });
+  }
+
+  return {
+    renderBeat,
+    isFollowingBeats: (light, periodMs) =>
+      getResponse(light, periodMs) !== 'drift',
+    listEndCommands: () => [...endCommands.values()],
+    clearPulses: () => endCommands.clear(),
+  };
+}

@@ -1,0 +1,122 @@
+import {createLightController} from '../lights/lightController';
+import {createAudioAnalyzer} from './audio/audioAnalyzer';
+import {createAudioController} from './audio/audioController';
+import {createFrameEvents} from './frameEvents';
+import {createPlayerHost} from './players/playerHost';
+import {
+  selectAudioTarget,
+  selectBeatSettings,
+  selectControlledLights,
+  selectIsKeepAwakeEnabled,
+  selectPlayback,
+} from './sessionSelectors';
+import {
+  assignFields,
+  expireSleepTimer,
+  finishRestore,
+  stopSession,
+} from './sessionState';
+import {createSleepTimer} from './sleepTimer';
+
+/**
+ * Owns the engine's side effects. `applyState` brings each of them in line
+ * with a state and is idempotent, so no order of events can leak a resource.
+ */
+export function createSessionOutputs({
+  services,
+  snapshotStore,
+  emitter,
+  dispatch,
+}) {
+  const frameEvents = createFrameEvents(emitter);
+  const lightController = createLightController({
+    lightsService: services.lights,
+    snapshotStore,
+    onStateSent: frameEvents.recordLightState,
+    onUnresponsiveLightsChange: unresponsiveLightIds =>
+      dispatch(assignFields, {unresponsiveLightIds}),
+  });
+  const audioAnalyzer = createAudioAnalyzer({
+    onBeat: beat => playerHost.handleBeat(beat),
+    onLevel: level => emitter.emit('level', level),
+    onTempoChange: tempoBpm => emitter.emit('tempo', tempoBpm),
+    onAudioStateChange: audioState => dispatch(assignFields, {audioState}),
+  });
+  const audioController = createAudioController({
+    services,
+    onFrame: audioAnalyzer.processFrame,
+    onCaptureReset: audioAnalyzer.reset,
+    onStallChange: isMicrophoneStalled =>
+      dispatch(assignFields, {isMicrophoneStalled}),
+    onError: code => emitter.emit('error', {code}),
+  });
+  const playerHost = createPlayerHost({
+    scheduler: lightController.scheduler,
+    playSound: audioController.playSound,
+    emitBeat: frameEvents.emitBeat,
+    emitTestPulse: pulse => emitter.emit('testPulse', pulse),
+    emitLightLevel(level) {
+      if (!audioController.isReceivingFrames()) {
+        emitter.emit('level', level);
+      }
+    },
+    onSleepFadeEnd: () => dispatch(stopSession),
+  });
+  const sleepTimer = createSleepTimer({
+    notifications: services.notifications,
+    onExpire: () => dispatch(expireSleepTimer),
+  });
+  let isKeepAwakeEnabled = false;
+  let lightsReleased = Promise.resolve();
+
+  async function releaseLights({phase, id, exitAction}) {
+    frameEvents.discardLightStates();
+    await lightController.releaseLights(exitAction);
+    if (phase === 'restoring') {
+      dispatch(finishRestore, {id});
+    }
+  }
+
+  function applyLights(state) {
+    const lights = selectControlledLights(state);
+    if (state.phase === 'restoring' && lights) {
+      // A preview has taken over the lights, with their snapshots.
+      dispatch(finishRestore, {id: state.id});
+    }
+    if (!lights) {
+      lightsReleased = releaseLights(state);
+    } else if (state.isForeground) {
+      lightController.controlLights(lights);
+    } else {
+      lightController.suspendLights(state.exitAction);
+    }
+  }
+
+  function applyKeepAwake(state) {
+    if (isKeepAwakeEnabled !== selectIsKeepAwakeEnabled(state)) {
+      isKeepAwakeEnabled = !isKeepAwakeEnabled;
+      services.keepAwake.setKeepAwakeEnabled(isKeepAwakeEnabled);
+    }
+  }
+
+  function applyState(state) {
+    // Lights come first, so that a stopping player cannot write to released ones.
+    applyLights(state);
+    playerHost.updatePlayback(selectPlayback(state));
+    audioAnalyzer.updateSettings(selectBeatSettings(state));
+    audioController.updateTarget(selectAudioTarget(state));
+    sleepTimer.setDeadline(state.sleepEndsAt);
+    applyKeepAwake(state);
+  }
+
+  async function waitUntilReleased() {
+    await Promise.all([lightsReleased, audioController.waitUntilApplied()]);
+  }
+
+  return {
+    applyState,
+    waitUntilReleased,
+    restoreStoredSnapshots: lightController.restoreStoredSnapshots,
+    requestNotificationPermission: sleepTimer.requestNotificationPermission,
+  };
+}

@@ -1,0 +1,115 @@
+import {getMaxEarlyMs} from '../lights/pulsePlanner';
+
+const hasSession = ({phase}) => phase === 'active' || phase === 'sleepFade';
+
+const isBeatSession = state =>
+  state.phase === 'active' && state.program.mode === 'beat';
+
+function selectPauseReason(state) {
+  if (state.phase !== 'active') {
+    return null;
+  }
+  if (state.isInterrupted) {
+    return 'interruption';
+  }
+  if (state.suspendedAt !== null) {
+    return 'inactive';
+  }
+  // A beat-reactive scene falls back to timed motion instead.
+  return state.isMicrophoneStalled && isBeatSession(state)
+    ? 'microphone'
+    : null;
+}
+
+function selectSessionState(state) {
+  if (state.phase === 'active') {
+    return selectPauseReason(state) ? 'paused' : 'running';
+  }
+  return state.phase === 'sleepFade' ? 'restoring' : state.phase;
+}
+
+/** Returns the status that the engine publishes. */
+export const selectStatus = state => ({
+  id: state.id,
+  sceneId: state.program?.sceneId ?? null,
+  mode: state.program?.mode ?? null,
+  state: selectSessionState(state),
+  startedAt: state.startedAt,
+  sleepEndsAt: state.sleepEndsAt,
+  keepScreenDark: state.keepScreenDark,
+  pendingSleepDurationMs: state.pendingSleepDurationMs,
+  pauseReason: selectPauseReason(state),
+  endReason: state.endReason,
+  isSleepFading: state.phase === 'sleepFade',
+  audioState:
+    isBeatSession(state) && !selectPauseReason(state) ? state.audioState : null,
+  unresponsiveLightIds: state.unresponsiveLightIds,
+  previewType: state.preview?.type ?? null,
+});
+
+/** Returns the lights that a session or a preview needs, or null if there is neither. */
+export function selectControlledLights(state) {
+  const {preview, lights} = state;
+  if (preview?.type !== 'brightnessCap') {
+    return preview || hasSession(state) ? lights : null;
+  }
+  const {lightId, brightnessCap} = preview;
+  return lights
+    .filter(light => light.id === lightId || hasSession(state))
+    .map(light => (light.id === lightId ? {...light, brightnessCap} : light));
+}
+
+/** Returns what drives the lights now, for `updatePlayback`, or null. */
+export function selectPlayback(state) {
+  const {preview, program, settings} = state;
+  const input = {lights: selectControlledLights(state), settings};
+  if (!state.isForeground) {
+    return null;
+  }
+  if (preview) {
+    const {type} = preview;
+    return {
+      ...input,
+      key: `preview:${type}`,
+      type,
+      program: preview.program ?? preview,
+    };
+  }
+  if (state.phase === 'sleepFade') {
+    return {...input, key: 'sleepFade', type: 'sleepFade', program};
+  }
+  return selectSessionState(state) === 'running'
+    ? {...input, key: state.id, type: program.mode, program}
+    : null;
+}
+
+/** Returns the target of the audio controller. */
+export function selectAudioTarget(state) {
+  const program =
+    state.preview?.program ?? (hasSession(state) ? state.program : null);
+  const isFading = state.phase === 'sleepFade';
+  let captureMode = null;
+  if (
+    isBeatSession(state) ||
+    (state.isLevelMeterEnabled && state.isForeground)
+  ) {
+    captureMode = 'required';
+  } else if (program?.beatReactive && !isFading) {
+    captureMode = 'optional';
+  }
+  return {
+    captureMode,
+    loopKey: program?.soundscape ?? null,
+    isFading,
+    isPaused: state.isInterrupted || !state.isForeground,
+  };
+}
+
+// Auto-lock would end the session, or cut its restore short.
+export const selectIsKeepAwakeEnabled = state =>
+  hasSession(state) || state.phase === 'restoring';
+
+export function selectBeatSettings({settings, lights}) {
+  const {sensitivity, micGain, latencyMs} = settings;
+  return {sensitivity, micGain, leadMs: latencyMs + getMaxEarlyMs(lights)};
+}

@@ -1,0 +1,178 @@
+import {LATENCY_MS, MIC_GAIN, SENSITIVITY} from '../../constants/limits';
+
+const MAX_SUSPENSION_MS = 30 * 60 * 1000;
+
+/**
+ * The engine's whole state. The functions below are its pure transitions, and
+ * `sessionSelectors.js` derives the status and every output from it.
+ */
+export const INITIAL_STATE = {
+  /** @type {'idle'|'active'|'sleepFade'|'restoring'|'ended'} */
+  phase: 'idle',
+  id: null,
+  program: null,
+  startedAt: null,
+  endReason: null,
+  sleepEndsAt: null,
+  pendingSleepDurationMs: null,
+  keepScreenDark: false,
+  /** The ExitAction for the lights, set by each transition that gives them up. */
+  exitAction: 'restore',
+  preview: null,
+  isLevelMeterEnabled: false,
+  isForeground: true,
+  /** When a session outside the foreground began to wait for the user's return. */
+  suspendedAt: null,
+  isInterrupted: false,
+  isMicrophoneStalled: false,
+  audioState: 'listening',
+  lights: [],
+  unresponsiveLightIds: [],
+  settings: {
+    latencyMs: LATENCY_MS.default,
+    micGain: MIC_GAIN.default,
+    sensitivity: SENSITIVITY.default,
+    restoreOnExit: true,
+    reduceFlashing: false,
+    keepScreenDark: false,
+  },
+};
+
+export const assignFields = (state, fields) => ({...state, ...fields});
+
+export const updateSettings = (state, changes) => ({
+  ...state,
+  settings: {...state.settings, ...changes},
+});
+
+export const updateProgram = (state, changes) =>
+  state.phase === 'active'
+    ? {...state, program: {...state.program, ...changes}}
+    : state;
+
+// A preview always restores, whatever the setting.
+const getExitAction = state =>
+  state.settings.restoreOnExit || state.preview ? 'restore' : 'keepState';
+
+/** Sets the deadline of an active session, or the duration for the next one. */
+export function setSleepTimer(state, {durationMs, now}) {
+  if (state.phase !== 'active') {
+    return {...state, pendingSleepDurationMs: durationMs};
+  }
+  if (durationMs === null) {
+    return {...state, sleepEndsAt: null};
+  }
+  return {...state, sleepEndsAt: now + durationMs, keepScreenDark: true};
+}
+
+/** Starts a session. An active one is replaced, and its sleep timer carries over. */
+export function startSession(state, {id, program, now}) {
+  const isSwitch = state.phase === 'active';
+  const nextState = {
+    ...state,
+    phase: 'active',
+    id,
+    program,
+    startedAt: now,
+    endReason: null,
+    pendingSleepDurationMs: null,
+    keepScreenDark: isSwitch
+      ? state.keepScreenDark
+      : state.settings.keepScreenDark,
+    preview: null,
+    suspendedAt: state.isForeground ? null : now,
+  };
+  const durationMs = state.pendingSleepDurationMs;
+  return durationMs === null
+    ? nextState
+    : setSleepTimer(nextState, {durationMs, now});
+}
+
+const endSession = (state, endReason, exitAction) => ({
+  ...state,
+  phase: 'restoring',
+  endReason,
+  exitAction,
+  sleepEndsAt: null,
+  preview: null,
+});
+
+export function stopSession(
+  state,
+  {endReason = 'stop', forceRestore = false} = {},
+) {
+  if (state.phase === 'sleepFade') {
+    return endSession(state, 'sleep', 'powerOff');
+  }
+  if (state.phase === 'active') {
+    return endSession(
+      state,
+      endReason,
+      forceRestore ? 'restore' : getExitAction(state),
+    );
+  }
+  return stopPreview(state);
+}
+
+/** Ignores the late completion of a restore that a newer session superseded. */
+export const finishRestore = (state, {id}) =>
+  state.phase === 'restoring' && state.id === id
+    ? {...state, phase: 'ended'}
+    : state;
+
+export function expireSleepTimer(state) {
+  if (state.isForeground) {
+    return {...endSession(state, 'sleep', 'powerOff'), phase: 'sleepFade'};
+  }
+  return endSession(
+    state,
+    'sleep',
+    state.settings.restoreOnExit ? 'skipRestore' : 'keepState',
+  );
+}
+
+export function startPreview(state, preview) {
+  if (!state.isForeground) {
+    return state;
+  }
+  return {
+    ...(state.phase === 'sleepFade' ? stopSession(state) : state),
+    preview,
+  };
+}
+
+export const stopPreview = state =>
+  state.preview ? {...state, preview: null, exitAction: 'restore'} : state;
+
+/** Gives up the lights at once, because HomeKit may refuse writes a moment later. */
+export function leaveForeground(state) {
+  const nextState =
+    state.phase === 'sleepFade'
+      ? stopSession(state)
+      : {...state, exitAction: getExitAction(state)};
+  return {...nextState, isForeground: false, preview: null};
+}
+
+/** Pauses a session until the app returns: iOS `inactive`, or an answered call. */
+export const suspendSession = (state, {now}) => ({
+  ...leaveForeground(state),
+  suspendedAt: state.suspendedAt ?? now,
+});
+
+/** Completes `background` once the call state is known. */
+export const enterBackground = (state, {now}) =>
+  state.isInterrupted
+    ? suspendSession(state, {now})
+    : stopSession(state, {endReason: 'background'});
+
+export function enterForeground(state, {now}) {
+  let nextState = state;
+  if (state.phase === 'active' && state.suspendedAt !== null) {
+    if (state.sleepEndsAt !== null && now >= state.sleepEndsAt) {
+      nextState = expireSleepTimer(state);
+    } else if (now - state.suspendedAt > MAX_SUSPENSION_MS) {
+      nextState = stopSession(state, {endReason: 'background'});
+    }
+  }
+  return {...nextState, isForeground: true, suspendedAt: null};
+}
