@@ -3,6 +3,8 @@ import {clamp, interpolateLinear} from '../../utils/math';
 
 const FULL_CIRCLE_DEGREES = 360;
 const HALF_CIRCLE_DEGREES = 180;
+const RADIANS_PER_DEGREE = Math.PI / HALF_CIRCLE_DEGREES;
+const MAX_SATURATION = 100;
 
 /**
  * Converts hex colors to `{hue: 0-360, saturation: 0-100, brightness: 0-100}`.
@@ -21,15 +23,23 @@ export function getHueDifference(fromHue, toHue) {
   return (offset % FULL_CIRCLE_DEGREES) - HALF_CIRCLE_DEGREES;
 }
 
-/** Interpolates two colors along the shortest hue arc; `fraction` is 0-1. */
+/**
+ * Interpolates two colors along a straight line across the color wheel, so
+ * orange and blue meet in white, not in green. `fraction` is 0-1.
+ */
 export function mixColors(from, to, fraction) {
-  // The hue of an achromatic color is arbitrary, so the other hue is used.
-  const fromHue = from.saturation === 0 ? to.hue : from.hue;
-  const toHue = to.saturation === 0 ? fromHue : to.hue;
-  const hue = fromHue + getHueDifference(fromHue, toHue) * fraction;
+  // Cartesian coordinates on a wheel rotated to put `from` on the x axis.
+  const angle = (to.hue - from.hue) * RADIANS_PER_DEGREE;
+  const x = interpolateLinear(
+    from.saturation,
+    to.saturation * Math.cos(angle),
+    fraction,
+  );
+  const y = to.saturation * Math.sin(angle) * fraction;
+  const hue = from.hue + Math.atan2(y, x) / RADIANS_PER_DEGREE;
   return {
     hue: (hue + FULL_CIRCLE_DEGREES) % FULL_CIRCLE_DEGREES,
-    saturation: interpolateLinear(from.saturation, to.saturation, fraction),
+    saturation: Math.min(MAX_SATURATION, Math.sqrt(x * x + y * y)),
     brightness: interpolateLinear(from.brightness, to.brightness, fraction),
   };
 }

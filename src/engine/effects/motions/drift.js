@@ -1,9 +1,10 @@
-import {samplePalette, scaleBrightness} from '../palette';
+import {scaleBrightness} from '../palette';
 import {getBeatEnvelope} from '../sceneHelpers/beatEnvelope';
 import {scaleByIntensity} from '../sceneHelpers/curves';
 import {mapLights} from '../sceneHelpers/lightLayout';
+import {sampleSteppedPalette} from '../sceneHelpers/steppedGradient';
 
-const PALETTE_PERIOD_MS = 45000;
+const PALETTE_PERIOD_MS = 60000;
 const LEVEL_PERIOD_MS = 9000;
 const PALETTE_DEVIATION = 0.06;
 
@@ -22,7 +23,7 @@ export const driftMotion = {
       );
       const position = timeMs / PALETTE_PERIOD_MS + lightIndex / lightCount;
       return scaleBrightness(
-        samplePalette(colors, position + PALETTE_DEVIATION * deviation),
+        sampleSteppedPalette(colors, position + PALETTE_DEVIATION * deviation),
         meanLevel +
           depth * deviation +
           beatDepth * getBeatEnvelope(context, lightIndex),

@@ -1,5 +1,5 @@
 import {interpolateLinear} from '../../../utils/math';
-import {samplePalette, scaleBrightness} from '../palette';
+import {scaleBrightness} from '../palette';
 import {getBeatEnvelope} from '../sceneHelpers/beatEnvelope';
 import {
   getFlashEnvelope,
@@ -9,6 +9,7 @@ import {
 } from '../sceneHelpers/curves';
 import {listRecentEvents} from '../sceneHelpers/eventSchedule';
 import {mapLights, selectLightIndices} from '../sceneHelpers/lightLayout';
+import {sampleSteppedPalette} from '../sceneHelpers/steppedGradient';
 import {listTimedEvents} from '../sceneHelpers/timedEvents';
 
 const FLASH_SCHEDULE = {intervalMs: 3600, jitter: 0.55};
@@ -45,7 +46,7 @@ export const flashMotion = {
       : getTimedEnvelopes(context);
     return envelopes.map((envelope, lightIndex) =>
       scaleBrightness(
-        samplePalette(
+        sampleSteppedPalette(
           colors,
           timeMs / PALETTE_PERIOD_MS + lightIndex / colors.length,
         ),

@@ -1,8 +1,9 @@
-import {samplePalette, scaleBrightness} from '../palette';
+import {scaleBrightness} from '../palette';
 import {getBeatEnvelope} from '../sceneHelpers/beatEnvelope';
 import {scaleByIntensity} from '../sceneHelpers/curves';
 import {createFlickerSampler} from '../sceneHelpers/flickerNoise';
 import {mapLights} from '../sceneHelpers/lightLayout';
+import {sampleSteppedPalette} from '../sceneHelpers/steppedGradient';
 
 const PALETTE_PERIOD_MS = 120000;
 
@@ -16,7 +17,7 @@ export const flickerMotion = {
     const beatDepth = scaleByIntensity(context, 0.2, 0.5);
     return mapLights(context, lightIndex =>
       scaleBrightness(
-        samplePalette(
+        sampleSteppedPalette(
           colors,
           timeMs / PALETTE_PERIOD_MS + lightIndex / colors.length,
         ),

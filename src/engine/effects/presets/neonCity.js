@@ -6,8 +6,8 @@ import {listScheduledEvents} from '../sceneHelpers/eventSchedule';
 import {mapLights} from '../sceneHelpers/lightLayout';
 import {listTimedEvents} from '../sceneHelpers/timedEvents';
 
-// At speed 4 this is 2.9 steps per second.
-const STEP_SCHEDULE = {intervalMs: 1400, jitter: 0};
+// At speed 4 this is 2.3 steps per second.
+const STEP_SCHEDULE = {intervalMs: 1750, jitter: 0};
 const COLOR_HOLD_MS = {min: 6000, max: 13000};
 const REDUCED_FLASHING_CROSSFADE_MS = 1500;
 

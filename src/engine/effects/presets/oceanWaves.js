@@ -14,9 +14,9 @@ const TRAVEL_MS = 2600;
 const RIPPLE_PERIOD_MS = 5000;
 // Real time: the shortest rise when `reduceFlashing` is set.
 const REDUCED_FLASHING_RISE_MS = 1400;
-// A crest loses saturation from FOAM_HEIGHT and is white at WHITE_HEIGHT.
-const FOAM_HEIGHT = 0.58;
-const WHITE_HEIGHT = 0.84;
+const CREST_HEIGHT = 0.62;
+const CREST_COLOR_FRACTION = 0.85;
+const FOAM_COLOR = {hue: 0, saturation: 0, brightness: 100};
 
 const getSwellHeight = (context, index) =>
   0.65 + 0.35 * context.noise.getRandom('height', index);
@@ -28,19 +28,22 @@ function getRiseMs({reduceFlashing, speed}) {
 }
 
 /**
- * The water is the first color and the swell the second. The highest crests
- * pass through white to one of the other colors.
+ * The water is the first color and the swell the second. High crests take
+ * white and the remaining colors in turn.
  */
 function getWaterColor(colors, height, swellIndex) {
   const color = mixColors(colors[0], colors[1], height);
-  const foam = Math.max(0, height - FOAM_HEIGHT) / (WHITE_HEIGHT - FOAM_HEIGHT);
-  if (foam > 1 && colors.length > 2) {
-    const crestColor = colors[2 + (swellIndex % (colors.length - 2))];
-    color.hue = crestColor.hue;
-    color.saturation = crestColor.saturation;
+  if (height <= CREST_HEIGHT) {
+    return color;
   }
-  color.saturation *= Math.abs(1 - foam);
-  return color;
+  const crestColors = [FOAM_COLOR, ...colors.slice(2)];
+  const {hue, saturation} = crestColors[swellIndex % crestColors.length];
+  const fraction = (height - CREST_HEIGHT) / (1 - CREST_HEIGHT);
+  return mixColors(
+    color,
+    {...color, hue, saturation},
+    CREST_COLOR_FRACTION * fraction,
+  );
 }
 
 /** One swell at a time travels from the first light to the last. */

@@ -1,8 +1,9 @@
-import {getCosineWave, getFlashEnvelope} from './curves';
+import {easeInOut, getCosineWave, getFlashEnvelope} from './curves';
 
 const DEFAULT_PERIOD_MS = 500;
 const DECAY_PERIOD_FRACTION = 0.5;
 const SWELL_BEAT_COUNT = 8;
+const SWELL_FADE_IN_BEAT_COUNT = 4;
 
 // A bridge's 10 writes per second fit two pulses per beat at dance tempos.
 const GROUP_LIGHT_COUNT = 2;
@@ -25,9 +26,9 @@ export function getBeatEnvelope(context, lightIndex) {
   const groupCount = getBeatGroupCount(context);
   if (context.reduceFlashing) {
     const beatPosition = beat.index + Math.min(1, beat.ageMs / periodMs);
-    return getCosineWave(
-      beatPosition / SWELL_BEAT_COUNT - lightIndex / groupCount,
-    );
+    const phase = beatPosition / SWELL_BEAT_COUNT - lightIndex / groupCount;
+    const fadeIn = easeInOut(beatPosition / SWELL_FADE_IN_BEAT_COUNT);
+    return fadeIn * getCosineWave(phase);
   }
   if (lightIndex % groupCount !== beat.index % groupCount) {
     return 0;

@@ -1,19 +1,20 @@
-import {clamp} from '../../../utils/math';
-import {sampleGradient} from '../palette';
+import {sampleGradient, samplePalette} from '../palette';
 import {easeInOut} from './curves';
 
-const TRANSITION_FRACTION = 0.5;
+// Outside its transition a light shows an exact palette color and needs no
+// color writes.
+const TRANSITION_FRACTION = 0.4;
 
-/**
- * Like `sampleGradient`, but holds each color for half of its interval, so the
- * hues between distant palette colors appear only briefly.
- */
-export function sampleSteppedGradient(colors, position) {
-  const stepCount = colors.length - 1;
-  const scaledPosition = clamp(position, 0, 1) * stepCount;
-  const index = Math.floor(scaledPosition);
-  const fraction = easeInOut(
-    0.5 + (scaledPosition - index - 0.5) / TRANSITION_FRACTION,
-  );
-  return sampleGradient(colors, (index + fraction) / stepCount);
+function getSteppedPosition(position, stepCount) {
+  const index = Math.floor(position * stepCount);
+  const offset = position * stepCount - index - 0.5;
+  return (index + easeInOut(0.5 + offset / TRANSITION_FRACTION)) / stepCount;
 }
+
+/** Like `sampleGradient`, but holds each color between transitions. */
+export const sampleSteppedGradient = (colors, position) =>
+  sampleGradient(colors, getSteppedPosition(position, colors.length - 1));
+
+/** Like `samplePalette`, but holds each color between transitions. */
+export const sampleSteppedPalette = (colors, position) =>
+  samplePalette(colors, getSteppedPosition(position, colors.length));

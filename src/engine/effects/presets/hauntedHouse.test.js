@@ -1,0 +1,42 @@
+import {
+  listDifferences,
+  recordScene,
+} from '../../../../dev/testing/sceneRecording';
+
+const {events, getFrame, getBrightnessSeries} = recordScene('haunted-house');
+const [falter, shadow] = events;
+
+test('shows green beside violet', () => {
+  const hues = getFrame(0).map(state => state.hue);
+
+  expect(Math.min(...hues)).toBeLessThan(145);
+  expect(Math.max(...hues)).toBeGreaterThan(260);
+});
+
+test('makes exactly one light falter', () => {
+  const countDrops = series =>
+    listDifferences(series).filter(step => step < -10).length;
+
+  const dropCounts = getBrightnessSeries(
+    falter.timeMs,
+    falter.timeMs + 2500,
+  ).map(countDrops);
+
+  expect(dropCounts.filter(count => count > 0)).toHaveLength(1);
+  expect(Math.max(...dropCounts)).toBeGreaterThanOrEqual(3);
+});
+
+test('plays a creak with a falter', () => {
+  expect(falter.sounds[0].soundKey).toMatch(/^creak_/);
+});
+
+test('moves a shadow across the lights in order', () => {
+  const darkestIndices = getBrightnessSeries(
+    shadow.timeMs,
+    shadow.timeMs + 4000,
+  ).map(series => series.indexOf(Math.min(...series)));
+
+  const directions = new Set(listDifferences(darkestIndices).map(Math.sign));
+
+  expect([...directions].map(Math.abs)).toEqual([1]);
+});
