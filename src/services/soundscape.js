@@ -38,22 +38,15 @@ function startTrack({audioContext, masterFader}, soundscapeKey, buffers) {
   return {fader, buffers, loopSources};
 }
 
-function closeAfterFade(audioContext, loopSource) {
-  const closeContext = () => {
-    if (audioContext.state !== 'closed') {
-      // The context is already silent, so a failed close needs no recovery.
-      audioContext.close().catch(() => {});
+function waitForStopFade(loopSource) {
+  return new Promise(resolve => {
+    setTimeout(resolve, CLOSE_DELAY_MS);
+    if (loopSource) {
+      // Android suspends timers in the background, but react-native-audio-api
+      // still delivers this event.
+      loopSource.onEnded = resolve;
     }
-  };
-  const timeoutId = setTimeout(closeContext, CLOSE_DELAY_MS);
-  if (loopSource) {
-    // Android suspends timers in the background but delivers this native event.
-    loopSource.onEnded = () => {
-      loopSource.onEnded = null;
-      clearTimeout(timeoutId);
-      closeContext();
-    };
-  }
+  });
 }
 
 /**
@@ -104,18 +97,25 @@ export function createSoundscapeService({createAudioContext, loadAudioBuffer}) {
     track = null;
   }
 
-  /** Stops every sound, cancels loads in flight and resets the volume. */
-  function stopAllSounds() {
+  /**
+   * Stops every sound, cancels loads in flight and resets the volume. Resolves
+   * when the audio context is closed; never rejects.
+   */
+  async function stopAllSounds() {
     latestRequestId += 1;
     masterVolume = FULL_VOLUME;
     if (!output) {
       return;
     }
-    // The master fade also covers a previous track that is still fading out.
-    output.masterFader.rampVolume(0, STOP_FADE_MS);
-    closeAfterFade(output.audioContext, track?.loopSources[0]);
-    stopTrack(STOP_FADE_MS);
+    const {audioContext, masterFader} = output;
+    const loopSource = track?.loopSources[0];
     output = null;
+    // The master fade also covers a previous track that is still fading out.
+    masterFader.rampVolume(0, STOP_FADE_MS);
+    stopTrack(STOP_FADE_MS);
+    await waitForStopFade(loopSource);
+    // The context is already silent, so a failed close needs no recovery.
+    await audioContext.close().catch(() => {});
   }
 
   /**

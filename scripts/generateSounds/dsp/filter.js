@@ -3,6 +3,18 @@ import {toSampleCount, toSeconds} from './signal';
 
 const WARM_UP_SECONDS = 0.5;
 
+const toIntegratorGain = cutoffHz =>
+  Math.tan((Math.PI * cutoffHz) / SOUND_SAMPLE_RATE);
+
+/** Returns `sampleIndex => gain` for a constant or time-varying cutoff. */
+function createIntegratorGain(cutoffHz) {
+  if (typeof cutoffHz === 'function') {
+    return sampleIndex => toIntegratorGain(cutoffHz(toSeconds(sampleIndex)));
+  }
+  const gain = toIntegratorGain(cutoffHz);
+  return () => gain;
+}
+
 /**
  * Second-order state-variable filter with trapezoidal integration, which is
  * stable under cutoff modulation. It first runs over the end of `signal`, so
@@ -16,8 +28,7 @@ export function applyFilter(
   quality,
   {low = 0, band = 0, high = 0},
 ) {
-  const getCutoffHz =
-    typeof cutoffHz === 'function' ? cutoffHz : () => cutoffHz;
+  const getGain = createIntegratorGain(cutoffHz);
   const {length} = signal;
   const output = new Float32Array(length);
   const damping = 1 / quality;
@@ -29,9 +40,7 @@ export function applyFilter(
     step++
   ) {
     const index = (step + length) % length;
-    const gain = Math.tan(
-      (Math.PI * getCutoffHz(toSeconds(index))) / SOUND_SAMPLE_RATE,
-    );
+    const gain = getGain(index);
     const highPass =
       (signal[index] - (damping + gain) * bandState - lowState) /
       (1 + gain * (damping + gain));
