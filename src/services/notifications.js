@@ -33,7 +33,6 @@ async function displayCountdown(endsAt) {
       visibility: AndroidVisibility.PUBLIC,
       pressAction: {id: 'default'},
       autoCancel: false,
-      ongoing: true,
       showChronometer: true,
       chronometerDirection: 'down',
       timestamp: endsAt,
