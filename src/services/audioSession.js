@@ -1,13 +1,9 @@
 import {createNanoEvents} from 'nanoevents';
-import {
-  AppState,
-  NativeEventEmitter,
-  NativeModules,
-  Platform,
-} from 'react-native';
+import {AppState, NativeModules, Platform} from 'react-native';
 import {AudioManager} from 'react-native-audio-api';
 
 import {createTaskQueue} from '../utils/taskQueue';
+import {addNativeListener} from './nativeEvents';
 
 // mixWithOthers keeps other apps' music playing. allowBluetoothHFP is omitted
 // because it switches Bluetooth speakers to call quality.
@@ -98,16 +94,13 @@ function createIosAudioSession() {
 // pauses other apps' music, so calls are detected from the audio mode instead.
 function createAndroidAudioSession() {
   const {EmberbeatCallState} = NativeModules;
-  const emitter = new NativeEventEmitter(EmberbeatCallState);
 
   return {
     // Android has no session categories: streams mix unless one takes focus.
     setAudioCategory: async () => {},
     isInterrupted: () => EmberbeatCallState.isInCall(),
-    addInterruptionListener(listener) {
-      const subscription = emitter.addListener('callStateChanged', listener);
-      return () => subscription.remove();
-    },
+    addInterruptionListener: listener =>
+      addNativeListener(EmberbeatCallState, 'callStateChanged', listener),
   };
 }
 
