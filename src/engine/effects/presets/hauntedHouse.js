@@ -36,12 +36,34 @@ const FALTER_PATTERNS = [
 ];
 const FALTER_STEP_MS = 200;
 const FALTER_RECOVERY_MS = 900;
+// Scene time: the background holds from shortly before a falter until after it.
+const HOLD_LEAD_MS = 2000;
+const HOLD_MS = 4400;
 
 const SHADOW_TRAVEL_MS = 3000;
 const SHADOW_ATTACK_MS = 700;
 const SHADOW_RELEASE_MS = 1300;
 
 const isFalter = index => index % 2 === 0;
+
+/**
+ * Returns scene time less the holds so far. While the background holds, the
+ * faltering light has all of a bridge's write capacity.
+ */
+function getBackgroundTimeMs(context) {
+  const leadTimeMs = context.timeMs + HOLD_LEAD_MS;
+  const fromMs = leadTimeMs - 3 * EVENT_SCHEDULE.intervalMs;
+  const falter = listScheduledEvents(
+    context,
+    EVENT_SCHEDULE,
+    fromMs,
+    leadTimeMs,
+  )
+    .filter(({index}) => isFalter(index))
+    .pop();
+  const currentHoldMs = Math.min(HOLD_MS, leadTimeMs - falter.timeMs);
+  return leadTimeMs - (falter.index / 2) * HOLD_MS - currentHoldMs;
+}
 
 function getFalterMultiplier(context, {index, ageMs}, lightIndex) {
   if (lightIndex !== selectLightIndex(context, index)) {
@@ -75,7 +97,8 @@ function getShadowMultiplier(context, {index, ageMs}, lightIndex) {
 /** Slow color changes; one light falters, then a shadow crosses the room. */
 export const hauntedHouseEffect = {
   renderLights(context) {
-    const {noise, timeMs, colors, speed} = context;
+    const {noise, colors, speed} = context;
+    const timeMs = getBackgroundTimeMs(context);
     const meanLevel = scaleByIntensity(context, 0.28, 0.46);
     const eventDepth = scaleByIntensity(context, 0.65, 0.98);
     const events = listRecentEvents(

@@ -1,4 +1,5 @@
 import {
+  getRange,
   listDifferences,
   recordScene,
 } from '../../../../dev/testing/sceneRecording';
@@ -24,6 +25,14 @@ test('makes exactly one light falter', () => {
 
   expect(dropCounts.filter(count => count > 0)).toHaveLength(1);
   expect(Math.max(...dropCounts)).toBeGreaterThanOrEqual(3);
+});
+
+test('holds the other lights constant during a falter', () => {
+  const {timeMs} = events.findLast(event => event.type === 'falter');
+
+  const ranges = getBrightnessSeries(timeMs, timeMs + 2000).map(getRange);
+
+  expect(ranges.filter(range => range > 0.001)).toHaveLength(1);
 });
 
 test('plays a creak with a falter', () => {

@@ -21,9 +21,13 @@ import {mapLights, selectLightIndices} from '../sceneHelpers/lightLayout';
 const STRIKE_SCHEDULE = {intervalMs: 7500, jitter: 0.7};
 const CLOUD_PERIOD_MS = 9000;
 const MAX_STRIKE_LIGHT_COUNT = 3;
+// One bridge write apart, so that a stroke reaches each of its lights.
+const STROKE_TRAVEL_MS_PER_LIGHT = 100;
+const MAX_STRIKE_MS =
+  SLOW_SWELL_MS + MAX_STRIKE_LIGHT_COUNT * STROKE_TRAVEL_MS_PER_LIGHT;
 const STROKE_DECAY_MS = 180;
 const LAST_STROKE_DECAY_MS = 600;
-const RETURN_STROKE_DELAY_MS = 400;
+const RETURN_STROKE_DELAY_MS = 500;
 // At higher speeds, two strikes with return strokes can fit in one second.
 const RETURN_STROKE_MAX_SPEED = 2;
 const LIGHTNING_SATURATION_SCALE = 0.6;
@@ -75,7 +79,7 @@ export const stormEffect = {
     const colors = sortByLightness(context.colors);
     const lightStates = renderClouds(context, colors);
 
-    const strikes = listRecentEvents(context, STRIKE_SCHEDULE, SLOW_SWELL_MS);
+    const strikes = listRecentEvents(context, STRIKE_SCHEDULE, MAX_STRIKE_MS);
     for (const {index, ageMs} of strikes) {
       const {distance, strength, isNear} = describeStrike(context, index);
       const lightningColor = sampleGradient(colors, 0.9 - 0.35 * distance);
@@ -86,7 +90,7 @@ export const stormEffect = {
         (lightIndex, order) => {
           const envelope = getStrikeEnvelope(
             context,
-            ageMs,
+            ageMs - order * STROKE_TRAVEL_MS_PER_LIGHT,
             isNear && order === 0,
           );
           lightStates[lightIndex] = mixColors(

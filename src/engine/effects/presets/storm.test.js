@@ -1,7 +1,7 @@
 import {recordScene} from '../../../../dev/testing/sceneRecording';
 import {SPEED} from '../../../constants/limits';
 
-const {events, getFrame, getBrightnessValues} = recordScene('storm', {
+const {events, getFrame, getBrightnessSeries} = recordScene('storm', {
   lightCount: 12,
   durationMs: 300000,
 });
@@ -21,7 +21,9 @@ test('is dim blue before each strike', () => {
 test('strikes one to three lights', () => {
   const lightCounts = events.map(
     ({timeMs}) =>
-      getBrightnessValues(timeMs).filter(value => value > 40).length,
+      getBrightnessSeries(timeMs, timeMs + 300).filter(
+        series => Math.max(...series) > 40,
+      ).length,
   );
 
   expect(new Set(lightCounts)).toEqual(new Set([1, 2, 3]));
