@@ -5,8 +5,6 @@ import {applyCommand, splitCommand} from './lights/bulb';
 
 export {createLight} from './lights/bulb';
 
-const NATIVE_TIMEOUT_MS = 2000;
-
 const createError = (code, id) =>
   Object.assign(new Error(`Call to light ${id} failed: ${code}`), {code});
 
@@ -28,6 +26,7 @@ const waitMs = delayMs => new Promise(resolve => runAfter(delayMs, resolve));
  * @param {number} options.ackLatencyMs Time until `read` or `write` resolves.
  * @param {number} options.visibleLatencyMs Time until a write is visible.
  * @param {number} options.jitterMs Seeded ± variation of `visibleLatencyMs`.
+ * @param {number} options.timeoutMs Time until a `timeout` error rejects.
  * @param {'delivery'|'receipt'} options.bridgeAck When a bridge acknowledges.
  * @param {number} options.maxBridgeRequestCount A bridge rejects concurrent
  *   requests above this count as `busy`.
@@ -42,6 +41,7 @@ export function createFakeLights({
   visibleLatencyMs = 0,
   jitterMs = 0,
   seed = 1,
+  timeoutMs = 2000,
   bridgeAck = 'delivery',
   maxBridgeRequestCount = Infinity,
   appLifecycle = null,
@@ -90,7 +90,7 @@ export function createFakeLights({
     }
     const {errorCode} = bulb;
     if (errorCode) {
-      await waitMs(errorCode === 'timeout' ? NATIVE_TIMEOUT_MS : ackLatencyMs);
+      await waitMs(errorCode === 'timeout' ? timeoutMs : ackLatencyMs);
       throw createError(errorCode, id);
     }
     const bridge = getBridge(bulb.light);

@@ -1,4 +1,3 @@
-const GAMMA = 2.2;
 const SATURATED_RED_RATIO = 0.8;
 
 // Offsets of the red, green and blue channels in the HSV to RGB formula.
@@ -6,10 +5,14 @@ const RED_OFFSET = 5;
 const GREEN_OFFSET = 3;
 const BLUE_OFFSET = 1;
 
+// The inverse of the sRGB transfer function.
+const linearizeChannel = value =>
+  value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4;
+
 function getLinearChannel(offset, hue, saturation) {
   const sector = (offset + hue / 60) % 6;
   const attenuation = Math.max(0, Math.min(sector, 4 - sector, 1));
-  return (1 - (saturation / 100) * attenuation) ** GAMMA;
+  return linearizeChannel(1 - (saturation / 100) * attenuation);
 }
 
 /**

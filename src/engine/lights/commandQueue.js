@@ -2,7 +2,7 @@ import {createRestartableTimer} from '../../utils/timers';
 import {isTimeCritical, rankBridgeWrites} from './writePriority';
 import {BRIDGE_INTERVAL_MS} from './commands';
 import {
-  dropLateBeat,
+  dropPulse,
   getRateLimitWaitMs,
   recordWrite,
   recordWriteFailure,
@@ -10,6 +10,10 @@ import {
 } from './lightChannel';
 import {getNextBackoffMs, isBackoffError} from './lightErrors';
 
+const MAX_PULSE_DELAY_MS = 250;
+// Near 180 BPM, a pulse that waits for the flash limit would make every third
+// pulse after it just as late.
+const MAX_PULSE_FLASH_WAIT_MS = 40;
 // A reservation lapses if its command is this late.
 const RESERVATION_TIMEOUT_MS = 100;
 
@@ -58,17 +62,25 @@ export function createCommandQueue({
     if (!requestLimiter.hasCapacity(channel.light)) {
       return BRIDGE_INTERVAL_MS;
     }
+    const rateLimitWaitMs = getRateLimitWaitMs(channel, now);
+    if (rateLimitWaitMs > 0) {
+      return rateLimitWaitMs;
+    }
     const nextState = {...channel.state, ...attributes};
-    const waitMs =
-      getRateLimitWaitMs(channel, now) ||
-      flashLimiter.requestChange(channel.light.id, nextState, now);
-    if (waitMs === 0) {
+    const flashWaitMs = flashLimiter.requestChange(
+      channel.light.id,
+      nextState,
+      now,
+    );
+    if (flashWaitMs === 0) {
       availableAt = isBridge ? now + BRIDGE_INTERVAL_MS : now;
       recordWrite(channel, nextState, now);
       onStateSent(channel.light, nextState);
       writeAttributes(channel, attributes);
+    } else if (flashWaitMs > MAX_PULSE_FLASH_WAIT_MS) {
+      dropPulse(channel, now);
     }
-    return waitMs;
+    return flashWaitMs;
   }
 
   function listPendingWrites(now) {
@@ -79,7 +91,9 @@ export function createCommandQueue({
     const pendingChannels = [];
     let deferralMs = Infinity;
     channels.forEach(channel => {
-      dropLateBeat(channel, now);
+      if (now - channel.enqueuedAt > MAX_PULSE_DELAY_MS) {
+        dropPulse(channel, now);
+      }
       if (channel.changes && isReserved && !isTimeCritical(channel)) {
         deferralMs = reservedAt + RESERVATION_TIMEOUT_MS - now;
       } else if (channel.changes) {

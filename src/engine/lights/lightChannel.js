@@ -1,7 +1,6 @@
 import {interpolateLinear} from '../../utils/math';
 import {getChangedAttributes, getCommandIntervalMs} from './commands';
 
-const MAX_BEAT_DELAY_MS = 250;
 const RESPONSE_SMOOTHING = 0.3;
 
 /**
@@ -47,9 +46,9 @@ export function setCommand(channel, command, now) {
   updateChanges(channel, now);
 }
 
-export function dropLateBeat(channel, now) {
-  const isLate = now - channel.enqueuedAt > MAX_BEAT_DELAY_MS;
-  if (isLate && channel.command?.type === 'pulseStart') {
+/** Cancels the pending command if it starts a pulse. */
+export function dropPulse(channel, now) {
+  if (channel.command?.type === 'pulseStart') {
     setCommand(channel, null, now);
   }
 }

@@ -2,6 +2,7 @@ import {createRestartableTimer} from '../../utils/timers';
 import {getNextBackoffMs, isBackoffError} from './lightErrors';
 
 const MAX_FAILURE_COUNT = 3;
+const REQUEST_TIMEOUT_MS = 2000;
 const PROBE_INTERVAL_MS = 10000;
 
 /**
@@ -15,10 +16,12 @@ export function openLightConnection({
   light,
   scheduler,
   snapshotManager,
+  requestLimiter,
   enqueueProbe,
   onResponsivenessChange,
 }) {
   const retryTimer = createRestartableTimer(connectLight);
+  const timeoutTimer = createRestartableTimer(checkForTimeout);
   let isResponding = true;
   let failureCount = 0;
   let backoffMs = 0;
@@ -28,6 +31,7 @@ export function openLightConnection({
   function disconnectLight() {
     attemptId += 1;
     retryTimer.cancel();
+    timeoutTimer.cancel();
     scheduler.removeLight(light.id);
   }
 
@@ -55,6 +59,17 @@ export function openLightConnection({
     }
   }
 
+  // A native call can take much longer than 2 s to time out by itself.
+  function checkForTimeout() {
+    timeoutTimer.start(REQUEST_TIMEOUT_MS);
+    if (
+      isResponding &&
+      requestLimiter.getRequestAgeMs(light) >= REQUEST_TIMEOUT_MS
+    ) {
+      recordResult({code: 'timeout'});
+    }
+  }
+
   function handleConnectSuccess(state) {
     failureCount = 0;
     backoffMs = 0;
@@ -70,6 +85,7 @@ export function openLightConnection({
 
   async function connectLight() {
     disconnectLight();
+    timeoutTimer.start(REQUEST_TIMEOUT_MS);
     const ownAttemptId = attemptId;
     const isCanceled = () => attemptId !== ownAttemptId;
     const takeSnapshot = () => snapshotManager.takeSnapshot(light, isCanceled);

@@ -49,15 +49,12 @@ export function createLightController({
     }
   }
 
-  function startRelease(light, options) {
-    const release = snapshotManager.releaseLight(light, {
+  const startRelease = (light, options) =>
+    snapshotManager.releaseLight(light, {
       ...options,
       // A light that is controlled again keeps its snapshot instead.
       isCanceled: () => connections.has(light.id),
     });
-    pendingReleases.add(release);
-    return release.finally(() => pendingReleases.delete(release));
-  }
 
   function closeConnection(connection, {exitAction, keepSnapshot = false}) {
     const light = connection.getLight();
@@ -69,11 +66,16 @@ export function createLightController({
     }
     // A suspended light has had its restore attempts already.
     const isRepeatedRestore = wasSuspended && exitAction === 'restore';
-    startRelease(light, {
+    const release = startRelease(light, {
       exitAction: isRepeatedRestore ? 'skipRestore' : exitAction,
       keepSnapshot,
       canRetry: connection.isResponding(),
     });
+    // A session does not wait for the timeout of a light that is not responding.
+    if (connection.isResponding()) {
+      pendingReleases.add(release);
+      release.then(() => pendingReleases.delete(release));
+    }
     reportUnresponsiveLights();
   }
 
@@ -85,6 +87,7 @@ export function createLightController({
         light,
         scheduler,
         snapshotManager,
+        requestLimiter,
         enqueueProbe: getOrCreateValue(
           probeQueues,
           getQueueKey(light),

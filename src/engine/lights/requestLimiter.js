@@ -5,14 +5,14 @@ const MAX_BRIDGE_REQUEST_COUNT = 4;
  * bridge. It is driven by completions, so it works while timers are suspended.
  */
 export function createRequestLimiter() {
-  const busyLightIds = new Set();
+  const startTimesByLightId = new Map();
   const bridgeRequestCounts = new Map();
   let waitingRequests = [];
 
   const getRequestCount = bridgeId => bridgeRequestCounts.get(bridgeId) ?? 0;
 
   const hasCapacity = light =>
-    !busyLightIds.has(light.id) &&
+    !startTimesByLightId.has(light.id) &&
     (!light.bridgeId ||
       getRequestCount(light.bridgeId) < MAX_BRIDGE_REQUEST_COUNT);
 
@@ -29,12 +29,12 @@ export function createRequestLimiter() {
   }
 
   async function startRequest({id, bridgeId}, task) {
-    busyLightIds.add(id);
+    startTimesByLightId.set(id, Date.now());
     bridgeRequestCounts.set(bridgeId, getRequestCount(bridgeId) + 1);
     try {
       return await task();
     } finally {
-      busyLightIds.delete(id);
+      startTimesByLightId.delete(id);
       bridgeRequestCounts.set(bridgeId, getRequestCount(bridgeId) - 1);
       startWaitingRequests();
     }
@@ -48,5 +48,9 @@ export function createRequestLimiter() {
     return new Promise(resolve => waitingRequests.push({light, task, resolve}));
   }
 
-  return {hasCapacity, runRequest};
+  /** Returns the age in ms of the light's request in flight, or 0 without one. */
+  const getRequestAgeMs = light =>
+    Date.now() - (startTimesByLightId.get(light.id) ?? Date.now());
+
+  return {hasCapacity, runRequest, getRequestAgeMs};
 }

@@ -1,0 +1,108 @@
+import {createLightController} from '../../../src/engine/lights/lightController';
+import {getMaxEarlyMs} from '../../../src/engine/lights/pulsePlanner';
+import {createPlayerHost} from '../../../src/engine/session/players/playerHost';
+import {INITIAL_STATE} from '../../../src/engine/session/sessionState';
+import {createFakeLights} from '../../lights.fake';
+import {createFakeSnapshotStore} from '../../snapshotstore.fake';
+import {createLights, recordRises, recordWrites} from './testEngine';
+import {advanceTime} from './testSession';
+
+/** Creates a light controller on fakes. Further options go to `createFakeLights`. */
+export function createTestController({
+  lights = createLights(1),
+  brightnessCap = 100,
+  snapshotStore = createFakeSnapshotStore(),
+  ...lightOptions
+} = {}) {
+  const lightsService = createFakeLights({lights, ...lightOptions});
+  let unresponsiveLightIds = [];
+  const controller = createLightController({
+    lightsService,
+    snapshotStore,
+    onStateSent: () => {},
+    onUnresponsiveLightsChange(lightIds) {
+      unresponsiveLightIds = lightIds;
+    },
+  });
+  const enabledLights = lightsService
+    .getLights()
+    .map(light => ({brightnessCap, ...light}));
+  const enqueueCommands = getCommand =>
+    controller.scheduler.enqueueCommands(
+      enabledLights.map(({id}, index) => ({
+        lightId: id,
+        type: 'ambient',
+        ...getCommand(index),
+      })),
+    );
+
+  return {
+    controller,
+    lights: lightsService,
+    enabledLights,
+    snapshotStore,
+    writes: recordWrites(lightsService),
+    enqueueCommands,
+    enqueueForAll: command => enqueueCommands(() => command),
+    getUnresponsiveLightIds: () => unresponsiveLightIds,
+  };
+}
+
+/** Like `createTestController`, after the snapshots have been taken. */
+export async function connectTestLights(options) {
+  const context = createTestController(options);
+  context.controller.controlLights(context.enabledLights);
+  await advanceTime(1000);
+  return context;
+}
+
+/** Plays `program` with beats supplied by the test, so that no audio is analyzed. */
+export async function startTestPlayer({
+  program,
+  settings: settingOverrides,
+  ...options
+}) {
+  const context = await connectTestLights(options);
+  const settings = {
+    ...INITIAL_STATE.settings,
+    latencyMs: 0,
+    ...settingOverrides,
+  };
+  const host = createPlayerHost({
+    scheduler: context.controller.scheduler,
+    emitBeat: () => {},
+    emitLightLevel: () => {},
+    playSound: () => {},
+  });
+  host.updatePlayback({
+    key: 'test',
+    type: program.mode,
+    program,
+    lights: context.enabledLights,
+    settings,
+  });
+  await advanceTime(1200);
+
+  /** Supplies predicted beats, and returns the times at which they are audible. */
+  async function playBeats(beatCount, {tempoBpm = 120, loudness = 0.5} = {}) {
+    const periodMs = 60000 / tempoBpm;
+    const leadMs = settings.latencyMs + getMaxEarlyMs(context.enabledLights);
+    const startedAt = Date.now();
+    const beatTimesMs = [];
+    for (let count = 1; count <= beatCount; count += 1) {
+      beatTimesMs.push(Date.now() + leadMs);
+      host.handleBeat({timeMs: Date.now() + leadMs, periodMs, loudness});
+      await advanceTime(startedAt + Math.round(count * periodMs) - Date.now());
+    }
+    return beatTimesMs;
+  }
+
+  return {
+    ...context,
+    playBeats,
+    allWrites: context.writes,
+    // These two exclude the lead-in, in which the lights reach the effect.
+    writes: recordWrites(context.lights),
+    rises: recordRises(context.lights),
+  };
+}

@@ -1,0 +1,76 @@
+import {createBeatProgram, createPresetProgram} from './programs';
+import {createTestEngine, getMusicSignal, recordWrites} from './testEngine';
+
+export const advanceTime = durationMs =>
+  jest.advanceTimersByTimeAsync(durationMs);
+
+/** Gives each test a clock with no timers, at a fixed time that seeds the scenes. */
+export function resetClockBeforeEach() {
+  beforeEach(() => jest.useFakeTimers({now: Date.UTC(2027, 0, 1)}));
+}
+
+/** Starts `program`, by default Campfire, and lets it run for one second. */
+export async function startTestSession({
+  program = createPresetProgram('campfire'),
+  settings = {},
+  ...options
+} = {}) {
+  const context = createTestEngine(options);
+  context.engine.updateSettings(settings);
+  context.engine.startSession(program);
+  await advanceTime(1000);
+  return context;
+}
+
+/** Starts Beat Sync, and lets it listen to music at 120 BPM for 8 seconds. */
+export async function startBeatSession(options) {
+  const context = await startTestSession({
+    program: createBeatProgram(),
+    ...options,
+  });
+  context.microphone.setSignal(getMusicSignal());
+  await advanceTime(8000);
+  return context;
+}
+
+export const getStoredLightIds = ({snapshotStore}) =>
+  Object.keys(snapshotStore.getSnapshots());
+
+export const NO_RESOURCES = {
+  isCapturing: false,
+  loopKey: null,
+  audioCategory: 'none',
+  isKeepAwakeEnabled: false,
+  countdown: null,
+  timerCount: 0,
+};
+
+/** Returns what the engine holds, for comparison with NO_RESOURCES. */
+export const getHeldResources = context => ({
+  isCapturing: context.microphone.isCapturing(),
+  loopKey: context.soundscape.getLoopKey(),
+  audioCategory: context.audioSession.getAudioCategory(),
+  isKeepAwakeEnabled: context.keepAwake.isEnabled(),
+  countdown: context.notifications.getCountdown(),
+  timerCount: jest.getTimerCount(),
+});
+
+/**
+ * Leaves the app for a call, during which no timer runs and no end-of-call
+ * event arrives. Returns the writes made after the return.
+ */
+export async function simulateAnsweredCall(
+  {audioSession, appLifecycle, lights},
+  durationMs,
+) {
+  audioSession.setInterrupted(true);
+  appLifecycle.setState('background');
+  await advanceTime(0);
+  jest.setSystemTime(Date.now() + durationMs);
+
+  const writes = recordWrites(lights);
+  audioSession.setInterrupted(false, {emitEvent: false});
+  appLifecycle.setState('active');
+  await advanceTime(1000);
+  return writes;
+}

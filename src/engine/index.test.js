@@ -1,0 +1,142 @@
+import {createLight} from '../../dev/lights.fake';
+import {
+  createBeatProgram,
+  createPresetProgram,
+} from '../../dev/testing/engine/programs';
+import {
+  createTestEngine,
+  recordEvents,
+} from '../../dev/testing/engine/testEngine';
+import {
+  advanceTime,
+  getHeldResources,
+  getStoredLightIds,
+  NO_RESOURCES,
+  resetClockBeforeEach,
+  startTestSession,
+} from '../../dev/testing/engine/testSession';
+import {INITIAL_STATUS} from '.';
+
+resetClockBeforeEach();
+
+test('is idle before the first session', () => {
+  const context = createTestEngine();
+
+  expect(context.engine.getStatus()).toEqual({
+    ...INITIAL_STATUS,
+    state: 'idle',
+  });
+  expect(getHeldResources(context)).toEqual(NO_RESOURCES);
+});
+
+test('publishes each state of a session once', async () => {
+  const {engine} = createTestEngine();
+  const statuses = recordEvents(engine, 'status');
+
+  engine.startSession(createPresetProgram('storm'));
+  await advanceTime(1000);
+  await engine.stopSession();
+
+  expect(statuses).toMatchObject([
+    {state: 'running', mode: 'scene', sceneId: 'storm', endReason: null},
+    {state: 'restoring', endReason: 'stop'},
+    {state: 'ended', sceneId: 'storm', endReason: 'stop'},
+  ]);
+});
+
+test('keeps the screen awake during a session', async () => {
+  const {keepAwake} = await startTestSession();
+
+  expect(keepAwake.isEnabled()).toBe(true);
+});
+
+test('applies setKeepScreenDark to the current session only', async () => {
+  const {engine} = await startTestSession();
+  engine.setKeepScreenDark(true);
+  await engine.stopSession();
+
+  engine.startSession(createBeatProgram());
+
+  expect(engine.getStatus().keepScreenDark).toBe(false);
+});
+
+test.each([
+  [
+    'another mode',
+    engine => engine.startSession(createPresetProgram('rainy-night')),
+  ],
+  [
+    'a live change',
+    engine =>
+      engine.updateProgram({
+        colors: ['#0000FF', '#0080FF'],
+        soundscape: 'rain',
+      }),
+  ],
+])('switches to %s without a new snapshot', async (name, changeProgram) => {
+  const {engine, lights, soundscape} = await startTestSession();
+  const read = jest.spyOn(lights, 'read');
+
+  changeProgram(engine);
+  await advanceTime(500);
+
+  expect(lights.getState('light-0').hue).toBeGreaterThan(180);
+  expect(soundscape.getLoopKey()).toBe('rain');
+  expect(read).not.toHaveBeenCalled();
+});
+
+test('leaves the lights as they are with restoreOnExit off', async () => {
+  const context = await startTestSession({settings: {restoreOnExit: false}});
+  const showStates = context.getLightStates();
+
+  await context.engine.stopSession();
+
+  expect(context.getLightStates()).toEqual(showStates);
+  expect(getStoredLightIds(context)).toEqual([]);
+});
+
+test('emits the sent light states at most 20 times a second', async () => {
+  const lights = [
+    createLight({id: 'color', bridgeId: 'hue'}),
+    createLight({id: 'white', supportsColor: false}),
+  ];
+  const {engine} = await startTestSession({
+    lights,
+    brightnessCap: 50,
+    ackLatencyMs: 130,
+  });
+  const events = recordEvents(engine, 'lights');
+
+  await advanceTime(1000);
+
+  const states = Object.assign({}, ...events);
+  expect(events.length).toBeLessThanOrEqual(20);
+  expect(states).toMatchObject({
+    color: {hue: expect.any(Number)},
+    white: {hue: null, saturation: null},
+  });
+  expect(states.white.brightness).toBeLessThanOrEqual(50);
+});
+
+test('allows a status listener to stop the session', async () => {
+  const context = createTestEngine();
+  context.engine.addListener('status', () => context.engine.stopSession());
+
+  context.engine.startSession(createBeatProgram());
+  await advanceTime(1000);
+
+  expect(context.engine.getStatus().state).toBe('ended');
+  expect(getHeldResources(context)).toEqual(NO_RESOURCES);
+});
+
+test('releases every resource on dispose', async () => {
+  const context = await startTestSession({
+    program: createPresetProgram('neon-city', {soundscape: 'city'}),
+  });
+  context.engine.setSleepTimer(60000);
+
+  context.engine.dispose();
+  await advanceTime(0);
+
+  expect(getHeldResources(context)).toEqual(NO_RESOURCES);
+});

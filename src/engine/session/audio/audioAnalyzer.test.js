@@ -1,0 +1,88 @@
+import {
+  recordBeatTimes,
+  recordEvents,
+  recordRises,
+  recordWrites,
+} from '../../../../dev/testing/engine/testEngine';
+import {
+  advanceTime,
+  resetClockBeforeEach,
+  startBeatSession,
+} from '../../../../dev/testing/engine/testSession';
+import {
+  getMaxCountPerSecond,
+  selectLight,
+} from '../../../../dev/testing/engine/writeAnalysis';
+import {createBeatDivider} from './beatDivider';
+import {createTempoSmoother} from './tempoSmoother';
+
+resetClockBeforeEach();
+
+test('acceptance 2: music pulses two lights with the beat indicator, within 10 writes a second', async () => {
+  const {engine, lights} = await startBeatSession({visibleLatencyMs: 150});
+  await advanceTime(250);
+  const beatTimesMs = recordBeatTimes(engine);
+  const writes = recordWrites(lights);
+  const rises = recordRises(lights);
+
+  await advanceTime(5000);
+
+  expect(beatTimesMs).toHaveLength(10);
+  for (const {id} of lights.getLights()) {
+    expect(selectLight(rises, id)).toHaveLength(10);
+    expect(getMaxCountPerSecond(selectLight(writes, id))).toBeLessThanOrEqual(
+      10,
+    );
+  }
+});
+
+test('emits no status while steady music plays', async () => {
+  const {engine} = await startBeatSession();
+  const statuses = recordEvents(engine, 'status');
+
+  await advanceTime(5000);
+
+  expect(statuses).toEqual([]);
+});
+
+test('reports silence 5 s after the music stops', async () => {
+  const {engine, microphone} = await startBeatSession();
+
+  microphone.setSignal({samples: new Float32Array(0), sampleRate: 44100});
+  await advanceTime(4000);
+  expect(engine.getStatus().audioState).toBe('listening');
+  await advanceTime(1200);
+
+  expect(engine.getStatus().audioState).toBe('silent');
+});
+
+test.each([
+  ['every beat at 180 BPM', 60000 / 180, true, 12],
+  ['every second beat at 190 BPM', 60000 / 190, true, 6],
+  ['every second detector beat 200 ms apart', 200, false, 6],
+])(
+  'the beat divider keeps %s',
+  (name, intervalMs, isPredicted, expectedCount) => {
+    const divider = createBeatDivider();
+    const beats = Array.from({length: 12}, (_, index) => ({
+      timeMs: index * intervalMs,
+      periodMs: isPredicted ? intervalMs : null,
+    }));
+
+    expect(beats.filter(divider.filterBeat)).toHaveLength(expectedCount);
+  },
+);
+
+test.each([
+  ['ignores jitter', [120.2, 121.1, 119.2], [120, 120, 120]],
+  ['follows a new tempo', [120.2, 127.8], [120, 128]],
+  ['reports a lost tempo', [120.2, null], [120, null]],
+])('the tempo smoother %s', (name, estimates, expectedTempos) => {
+  const smoother = createTempoSmoother();
+
+  const tempos = estimates.map((estimate, index) =>
+    smoother.addEstimate(estimate, Date.now() + 1000 * (index + 1)),
+  );
+
+  expect(tempos).toEqual(expectedTempos);
+});

@@ -1,0 +1,232 @@
+import {createFakeAppLifecycle} from '../../../dev/applifecycle.fake';
+import {createPresetProgram} from '../../../dev/testing/engine/programs';
+import {
+  createLights,
+  createTestEngine,
+  recordEvents,
+  recordWrites,
+} from '../../../dev/testing/engine/testEngine';
+import {
+  advanceTime,
+  getStoredLightIds,
+  resetClockBeforeEach,
+  simulateAnsweredCall,
+  startBeatSession,
+  startTestSession,
+} from '../../../dev/testing/engine/testSession';
+
+resetClockBeforeEach();
+
+const MINUTE_MS = 60000;
+
+describe('interruption', () => {
+  test('acceptance 9: Beat Sync resumes with the microphone active after a call', async () => {
+    const {engine, audioSession, microphone} = await startBeatSession();
+    audioSession.setInterrupted(true);
+    await advanceTime(5000);
+    expect(engine.getStatus()).toMatchObject({
+      state: 'paused',
+      pauseReason: 'interruption',
+    });
+    expect(microphone.isCapturing()).toBe(false);
+    const beats = recordEvents(engine, 'beat');
+
+    audioSession.setInterrupted(false);
+    await advanceTime(5000);
+
+    expect(engine.getStatus().state).toBe('running');
+    expect(beats.length).toBeGreaterThan(3);
+  });
+
+  test('holds the lights steady in the show', async () => {
+    const context = await startTestSession();
+    context.audioSession.setInterrupted(true);
+    await advanceTime(100);
+
+    const writes = recordWrites(context.lights);
+    await advanceTime(10000);
+
+    expect(writes).toEqual([]);
+    expect(context.getLightStates()).not.toEqual(context.originalStates);
+  });
+
+  test('does not hold a lightning strike', async () => {
+    const {engine, audioSession, lights} = createTestEngine({
+      lights: createLights(1),
+    });
+    engine.updateSettings({latencyMs: 10});
+    engine.addListener('beat', () => audioSession.setInterrupted(true));
+
+    engine.startSession(createPresetProgram('storm'));
+    await advanceTime(3000);
+
+    expect(engine.getStatus().state).toBe('paused');
+    expect(lights.getState('light-0').brightness).toBeLessThan(30);
+  });
+
+  test('restarts the soundscape afterwards', async () => {
+    const {audioSession, soundscape} = await startTestSession();
+    audioSession.setInterrupted(true);
+    expect(soundscape.getLoopKey()).toBeNull();
+
+    audioSession.setInterrupted(false);
+    await advanceTime(0);
+
+    expect(soundscape.getLoopKey()).toBe('fire');
+  });
+});
+
+describe('background', () => {
+  test('acceptance 3: five bridged lights are warm white at 40% within 3 s', async () => {
+    const context = await startBeatSession({
+      lights: createLights(5, {bridgeId: 'hue'}),
+      ackLatencyMs: 50,
+      visibleLatencyMs: 200,
+    });
+
+    context.appLifecycle.setState('background');
+    await advanceTime(3000);
+
+    expect(context.getLightStates()).toMatchObject(
+      Array(5).fill({on: true, brightness: 40, colorTemperatureMireds: 370}),
+    );
+  });
+
+  test('ends the session through restoring, with no time passing', async () => {
+    const {engine, appLifecycle} = await startTestSession();
+    const statuses = recordEvents(engine, 'status');
+
+    appLifecycle.setState('background');
+    await advanceTime(0);
+
+    expect(statuses).toMatchObject([
+      {state: 'restoring', endReason: 'background'},
+      {state: 'ended', endReason: 'background'},
+    ]);
+  });
+
+  test.each(['inactive', 'background'])(
+    'writes nothing on %s with restoreOnExit off',
+    async appState => {
+      const {appLifecycle, lights} = await startTestSession({
+        settings: {restoreOnExit: false},
+      });
+      const writes = recordWrites(lights);
+
+      appLifecycle.setState(appState);
+      await advanceTime(3000);
+
+      expect(writes).toEqual([]);
+    },
+  );
+});
+
+describe('inactive', () => {
+  async function startInactiveSession() {
+    const context = await startTestSession({
+      appLifecycle: createFakeAppLifecycle(),
+    });
+    context.appLifecycle.setState('inactive');
+    await advanceTime(500);
+    return context;
+  }
+
+  test('restores the lights of a session that stays paused', async () => {
+    const context = await startInactiveSession();
+
+    expect(context.engine.getStatus()).toMatchObject({
+      state: 'paused',
+      pauseReason: 'inactive',
+    });
+    expect(context.getLightStates()).toEqual(context.originalStates);
+    expect(getStoredLightIds(context)).toHaveLength(2);
+  });
+
+  test('resumes on active', async () => {
+    const context = await startInactiveSession();
+
+    context.appLifecycle.setState('active');
+    await advanceTime(500);
+
+    expect(context.engine.getStatus().state).toBe('running');
+    expect(context.getLightStates()).not.toEqual(context.originalStates);
+  });
+
+  test('leaves no snapshot when HomeKit then refuses background writes', async () => {
+    const context = await startInactiveSession();
+
+    context.appLifecycle.setState('background');
+    await advanceTime(0);
+
+    expect(getStoredLightIds(context)).toEqual([]);
+  });
+});
+
+describe('answered call', () => {
+  test.each([
+    ['before', true],
+    ['after', false],
+  ])(
+    'restores but stays paused when the call event arrives %s background',
+    async (order, emitEvent) => {
+      const context = await startTestSession();
+
+      context.audioSession.setInterrupted(true, {emitEvent});
+      context.appLifecycle.setState('background');
+      await advanceTime(1000);
+
+      expect(context.engine.getStatus()).toMatchObject({
+        state: 'paused',
+        pauseReason: 'interruption',
+      });
+      expect(context.getLightStates()).toEqual(context.originalStates);
+    },
+  );
+
+  test.each([
+    ['running', 29],
+    ['ended', 31],
+  ])(
+    'is %s on a return after %i minutes',
+    async (expectedState, minuteCount) => {
+      const context = await startTestSession();
+
+      await simulateAnsweredCall(context, minuteCount * MINUTE_MS);
+
+      expect(context.engine.getStatus().state).toBe(expectedState);
+    },
+  );
+});
+
+describe('system dialog', () => {
+  /** Sets a sleep timer whose permission dialog reports `background`, as on Android. */
+  async function showPermissionDialog() {
+    const context = await startTestSession();
+    jest
+      .spyOn(context.notifications, 'requestPermission')
+      .mockImplementation(() => {
+        context.appLifecycle.setState('background');
+        return new Promise(resolve => setTimeout(resolve, 3000));
+      });
+    context.engine.setSleepTimer(15 * MINUTE_MS);
+    await advanceTime(3200);
+    return context;
+  }
+
+  test('keeps the show running', async () => {
+    const {engine, appLifecycle} = await showPermissionDialog();
+
+    appLifecycle.setState('active');
+    await advanceTime(5000);
+
+    expect(engine.getStatus().state).toBe('running');
+  });
+
+  test('ends the session if the app stays in the background afterwards', async () => {
+    const {engine} = await showPermissionDialog();
+
+    await advanceTime(1000);
+
+    expect(engine.getStatus().state).toBe('ended');
+  });
+});

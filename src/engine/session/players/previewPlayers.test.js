@@ -1,0 +1,127 @@
+import {createPresetProgram} from '../../../../dev/testing/engine/programs';
+import {
+  createLights,
+  createTestEngine,
+  recordEvents,
+  recordRises,
+} from '../../../../dev/testing/engine/testEngine';
+import {
+  advanceTime,
+  getHeldResources,
+  NO_RESOURCES,
+  resetClockBeforeEach,
+  startTestSession,
+} from '../../../../dev/testing/engine/testSession';
+
+resetClockBeforeEach();
+
+const PALETTE = {type: 'palette', colors: ['#00FF00', '#000080']};
+const BRIGHTNESS_CAP = {
+  type: 'brightnessCap',
+  lightId: 'light-1',
+  brightnessCap: 85,
+};
+const LATENCY_TEST = {type: 'latencyTest'};
+const SCENE = {type: 'scene', program: createPresetProgram('aurora')};
+
+async function startTestPreview(preview, options) {
+  const context = createTestEngine(options);
+  context.engine.updateSettings({restoreOnExit: false});
+  context.engine.startPreview(preview);
+  await advanceTime(500);
+  return context;
+}
+
+describe.each([PALETTE, BRIGHTNESS_CAP, LATENCY_TEST, SCENE])(
+  'a $type preview',
+  preview => {
+    test('leaves the session state alone', async () => {
+      const {engine} = await startTestPreview(preview);
+
+      expect(engine.getStatus()).toMatchObject({
+        state: 'idle',
+        previewType: preview.type,
+      });
+    });
+
+    test('restores the lights even with restoreOnExit off', async () => {
+      const context = await startTestPreview(preview);
+      expect(context.getLightStates()).not.toEqual(context.originalStates);
+
+      await context.engine.stopPreview();
+
+      expect(context.getLightStates()).toEqual(context.originalStates);
+      expect(getHeldResources(context)).toEqual(NO_RESOURCES);
+    });
+  },
+);
+
+test('spreads a palette across the lights, with dark colors dim', async () => {
+  const {getLightStates} = await startTestPreview(PALETTE);
+
+  expect(getLightStates()).toMatchObject([
+    {hue: 120, brightness: 100},
+    {hue: 240, brightness: 50},
+  ]);
+});
+
+test('shows a cap above the saved one, on that light only', async () => {
+  const {getLightStates} = await startTestPreview(BRIGHTNESS_CAP, {
+    brightnessCap: 20,
+  });
+
+  expect(getLightStates()).toMatchObject([{brightness: 40}, {brightness: 85}]);
+});
+
+test.each([
+  ['one light', createLights(1)],
+  ['12 lights on a bridge', createLights(12, {bridgeId: 'hue'})],
+])(
+  'emits testPulse at the moment of each write to %s',
+  async (name, lights) => {
+    const context = await startTestPreview(LATENCY_TEST, {lights});
+    const pulses = recordEvents(context.engine, 'testPulse');
+    const rises = recordRises(context.lights);
+
+    await advanceTime(8000);
+
+    expect(pulses).toHaveLength(8);
+    expect(rises.map(rise => ({sentAt: rise.timeMs, periodMs: 1000}))).toEqual(
+      pulses,
+    );
+  },
+);
+
+test('ends a preview when the app is left', async () => {
+  const context = await startTestPreview(PALETTE);
+
+  context.appLifecycle.setState('inactive');
+  context.appLifecycle.setState('active');
+  await advanceTime(500);
+
+  expect(context.engine.getStatus().previewType).toBeNull();
+  expect(context.getLightStates()).toEqual(context.originalStates);
+});
+
+test('hands its snapshots to a session that starts during it', async () => {
+  const context = await startTestPreview(PALETTE);
+  context.engine.startSession(SCENE.program);
+  await advanceTime(500);
+
+  await context.engine.stopSession({forceRestore: true});
+
+  expect(context.getLightStates()).toEqual(context.originalStates);
+});
+
+test('borrows the lights of a running session', async () => {
+  const {engine, lights} = await startTestSession();
+  engine.startPreview(PALETTE);
+  await advanceTime(500);
+  expect(lights.getState('light-0').hue).toBe(120);
+
+  await engine.stopPreview();
+  await advanceTime(500);
+
+  expect(lights.getState('light-0').hue).toBeLessThan(45);
+  expect(engine.getStatus().state).toBe('running');
+});

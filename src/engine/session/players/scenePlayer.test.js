@@ -1,0 +1,126 @@
+import {createPresetProgram} from '../../../../dev/testing/engine/programs';
+import {
+  createLights,
+  createTestEngine,
+  recordBeatTimes,
+  recordEvents,
+  recordRises,
+} from '../../../../dev/testing/engine/testEngine';
+import {startTestPlayer} from '../../../../dev/testing/engine/testPlayer';
+import {
+  advanceTime,
+  resetClockBeforeEach,
+  startTestSession,
+} from '../../../../dev/testing/engine/testSession';
+import {getNearestOffsetMs} from '../../../../dev/testing/engine/writeAnalysis';
+
+resetClockBeforeEach();
+
+const STORM = createPresetProgram('storm', {intensity: 100});
+const NEON_CITY = createPresetProgram('neon-city');
+
+test('plays a sound at the moment that its light is visible', async () => {
+  const {engine, soundscape} = await startTestSession({
+    settings: {latencyMs: 320},
+  });
+  const eventTimesMs = recordBeatTimes(engine);
+
+  await advanceTime(30000);
+
+  expect(eventTimesMs.length).toBeGreaterThan(2);
+  expect(soundscape.getOneShots().map(sound => sound.playedAt)).toEqual(
+    expect.arrayContaining(eventTimesMs),
+  );
+});
+
+test('lands each lightning strike on time on a saturated bridge', async () => {
+  const {engine, lights} = await startTestSession({
+    program: STORM,
+    lights: createLights(12, {bridgeId: 'hue'}),
+    ackLatencyMs: 50,
+    visibleLatencyMs: 150,
+  });
+  await advanceTime(3000);
+  const strikeTimesMs = recordBeatTimes(engine);
+  const rises = recordRises(lights);
+
+  await advanceTime(60000);
+
+  expect(strikeTimesMs.length).toBeGreaterThan(4);
+  expect(
+    Math.max(...strikeTimesMs.map(timeMs => getNearestOffsetMs(rises, timeMs))),
+  ).toBe(0);
+});
+
+test('cancels pending thunder when another mode starts', async () => {
+  const {engine, soundscape} = await startTestSession({program: STORM});
+
+  engine.startSession(
+    createPresetProgram('movie-night', {soundscape: 'projector'}),
+  );
+  await advanceTime(6000);
+
+  expect(soundscape.getOneShots()).toEqual([]);
+});
+
+test('plays no event sounds with the soundscape off', async () => {
+  const {soundscape} = await startTestSession({
+    program: {...STORM, soundscape: null},
+  });
+
+  await advanceTime(20000);
+
+  expect(soundscape.getOneShots()).toEqual([]);
+});
+
+test('emits the mean brightness as the level without a microphone', async () => {
+  const {engine, getLightStates} = await startTestSession({
+    program: createPresetProgram('aurora'),
+  });
+  const levels = recordEvents(engine, 'level');
+
+  await advanceTime(100);
+
+  const [first, second] = getLightStates();
+  expect(levels).toEqual([
+    expect.closeTo((first.brightness + second.brightness) / 200, 1),
+  ]);
+});
+
+test('moves a beat-reactive scene exactly on each beat', async () => {
+  const {playBeats, rises} = await startTestPlayer({
+    program: NEON_CITY,
+    lights: createLights(3),
+    ackLatencyMs: 50,
+  });
+
+  const beatTimesMs = await playBeats(16, {tempoBpm: 128});
+
+  expect(
+    Math.max(
+      ...beatTimesMs.slice(1).map(timeMs => getNearestOffsetMs(rises, timeMs)),
+    ),
+  ).toBeLessThanOrEqual(1);
+});
+
+test('runs a beat-reactive scene without microphone permission', async () => {
+  const context = createTestEngine();
+  const errors = recordEvents(context.engine, 'error');
+  const rises = recordRises(context.lights, 1);
+  context.microphone.setPermissionStatus('denied');
+
+  context.engine.startSession(NEON_CITY);
+  await advanceTime(5000);
+
+  expect(errors).toEqual([]);
+  expect(rises.length).toBeGreaterThan(4);
+});
+
+test('keeps a beat-reactive scene running when frames stop', async () => {
+  const {engine, microphone} = await startTestSession({program: NEON_CITY});
+
+  microphone.setSignal(null);
+  await advanceTime(5000);
+
+  expect(engine.getStatus().state).toBe('running');
+});

@@ -1,0 +1,223 @@
+import {
+  createBeatProgram,
+  createPresetProgram,
+} from '../../../dev/testing/engine/programs';
+import {
+  createLights,
+  createTestEngine,
+  recordEvents,
+  recordRises,
+} from '../../../dev/testing/engine/testEngine';
+import {
+  advanceTime,
+  getHeldResources,
+  getStoredLightIds,
+  NO_RESOURCES,
+  resetClockBeforeEach,
+  simulateAnsweredCall,
+  startTestSession,
+} from '../../../dev/testing/engine/testSession';
+
+resetClockBeforeEach();
+
+const MINUTE_MS = 60000;
+
+async function startWithTimer(durationMs, options) {
+  const context = await startTestSession(options);
+  context.engine.setSleepTimer(durationMs);
+  await advanceTime(0);
+  return {...context, endsAt: Date.now() + durationMs};
+}
+
+async function startFade(options) {
+  const context = await startWithTimer(5000, options);
+  await advanceTime(5000);
+  return context;
+}
+
+const listPowerStates = ({getLightStates}) =>
+  getLightStates().map(state => state.on);
+
+test('acceptance 4: Campfire fades its sound, then its lights, then ends', async () => {
+  const context = await startWithTimer(5 * MINUTE_MS);
+  await advanceTime(5 * MINUTE_MS + 200);
+  expect(context.soundscape.getFade()).toEqual({
+    targetVolume: 0,
+    durationMs: 10000,
+  });
+  expect(context.engine.getStatus()).toMatchObject({
+    state: 'restoring',
+    isSleepFading: true,
+  });
+  const {brightness} = context.lights.getState('light-0');
+
+  await advanceTime(9800);
+  expect(context.lights.getState('light-0').brightness).toBe(brightness);
+  await advanceTime(15000);
+  expect(
+    Math.abs(context.lights.getState('light-0').brightness - brightness / 2),
+  ).toBeLessThan(1);
+  await advanceTime(15000);
+
+  expect(listPowerStates(context)).toEqual([false, false]);
+  expect(context.engine.getStatus()).toMatchObject({
+    state: 'ended',
+    endReason: 'sleep',
+    keepScreenDark: true,
+  });
+  expect(getStoredLightIds(context)).toEqual([]);
+  expect(getHeldResources(context)).toEqual(NO_RESOURCES);
+});
+
+describe('deadline', () => {
+  test('turns Keep Screen Dark on', async () => {
+    const {engine, endsAt} = await startWithTimer(MINUTE_MS);
+
+    expect(engine.getStatus()).toMatchObject({
+      sleepEndsAt: endsAt,
+      keepScreenDark: true,
+    });
+  });
+
+  test('is shown in a notification', async () => {
+    const {notifications, endsAt} = await startWithTimer(MINUTE_MS);
+
+    expect(notifications.getCountdown()).toEqual({endsAt});
+  });
+
+  test('starts from a duration that was set before the session', async () => {
+    const {engine} = createTestEngine();
+    engine.setSleepTimer(MINUTE_MS);
+    await advanceTime(5 * MINUTE_MS);
+
+    engine.startSession(createBeatProgram());
+
+    expect(engine.getStatus()).toMatchObject({
+      sleepEndsAt: Date.now() + MINUTE_MS,
+      pendingSleepDurationMs: null,
+    });
+  });
+
+  test('carries over to another mode', async () => {
+    const {engine, endsAt} = await startWithTimer(MINUTE_MS);
+    await advanceTime(1000);
+
+    engine.startSession(createBeatProgram());
+
+    expect(engine.getStatus()).toMatchObject({
+      sleepEndsAt: endsAt,
+      keepScreenDark: true,
+    });
+  });
+
+  test.each([
+    ['canceled', null],
+    ['extended', MINUTE_MS],
+  ])('does not expire once %s', async (name, durationMs) => {
+    const {engine} = await startWithTimer(2000);
+
+    engine.setSleepTimer(durationMs);
+    await advanceTime(5000);
+
+    expect(engine.getStatus().state).toBe('running');
+  });
+
+  test('expires when notifications fail', async () => {
+    const {engine, notifications} = await startTestSession();
+    for (const methodName of [
+      'requestPermission',
+      'showCountdown',
+      'cancelCountdown',
+    ]) {
+      jest
+        .spyOn(notifications, methodName)
+        .mockRejectedValue(new Error('Notifications are disabled'));
+    }
+
+    engine.setSleepTimer(2000);
+    await advanceTime(2000);
+
+    expect(engine.getStatus().isSleepFading).toBe(true);
+  });
+
+  test('has 5 of 15 minutes left after timers were suspended for 10', async () => {
+    const context = await startWithTimer(15 * MINUTE_MS, {
+      program: createPresetProgram('movie-night'),
+    });
+    await simulateAnsweredCall(context, 10 * MINUTE_MS);
+
+    await advanceTime(context.endsAt - Date.now() - 1);
+    expect(context.engine.getStatus().state).toBe('running');
+    await advanceTime(1);
+
+    expect(context.engine.getStatus().isSleepFading).toBe(true);
+  });
+
+  test('ends the session with no sound or write when found expired on return', async () => {
+    const context = await startWithTimer(15 * MINUTE_MS);
+    const playLoop = jest.spyOn(context.soundscape, 'playLoop');
+
+    const writes = await simulateAnsweredCall(context, 20 * MINUTE_MS);
+
+    expect(context.engine.getStatus()).toMatchObject({
+      state: 'ended',
+      endReason: 'sleep',
+    });
+    expect(writes).toEqual([]);
+    expect(playLoop).not.toHaveBeenCalled();
+  });
+});
+
+describe('fade', () => {
+  const FAST_STORM = createPresetProgram('storm', {intensity: 100, speed: 4});
+
+  test('only lowers brightness', async () => {
+    const {lights} = await startFade({
+      program: FAST_STORM,
+      lights: createLights(12, {bridgeId: 'hue'}),
+    });
+    const rises = recordRises(lights, 1);
+
+    await advanceTime(45000);
+
+    expect(rises).toEqual([]);
+  });
+
+  test('fires no event', async () => {
+    const {engine, soundscape} = await startFade({program: FAST_STORM});
+    const beats = recordEvents(engine, 'beat');
+    const earlierOneShots = soundscape.getOneShots();
+
+    await advanceTime(40000);
+
+    expect(beats).toEqual([]);
+    expect(soundscape.getOneShots()).toEqual(earlierOneShots);
+  });
+
+  test.each([
+    ['Stop', ({engine}) => engine.stopSession()],
+    ['inactive', ({appLifecycle}) => appLifecycle.setState('inactive')],
+    ['background', ({appLifecycle}) => appLifecycle.setState('background')],
+  ])('turns the lights off at once on %s', async (name, interruptFade) => {
+    const context = await startFade();
+
+    interruptFade(context);
+    await advanceTime(0);
+
+    expect(listPowerStates(context)).toEqual([false, false]);
+    expect(context.engine.getStatus().state).toBe('ended');
+  });
+
+  test('is replaced by a new session at full volume', async () => {
+    const {engine, soundscape} = await startFade();
+
+    engine.startSession(createPresetProgram('campfire'));
+    await advanceTime(45000);
+
+    expect(engine.getStatus().state).toBe('running');
+    expect([soundscape.getLoopKey(), soundscape.getFade()]).toEqual([
+      'fire',
+      null,
+    ]);
+  });
+});
