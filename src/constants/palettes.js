@@ -1,11 +1,18 @@
 export const DEFAULT_BEAT_PALETTE_ID = 'ember';
 
+export const BRAND_PALETTE_COLORS = [
+  '#FF6F02',
+  '#FF3D6E',
+  '#B03DFF',
+  '#FFC145',
+];
+
 // Stored settings refer to these ids, so an id must never change.
 export const BUILT_IN_PALETTES = [
   {
     id: 'ember',
     name: 'Ember',
-    colors: ['#FF6F02', '#FF3D6E', '#B03DFF', '#FFC145'],
+    colors: BRAND_PALETTE_COLORS,
   },
   {id: 'neon', name: 'Neon', colors: ['#FF2E93', '#8A2BFF', '#3DE8FF']},
   {

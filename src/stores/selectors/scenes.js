@@ -1,0 +1,7 @@
+import {scenesAdapter} from '../slices/scenes';
+
+export const {
+  selectAll: selectSavedScenes,
+  selectById: selectSavedSceneById,
+  selectTotal: selectSavedSceneCount,
+} = scenesAdapter.getSelectors(state => state.scenes);

@@ -1,0 +1,8 @@
+import {selectIsReduceMotionEnabled} from './device';
+
+export const selectSettings = state => state.settings;
+
+export const selectCalibration = state => state.calibration;
+
+export const selectReduceFlashing = state =>
+  state.settings.reduceFlashing ?? selectIsReduceMotionEnabled(state);

@@ -1,0 +1,31 @@
+import {createSlice} from '@reduxjs/toolkit';
+import {BRIGHTNESS_CAP} from '../../../constants/limits';
+
+export const DEFAULT_LIGHT_SELECTION = {
+  enabled: false,
+  brightnessCap: BRIGHTNESS_CAP.default,
+};
+
+function updateSelection(state, lightId, changes) {
+  const selection = state.byLightId[lightId] ?? DEFAULT_LIGHT_SELECTION;
+  state.byLightId[lightId] = {...selection, ...changes, lightId};
+}
+
+// Entries are never deleted: the platform's list can be briefly incomplete.
+const lightSelectionSlice = createSlice({
+  name: 'lightSelection',
+  initialState: {byLightId: {}},
+  reducers: {
+    setLightsEnabled(state, {payload: {lightIds, enabled}}) {
+      for (const lightId of lightIds) {
+        updateSelection(state, lightId, {enabled});
+      }
+    },
+    setBrightnessCap(state, {payload: {lightId, brightnessCap}}) {
+      updateSelection(state, lightId, {brightnessCap});
+    },
+  },
+});
+
+export const {setLightsEnabled, setBrightnessCap} = lightSelectionSlice.actions;
+export default lightSelectionSlice.reducer;

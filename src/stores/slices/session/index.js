@@ -1,0 +1,34 @@
+import {createSlice} from '@reduxjs/toolkit';
+import {INITIAL_STATUS} from '../../../engine';
+
+const sessionSlice = createSlice({
+  name: 'session',
+  initialState: {
+    // A copy of the engine's status; the engine owns the session.
+    status: INITIAL_STATUS,
+    // A palette chosen while a saved scene plays lasts only until it stops.
+    paletteOverrideId: null,
+    isResumeDismissed: false,
+  },
+  reducers: {
+    setSessionStatus(state, {payload: status}) {
+      if (status.sceneId !== state.status.sceneId || status.state === 'ended') {
+        state.paletteOverrideId = null;
+      }
+      if (status.state === 'running') {
+        state.isResumeDismissed = false;
+      }
+      state.status = status;
+    },
+    overridePalette(state, {payload: paletteId}) {
+      state.paletteOverrideId = paletteId;
+    },
+    dismissResume(state) {
+      state.isResumeDismissed = true;
+    },
+  },
+});
+
+export const {setSessionStatus, overridePalette, dismissResume} =
+  sessionSlice.actions;
+export default sessionSlice.reducer;

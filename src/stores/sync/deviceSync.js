@@ -1,0 +1,46 @@
+import {AccessibilityInfo} from 'react-native';
+import {refreshHome, updateDevice} from '../slices/device';
+import {refreshMicrophoneStatus} from '../thunks/permissions';
+
+/** Copies the phone's state into the store. Returns unsubscribe functions. */
+export function startDeviceSync({store: {dispatch}, persistor, services}) {
+  const {appLifecycle, deepLinks, lights, network} = services;
+
+  const refreshDevice = () => {
+    dispatch(refreshHome());
+    dispatch(refreshMicrophoneStatus());
+    AccessibilityInfo.isReduceMotionEnabled().then(isReduceMotionEnabled =>
+      dispatch(updateDevice({isReduceMotionEnabled})),
+    );
+  };
+
+  const handleAppState = appState => {
+    dispatch(updateDevice({appState}));
+    if (appState === 'active') {
+      refreshDevice();
+    } else {
+      // redux-persist writes from a timer, and timers stop in the background.
+      persistor.flush();
+    }
+  };
+
+  const handleNetworkState = networkState =>
+    dispatch(updateDevice({isOnline: networkState === 'online'}));
+
+  const handleUrl = pendingUrl => {
+    if (pendingUrl) {
+      dispatch(updateDevice({pendingUrl}));
+    }
+  };
+
+  handleAppState(appLifecycle.getState());
+  handleNetworkState(network.getState());
+  deepLinks.getInitialUrl().then(handleUrl);
+
+  return [
+    appLifecycle.addChangeListener(handleAppState),
+    network.addChangeListener(handleNetworkState),
+    lights.addChangeListener(() => dispatch(refreshHome())),
+    deepLinks.addUrlListener(handleUrl),
+  ];
+}

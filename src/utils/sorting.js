@@ -1,0 +1,2 @@
+export const compareNewestFirst = (first, second) =>
+  second.createdAt - first.createdAt;

@@ -1,0 +1,19 @@
+import {AccessibilityInfo} from 'react-native';
+import Toast from 'react-native-toast-message';
+
+const DURATION_MS = 4000;
+const DURATION_WITH_ACTION_MS = 7000;
+
+/**
+ * Shows `message` in a toast, replacing the current one.
+ * @param {{label: string, onPress: Function}} [action] Optional button.
+ */
+export function showToast(message, action) {
+  Toast.show({
+    type: 'message',
+    text1: message,
+    props: {action},
+    visibilityTime: action ? DURATION_WITH_ACTION_MS : DURATION_MS,
+  });
+  AccessibilityInfo.announceForAccessibility(message);
+}
