@@ -1,0 +1,42 @@
+import {StyleSheet} from 'react-native';
+import {COLORS, OVERLAY, RADII, SIZES, SPACING} from '../../../constants/theme';
+
+export default StyleSheet.create({
+  button: {
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.small,
+    paddingHorizontal: SPACING.gap,
+    paddingVertical: SPACING.tiny,
+    borderRadius: RADII.round,
+  },
+  primary: {
+    minHeight: SIZES.button,
+    borderWidth: 4,
+    borderColor: COLORS.primaryBorder,
+    backgroundColor: COLORS.primary,
+  },
+  primaryFill: {...OVERLAY, borderRadius: RADII.round, overflow: 'hidden'},
+  primaryHighlight: {
+    ...OVERLAY,
+    borderRadius: RADII.round,
+    borderWidth: 1,
+    borderColor: COLORS.white,
+    boxShadow: `inset 0 0 8px 1px ${COLORS.primaryHighlight}`,
+  },
+  secondary: {
+    borderWidth: 1,
+    borderColor: COLORS.inputBorder,
+    backgroundColor: COLORS.card,
+  },
+  danger: {backgroundColor: COLORS.danger},
+  link: {
+    minHeight: SIZES.touchTarget,
+    minWidth: SIZES.touchTarget,
+    paddingHorizontal: 0,
+  },
+  busy: {opacity: 0.85},
+  label: {flexShrink: 1},
+});

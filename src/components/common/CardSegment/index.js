@@ -1,0 +1,16 @@
+import {View} from 'react-native';
+import styles from './style';
+
+/** Row `index` of a card with `count` rows, so that a virtualized list can draw one. */
+const CardSegment = ({index, count, children}) => (
+  <View
+    style={[
+      styles.segment,
+      index === 0 && styles.first,
+      index === count - 1 && styles.last,
+    ]}>
+    {children}
+  </View>
+);
+
+export default CardSegment;

@@ -1,0 +1,15 @@
+import {StyleSheet} from 'react-native';
+import {RADII, SURFACES} from '../../../constants/theme';
+
+export default StyleSheet.create({
+  segment: {...SURFACES.card, borderTopWidth: 0},
+  first: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: RADII.card,
+    borderTopRightRadius: RADII.card,
+  },
+  last: {
+    borderBottomLeftRadius: RADII.card,
+    borderBottomRightRadius: RADII.card,
+  },
+});

@@ -1,0 +1,15 @@
+import {StyleSheet} from 'react-native';
+import {SPACING} from '../../../constants/theme';
+
+export default StyleSheet.create({
+  header: {
+    minHeight: 66,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.gap,
+    paddingHorizontal: SPACING.margin,
+    paddingTop: SPACING.small,
+    paddingBottom: SPACING.gap,
+  },
+  title: {flex: 1},
+});

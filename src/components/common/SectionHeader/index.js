@@ -1,0 +1,14 @@
+import {View} from 'react-native';
+import AppText from '../AppText';
+import styles from './style';
+
+const SectionHeader = ({title, trailing}) => (
+  <View style={[styles.header, trailing && styles.withTrailing]}>
+    <AppText variant="section" numberOfLines={2} style={styles.title}>
+      {title}
+    </AppText>
+    {trailing}
+  </View>
+);
+
+export default SectionHeader;

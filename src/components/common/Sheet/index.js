@@ -1,0 +1,81 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import {useNavigation} from '@react-navigation/native';
+import {useEffect, useRef} from 'react';
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {SPACING} from '../../../constants/theme';
+import {useAndroidBack} from '../../../hooks/useAndroidBack';
+import AppText from '../AppText';
+import styles from './style';
+
+const Backdrop = backdropProps => (
+  <BottomSheetBackdrop
+    {...backdropProps}
+    accessibilityLabel="Close"
+    accessibilityHint=""
+    appearsOnIndex={0}
+    disappearsOnIndex={-1}
+    opacity={0.6}
+  />
+);
+
+/**
+ * A bottom sheet as tall as its content, open for as long as it is mounted.
+ * It calls `onClose` on a swipe down, a backdrop press, Android's back button
+ * or navigation. Its content renders in a portal, outside the screen's context.
+ */
+const Sheet = ({title, description, onClose, children}) => {
+  const sheetRef = useRef(null);
+  const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
+
+  useEffect(() => {
+    sheetRef.current.present();
+  }, []);
+  useEffect(
+    () => navigation.addListener('blur', () => onClose()),
+    [navigation, onClose],
+  );
+  useAndroidBack(onClose);
+
+  return (
+    <BottomSheetModal
+      ref={sheetRef}
+      // By default the sheet is one accessibility element, which hides its content.
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      topInset={insets.top + SPACING.small}
+      keyboardBlurBehavior="restore"
+      // Leaves horizontal drags to sliders and lists.
+      activeOffsetY={[-10, 10]}
+      failOffsetX={[-10, 10]}
+      backdropComponent={Backdrop}
+      backgroundStyle={styles.background}
+      handleIndicatorStyle={styles.handle}
+      onDismiss={onClose}>
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          aria-modal
+          role="dialog"
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.content,
+            {paddingBottom: insets.bottom + SPACING.gap},
+          ]}>
+          <View>
+            <AppText variant="heading">{title}</AppText>
+            {description && <AppText>{description}</AppText>}
+          </View>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+};
+
+export default Sheet;

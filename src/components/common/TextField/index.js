@@ -1,0 +1,97 @@
+import {useState} from 'react';
+import {useController} from 'react-hook-form';
+import {TextInput, View} from 'react-native';
+import {COLORS} from '../../../constants/theme';
+import {countCodePoints, normalizeText} from '../../../utils/text';
+import AppText from '../AppText';
+import styles from './style';
+
+const measureLength = text => countCodePoints(normalizeText(text));
+
+/**
+ * A react-hook-form text field with a length counter and an inline error.
+ * Over-long text is reported, never truncated.
+ * @param {{min: number, max: number}} props.lengthRange In code points, after `normalizeText`.
+ * @param props.Input BottomSheetTextInput inside a Sheet.
+ * @param props.footer An element beside the counter of a multiline field.
+ */
+const TextField = ({
+  control,
+  name,
+  label,
+  lengthRange,
+  tooShortMessage,
+  Input = TextInput,
+  footer,
+  multiline,
+  ...inputProps
+}) => {
+  const [isFocused, setIsFocused] = useState(false);
+  const tooLongMessage = `Keep it to ${lengthRange.max} characters or fewer`;
+  const {field, fieldState} = useController({
+    control,
+    name,
+    rules: {
+      validate: {
+        minLength: text =>
+          measureLength(text) >= lengthRange.min || tooShortMessage,
+        maxLength: text =>
+          measureLength(text) <= lengthRange.max || tooLongMessage,
+      },
+    },
+  });
+  const length = measureLength(field.value);
+  const isTooLong = length > lengthRange.max;
+  const errorMessage = isTooLong ? tooLongMessage : fieldState.error?.message;
+
+  return (
+    <View style={styles.container}>
+      <View
+        style={[
+          styles.box,
+          !multiline && styles.singleLine,
+          isFocused && styles.focused,
+          errorMessage && styles.invalid,
+        ]}>
+        <Input
+          ref={field.ref}
+          aria-label={label}
+          placeholder={label}
+          value={field.value}
+          multiline={multiline}
+          keyboardAppearance="dark"
+          placeholderTextColor={COLORS.muted}
+          selectionColor={COLORS.accent}
+          onChangeText={field.onChange}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+          style={[
+            styles.input,
+            multiline ? styles.multilineInput : styles.singleLineInput,
+          ]}
+          {...inputProps}
+        />
+        <View style={[styles.footer, multiline && styles.multilineFooter]}>
+          {footer}
+          <AppText
+            variant="caption"
+            color={isTooLong ? 'dangerText' : 'muted'}
+            style={styles.counter}>
+            {length}/{lengthRange.max}
+          </AppText>
+        </View>
+      </View>
+      {errorMessage && (
+        <AppText
+          role="alert"
+          aria-live="polite"
+          variant="caption"
+          color="dangerText">
+          {errorMessage}
+        </AppText>
+      )}
+    </View>
+  );
+};
+
+export default TextField;

@@ -1,0 +1,19 @@
+import {StyleSheet} from 'react-native';
+import {COLORS, RADII, SPACING} from '../../../constants/theme';
+
+export default StyleSheet.create({
+  toast: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.gap,
+    marginHorizontal: SPACING.margin,
+    paddingHorizontal: SPACING.margin,
+    borderRadius: RADII.card,
+    borderWidth: 1,
+    borderColor: COLORS.inputBorder,
+    backgroundColor: COLORS.border,
+  },
+  passThrough: {pointerEvents: 'none'},
+  message: {flex: 1, paddingVertical: 14},
+});

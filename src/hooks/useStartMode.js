@@ -1,0 +1,61 @@
+import {useNavigation} from '@react-navigation/native';
+import {useCallback} from 'react';
+import {useStore} from 'react-redux';
+import {openHome, openLiveShow, ROUTES} from '../navigator/config/routes';
+import {selectMicrophoneStatus} from '../stores/selectors/device';
+import {selectEnabledLightCount} from '../stores/selectors/lights';
+import {selectModeById} from '../stores/selectors/modes';
+import {startSession} from '../stores/thunks/session';
+import {requestMicrophoneAccess} from '../stores/thunks/permissions';
+import {showToast} from '../utils/toast';
+import {useUnlockGate} from './useUnlockGate';
+
+/**
+ * Returns `startMode(modeId)`, the one entry point for screens and deep links.
+ * It opens Live Show, or else the screen that resolves the unmet precondition.
+ */
+export function useStartMode() {
+  const navigation = useNavigation();
+  const {dispatch, getState} = useStore();
+  const runWhenUnlocked = useUnlockGate();
+
+  const startUnlockedMode = useCallback(
+    async mode => {
+      if (selectEnabledLightCount(getState()) === 0) {
+        navigation.navigate(ROUTES.lightPicker, {modeId: mode.id});
+        return;
+      }
+      const usesMicrophone = mode.kind === 'beat' || mode.beatReactive;
+      if (
+        usesMicrophone &&
+        selectMicrophoneStatus(getState()) === 'undetermined'
+      ) {
+        await dispatch(requestMicrophoneAccess());
+      }
+      if (
+        mode.kind === 'beat' &&
+        selectMicrophoneStatus(getState()) !== 'granted'
+      ) {
+        openHome(navigation);
+        showToast('Beat Sync needs the microphone to hear your music.');
+        return;
+      }
+      dispatch(startSession(mode.id));
+      openLiveShow(navigation);
+    },
+    [dispatch, getState, navigation],
+  );
+
+  return useCallback(
+    modeId => {
+      const mode = selectModeById(getState(), modeId);
+      if (!mode) {
+        openHome(navigation);
+        showToast("Couldn't find that scene. It may have been deleted.");
+        return;
+      }
+      runWhenUnlocked(mode.locked, () => startUnlockedMode(mode));
+    },
+    [getState, navigation, runWhenUnlocked, startUnlockedMode],
+  );
+}

@@ -1,0 +1,48 @@
+import {useNavigation} from '@react-navigation/native';
+import {useCallback, useContext, useEffect} from 'react';
+import {UnlockContext} from '../context/UnlockContext';
+import {ROUTES} from '../navigator/config/routes';
+
+/**
+ * Returns `runWhenUnlocked(isLocked, action)`, which runs `action` now or, when
+ * `isLocked`, opens Unlock and runs it after a purchase.
+ */
+export function useUnlockGate() {
+  const navigation = useNavigation();
+  const pendingActionRef = useContext(UnlockContext);
+
+  return useCallback(
+    (isLocked, action) => {
+      if (!isLocked) {
+        action();
+        return;
+      }
+      pendingActionRef.current = action;
+      navigation.navigate(ROUTES.unlock);
+    },
+    [navigation, pendingActionRef],
+  );
+}
+
+/**
+ * For the Unlock screen. Returns `completeUnlock()`, which closes it and runs
+ * the pending action. Closing it in any other way discards that action.
+ */
+export function useCompleteUnlock() {
+  const navigation = useNavigation();
+  const pendingActionRef = useContext(UnlockContext);
+
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', () => {
+        pendingActionRef.current = null;
+      }),
+    [navigation, pendingActionRef],
+  );
+
+  return useCallback(() => {
+    const pendingAction = pendingActionRef.current;
+    navigation.goBack();
+    pendingAction?.();
+  }, [navigation, pendingActionRef]);
+}
