@@ -1,0 +1,37 @@
+import {createFakeAppLifecycle} from './applifecycle.fake';
+import {createFakeAudioSession} from './audiosession.fake';
+import {createFakeBilling} from './billing.fake';
+import {createFakeDeepLinks} from './deeplinks.fake';
+import {createFakeEntitlementApi} from './entitlementapi.fake';
+import {createFakeKeepAwake} from './keepawake.fake';
+import {createFakeLights} from './lights.fake';
+import {createFakeMicrophone} from './microphone.fake';
+import {createFakeNetwork} from './network.fake';
+import {createFakeNotifications} from './notifications.fake';
+import {createFakeSceneAi} from './sceneai.fake';
+import {DEMO_LIGHTS} from './seeds/lights';
+import {createFakeShortcuts} from './shortcuts.fake';
+import {createFakeSoundscape} from './soundscape.fake';
+import {createFakeSplashScreen} from './splashscreen.fake';
+import {createFakeStorage} from './storage.fake';
+
+/** Creates a fake of every service. `options` holds each fake's options by service name. */
+export function createFakeServices(options = {}) {
+  return {
+    appLifecycle: createFakeAppLifecycle(options.appLifecycle),
+    audioSession: createFakeAudioSession(options.audioSession),
+    billing: createFakeBilling(options.billing),
+    deepLinks: createFakeDeepLinks(options.deepLinks),
+    entitlementApi: createFakeEntitlementApi(options.entitlementApi),
+    keepAwake: createFakeKeepAwake(),
+    lights: createFakeLights({lights: DEMO_LIGHTS, ...options.lights}),
+    microphone: createFakeMicrophone(options.microphone),
+    network: createFakeNetwork(options.network),
+    notifications: createFakeNotifications(options.notifications),
+    sceneAi: createFakeSceneAi(options.sceneAi),
+    shortcuts: createFakeShortcuts(),
+    soundscape: createFakeSoundscape(),
+    splashScreen: createFakeSplashScreen(),
+    storage: createFakeStorage(options.storage),
+  };
+}

@@ -1,0 +1,90 @@
+import {useNavigation} from '@react-navigation/native';
+import {View} from 'react-native';
+import {useSelector} from 'react-redux';
+import {GRADIENTS} from '../../../../constants/theme';
+import {useStartMode} from '../../../../hooks/useStartMode';
+import {openLiveShow} from '../../../../navigator/config/routes';
+import {selectMicrophoneStatus} from '../../../../stores/selectors/device';
+import {
+  selectEnabledLightCount,
+  selectEnabledRooms,
+} from '../../../../stores/selectors/lights';
+import {selectBeatMode} from '../../../../stores/selectors/modes';
+import {
+  selectActiveMode,
+  selectSessionStatus,
+} from '../../../../stores/selectors/session';
+import {formatCount} from '../../../../utils/text';
+import AppText from '../../../common/AppText';
+import Button from '../../../common/Button';
+import Card from '../../../common/Card';
+import Gradient from '../../../common/Gradient';
+import LightIndicatorGroup from '../../lights/LightIndicatorGroup';
+import {getLightPositions} from './lightPositions';
+import styles from './style';
+
+const SCRIM_LOCATIONS = [0.4, 0.75, 1];
+
+const LABELS_BY_SESSION_STATE = {
+  idle: 'Nothing playing',
+  running: 'Playing now',
+  paused: 'Paused',
+  restoring: 'Stopping',
+  ended: 'Nothing playing',
+};
+
+/** Home's main card: the current mode and the Beat Sync button. */
+const BeatSyncCard = () => {
+  const navigation = useNavigation();
+  const startMode = useStartMode();
+  const beatMode = useSelector(selectBeatMode);
+  const activeMode = useSelector(selectActiveMode);
+  const sessionState = useSelector(state => selectSessionStatus(state).state);
+  const lightCount = useSelector(selectEnabledLightCount);
+  const rooms = useSelector(selectEnabledRooms);
+  const isMicrophoneDenied = useSelector(selectMicrophoneStatus) === 'denied';
+
+  const roomSummary =
+    rooms.length === 1 ? rooms[0].title : formatCount(rooms.length, 'room');
+  const isBeatSyncPlaying =
+    activeMode?.kind === 'beat' && sessionState !== 'restoring';
+
+  return (
+    <Card isPadded style={styles.card}>
+      <LightIndicatorGroup
+        positions={getLightPositions(lightCount)}
+        colors={(activeMode ?? beatMode).palette.colors}
+        motion={activeMode?.motion}
+        style={styles.lights}
+      />
+      <Gradient
+        colors={GRADIENTS.fadeToBackground}
+        locations={SCRIM_LOCATIONS}
+      />
+      <View>
+        <AppText variant="heading" numberOfLines={2}>
+          {activeMode?.name ?? 'Ready when the music is'}
+        </AppText>
+        <AppText numberOfLines={2}>
+          {LABELS_BY_SESSION_STATE[sessionState]} · {roomSummary}
+        </AppText>
+      </View>
+      {isBeatSyncPlaying ? (
+        <Button
+          icon="waveform"
+          label="Back to the show"
+          onPress={() => openLiveShow(navigation)}
+        />
+      ) : (
+        <Button
+          icon="waveform"
+          label="Beat Sync"
+          disabled={isMicrophoneDenied}
+          onPress={() => startMode(beatMode.id)}
+        />
+      )}
+    </Card>
+  );
+};
+
+export default BeatSyncCard;

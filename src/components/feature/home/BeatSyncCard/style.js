@@ -1,0 +1,13 @@
+import {StyleSheet} from 'react-native';
+import {COLORS, SPACING} from '../../../../constants/theme';
+
+const LIGHTS_HEIGHT = 124;
+
+export default StyleSheet.create({
+  card: {
+    gap: SPACING.gap,
+    paddingTop: LIGHTS_HEIGHT,
+    backgroundColor: COLORS.background,
+  },
+  lights: {height: LIGHTS_HEIGHT},
+});

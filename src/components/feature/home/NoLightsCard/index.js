@@ -1,0 +1,32 @@
+import {useNavigation} from '@react-navigation/native';
+import {useSelector} from 'react-redux';
+import {ROUTES} from '../../../../navigator/config/routes';
+import {selectLights} from '../../../../stores/selectors/lights';
+import Button from '../../../common/Button';
+import Card from '../../../common/Card';
+import Message from '../../../common/Message';
+import EmptyLightListCard from '../../lights/EmptyLightListCard';
+
+const NoLightsCard = () => {
+  const navigation = useNavigation();
+  const hasLights = useSelector(selectLights).length > 0;
+
+  if (!hasLights) {
+    return <EmptyLightListCard />;
+  }
+  return (
+    <Card>
+      <Message
+        icon="lightbulb-off-outline"
+        title="No lights selected"
+        description="Pick the lights that should join the show.">
+        <Button
+          label="Choose lights"
+          onPress={() => navigation.navigate(ROUTES.lightPicker)}
+        />
+      </Message>
+    </Card>
+  );
+};
+
+export default NoLightsCard;

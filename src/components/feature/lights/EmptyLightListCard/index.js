@@ -1,0 +1,46 @@
+import {useDispatch, useSelector} from 'react-redux';
+import {HOME_PLATFORM_TEXT} from '../../../../constants/homePlatform';
+import {selectLightListStatus} from '../../../../stores/selectors/lights';
+import {refreshHome} from '../../../../stores/slices/device';
+import Button from '../../../common/Button';
+import Card from '../../../common/Card';
+import Message from '../../../common/Message';
+
+const MESSAGES_BY_STATUS = {
+  loading: {
+    isLoading: true,
+    title: 'Finding your lights',
+    description: 'This usually takes a few seconds.',
+  },
+  loaded: {
+    icon: 'home-lightbulb-outline',
+    title: 'No lights in your home yet',
+    description: `Add your lights in the ${HOME_PLATFORM_TEXT.appName} app and they'll appear here.`,
+  },
+  failed: {
+    icon: 'home-alert-outline',
+    title: "Couldn't load your lights",
+    description: "Check that you're connected to your home's Wi-Fi.",
+  },
+};
+
+/** Explains why the home's light list is empty. */
+const EmptyLightListCard = ({style}) => {
+  const dispatch = useDispatch();
+  const status = useSelector(selectLightListStatus);
+  return (
+    <Card style={style}>
+      <Message {...MESSAGES_BY_STATUS[status]}>
+        {status !== 'loading' && (
+          <Button
+            label="Look again"
+            icon="refresh"
+            onPress={() => dispatch(refreshHome())}
+          />
+        )}
+      </Message>
+    </Card>
+  );
+};
+
+export default EmptyLightListCard;

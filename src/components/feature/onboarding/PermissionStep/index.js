@@ -1,0 +1,52 @@
+import {useMutation} from '@tanstack/react-query';
+import {View} from 'react-native';
+import AppText from '../../../common/AppText';
+import Button from '../../../common/Button';
+import Screen from '../../../common/Screen';
+import Wordmark from '../../../common/Wordmark';
+import StepIndicator from '../StepIndicator';
+import styles from './style';
+
+/** An onboarding step that gives the `reason` for a permission, then awaits `onContinue`. */
+const PermissionStep = ({
+  stepIndex,
+  illustration,
+  title,
+  reason,
+  notice,
+  onContinue,
+}) => {
+  const request = useMutation({mutationFn: onContinue});
+  const footer = (
+    <>
+      <StepIndicator stepIndex={stepIndex} />
+      <Button
+        label="Continue"
+        isBusy={request.isPending}
+        onPress={() => request.mutate()}
+      />
+    </>
+  );
+
+  return (
+    <Screen isFullBleed footer={footer}>
+      <View style={styles.illustration}>{illustration}</View>
+      <View style={styles.labels}>
+        {stepIndex === 0 && <Wordmark />}
+        <AppText variant="display" isCentered>
+          {title}
+        </AppText>
+        <AppText variant="lead" isCentered>
+          {reason}
+        </AppText>
+        {notice && (
+          <AppText variant="caption" isCentered>
+            {notice}
+          </AppText>
+        )}
+      </View>
+    </Screen>
+  );
+};
+
+export default PermissionStep;

@@ -1,0 +1,50 @@
+import {useState} from 'react';
+import {useDispatch, useSelector} from 'react-redux';
+import {selectPalettes} from '../../../../stores/selectors/palettes';
+import {setModePalette} from '../../../../stores/thunks/modes';
+import AppText from '../../../common/AppText';
+import Carousel from '../../../common/Carousel';
+import Touchable from '../../../common/Touchable';
+import PaletteStrip from '../PaletteStrip';
+import styles from './style';
+
+/** Chooses `mode`'s palette. The one in use at mount comes first, so it is in view. */
+const PalettePicker = ({mode}) => {
+  const dispatch = useDispatch();
+  const sharedPalettes = useSelector(selectPalettes);
+  const [firstPaletteId] = useState(mode.palette.id);
+  const palettes = mode.originalPalette
+    ? [mode.originalPalette, ...sharedPalettes]
+    : sharedPalettes;
+  const orderedPalettes = [
+    ...palettes.filter(palette => palette.id === firstPaletteId),
+    ...palettes.filter(palette => palette.id !== firstPaletteId),
+  ];
+
+  const renderPalette = ({item: palette}) => {
+    const isSelected = palette.id === mode.palette.id;
+    return (
+      <Touchable
+        role="radio"
+        aria-label={palette.name}
+        aria-checked={isSelected}
+        onPress={() => dispatch(setModePalette(mode, palette.id))}
+        style={[styles.option, isSelected && styles.selected]}>
+        <PaletteStrip colors={palette.colors} height={22} />
+        <AppText variant="label" numberOfLines={1}>
+          {palette.name}
+        </AppText>
+      </Touchable>
+    );
+  };
+
+  return (
+    <Carousel
+      role="radiogroup"
+      data={orderedPalettes}
+      renderItem={renderPalette}
+    />
+  );
+};
+
+export default PalettePicker;

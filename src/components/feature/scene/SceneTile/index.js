@@ -1,0 +1,52 @@
+import {useNavigation} from '@react-navigation/native';
+import {View} from 'react-native';
+import {GRADIENTS} from '../../../../constants/theme';
+import {useUnlockGate} from '../../../../hooks/useUnlockGate';
+import {ROUTES} from '../../../../navigator/config/routes';
+import AppText from '../../../common/AppText';
+import Gradient from '../../../common/Gradient';
+import Icon from '../../../common/Icon';
+import Touchable from '../../../common/Touchable';
+import ModeArtwork from '../ModeArtwork';
+import styles from './style';
+
+const SCRIM_LOCATIONS = [0.45, 0.75, 1];
+
+/** A preset's artwork tile, which opens Scene Detail, through Unlock if locked. */
+const SceneTile = ({mode, isCompact}) => {
+  const navigation = useNavigation();
+  const runWhenUnlocked = useUnlockGate();
+  const openSceneDetail = () =>
+    navigation.navigate(ROUTES.sceneDetail, {modeId: mode.id});
+
+  return (
+    <Touchable
+      aria-label={mode.locked ? `${mode.name}, locked` : mode.name}
+      onPress={() => runWhenUnlocked(mode.locked, openSceneDetail)}
+      style={[styles.tile, isCompact ? styles.compact : styles.regular]}>
+      <ModeArtwork mode={mode} />
+      <Gradient
+        colors={GRADIENTS.fadeToBackground}
+        locations={SCRIM_LOCATIONS}
+      />
+      <View style={styles.outline} />
+      {mode.locked && (
+        <View style={styles.lockBadge}>
+          <Icon name="lock" size={15} />
+        </View>
+      )}
+      <View style={styles.caption}>
+        {!isCompact && <Icon name={mode.icon} size={18} />}
+        <AppText
+          variant={isCompact ? 'label' : 'row'}
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
+          style={styles.name}>
+          {mode.name}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+};
+
+export default SceneTile;

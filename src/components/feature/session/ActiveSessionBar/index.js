@@ -1,0 +1,80 @@
+import {useNavigation} from '@react-navigation/native';
+import {View} from 'react-native';
+import {useSelector} from 'react-redux';
+import {GRADIENTS} from '../../../../constants/theme';
+import {useEngine} from '../../../../context/RuntimeContext';
+import {useSleepCountdown} from '../../../../hooks/useSleepCountdown';
+import {openLiveShow} from '../../../../navigator/config/routes';
+import {selectEnabledLightCount} from '../../../../stores/selectors/lights';
+import {
+  selectActiveMode,
+  selectSessionStatus,
+} from '../../../../stores/selectors/session';
+import {formatCount} from '../../../../utils/text';
+import AppText from '../../../common/AppText';
+import Gradient from '../../../common/Gradient';
+import IconButton from '../../../common/IconButton';
+import Touchable from '../../../common/Touchable';
+import ModeThumbnail from '../../scene/ModeThumbnail';
+import styles from './style';
+
+function summarizeSession(status, lightCount, countdown) {
+  if (status.state === 'restoring') {
+    return status.isSleepFading ? 'Fading out…' : 'Stopping…';
+  }
+  if (status.state === 'paused') {
+    return 'Paused';
+  }
+  if (status.unresponsiveLightIds.length > 0) {
+    return `${formatCount(status.unresponsiveLightIds.length, 'light')} not responding`;
+  }
+  const lightCountText = formatCount(lightCount, 'light');
+  return countdown ? `${lightCountText} · off in ${countdown}` : lightCountText;
+}
+
+/** The minimized session, shown above the tabs. */
+const ActiveSessionBar = () => {
+  const navigation = useNavigation();
+  const engine = useEngine();
+  const mode = useSelector(selectActiveMode);
+  const status = useSelector(selectSessionStatus);
+  const lightCount = useSelector(selectEnabledLightCount);
+  const countdown = useSleepCountdown();
+
+  if (!mode) {
+    return null;
+  }
+  const summary = summarizeSession(status, lightCount, countdown);
+  return (
+    <View style={styles.bar}>
+      <Gradient colors={GRADIENTS.brand} direction="right" />
+      <Touchable
+        aria-label={`Open ${mode.name}`}
+        accessibilityHint={summary}
+        onPress={() => openLiveShow(navigation)}
+        style={styles.summary}>
+        <ModeThumbnail mode={mode} size={46} />
+        <View style={styles.labels}>
+          <AppText variant="row" color="black" numberOfLines={1}>
+            {mode.name}
+          </AppText>
+          <AppText
+            variant="caption"
+            color="black"
+            numberOfLines={1}
+            style={styles.status}>
+            {summary}
+          </AppText>
+        </View>
+      </Touchable>
+      <IconButton
+        icon="stop"
+        variant="filled"
+        label={`Stop ${mode.name}`}
+        onPress={() => engine.stopSession()}
+      />
+    </View>
+  );
+};
+
+export default ActiveSessionBar;

@@ -1,0 +1,24 @@
+import {StyleSheet} from 'react-native';
+import {RADII, SIZES, SPACING} from '../../../../constants/theme';
+
+export default StyleSheet.create({
+  bar: {
+    minHeight: SIZES.sessionBar,
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: SPACING.small,
+    marginBottom: SPACING.small,
+    paddingRight: SPACING.small,
+    borderRadius: RADII.card,
+    overflow: 'hidden',
+  },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.gap,
+    padding: SPACING.small,
+  },
+  labels: {flex: 1},
+  status: {fontVariant: ['tabular-nums']},
+});

@@ -1,0 +1,50 @@
+import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import TabBar from '../components/common/TabBar';
+import ActiveSessionBar from '../components/feature/session/ActiveSessionBar';
+import {useDeepLinkStart} from '../hooks/useDeepLinkStart';
+import HomeScreen from '../screens/Home/Home.screen';
+import MyScenesScreen from '../screens/MyScenes/MyScenes.screen';
+import ScenesScreen from '../screens/Scenes/Scenes.screen';
+import SettingsScreen from '../screens/Settings/Settings.screen';
+import {ROUTES} from './config/routes';
+
+const Tabs = createBottomTabNavigator();
+
+const renderTabBar = tabBarProps => (
+  <>
+    <ActiveSessionBar />
+    <TabBar {...tabBarProps} />
+  </>
+);
+
+const TabNavigator = () => {
+  // The tabs are mounted exactly when onboarding is done and home access holds.
+  useDeepLinkStart();
+
+  return (
+    <Tabs.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
+      <Tabs.Screen
+        name={ROUTES.home}
+        component={HomeScreen}
+        options={{title: 'Home', icon: 'home-variant'}}
+      />
+      <Tabs.Screen
+        name={ROUTES.scenes}
+        component={ScenesScreen}
+        options={{title: 'Scenes', icon: 'view-grid'}}
+      />
+      <Tabs.Screen
+        name={ROUTES.myScenes}
+        component={MyScenesScreen}
+        options={{title: 'My Scenes', icon: 'heart'}}
+      />
+      <Tabs.Screen
+        name={ROUTES.settings}
+        component={SettingsScreen}
+        options={{title: 'Settings', icon: 'cog'}}
+      />
+    </Tabs.Navigator>
+  );
+};
+
+export default TabNavigator;

@@ -1,0 +1,37 @@
+import {useMutation} from '@tanstack/react-query';
+import {useEffect} from 'react';
+import Button from '../../components/common/Button';
+import MessageScreen from '../../components/common/MessageScreen';
+import {useRuntime} from '../../context/RuntimeContext';
+import {useHideSplashScreen} from '../../hooks/useHideSplashScreen';
+
+const CrashScreen = ({onRestart}) => {
+  const {engine, persistor} = useRuntime();
+  useHideSplashScreen();
+
+  const {mutate: shutDownRuntime, isPending} = useMutation({
+    mutationFn: async () => {
+      await Promise.all([
+        engine.stopSession({forceRestore: true}),
+        engine.stopPreview(),
+      ]);
+      await persistor.flush();
+    },
+  });
+  useEffect(() => shutDownRuntime(), [shutDownRuntime]);
+
+  return (
+    <MessageScreen
+      icon="alert-circle-outline"
+      title="Something went wrong"
+      description="Your scenes and settings are safe. If a show was playing, your lights go back to how they were.">
+      <Button
+        label="Restart Emberbeat"
+        isBusy={isPending}
+        onPress={onRestart}
+      />
+    </MessageScreen>
+  );
+};
+
+export default CrashScreen;

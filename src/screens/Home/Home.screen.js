@@ -1,0 +1,76 @@
+import {useDispatch, useSelector} from 'react-redux';
+import Button from '../../components/common/Button';
+import Carousel from '../../components/common/Carousel';
+import Chip from '../../components/common/Chip';
+import RowGroup from '../../components/common/RowGroup';
+import Screen from '../../components/common/Screen';
+import ScreenHeader from '../../components/common/ScreenHeader';
+import SectionHeader from '../../components/common/SectionHeader';
+import SwitchRow from '../../components/common/SwitchRow';
+import Wordmark from '../../components/common/Wordmark';
+import BeatSyncCard from '../../components/feature/home/BeatSyncCard';
+import NoLightsCard from '../../components/feature/home/NoLightsCard';
+import RestorePrompt from '../../components/feature/home/RestorePrompt';
+import ResumePrompt from '../../components/feature/home/ResumePrompt';
+import SceneTile from '../../components/feature/scene/SceneTile';
+import MicrophonePrompt from '../../components/feature/session/MicrophonePrompt';
+import SensitivityRow from '../../components/feature/session/SensitivityRow';
+import SleepTimerRow from '../../components/feature/sleep/SleepTimerRow';
+import {ROUTES} from '../../navigator/config/routes';
+import {selectEnabledLightCount} from '../../stores/selectors/lights';
+import {selectPresetModes} from '../../stores/selectors/modes';
+import {selectKeepScreenDark} from '../../stores/selectors/session';
+import {setKeepScreenDark} from '../../stores/thunks/session';
+import {formatCount} from '../../utils/text';
+
+const renderSceneTile = ({item: mode}) => <SceneTile mode={mode} isCompact />;
+
+const HomeScreen = ({navigation}) => {
+  const dispatch = useDispatch();
+  const lightCount = useSelector(selectEnabledLightCount);
+  const presetModes = useSelector(selectPresetModes);
+  const keepScreenDark = useSelector(selectKeepScreenDark);
+
+  const lightCountChip = (
+    <Chip
+      icon={lightCount > 0 ? 'lightbulb-group' : 'lightbulb-group-off'}
+      label={formatCount(lightCount, 'light')}
+      onPress={() => navigation.navigate(ROUTES.lightPicker)}
+    />
+  );
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader leading={<Wordmark />} trailing={lightCountChip} />
+      }>
+      <RestorePrompt />
+      <ResumePrompt />
+      {lightCount > 0 ? <BeatSyncCard /> : <NoLightsCard />}
+      <MicrophonePrompt />
+      <RowGroup>
+        <SensitivityRow />
+        <SwitchRow
+          icon="brightness-4"
+          title="Keep Screen Dark"
+          isOn={keepScreenDark}
+          onChange={isOn => dispatch(setKeepScreenDark(isOn))}
+        />
+        <SleepTimerRow />
+      </RowGroup>
+      <SectionHeader
+        title="Set the mood"
+        trailing={
+          <Button
+            variant="link"
+            label="See all"
+            onPress={() => navigation.navigate(ROUTES.scenes)}
+          />
+        }
+      />
+      <Carousel data={presetModes} renderItem={renderSceneTile} />
+    </Screen>
+  );
+};
+
+export default HomeScreen;

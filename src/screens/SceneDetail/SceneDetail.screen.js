@@ -1,0 +1,46 @@
+import {View} from 'react-native';
+import {useSelector} from 'react-redux';
+import AppText from '../../components/common/AppText';
+import Button from '../../components/common/Button';
+import Gradient from '../../components/common/Gradient';
+import Screen from '../../components/common/Screen';
+import ScreenHeader from '../../components/common/ScreenHeader';
+import SectionHeader from '../../components/common/SectionHeader';
+import PalettePicker from '../../components/feature/palette/PalettePicker';
+import ModeArtwork from '../../components/feature/scene/ModeArtwork';
+import SceneControls from '../../components/feature/scene/SceneControls';
+import {GRADIENTS} from '../../constants/theme';
+import {useStartMode} from '../../hooks/useStartMode';
+import {selectModeById} from '../../stores/selectors/modes';
+import styles from './SceneDetail.style';
+
+const SCRIM_LOCATIONS = [0.5, 0.78, 1];
+
+const SceneDetailScreen = ({route}) => {
+  const startMode = useStartMode();
+  const mode = useSelector(state => selectModeById(state, route.params.modeId));
+
+  return (
+    <Screen
+      isFullBleed
+      header={<ScreenHeader hasBackButton />}
+      footer={
+        <Button icon="play" label="Start" onPress={() => startMode(mode.id)} />
+      }>
+      <View style={styles.artwork}>
+        <ModeArtwork mode={mode} resolution="full" />
+        <Gradient
+          colors={GRADIENTS.fadeToBackground}
+          locations={SCRIM_LOCATIONS}
+        />
+        <AppText variant="title">{mode.name}</AppText>
+        <AppText>{mode.description}</AppText>
+      </View>
+      <SceneControls mode={mode} />
+      <SectionHeader title="Palette" />
+      <PalettePicker mode={mode} />
+    </Screen>
+  );
+};
+
+export default SceneDetailScreen;

@@ -1,0 +1,44 @@
+import {AudioContext} from 'react-native-audio-api';
+import LinearGradient from 'react-native-linear-gradient';
+import {SOUND_ASSETS} from '../constants/soundAssets';
+import {createAppLifecycleService} from './appLifecycle';
+import {createAudioSessionService} from './audioSession';
+import {createBillingService} from './billing';
+import {createDeepLinksService} from './deepLinks';
+import {createEntitlementApiService} from './entitlementApi';
+import {createKeepAwakeService} from './keepAwake';
+import {createLightsService} from './lights';
+import {createMicrophoneService} from './microphone';
+import {createNetworkService} from './network';
+import {createNotificationsService} from './notifications';
+import {createSceneAiService} from './sceneAi';
+import {createShortcutsService} from './shortcuts';
+import {createSoundscapeService} from './soundscape';
+import {createSplashScreenService} from './splashScreen';
+import {createStorageService} from './storage';
+
+/** Creates the phone's services. None prompts the user or opens audio until called. */
+export function createServices() {
+  return {
+    appLifecycle: createAppLifecycleService(),
+    audioSession: createAudioSessionService(),
+    billing: createBillingService(),
+    deepLinks: createDeepLinksService(),
+    entitlementApi: createEntitlementApiService(),
+    keepAwake: createKeepAwakeService(),
+    lights: createLightsService(),
+    microphone: createMicrophoneService(),
+    network: createNetworkService(),
+    notifications: createNotificationsService(),
+    sceneAi: createSceneAiService(),
+    shortcuts: createShortcutsService(),
+    soundscape: createSoundscapeService({
+      createAudioContext: options => new AudioContext(options),
+      loadAudioBuffer: (soundKey, audioContext) =>
+        audioContext.decodeAudioData(SOUND_ASSETS[soundKey]),
+    }),
+    splashScreen: createSplashScreenService(),
+    storage: createStorageService(),
+    LinearGradient,
+  };
+}
