@@ -24,7 +24,8 @@ export function createChannel(light, initialState, onWriteSettled) {
     command: null,
     changes: null,
     enqueuedAt: 0,
-    pendingSince: 0,
+    // When the light first differed from a command after its last write.
+    pendingSince: null,
     sentAt: -Infinity,
     responseMs: 0,
   };
@@ -33,10 +34,10 @@ export function createChannel(light, initialState, onWriteSettled) {
 /** Recomputes `changes` after a change of the light, state or command. */
 export function updateChanges(channel, now) {
   const {light, state, command} = channel;
-  if (!channel.changes) {
-    channel.pendingSince = now;
-  }
   channel.changes = command && getChangedAttributes(light, state, command);
+  if (channel.changes) {
+    channel.pendingSince ??= now;
+  }
 }
 
 /** Replaces the pending command, since the newest wins. Null cancels it. */
@@ -60,7 +61,7 @@ export const getRateLimitWaitMs = (channel, now) =>
 export function recordWrite(channel, nextState, now) {
   channel.state = nextState;
   channel.sentAt = now;
-  channel.pendingSince = now;
+  channel.pendingSince = null;
   updateChanges(channel, now);
 }
 

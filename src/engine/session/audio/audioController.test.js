@@ -93,6 +93,17 @@ describe('microphone stall', () => {
     expect(startCapture).toHaveBeenCalledTimes(3);
   });
 
+  test('waits for a slow restart to finish', async () => {
+    const {microphone} = await startStalledSession();
+    const startCapture = jest
+      .spyOn(microphone, 'startCapture')
+      .mockReturnValue(new Promise(() => {}));
+
+    await advanceTime(6000);
+
+    expect(startCapture).toHaveBeenCalledTimes(1);
+  });
+
   test('resumes when frames return 20 s later', async () => {
     const {engine, microphone} = await startStalledSession();
     await advanceTime(18000);

@@ -21,6 +21,7 @@ export function createMicrophoneCapture({
   let state = 'stopped';
   let lastActivityAt = 0;
   let hasReportedError = false;
+  let pendingStartCount = 0;
   // Incremented to invalidate the frames and errors of the previous capture.
   let captureId = 0;
 
@@ -36,8 +37,12 @@ export function createMicrophoneCapture({
   function checkForStall() {
     const remainingMs = lastActivityAt + STALL_TIMEOUT_MS - Date.now();
     watchdogTimer.start(remainingMs > 0 ? remainingMs : STALL_TIMEOUT_MS);
-    if (remainingMs <= 0) {
-      setState('stalled');
+    if (remainingMs > 0) {
+      return;
+    }
+    setState('stalled');
+    // A restart would abort a start that is merely slow.
+    if (pendingStartCount === 0) {
       onRestartNeeded();
     }
   }
@@ -62,6 +67,7 @@ export function createMicrophoneCapture({
     captureId += 1;
     const ownCaptureId = captureId;
     onReset();
+    pendingStartCount += 1;
     try {
       await microphone.startCapture(frame => {
         if (captureId === ownCaptureId) {
@@ -74,6 +80,7 @@ export function createMicrophoneCapture({
         onError();
       }
     }
+    pendingStartCount -= 1;
   }
 
   async function stop() {

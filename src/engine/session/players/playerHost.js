@@ -1,11 +1,8 @@
 import {createTimerGroup} from '../../../utils/timers';
 import {parsePalette} from '../../effects/palette';
 import {startBeatPlayer} from './beatPlayer';
-import {
-  startBrightnessCapPlayer,
-  startLatencyTestPlayer,
-  startPalettePlayer,
-} from './previewPlayers';
+import {startLatencyTestPlayer} from './latencyTestPlayer';
+import {startBrightnessCapPlayer, startPalettePlayer} from './previewPlayers';
 import {startScenePlayer} from './scenePlayer';
 import {startSleepFadePlayer} from './sleepFadePlayer';
 

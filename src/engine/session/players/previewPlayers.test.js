@@ -125,3 +125,14 @@ test('borrows the lights of a running session', async () => {
   expect(lights.getState('light-0').hue).toBeLessThan(45);
   expect(engine.getStatus().state).toBe('running');
 });
+
+test('slows the latency test for a light that takes one command a second', async () => {
+  const {lights} = await startTestPreview(LATENCY_TEST, {
+    lights: createLights(1, {maxCommandsPerSecond: 1}),
+  });
+  const rises = recordRises(lights);
+
+  await advanceTime(10000);
+
+  expect(rises).toHaveLength(4);
+});

@@ -6,8 +6,7 @@ import {BEAT_TIMEOUT_MS, FRAME_INTERVAL_MS} from './timing';
 
 // Scene time does not jump after timers were suspended.
 const MAX_FRAME_STEP_MS = 500;
-// For this long after an event, its brightness changes outrank other writes.
-const EVENT_PRIORITY_MS = 250;
+
 // A pause this soon after an event returns to the frame before the event.
 const EVENT_DURATION_MS = 1000;
 
@@ -60,10 +59,10 @@ export function startScenePlayer({
   }
 
   function sendColors(colors, now) {
-    const eventAgeMs = now - Math.max(lastEventAt, lastBeat.startedAt);
-    const type = eventAgeMs < EVENT_PRIORITY_MS ? 'event' : 'ambient';
+    const hasEvent =
+      now === lastEventAt || now - lastBeat.startedAt < FRAME_INTERVAL_MS;
     const commands = getInput().lights.map((light, index) =>
-      createCommand(light, colors[index], type),
+      createCommand(light, colors[index], hasEvent ? 'event' : 'ambient'),
     );
     scheduler.enqueueCommands(commands);
     if (now - lastEventAt >= EVENT_DURATION_MS) {
@@ -71,15 +70,20 @@ export function startScenePlayer({
     }
   }
 
+  function reserveNextBeat({beat}) {
+    scheduler.setReservation(
+      beat?.periodMs ? lastBeat.startedAt + beat.periodMs : null,
+    );
+  }
+
   // Effects are pure functions of time, so the next frame's events are known.
-  function getNextEventTime(effect, context, now) {
+  function reserveNextEvent(effect, context, now) {
     const nextTimeMs = timeMs + FRAME_INTERVAL_MS * context.speed;
     if (
       effect.listEvents({...context, timeMs: nextTimeMs}, timeMs).length > 0
     ) {
-      return now + FRAME_INTERVAL_MS;
+      scheduler.setReservation(now + FRAME_INTERVAL_MS);
     }
-    return null;
   }
 
   function renderFrame() {
@@ -96,14 +100,9 @@ export function startScenePlayer({
       playEvent(event);
     }
     const colors = effect.renderLights(context);
-    const nextBeatAt = context.beat?.periodMs
-      ? lastBeat.startedAt + lastBeat.periodMs
-      : null;
-    scheduler.setReservation(nextBeatAt);
+    reserveNextBeat(context);
     sendColors(colors, now);
-    scheduler.setReservation(
-      nextBeatAt ?? getNextEventTime(effect, context, now),
-    );
+    reserveNextEvent(effect, context, now);
     emitLightLevel(getMeanLevel(colors));
   }
 
