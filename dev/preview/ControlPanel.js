@@ -1,0 +1,131 @@
+import {BILLING_OUTCOMES} from '../billing.fake';
+import {AI_AVAILABILITIES, AI_REPLY_MODES} from '../sceneai.fake';
+import {serializeSlice} from '../seeds/storedItems';
+import AudioSourceControl from './AudioSourceControl';
+import {CheckboxControl, SelectControl} from './PanelControls';
+
+const ENTITLEMENT_KEY = 'persist:entitlement';
+
+const readIsUnlocked = () =>
+  JSON.parse(localStorage.getItem(ENTITLEMENT_KEY))?.unlocked === 'true';
+
+function reloadWithUnlock(unlocked) {
+  localStorage.setItem(ENTITLEMENT_KEY, serializeSlice({unlocked}));
+  window.location.reload();
+}
+
+function reloadAsFirstLaunch() {
+  localStorage.clear();
+  window.location.reload();
+}
+
+const ControlPanel = ({services}) => {
+  const {
+    appLifecycle,
+    audioSession,
+    billing,
+    deepLinks,
+    lights,
+    microphone,
+    network,
+    sceneAi,
+  } = services;
+
+  const setHomeAccess = status => {
+    lights.setAccessRequestResult(status);
+    lights.setAccessStatus(status);
+  };
+
+  // On a phone this permission changes in Settings, with the app in the background.
+  const setMicrophoneAccess = status => {
+    appLifecycle.setState('background');
+    microphone.setPermissionRequestResult(status);
+    microphone.setPermissionStatus(status);
+    appLifecycle.setState('active');
+  };
+
+  return (
+    <div className="panel">
+      <div className="grid">
+        <AudioSourceControl microphone={microphone} />
+        <SelectControl
+          label="Home permission"
+          options={['granted', 'denied', 'unavailable']}
+          onSelect={setHomeAccess}
+        />
+        <SelectControl
+          label="Microphone permission"
+          options={['granted', 'denied']}
+          onSelect={setMicrophoneAccess}
+        />
+        <SelectControl
+          label="AI availability"
+          options={AI_AVAILABILITIES}
+          onSelect={sceneAi.setAvailability}
+        />
+        <SelectControl
+          label="AI reply"
+          options={AI_REPLY_MODES}
+          onSelect={sceneAi.setReplyMode}
+        />
+        <SelectControl
+          label="Billing outcome"
+          options={BILLING_OUTCOMES}
+          onSelect={billing.setOutcome}
+        />
+      </div>
+      <fieldset>
+        <legend>Phone</legend>
+        <CheckboxControl
+          label="Unlocked"
+          isInitiallyChecked={readIsUnlocked()}
+          onToggle={reloadWithUnlock}
+        />
+        <CheckboxControl
+          label="Offline"
+          isInitiallyChecked={network.getState() === 'offline'}
+          onToggle={isOffline =>
+            network.setState(isOffline ? 'offline' : 'online')
+          }
+        />
+        <CheckboxControl
+          label="On a call"
+          onToggle={audioSession.setInterrupted}
+        />
+        <CheckboxControl
+          label="In the background"
+          onToggle={isBackground =>
+            appLifecycle.setState(isBackground ? 'background' : 'active')
+          }
+        />
+      </fieldset>
+      <fieldset>
+        <legend>Unplugged</legend>
+        {lights.getLights().map(({id, name, reachable}) => (
+          <CheckboxControl
+            key={id}
+            label={name}
+            isInitiallyChecked={!reachable}
+            onToggle={isUnplugged => lights.setReachable(id, !isUnplugged)}
+          />
+        ))}
+      </fieldset>
+      <form action={formData => deepLinks.openUrl(formData.get('url'))}>
+        <input
+          name="url"
+          aria-label="Deep link"
+          defaultValue="emberbeat://start/campfire"
+        />
+        <button>Open link</button>
+        <button type="button" onClick={billing.approvePendingPurchase}>
+          Approve payment
+        </button>
+        <button type="button" onClick={reloadAsFirstLaunch}>
+          Reinstall
+        </button>
+      </form>
+    </div>
+  );
+};
+
+export default ControlPanel;

@@ -1,0 +1,36 @@
+import {createEntitlementApi} from '../../src/api/entitlement';
+import {SOUND_ASSETS} from '../../src/constants/soundAssets';
+import {createSoundscapeService} from '../../src/services/soundscape';
+import {createFakeServices} from '../createFakeServices';
+import CssLinearGradient from './CssLinearGradient';
+import {loadFakeOptions, saveFakeOptions} from './fakeOptions';
+import {createPreviewMicrophone} from './previewMicrophone';
+
+const browserStorage = {
+  getItem: async key => localStorage.getItem(key),
+  setItem: async (key, value) => localStorage.setItem(key, value),
+  removeItem: async key => localStorage.removeItem(key),
+};
+
+async function loadAudioBuffer(soundKey, audioContext) {
+  const response = await fetch(SOUND_ASSETS[soundKey]);
+  return audioContext.decodeAudioData(await response.arrayBuffer());
+}
+
+/** The fakes, with the browser's audio and storage and the real entitlement client. */
+export function createPreviewServices() {
+  const fakes = createFakeServices(loadFakeOptions());
+  window.addEventListener('pagehide', () => saveFakeOptions(fakes));
+
+  return {
+    ...fakes,
+    entitlementApi: createEntitlementApi({baseUrl: '/api'}),
+    microphone: createPreviewMicrophone(fakes.microphone),
+    soundscape: createSoundscapeService({
+      createAudioContext: options => new AudioContext(options),
+      loadAudioBuffer,
+    }),
+    storage: browserStorage,
+    LinearGradient: CssLinearGradient,
+  };
+}

@@ -1,0 +1,16 @@
+<!doctype html>
+<html lang="en-GB">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <title>Emberbeat</title>
+    <link rel="icon" href="data:," />
+  </head>
+  <body>
+    <main id="phone"></main>
+    <aside id="tools" aria-label="Preview tools"></aside>
+    <script type="module" src="./index.js"></script>
+  </body>
+</html>

@@ -1,0 +1,29 @@
+import {expect, test} from '../support/fixtures';
+
+test('Home', async ({app}) => {
+  await app.launch();
+  await expect(app.getText('Ready when the music is')).toBeVisible();
+  await app.saveScreenshot('home');
+});
+
+test('no lights selected', async ({app}) => {
+  await app.launch({stored: {enabledLights: []}});
+  await expect(app.getText('No lights selected')).toBeVisible();
+  await app.saveScreenshot('home-no-lights');
+});
+
+test('loading lights', async ({app, page}) => {
+  await app.launch({fakes: {lights: {lights: []}}});
+  await page.evaluate(() => {
+    window.fakes.lights.list = () => new Promise(() => {});
+  });
+  await app.callFake('lights', 'setLights', []);
+  await expect(app.getText('Finding your lights')).toBeVisible();
+  await app.saveScreenshot('home-loading');
+});
+
+test('microphone denied', async ({app}) => {
+  await app.launch({fakes: {microphone: {permissionStatus: 'denied'}}});
+  await expect(app.getText('The microphone is off')).toBeVisible();
+  await app.saveScreenshot('home-microphone-denied');
+});

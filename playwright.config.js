@@ -1,0 +1,68 @@
+const {defineConfig} = require('@playwright/test');
+const {findChromium} = require('./e2e/support/findChromium');
+
+// Not the development ports, so the tests can run beside `npm run dev`.
+const previewPort = Number(process.env.E2E_PORT ?? 5273);
+const entitlementPort = previewPort + 1;
+const env = {
+  PREVIEW_PORT: String(previewPort),
+  ENTITLEMENT_PORT: String(entitlementPort),
+};
+const VITE_OPTIONS = '--config dev/vite.config.mjs --mode development';
+
+const SMALL_PHONE = {
+  viewport: {width: 320, height: 568},
+  safeAreaInsets: {top: 20, bottom: 0},
+};
+const REGULAR_PHONE = {
+  viewport: {width: 390, height: 844},
+  safeAreaInsets: {top: 47, bottom: 34},
+};
+
+const createScreenshotProject = (name, phone) => ({
+  name,
+  testDir: 'e2e/screenshots',
+  use: {...phone, deviceScaleFactor: 2},
+});
+
+module.exports = defineConfig({
+  outputDir: `test-results/${previewPort}`,
+  fullyParallel: true,
+  workers: 2,
+  timeout: 90000,
+  expect: {timeout: 20000},
+  reporter: 'list',
+  use: {
+    baseURL: `http://127.0.0.1:${previewPort}`,
+    actionTimeout: 20000,
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--disable-background-networking'],
+    },
+  },
+  projects: [
+    {
+      name: 'flows',
+      testDir: 'e2e',
+      testIgnore: '**/e2e/screenshots/**',
+      use: REGULAR_PHONE,
+    },
+    createScreenshotProject('screenshots-small', SMALL_PHONE),
+    createScreenshotProject('screenshots-regular', REGULAR_PHONE),
+  ],
+  webServer: [
+    {
+      command: `vite build ${VITE_OPTIONS} && vite preview ${VITE_OPTIONS}`,
+      url: `http://127.0.0.1:${previewPort}`,
+      // A development build, so that React's warnings fail the tests.
+      env: {...env, NODE_ENV: 'development'},
+      timeout: 300000,
+    },
+    {
+      command: 'node dev/server/index.mjs --temporary-database',
+      url: `http://127.0.0.1:${entitlementPort}/health`,
+      env,
+      gracefulShutdown: {signal: 'SIGTERM', timeout: 10000},
+    },
+  ],
+});
