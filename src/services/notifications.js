@@ -60,6 +60,9 @@ export function createNotificationsService() {
   // Keeps a cancellation from overtaking the display call that preceded it.
   const enqueueTask = createTaskQueue();
 
+  // Notifee requires a handler, although no background event needs an action.
+  notifee.onBackgroundEvent(async () => {});
+
   return {
     /** @returns {Promise<boolean>} Whether notifications are allowed. */
     async requestPermission() {

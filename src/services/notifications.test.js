@@ -10,6 +10,7 @@ jest.mock('@notifee/react-native', () => ({
   createChannel: jest.fn(),
   displayNotification: jest.fn(),
   getNotificationSettings: jest.fn(async () => ({authorizationStatus: 1})),
+  onBackgroundEvent: jest.fn(),
   requestPermission: jest.fn(),
 }));
 
@@ -25,6 +26,14 @@ async function showTestCountdown() {
 beforeEach(() => {
   jest.clearAllMocks();
   jest.setSystemTime(START_TIME);
+});
+
+test('registers a background event handler that resolves', async () => {
+  createNotificationsService();
+
+  const [handleEvent] = notifee.onBackgroundEvent.mock.lastCall;
+
+  await expect(handleEvent({})).resolves.toBeUndefined();
 });
 
 test('counts down to endsAt on Android', async () => {
