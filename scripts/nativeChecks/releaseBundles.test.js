@@ -3,8 +3,8 @@ import {mkdtempSync, rmSync, statSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
 
-import {PROJECT_ROOT, readText} from './projectFiles';
-import {runReactNativeCli} from './reactNativeCli';
+import {PROJECT_ROOT} from './projectFiles';
+import {buildReleaseBundle} from './releaseBundle';
 
 const BUILD_TIMEOUT_MS = 600000;
 const HERMESC_PATHS = {
@@ -26,20 +26,7 @@ describe.each(['ios', 'android'])('the %s release bundle', platform => {
 
   beforeAll(() => {
     outputDirectory = mkdtempSync(path.join(tmpdir(), 'emberbeat-bundle-'));
-    bundlePath = path.join(outputDirectory, 'main.jsbundle');
-    runReactNativeCli([
-      'bundle',
-      `--platform=${platform}`,
-      '--entry-file=index.js',
-      '--dev=false',
-      // Xcode and Gradle also leave minification to Hermes.
-      '--minify=false',
-      `--bundle-output=${bundlePath}`,
-      `--sourcemap-output=${bundlePath}.map`,
-      `--assets-dest=${outputDirectory}`,
-    ]);
-    const {sources} = JSON.parse(readText(`${bundlePath}.map`));
-    sourcePaths = sources.map(source => path.relative(PROJECT_ROOT, source));
+    ({bundlePath, sourcePaths} = buildReleaseBundle(platform, outputDirectory));
   });
 
   afterAll(() => rmSync(outputDirectory, {recursive: true}));
