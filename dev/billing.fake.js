@@ -38,8 +38,11 @@ export const BILLING_OUTCOMES = [
 const createBillingError = code =>
   Object.assign(new Error(`Fake billing error: ${code}`), {code});
 
-/** @param {{outcome?: string}} [options] `outcome` is one of BILLING_OUTCOMES. */
-export function createFakeBilling({outcome = 'succeed'} = {}) {
+/** Creates one store account. `outcome` is one of BILLING_OUTCOMES. */
+export function createFakeBilling({
+  outcome = 'succeed',
+  priceDelayMs = 0,
+} = {}) {
   const emitter = createNanoEvents();
   let ownedReceiptId = null;
   let unfinishedReceiptId = null;
@@ -98,6 +101,9 @@ export function createFakeBilling({outcome = 'succeed'} = {}) {
 
   return {
     async getPrice() {
+      if (priceDelayMs > 0) {
+        await new Promise(resolve => setTimeout(resolve, priceDelayMs));
+      }
       assertReachable();
       return PRICE;
     },

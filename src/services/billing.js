@@ -56,7 +56,8 @@ async function callStore(operation) {
 export function createBillingService() {
   const emitter = createNanoEvents();
   const purchasesByReceiptId = new Map();
-  let activeRequest = null;
+  // Unsettled buy() calls. There are two if Unlock is reopened during one.
+  const activeRequests = new Set();
 
   /** Keeps `purchase` for finishPurchase() and returns its receiptId. */
   function registerPurchase(purchase) {
@@ -84,8 +85,8 @@ export function createBillingService() {
     if (!isUnlockPurchase(purchase)) {
       return;
     }
-    if (activeRequest) {
-      activeRequest.resolve(purchase);
+    if (activeRequests.size > 0) {
+      activeRequests.forEach(request => request.resolve(purchase));
     } else {
       emitPurchase(purchase);
     }
@@ -94,7 +95,9 @@ export function createBillingService() {
   // Buying an owned product on iOS returns the earlier transaction. With
   // deduplication that event could be dropped, and buy() would never settle.
   purchaseUpdatedListener(handlePurchaseUpdate, {dedupeTransactionIOS: false});
-  purchaseErrorListener(error => activeRequest?.reject(error));
+  purchaseErrorListener(error =>
+    activeRequests.forEach(request => request.reject(error)),
+  );
 
   async function fetchPrice() {
     const skus = [UNLOCK_PRODUCT_ID];
@@ -106,15 +109,17 @@ export function createBillingService() {
   }
 
   async function buyUnlock() {
+    let request;
     try {
       // The outcome arrives through the listeners, not from requestPurchase().
       const purchase = await new Promise((resolve, reject) => {
-        activeRequest = {resolve, reject};
+        request = {resolve, reject};
+        activeRequests.add(request);
         requestPurchase(PURCHASE_REQUEST).catch(reject);
       });
       return registerPurchase(purchase);
     } finally {
-      activeRequest = null;
+      activeRequests.delete(request);
     }
   }
 

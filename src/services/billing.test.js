@@ -115,6 +115,15 @@ describe('buy', () => {
     await expect(billing.buy()).rejects.toMatchObject({code});
   });
 
+  test('settles overlapping calls with one result', async () => {
+    mockPurchaseResult(createPurchase());
+    iap.requestPurchase.mockResolvedValueOnce(null);
+
+    const receiptIds = await Promise.all([billing.buy(), billing.buy()]);
+
+    expect(receiptIds).toEqual(['apple:token', 'apple:token']);
+  });
+
   test('rejects when requestPurchase rejects', async () => {
     iap.requestPurchase.mockRejectedValue(new Error('no activity'));
 

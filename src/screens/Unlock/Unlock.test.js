@@ -1,0 +1,204 @@
+import {screen} from '@testing-library/react-native';
+import {createFakeServices} from '../../../dev/createFakeServices';
+import {createStoredItems} from '../../../dev/seeds/storedItems';
+import {
+  advanceTime,
+  applyEvent,
+  pressButton,
+  relaunchApp,
+  renderApp,
+} from '../../../dev/testing/renderApp';
+import {
+  BUY_LABEL,
+  buyWithOutcome,
+  countLockBadges,
+  OFFLINE_MESSAGE,
+  openUnlock,
+} from '../../../dev/testing/unlock';
+import {REQUEST_TIMEOUT_MS} from '../../api/entitlement';
+
+const getButton = name => screen.getByRole('button', {name});
+
+test('acceptance check 8: the locks stay gone after an offline restart', async () => {
+  const services = await buyWithOutcome('succeed');
+  expect(countLockBadges()).toBe(0);
+
+  await applyEvent(() => services.network.setState('offline'));
+  services.entitlementApi.setServerState('unreachable');
+  await relaunchApp(services);
+
+  expect(screen.getByLabelText('Storm')).toBeOnTheScreen();
+  expect(countLockBadges()).toBe(0);
+});
+
+describe('a successful purchase', () => {
+  test('shows a toast', async () => {
+    await buyWithOutcome('succeed');
+
+    expect(screen.getByText(/^Everything is unlocked/)).toBeOnTheScreen();
+  });
+
+  test('opens the scene that was locked', async () => {
+    await buyWithOutcome('succeed');
+
+    expect(screen.getByRole('heading', {name: 'Storm'})).toBeOnTheScreen();
+  });
+
+  test('finishes the store transaction', async () => {
+    const {billing} = await buyWithOutcome('succeed');
+
+    expect(billing.getPaymentCount()).toBe(1);
+    expect(billing.hasUnfinishedPurchase()).toBe(false);
+  });
+
+  test('unlocks after the screen was closed', async () => {
+    const {billing} = await buyWithOutcome('hang');
+    await pressButton('Close');
+
+    await applyEvent(() => billing.setOutcome('succeed'));
+
+    expect(screen.getByLabelText('Storm')).toBeOnTheScreen();
+  });
+});
+
+test.each(['Restore purchase', BUY_LABEL])(
+  '"%s" unlocks a second install with the first one\'s payment',
+  async buttonLabel => {
+    const firstInstall = await buyWithOutcome('succeed');
+    const {billing, entitlementApi} = firstInstall;
+    const secondInstall = createFakeServices({
+      storage: {items: createStoredItems()},
+    });
+    await relaunchApp({...secondInstall, billing, entitlementApi});
+    await pressButton('Storm, locked');
+
+    await pressButton(buttonLabel);
+
+    expect(countLockBadges()).toBe(0);
+    expect(billing.getPaymentCount()).toBe(1);
+    expect(entitlementApi.getUnlockedInstallIds()).toHaveLength(2);
+    await relaunchApp(firstInstall);
+    expect(screen.getByLabelText('Storm')).toBeOnTheScreen();
+  },
+);
+
+test.each([
+  [BUY_LABEL, 'fail', "The purchase didn't go through. Try again."],
+  [BUY_LABEL, 'refunded', "Couldn't confirm that purchase."],
+  ['Restore purchase', 'fail', "Couldn't restore your purchase. Try again."],
+  ['Restore purchase', 'succeed', 'No purchase found for this store account.'],
+  ['Restore purchase', 'unreachable', OFFLINE_MESSAGE],
+])(
+  '"%s" with outcome %s explains why the locks stay',
+  async (buttonLabel, outcome, expectedMessage) => {
+    await openUnlock({billing: {outcome}});
+
+    await pressButton(buttonLabel);
+
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+    expect(countLockBadges()).toBeGreaterThan(0);
+  },
+);
+
+test('shows nothing new after a canceled purchase', async () => {
+  await openUnlock({billing: {outcome: 'cancel'}});
+  const listTexts = () =>
+    screen.getAllByText(/\w/).map(text => text.props.children);
+  const expectedTexts = listTexts();
+
+  await pressButton(BUY_LABEL);
+
+  expect(listTexts()).toEqual(expectedTexts);
+});
+
+test('disables both buttons while the store is busy', async () => {
+  await buyWithOutcome('hang');
+
+  expect(getButton('Buying…')).toBeDisabled();
+  expect(getButton('Restore purchase')).toBeDisabled();
+});
+
+test('keeps a session running behind the store dialog', async () => {
+  const {appLifecycle, deepLinks, keepAwake} = await renderApp({
+    fakes: {billing: {outcome: 'hang'}},
+  });
+  await applyEvent(() => deepLinks.openUrl('emberbeat://start/movie-night'));
+  await applyEvent(() => deepLinks.openUrl('emberbeat://start/storm'));
+  await pressButton(BUY_LABEL);
+
+  await applyEvent(() => appLifecycle.setState('background'));
+
+  expect(keepAwake.isEnabled()).toBe(true);
+});
+
+describe('a purchase that needs approval', () => {
+  test('shows the waiting state', async () => {
+    await buyWithOutcome('pend');
+
+    expect(screen.getByText('Waiting for approval')).toBeOnTheScreen();
+  });
+
+  test('unlocks when it is approved', async () => {
+    const {billing} = await buyWithOutcome('pend');
+
+    await applyEvent(billing.approvePendingPurchase);
+
+    expect(countLockBadges()).toBe(0);
+  });
+});
+
+describe('connectivity', () => {
+  test('disables both buttons offline', async () => {
+    await openUnlock({network: {state: 'offline'}});
+
+    expect(screen.getByText(OFFLINE_MESSAGE)).toBeOnTheScreen();
+    expect(getButton('Buy')).toBeDisabled();
+    expect(getButton('Restore purchase')).toBeDisabled();
+  });
+
+  test('loads the price on reconnect', async () => {
+    const {network} = await openUnlock({network: {state: 'offline'}});
+
+    await applyEvent(() => network.setState('online'));
+
+    expect(getButton(BUY_LABEL)).toBeEnabled();
+  });
+
+  test.each(['unreachable', 'timeout'])(
+    'takes no payment in server state %s',
+    async serverState => {
+      const {billing} = await openUnlock({entitlementApi: {serverState}});
+
+      await pressButton(BUY_LABEL);
+      await advanceTime(REQUEST_TIMEOUT_MS);
+
+      expect(screen.getByText(OFFLINE_MESSAGE)).toBeOnTheScreen();
+      expect(billing.getPaymentCount()).toBe(0);
+    },
+  );
+
+  test('retries a price that failed to load', async () => {
+    const {billing} = await openUnlock({billing: {outcome: 'unreachable'}});
+    expect(screen.getByText("Couldn't get the price")).toBeOnTheScreen();
+    billing.setOutcome('succeed');
+
+    await pressButton('Try again');
+
+    expect(getButton(BUY_LABEL)).toBeEnabled();
+  });
+});
+
+test.each([
+  ['available', 1],
+  ['downloadable', 1],
+  ['unsupported', 0],
+])(
+  'with on-device AI %s, lists My Scenes %i times',
+  async (availability, expectedCount) => {
+    await openUnlock({sceneAi: {availability}});
+
+    expect(screen.queryAllByText('Unlimited My Scenes')).toHaveLength(
+      expectedCount,
+    );
+  },
+);

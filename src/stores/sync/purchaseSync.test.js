@@ -1,0 +1,136 @@
+import {screen} from '@testing-library/react-native';
+import {
+  advanceTime,
+  applyEvent,
+  pressButton,
+  relaunchApp,
+  renderApp,
+} from '../../../dev/testing/renderApp';
+import {
+  BUY_LABEL,
+  buyWithOutcome,
+  countLockBadges,
+  OFFLINE_MESSAGE,
+} from '../../../dev/testing/unlock';
+import TEST_RECEIPTS from '../../../dev/testReceipts.json';
+import {REQUEST_TIMEOUT_MS} from '../../api/entitlement';
+import {VERIFICATION_RETRY_INTERVAL_MS} from './purchaseSync';
+
+/** Pays after the health check has passed and the server has entered `serverState`. */
+async function payDuringOutage(serverState) {
+  const services = await buyWithOutcome('hang');
+  services.entitlementApi.setServerState(serverState);
+  await applyEvent(() => services.billing.setOutcome('succeed'));
+  return services;
+}
+
+const renderWithPendingReceipt = ({
+  pendingReceiptId = TEST_RECEIPTS.purchased,
+  isUnlocked,
+  fakes,
+} = {}) =>
+  renderApp({stored: {isUnlocked, entitlement: {pendingReceiptId}}, fakes});
+
+describe('when verification fails after payment', () => {
+  test('Unlock reports the payment instead of offering Buy', async () => {
+    await payDuringOutage('unreachable');
+
+    expect(screen.getByText('Payment received')).toBeOnTheScreen();
+    expect(screen.getByText(OFFLINE_MESSAGE)).toBeOnTheScreen();
+    expect(screen.queryByText(BUY_LABEL)).toBeNull();
+    expect(countLockBadges()).toBeGreaterThan(0);
+  });
+
+  test('Try again unlocks without a second payment', async () => {
+    const {billing, entitlementApi} = await payDuringOutage('unreachable');
+    entitlementApi.setServerState('available');
+
+    await pressButton('Try again');
+
+    expect(countLockBadges()).toBe(0);
+    expect(billing.getPaymentCount()).toBe(1);
+  });
+
+  test('the next launch completes the purchase with no tap', async () => {
+    const services = await payDuringOutage('timeout');
+    await advanceTime(REQUEST_TIMEOUT_MS);
+    expect(services.billing.hasUnfinishedPurchase()).toBe(true);
+    services.entitlementApi.setServerState('available');
+
+    await relaunchApp(services);
+
+    expect(screen.getByLabelText('Storm')).toBeOnTheScreen();
+    expect(services.billing.hasUnfinishedPurchase()).toBe(false);
+  });
+});
+
+describe('a stored pending receipt', () => {
+  async function renderBeforeServerRecovery() {
+    const services = await renderWithPendingReceipt({
+      fakes: {entitlementApi: {serverState: 'unreachable'}},
+    });
+    expect(countLockBadges()).toBeGreaterThan(0);
+    services.entitlementApi.setServerState('available');
+    return services;
+  }
+
+  test('is verified at launch', async () => {
+    await renderWithPendingReceipt();
+
+    expect(screen.getByLabelText('Storm')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['network', 'offline', 'online'],
+    ['appLifecycle', 'background', 'active'],
+  ])(
+    'is verified when %s goes from %s to %s',
+    async (serviceName, previousState, nextState) => {
+      const services = await renderBeforeServerRecovery();
+
+      await applyEvent(() => services[serviceName].setState(previousState));
+      await applyEvent(() => services[serviceName].setState(nextState));
+
+      expect(countLockBadges()).toBe(0);
+    },
+  );
+
+  test('is verified after the retry interval', async () => {
+    await renderBeforeServerRecovery();
+
+    await advanceTime(VERIFICATION_RETRY_INTERVAL_MS);
+
+    expect(countLockBadges()).toBe(0);
+  });
+
+  test('is deleted when the server refuses it', async () => {
+    await renderWithPendingReceipt({pendingReceiptId: TEST_RECEIPTS.refunded});
+
+    await pressButton('Storm, locked');
+
+    expect(screen.getByRole('button', {name: BUY_LABEL})).toBeEnabled();
+  });
+
+  test('does not remove an unlock when the server refuses it', async () => {
+    await renderWithPendingReceipt({
+      pendingReceiptId: TEST_RECEIPTS.refunded,
+      isUnlocked: true,
+    });
+
+    expect(screen.getByLabelText('Storm')).toBeOnTheScreen();
+  });
+});
+
+describe('a refused transaction', () => {
+  test('stays unfinished', async () => {
+    const {billing} = await buyWithOutcome('refunded');
+
+    expect(billing.hasUnfinishedPurchase()).toBe(true);
+  });
+
+  test('shows no toast when the store reports it again', async () => {
+    await relaunchApp(await buyWithOutcome('refunded'));
+
+    expect(screen.queryByText("Couldn't confirm that purchase.")).toBeNull();
+  });
+});
