@@ -1,8 +1,110 @@
+import {useEffect, useState} from 'react';
+import {useForm} from 'react-hook-form';
+import {useDispatch} from 'react-redux';
+import Button from '../../components/common/Button';
+import Card from '../../components/common/Card';
 import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
+import TextField from '../../components/common/TextField';
+import DiscardGuard from '../../components/feature/form/DiscardGuard';
+import ColorStopsCard from '../../components/feature/palette/ColorStopsCard';
+import ColorWheel from '../../components/feature/palette/ColorWheel';
+import PalettePreviewRow from '../../components/feature/palette/PalettePreviewRow';
+import {PALETTE_NAME_LENGTH} from '../../constants/limits';
+import {useColorStops} from '../../hooks/useColorStops';
+import {savePalette} from '../../stores/slices/palettes';
+import {isShallowEqual} from '../../utils/equality';
+import {createId} from '../../utils/ids';
+import {normalizeText} from '../../utils/text';
+import {showToast} from '../../utils/toast';
 
-const PaletteEditorScreen = () => (
-  <Screen header={<ScreenHeader title="PaletteEditor" hasBackButton />} />
-);
+/**
+ * `route.params.draft` has the initial `name` and `colors`, and the `id` and
+ * `createdAt` of a palette that is already saved.
+ */
+const PaletteEditorScreen = ({navigation, route}) => {
+  const {draft} = route.params;
+  const dispatch = useDispatch();
+  // Fixed at mount, so that a second press of Save cannot add a second palette.
+  const [paletteId] = useState(() => draft.id ?? createId());
+  const {
+    control,
+    handleSubmit,
+    formState: {isDirty, isSubmitSuccessful},
+  } = useForm({defaultValues: {name: draft.name}});
+  const {
+    stops,
+    selectedIndex,
+    selectStop,
+    updateStop,
+    addStop,
+    removeSelectedStop,
+  } = useColorStops(draft.colors);
+  const colors = stops.map(stop => stop.hex);
+  const hasChanges = isDirty || !isShallowEqual(colors, draft.colors);
+
+  // An effect, so that DiscardGuard is disabled before the navigation.
+  useEffect(() => {
+    if (isSubmitSuccessful) {
+      showToast('Palette saved');
+      navigation.goBack();
+    }
+  }, [isSubmitSuccessful, navigation]);
+
+  const saveDraft = ({name}) => {
+    dispatch(
+      savePalette({
+        id: paletteId,
+        name: normalizeText(name),
+        colors,
+        builtIn: false,
+        createdAt: draft.createdAt ?? Date.now(),
+      }),
+    );
+  };
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={draft.id ? 'Edit palette' : 'New palette'}
+          hasBackButton
+        />
+      }
+      footer={<Button label="Save" onPress={handleSubmit(saveDraft)} />}>
+      <TextField
+        control={control}
+        name="name"
+        label="Palette name"
+        lengthRange={PALETTE_NAME_LENGTH}
+        tooShortMessage="Give your palette a name"
+        autoCapitalize="words"
+        enterKeyHint="done"
+      />
+      <ColorWheel
+        stops={stops}
+        selectedIndex={selectedIndex}
+        onSelect={selectStop}
+        onUpdate={updateStop}
+      />
+      <ColorStopsCard
+        stops={stops}
+        selectedIndex={selectedIndex}
+        onSelect={selectStop}
+        onUpdate={updateStop}
+        onAdd={addStop}
+        onRemove={removeSelectedStop}
+      />
+      <Card>
+        <PalettePreviewRow stops={stops} selectedIndex={selectedIndex} />
+      </Card>
+      <DiscardGuard
+        hasUnsavedChanges={hasChanges && !isSubmitSuccessful}
+        title="Discard your changes?"
+        description="Your changes to this palette haven't been saved."
+      />
+    </Screen>
+  );
+};
 
 export default PaletteEditorScreen;

@@ -1,8 +1,153 @@
+import {useEffect, useRef, useState} from 'react';
+import {SectionList, View} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
+import AppText from '../../components/common/AppText';
+import Card from '../../components/common/Card';
+import Chip from '../../components/common/Chip';
+import ConfirmSheet from '../../components/common/ConfirmSheet';
+import ListRow from '../../components/common/ListRow';
 import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
+import SectionHeader from '../../components/common/SectionHeader';
+import PaletteCard from '../../components/feature/palette/PaletteCard';
+import {
+  BRAND_PALETTE_COLORS,
+  BUILT_IN_PALETTES,
+} from '../../constants/palettes';
+import {useUnlockGate} from '../../hooks/useUnlockGate';
+import {ROUTES} from '../../navigator/config/routes';
+import {selectIsPaletteEditingLocked} from '../../stores/selectors/freeTier';
+import {selectBeatMode} from '../../stores/selectors/modes';
+import {selectUserPalettes} from '../../stores/selectors/palettes';
+import {deletePalette} from '../../stores/slices/palettes';
+import {setModePalette} from '../../stores/thunks/modes';
+import {createDuplicateName} from '../../utils/paletteNames';
+import styles from './Palettes.style';
 
-const PalettesScreen = () => (
-  <Screen header={<ScreenHeader title="Palettes" hasBackButton />} />
+const NEW_PALETTE_DRAFT = {name: '', colors: BRAND_PALETTE_COLORS.slice(0, 3)};
+
+const TOP_LOCATION = {
+  sectionIndex: 0,
+  itemIndex: 0,
+  viewPosition: 1,
+  animated: false,
+};
+
+const renderSectionHeader = ({section}) => (
+  <View style={styles.sectionHeader}>
+    <SectionHeader title={section.title} />
+  </View>
 );
+
+const EmptyPalettesCard = ({isLocked, onPress}) => (
+  <Card style={styles.block}>
+    <ListRow
+      icon={isLocked ? 'lock' : 'palette'}
+      title="Make your own palette"
+      subtitle={isLocked ? 'Comes with the unlock' : 'Mix up to six colours'}
+      onPress={onPress}
+    />
+  </Card>
+);
+
+const DeletePaletteSheet = ({palette, onClose}) => {
+  const dispatch = useDispatch();
+  return (
+    <ConfirmSheet
+      title="Delete this palette?"
+      description={`Anything that uses “${palette.name}” goes back to its usual colours.`}
+      confirmLabel="Delete"
+      onConfirm={() => {
+        dispatch(deletePalette(palette.id));
+        onClose();
+      }}
+      onClose={onClose}
+    />
+  );
+};
+
+const PalettesScreen = ({navigation}) => {
+  const dispatch = useDispatch();
+  const runWhenUnlocked = useUnlockGate();
+  const isLocked = useSelector(selectIsPaletteEditingLocked);
+  const beatMode = useSelector(selectBeatMode);
+  const userPalettes = useSelector(selectUserPalettes);
+  const [paletteToDelete, setPaletteToDelete] = useState(null);
+  const listRef = useRef(null);
+  const newestPaletteId = userPalettes[0]?.id;
+
+  // A duplicate is listed first, which can be far above its original.
+  useEffect(() => {
+    listRef.current.scrollToLocation(TOP_LOCATION);
+  }, [newestPaletteId]);
+
+  const openEditor = draft =>
+    runWhenUnlocked(isLocked, () =>
+      navigation.navigate(ROUTES.paletteEditor, {draft}),
+    );
+  const openNewPalette = () => openEditor(NEW_PALETTE_DRAFT);
+  const openDuplicate = ({name, colors}) => {
+    const existingNames = userPalettes.map(palette => palette.name);
+    openEditor({name: createDuplicateName(name, existingNames), colors});
+  };
+
+  const renderPalette = ({item: palette}) => (
+    <PaletteCard
+      palette={palette}
+      isSelected={palette.id === beatMode.palette.id}
+      isEditingLocked={isLocked}
+      onSelect={() => dispatch(setModePalette(beatMode, palette.id))}
+      onEdit={() => openEditor(palette)}
+      onDuplicate={() => openDuplicate(palette)}
+      onDelete={() => setPaletteToDelete(palette)}
+    />
+  );
+
+  const newButton = (
+    <Chip
+      icon={isLocked ? 'lock' : 'plus'}
+      label="New"
+      aria-label={isLocked ? 'New palette, locked' : 'New palette'}
+      onPress={openNewPalette}
+    />
+  );
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader title="Palettes" hasBackButton trailing={newButton} />
+      }
+      isScrollable={false}>
+      <SectionList
+        ref={listRef}
+        sections={[
+          {title: 'Yours', data: userPalettes},
+          {title: 'Built in', data: BUILT_IN_PALETTES},
+        ]}
+        renderItem={renderPalette}
+        renderSectionHeader={renderSectionHeader}
+        renderSectionFooter={({section}) =>
+          section.data.length === 0 && (
+            <EmptyPalettesCard isLocked={isLocked} onPress={openNewPalette} />
+          )
+        }
+        ListHeaderComponent={
+          <AppText style={styles.block}>
+            Tap a palette to use it for Beat Sync.
+          </AppText>
+        }
+        stickySectionHeadersEnabled={false}
+        initialNumToRender={12}
+        contentContainerStyle={styles.content}
+      />
+      {paletteToDelete && (
+        <DeletePaletteSheet
+          palette={paletteToDelete}
+          onClose={() => setPaletteToDelete(null)}
+        />
+      )}
+    </Screen>
+  );
+};
 
 export default PalettesScreen;

@@ -1,0 +1,65 @@
+import {useRef} from 'react';
+import {View} from 'react-native';
+import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
+import {GRADIENTS} from '../../../../constants/theme';
+import AppText from '../../../common/AppText';
+import Gradient from '../../../common/Gradient';
+import Icon from '../../../common/Icon';
+import Touchable from '../../../common/Touchable';
+import styles from './style';
+
+const RING_OPACITY = 0.2;
+const HIDDEN_RING_SCALE = 0.88;
+
+/**
+ * The latency test's button. It never pulses, or the user would follow the
+ * screen instead of the lamp. `onTap` receives the time of the touch down, but
+ * only at release, so that a scroll that starts here is not a tap.
+ */
+const TapPad = ({label, isRunning, onTap}) => {
+  const pressedAtRef = useRef(null);
+  const ringStyle = useAnimatedStyle(() => ({
+    opacity: withTiming(isRunning ? RING_OPACITY : 0),
+    transform: [{scale: withTiming(isRunning ? 1 : HIDDEN_RING_SCALE)}],
+  }));
+
+  const handlePressIn = () => {
+    pressedAtRef.current = Date.now();
+  };
+
+  const handlePress = () => {
+    // A screen reader can activate the button without a touch.
+    onTap(pressedAtRef.current ?? Date.now());
+    pressedAtRef.current = null;
+  };
+
+  return (
+    <View style={styles.container}>
+      <Animated.View style={[styles.ring, ringStyle]} />
+      <Touchable
+        aria-label={label}
+        accessibilityHint={
+          isRunning ? undefined : 'Starts flashing your lights'
+        }
+        onPressIn={handlePressIn}
+        onPress={handlePress}
+        style={styles.pad}>
+        <Gradient colors={GRADIENTS.brand} />
+        <Icon
+          name={isRunning ? 'gesture-tap' : 'play'}
+          size={38}
+          color="black"
+        />
+        <AppText
+          variant="row"
+          color="black"
+          isCentered
+          maxFontSizeMultiplier={1.4}>
+          {label}
+        </AppText>
+      </Touchable>
+    </View>
+  );
+};
+
+export default TapPad;

@@ -1,0 +1,8 @@
+import {StyleSheet} from 'react-native';
+import {SCREEN_CONTENT, SPACING} from '../../constants/theme';
+
+export default StyleSheet.create({
+  content: SCREEN_CONTENT,
+  block: {marginBottom: SPACING.gap},
+  sectionHeader: {paddingBottom: 14},
+});
