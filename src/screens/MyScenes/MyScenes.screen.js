@@ -1,8 +1,44 @@
+import {useState} from 'react';
+import {useSelector} from 'react-redux';
+import Chip from '../../components/common/Chip';
 import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
+import EmptySceneList from '../../components/feature/myScenes/EmptySceneList';
+import RenameSheet from '../../components/feature/myScenes/RenameSheet';
+import SceneList from '../../components/feature/myScenes/SceneList';
+import {ROUTES} from '../../navigator/config/routes';
+import {selectSavedSceneCount} from '../../stores/selectors/scenes';
 
-const MyScenesScreen = () => (
-  <Screen header={<ScreenHeader title="MyScenes" />} />
-);
+/** A new `route.params.savedSceneId` resets the list to the top, where that scene is. */
+const MyScenesScreen = ({navigation, route}) => {
+  const [sceneToRename, setSceneToRename] = useState(null);
+  const hasScenes = useSelector(selectSavedSceneCount) > 0;
+
+  const openAiCreate = () => navigation.navigate(ROUTES.aiCreate);
+  const createButton = (
+    <Chip icon="creation" label="Create" onPress={openAiCreate} />
+  );
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={<ScreenHeader title="My Scenes" trailing={createButton} />}>
+      {hasScenes ? (
+        <SceneList
+          key={route.params?.savedSceneId}
+          onRename={setSceneToRename}
+        />
+      ) : (
+        <EmptySceneList onCreate={openAiCreate} />
+      )}
+      {sceneToRename && (
+        <RenameSheet
+          scene={sceneToRename}
+          onClose={() => setSceneToRename(null)}
+        />
+      )}
+    </Screen>
+  );
+};
 
 export default MyScenesScreen;

@@ -1,0 +1,28 @@
+import {View} from 'react-native';
+import AppText from '../../../common/AppText';
+import IconButton from '../../../common/IconButton';
+import styles from './style';
+
+const DraftPager = ({draftIndex, draftCount, onIndexChange}) => (
+  <View style={styles.pager}>
+    <IconButton
+      icon="chevron-left"
+      label="Previous version"
+      variant="plain"
+      disabled={draftIndex === 0}
+      onPress={() => onIndexChange(draftIndex - 1)}
+    />
+    <AppText variant="label" aria-live="polite" style={styles.position}>
+      {draftIndex + 1} of {draftCount}
+    </AppText>
+    <IconButton
+      icon="chevron-right"
+      label="Next version"
+      variant="plain"
+      disabled={draftIndex === draftCount - 1}
+      onPress={() => onIndexChange(draftIndex + 1)}
+    />
+  </View>
+);
+
+export default DraftPager;

@@ -1,0 +1,15 @@
+import {View} from 'react-native';
+import {COLORS} from '../../../../constants/theme';
+import AppText from '../../../common/AppText';
+import PreviewCard from '../PreviewCard';
+
+const EmptyPreview = () => (
+  <PreviewCard colors={[COLORS.warmWhite]} motion="static" isDimmed>
+    <View>
+      <AppText variant="row">Your scene will appear here</AppText>
+      <AppText variant="caption">Try it on your lights, then save it.</AppText>
+    </View>
+  </PreviewCard>
+);
+
+export default EmptyPreview;

@@ -1,0 +1,24 @@
+import DraftPreview from '../DraftPreview';
+import EmptyPreview from '../EmptyPreview';
+import PendingPreview from '../PendingPreview';
+
+/** The preview card for `drafts`, the result of `useSceneDrafts`. */
+const GenerationPreview = ({drafts, isCompact}) => {
+  if (drafts.isGenerating) {
+    return <PendingPreview onCancel={drafts.cancelRequest} />;
+  }
+  if (!drafts.draft) {
+    return <EmptyPreview />;
+  }
+  return (
+    <DraftPreview
+      draft={drafts.draft}
+      draftIndex={drafts.draftIndex}
+      draftCount={drafts.draftCount}
+      isCompact={isCompact}
+      onIndexChange={drafts.setDraftIndex}
+    />
+  );
+};
+
+export default GenerationPreview;

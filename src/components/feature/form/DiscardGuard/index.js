@@ -1,0 +1,34 @@
+import {useNavigation, usePreventRemove} from '@react-navigation/native';
+import {useState} from 'react';
+import {Keyboard} from 'react-native';
+import ConfirmSheet from '../../../common/ConfirmSheet';
+
+/**
+ * Asks before its screen is closed while `hasUnsavedChanges`. To close the
+ * screen after a save, navigate from an effect, once that prop is false.
+ */
+const DiscardGuard = ({hasUnsavedChanges, title, description}) => {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState(null);
+
+  usePreventRemove(hasUnsavedChanges, ({data}) => {
+    Keyboard.dismiss();
+    setBlockedAction(data.action);
+  });
+
+  if (!blockedAction) {
+    return null;
+  }
+  return (
+    <ConfirmSheet
+      title={title}
+      description={description}
+      confirmLabel="Discard"
+      cancelLabel="Keep editing"
+      onConfirm={() => navigation.dispatch(blockedAction)}
+      onClose={() => setBlockedAction(null)}
+    />
+  );
+};
+
+export default DiscardGuard;

@@ -1,0 +1,42 @@
+import {StyleSheet} from 'react-native';
+import {
+  COLORS,
+  OVERLAY,
+  RADII,
+  SCREEN_CONTENT,
+  SPACING,
+} from '../../../../constants/theme';
+
+const createSideTile = direction => ({
+  transform: [
+    {translateX: direction * 62},
+    {translateY: 20},
+    {rotate: `${direction * 14}deg`},
+  ],
+});
+
+export default StyleSheet.create({
+  content: {
+    ...SCREEN_CONTENT,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.gap,
+  },
+  illustration: {height: 172, alignSelf: 'stretch', alignItems: 'center'},
+  tile: {
+    position: 'absolute',
+    width: 122,
+    height: 142,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.card,
+    borderWidth: 3,
+    borderColor: COLORS.background,
+    overflow: 'hidden',
+  },
+  leftTile: createSideTile(-1),
+  rightTile: createSideTile(1),
+  artwork: OVERLAY,
+  title: {maxWidth: 288},
+  button: {minWidth: 256, marginTop: SPACING.small},
+});

@@ -1,0 +1,69 @@
+import {BottomSheetTextInput} from '@gorhom/bottom-sheet';
+import {useState} from 'react';
+import {useForm} from 'react-hook-form';
+import {Keyboard} from 'react-native';
+import {useDispatch} from 'react-redux';
+import {SCENE_NAME_LENGTH} from '../../../../constants/limits';
+import {updateScene} from '../../../../stores/slices/scenes';
+import {normalizeText} from '../../../../utils/text';
+import Button from '../../../common/Button';
+import ConfirmSheet from '../../../common/ConfirmSheet';
+import Sheet from '../../../common/Sheet';
+import TextField from '../../../common/TextField';
+
+/** Renames `scene`. Dismissing the sheet with an edited name asks first. */
+const RenameSheet = ({scene, onClose}) => {
+  const dispatch = useDispatch();
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const {control, getValues, handleSubmit} = useForm({
+    defaultValues: {name: scene.name},
+  });
+
+  const submitName = handleSubmit(({name}) => {
+    Keyboard.dismiss();
+    dispatch(updateScene({id: scene.id, changes: {name: normalizeText(name)}}));
+    onClose();
+  });
+
+  const handleDismiss = () => {
+    const name = normalizeText(getValues('name'));
+    if (name === '' || name === scene.name) {
+      onClose();
+    } else {
+      setIsConfirmingDiscard(true);
+    }
+  };
+
+  if (isConfirmingDiscard) {
+    return (
+      <ConfirmSheet
+        title="Discard the new name?"
+        description={`The scene will still be called “${scene.name}”.`}
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        onConfirm={onClose}
+        onClose={() => setIsConfirmingDiscard(false)}
+      />
+    );
+  }
+  return (
+    <Sheet title="Rename scene" onClose={handleDismiss}>
+      <TextField
+        control={control}
+        name="name"
+        label="Scene name"
+        lengthRange={SCENE_NAME_LENGTH}
+        tooShortMessage="Give your scene a name"
+        Input={BottomSheetTextInput}
+        autoFocus
+        selectTextOnFocus
+        autoCapitalize="words"
+        returnKeyType="done"
+        onSubmitEditing={submitName}
+      />
+      <Button label="Save" onPress={submitName} />
+    </Sheet>
+  );
+};
+
+export default RenameSheet;

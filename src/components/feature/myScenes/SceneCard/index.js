@@ -1,0 +1,40 @@
+import {View} from 'react-native';
+import AppText from '../../../common/AppText';
+import Card from '../../../common/Card';
+import IconBadge from '../../../common/IconBadge';
+import Touchable from '../../../common/Touchable';
+import PaletteSwatches from '../../palette/PaletteSwatches';
+import ModeThumbnail from '../../scene/ModeThumbnail';
+import styles from './style';
+
+/** A button with a saved scene's artwork, name, palette and date. */
+const SceneCard = ({scene, dateLabel, isPlaying, ...touchableProps}) => {
+  const caption = isPlaying ? 'Playing' : dateLabel;
+  return (
+    <Card style={isPlaying && styles.playing}>
+      <Touchable
+        aria-label={`${scene.name}, ${caption}`}
+        style={styles.content}
+        {...touchableProps}>
+        <ModeThumbnail mode={scene} size={60} />
+        <View style={styles.summary}>
+          <AppText variant="row" numberOfLines={2}>
+            {scene.name}
+          </AppText>
+          <View style={styles.metadata}>
+            <PaletteSwatches colors={scene.palette.colors} />
+            <AppText variant="caption" color={isPlaying ? 'accent' : 'muted'}>
+              {caption}
+            </AppText>
+          </View>
+        </View>
+        <IconBadge
+          icon={isPlaying ? 'waveform' : 'play'}
+          isHighlighted={isPlaying}
+        />
+      </Touchable>
+    </Card>
+  );
+};
+
+export default SceneCard;

@@ -1,0 +1,55 @@
+import {useScrollToTop} from '@react-navigation/native';
+import {useRef, useState} from 'react';
+import Animated, {LinearTransition} from 'react-native-reanimated';
+import {useSelector} from 'react-redux';
+import {useDeleteScene} from '../../../../hooks/useDeleteScene';
+import {useStartMode} from '../../../../hooks/useStartMode';
+import {useStartOfToday} from '../../../../hooks/useStartOfToday';
+import {selectSavedScenes} from '../../../../stores/selectors/scenes';
+import {selectActiveMode} from '../../../../stores/selectors/session';
+import SceneListFooter from '../SceneListFooter';
+import SceneRow from '../SceneRow';
+import styles from './style';
+
+// In viewport heights. Each mounted row holds an SVG and two gesture handlers.
+const RENDER_WINDOW_SIZE = 7;
+
+/** The saved scenes, newest first. `onRename` must keep its identity between renders. */
+const SceneList = ({onRename}) => {
+  const listRef = useRef(null);
+  const [swipedSceneId, setSwipedSceneId] = useState(null);
+  const scenes = useSelector(selectSavedScenes);
+  const activeModeId = useSelector(state => selectActiveMode(state)?.id);
+  const todayMs = useStartOfToday();
+  const startMode = useStartMode();
+  const deleteScene = useDeleteScene();
+  useScrollToTop(listRef);
+
+  const renderScene = ({item: scene}) => (
+    <SceneRow
+      scene={scene}
+      todayMs={todayMs}
+      isPlaying={scene.id === activeModeId}
+      isSwiped={scene.id === swipedSceneId}
+      setSwipedSceneId={setSwipedSceneId}
+      onStart={startMode}
+      onRename={onRename}
+      onDelete={deleteScene}
+    />
+  );
+
+  return (
+    <Animated.FlatList
+      ref={listRef}
+      data={scenes}
+      renderItem={renderScene}
+      windowSize={RENDER_WINDOW_SIZE}
+      itemLayoutAnimation={LinearTransition}
+      ListFooterComponent={SceneListFooter}
+      onScrollBeginDrag={() => setSwipedSceneId(null)}
+      contentContainerStyle={styles.content}
+    />
+  );
+};
+
+export default SceneList;

@@ -1,0 +1,4 @@
+import {StyleSheet} from 'react-native';
+import {SCREEN_CONTENT} from '../../../../constants/theme';
+
+export default StyleSheet.create({content: SCREEN_CONTENT});

@@ -1,0 +1,36 @@
+import {useFocusEffect} from '@react-navigation/native';
+import {useCallback, useEffect} from 'react';
+import {useSelector} from 'react-redux';
+import {useEngine} from '../context/RuntimeContext';
+import {selectSessionStatus} from '../stores/selectors/session';
+
+/**
+ * Lets the user switch a preview on the real lights on and off. It ends, and
+ * the lights are restored, when the screen loses focus or the caller unmounts.
+ * @param {object} preview A memoized engine preview; a running one follows its changes.
+ */
+export function usePreviewToggle(preview) {
+  const engine = useEngine();
+  const isPreviewing = useSelector(
+    state => selectSessionStatus(state).previewType === preview.type,
+  );
+
+  useEffect(() => {
+    if (engine.getStatus().previewType === preview.type) {
+      engine.startPreview(preview);
+    }
+  }, [engine, preview]);
+
+  useFocusEffect(
+    useCallback(() => {
+      return () => {
+        engine.stopPreview();
+      };
+    }, [engine]),
+  );
+
+  const togglePreview = () =>
+    isPreviewing ? engine.stopPreview() : engine.startPreview(preview);
+
+  return {isPreviewing, togglePreview};
+}

@@ -1,0 +1,121 @@
+import {screen} from '@testing-library/react-native';
+import {DOWNLOAD_DURATION_MS} from '../../../dev/sceneai.fake';
+import {
+  openAiCreate,
+  submitMood,
+  waitForReply,
+} from '../../../dev/testing/aiCreate';
+import {
+  advanceTime,
+  applyEvent,
+  pressButton,
+} from '../../../dev/testing/renderApp';
+
+const openWithAvailability = (availability, replyMode) =>
+  openAiCreate({fakes: {sceneAi: {availability, replyMode}}});
+
+const getGenerateButton = () => screen.getByRole('button', {name: 'Generate'});
+
+async function returnToApp(appLifecycle) {
+  await applyEvent(() => appLifecycle.setState('background'));
+  await applyEvent(() => appLifecycle.setState('active'));
+}
+
+test('acceptance check 6: Generate is disabled without on-device AI', async () => {
+  await openWithAvailability('unsupported');
+
+  expect(screen.getByText(/unavailable on this phone/)).toBeVisible();
+  expect(getGenerateButton()).toBeDisabled();
+});
+
+test('offers the presets on an unsupported phone', async () => {
+  await openWithAvailability('unsupported');
+
+  await pressButton('Browse scenes');
+
+  expect(screen.getByRole('tab', {name: 'Scenes'})).toBeSelected();
+});
+
+test.each([
+  ['disabled', 'Apple Intelligence is switched off'],
+  ['downloadable', 'One download to go'],
+  ['downloading', 'Your phone is downloading its AI'],
+])('says why Generate is disabled when %s', async (availability, expected) => {
+  await openWithAvailability(availability);
+
+  expect(screen.getByText(expected)).toBeVisible();
+  expect(getGenerateButton()).toBeDisabled();
+});
+
+test('says why Generate is disabled when offline', async () => {
+  await openAiCreate({fakes: {network: {state: 'offline'}}});
+
+  expect(screen.getByText("You're offline")).toBeVisible();
+  expect(getGenerateButton()).toBeDisabled();
+});
+
+test('enables Generate on reconnect', async () => {
+  const {network} = await openAiCreate({fakes: {network: {state: 'offline'}}});
+
+  await applyEvent(() => network.setState('online'));
+
+  expect(getGenerateButton()).toBeEnabled();
+});
+
+test('enables Generate after the download', async () => {
+  await openWithAvailability('downloadable');
+
+  await pressButton('Download');
+  await advanceTime(DOWNLOAD_DURATION_MS);
+
+  expect(getGenerateButton()).toBeEnabled();
+});
+
+test('offers to retry a failed download', async () => {
+  await openWithAvailability('downloadable', 'error');
+
+  await pressButton('Download');
+  await advanceTime(DOWNLOAD_DURATION_MS);
+
+  expect(screen.getByRole('button', {name: 'Download again'})).toBeEnabled();
+});
+
+test('polls a download that the system started', async () => {
+  const {sceneAi} = await openWithAvailability('downloading');
+
+  sceneAi.setAvailability('available');
+  await advanceTime(DOWNLOAD_DURATION_MS);
+
+  expect(getGenerateButton()).toBeEnabled();
+});
+
+test('rechecks availability on return to the app', async () => {
+  const {sceneAi, appLifecycle} = await openWithAvailability('disabled');
+
+  sceneAi.setAvailability('available');
+  await returnToApp(appLifecycle);
+
+  expect(getGenerateButton()).toBeEnabled();
+});
+
+test('rechecks availability after a failed request', async () => {
+  const {sceneAi} = await openAiCreate();
+  sceneAi.setAvailability('disabled');
+
+  await submitMood();
+  await waitForReply();
+
+  expect(screen.getByText(/is switched off/)).toBeVisible();
+});
+
+test('recovers from a failed availability check', async () => {
+  const {sceneAi, appLifecycle} = await openAiCreate();
+  jest
+    .spyOn(sceneAi, 'getAvailability')
+    .mockRejectedValueOnce(new Error('Service disconnected'));
+  await returnToApp(appLifecycle);
+
+  await pressButton('Check again');
+
+  expect(getGenerateButton()).toBeEnabled();
+});

@@ -1,0 +1,169 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {createNumberedLights} from '../../../dev/seeds/lights';
+import {createNumberedScenes} from '../../../dev/seeds/scenes';
+import {
+  applyEvent,
+  openTab,
+  pressButton,
+  renderApp,
+  typeText,
+} from '../../../dev/testing/renderApp';
+
+const EMPTY_MESSAGE = 'Describe a mood to create your first scene';
+
+async function openMyScenes(sceneCount, {isUnlocked = false} = {}) {
+  const scenes = createNumberedScenes(sceneCount);
+  const services = await renderApp({stored: {scenes, isUnlocked}});
+  await openTab('My Scenes');
+  return services;
+}
+
+const getRowLabels = () =>
+  screen
+    .queryAllByHintText('Starts the scene')
+    .map(row => row.props.accessibilityLabel);
+
+const fireRowEvent = (sceneName, ...event) =>
+  applyEvent(() =>
+    fireEvent(screen.getByLabelText(new RegExp(`^${sceneName},`)), ...event),
+  );
+
+const runRowAction = (sceneName, actionName) =>
+  fireRowEvent(sceneName, 'accessibilityAction', {nativeEvent: {actionName}});
+
+test('acceptance check 1: a fresh install starts empty', async () => {
+  const lights = createNumberedLights(3);
+  await renderApp({stored: null, fakes: {lights: {lights}}});
+  await pressButton('Continue');
+  await pressButton('Use 3 lights');
+
+  await openTab('Settings');
+  await pressButton(/^Lights/);
+  expect(screen.getAllByRole('checkbox', {name: /Light \d/})).toHaveLength(3);
+
+  await pressButton('Back');
+  await openTab('My Scenes');
+  expect(screen.getByText(EMPTY_MESSAGE)).toBeVisible();
+
+  await pressButton('Create a scene');
+  expect(screen.getByRole('heading', {name: 'AI Create'})).toBeVisible();
+});
+
+describe('the list', () => {
+  test('shows the newest scene first', async () => {
+    await openMyScenes(2);
+
+    expect(getRowLabels()).toEqual(['Scene 1, Today', 'Scene 2, Yesterday']);
+  });
+
+  test('updates its dates on return the next day', async () => {
+    const {appLifecycle} = await openMyScenes(1);
+    await applyEvent(() => appLifecycle.setState('background'));
+
+    jest.setSystemTime(new Date().setHours(36));
+    await applyEvent(() => appLifecycle.setState('active'));
+
+    expect(getRowLabels()).toEqual(['Scene 1, Yesterday']);
+  });
+
+  test('mounts only the first rows of 1,000 scenes', async () => {
+    await openMyScenes(1000, {isUnlocked: true});
+
+    expect(getRowLabels()).toHaveLength(10);
+  });
+
+  test('starts a pressed scene', async () => {
+    const {soundscape} = await openMyScenes(1);
+
+    await pressButton('Scene 1, Today');
+
+    expect(soundscape.getLoopKey()).toBe('waves');
+  });
+
+  test('shows the free limit', async () => {
+    await openMyScenes(1);
+
+    expect(screen.getByText('1 of 2 free scenes')).toBeVisible();
+  });
+
+  test('hides the free limit once unlocked', async () => {
+    await openMyScenes(1, {isUnlocked: true});
+
+    expect(screen.queryByText(/free scenes/)).toBeNull();
+  });
+});
+
+describe('deleting', () => {
+  test('the last scene shows the empty state', async () => {
+    await openMyScenes(1);
+
+    await runRowAction('Scene 1', 'delete');
+
+    expect(screen.getByText(EMPTY_MESSAGE)).toBeVisible();
+  });
+
+  test('the playing scene stops its session', async () => {
+    const {soundscape} = await openMyScenes(1);
+    await pressButton('Scene 1, Today');
+    await pressButton('Minimise');
+
+    await runRowAction('Scene 1', 'delete');
+
+    expect(soundscape.getLoopKey()).toBeNull();
+  });
+
+  test('is undone at the original index', async () => {
+    await openMyScenes(2);
+    await runRowAction('Scene 2', 'delete');
+
+    await pressButton('Undo');
+
+    expect(getRowLabels()).toEqual(['Scene 1, Today', 'Scene 2, Yesterday']);
+  });
+
+  test('cannot be undone beyond the free limit', async () => {
+    await openMyScenes(3);
+    await runRowAction('Scene 3', 'delete');
+
+    await pressButton('Undo');
+    await pressButton('Close');
+
+    expect(getRowLabels()).toHaveLength(2);
+  });
+});
+
+describe('renaming', () => {
+  async function renameScene(name) {
+    await openMyScenes(1);
+    await fireRowEvent('Scene 1', 'longPress');
+    await typeText('Scene name', name);
+    await pressButton('Save');
+  }
+
+  test.each([
+    ['Arabic text', 'غروب'],
+    ['40 emoji', '🌙'.repeat(40)],
+  ])('stores a trimmed name of %s', async (_title, name) => {
+    await renameScene(`  ${name} `);
+
+    expect(getRowLabels()).toEqual([`${name}, Today`]);
+  });
+
+  test.each([
+    ['only spaces', '   ', 'Give your scene a name'],
+    ['41 characters', 'a'.repeat(41), 'Keep it to 40 characters or fewer'],
+  ])('rejects a name of %s', async (_title, name, expectedMessage) => {
+    await renameScene(name);
+
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+    expect(getRowLabels()).toEqual(['Scene 1, Today']);
+  });
+
+  test('is available as a screen-reader action', async () => {
+    await openMyScenes(1);
+
+    await runRowAction('Scene 1', 'rename');
+
+    expect(screen.getByLabelText('Scene name')).toHaveDisplayValue('Scene 1');
+  });
+});
