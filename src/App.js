@@ -21,8 +21,8 @@ const createQueryClient = () =>
     defaultOptions: {queries: QUERY_OPTIONS, mutations: QUERY_OPTIONS},
   });
 
-const AppInstance = ({services, onRestart}) => {
-  const runtime = useRuntimeLifecycle(services);
+const AppInstance = ({services, isRestart, onRestart}) => {
+  const runtime = useRuntimeLifecycle(services, {isRestart});
   const [queryClient] = useState(createQueryClient);
   return (
     <RuntimeContext value={runtime}>
@@ -47,6 +47,7 @@ const App = ({services}) => {
         <StatusBar barStyle="light-content" />
         <AppInstance
           key={restartCount}
+          isRestart={restartCount > 0}
           services={services}
           onRestart={() => setRestartCount(restartCount + 1)}
         />

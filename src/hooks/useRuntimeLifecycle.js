@@ -4,7 +4,7 @@ import {selectIsStoreLoaded} from '../stores/selectors/storage';
 import {startStoreSync} from '../stores/sync';
 
 /** Creates the runtime, connects it once its store has loaded, and disposes of it on unmount. */
-export function useRuntimeLifecycle(services) {
+export function useRuntimeLifecycle(services, {isRestart}) {
   const [runtime] = useState(() => createRuntime(services));
   const {store, engine} = runtime;
   const isStoreLoaded = useSyncExternalStore(store.subscribe, () =>
@@ -13,9 +13,9 @@ export function useRuntimeLifecycle(services) {
 
   useEffect(() => {
     if (isStoreLoaded) {
-      return startStoreSync(runtime);
+      return startStoreSync(runtime, {isRestart});
     }
-  }, [isStoreLoaded, runtime]);
+  }, [isRestart, isStoreLoaded, runtime]);
 
   useEffect(() => {
     return () => {

@@ -1,8 +1,55 @@
+import {View} from 'react-native';
+import {version} from '../../../package.json';
+import AppText from '../../components/common/AppText';
+import ListRow from '../../components/common/ListRow';
+import Logo from '../../components/common/Logo';
+import RowGroup from '../../components/common/RowGroup';
 import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
+import SectionHeader from '../../components/common/SectionHeader';
+import {HOME_PLATFORM_TEXT} from '../../constants/homePlatform';
+import {ROUTES} from '../../navigator/config/routes';
+import styles from './About.style';
 
-const AboutScreen = () => (
-  <Screen header={<ScreenHeader title="About" hasBackButton />} />
+const AboutScreen = ({navigation}) => (
+  <Screen header={<ScreenHeader title="About" hasBackButton />}>
+    <View style={styles.identity}>
+      <Logo size={64} />
+      <AppText variant="title">Emberbeat</AppText>
+      <AppText>Smart Light Sync · Version {version}</AppText>
+    </View>
+    <SectionHeader title="Your privacy" />
+    <RowGroup>
+      <ListRow
+        icon="microphone"
+        title="Sound is never recorded"
+        subtitle="We only listen for the beat. Nothing is saved or sent."
+      />
+      <ListRow
+        icon="cellphone-lock"
+        title="No account, no adverts"
+        subtitle={`Moods and scenes stay on this phone. We reach your lights only through ${HOME_PLATFORM_TEXT.appName}.`}
+      />
+      <ListRow
+        icon="receipt-text-check"
+        title="What leaves your phone"
+        subtitle="To check an unlock, we send our server your receipt and a random code. Our web links open through a service called Branch, with tracking off."
+      />
+    </RowGroup>
+    <SectionHeader title="Good to know" />
+    <RowGroup>
+      <ListRow
+        icon="flash-alert"
+        title="Flashing lights"
+        subtitle="Shows flash at most three times a second, but can still affect people with photosensitive epilepsy."
+      />
+      <ListRow
+        icon="license"
+        title="Open-source licences"
+        onPress={() => navigation.navigate(ROUTES.licenses)}
+      />
+    </RowGroup>
+  </Screen>
 );
 
 export default AboutScreen;

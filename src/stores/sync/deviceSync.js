@@ -3,7 +3,10 @@ import {refreshHome, updateDevice} from '../slices/device';
 import {refreshMicrophoneStatus} from '../thunks/permissions';
 
 /** Copies the phone's state into the store. Returns unsubscribe functions. */
-export function startDeviceSync({store: {dispatch}, persistor, services}) {
+export function startDeviceSync(
+  {store: {dispatch}, persistor, services},
+  {isRestart},
+) {
   const {appLifecycle, deepLinks, lights, network} = services;
 
   const refreshDevice = () => {
@@ -35,7 +38,10 @@ export function startDeviceSync({store: {dispatch}, persistor, services}) {
 
   handleAppState(appLifecycle.getState());
   handleNetworkState(network.getState());
-  deepLinks.getInitialUrl().then(handleUrl);
+  // Replaying the launch link could repeat the crash that led to the restart.
+  if (!isRestart) {
+    deepLinks.getInitialUrl().then(handleUrl);
+  }
 
   return [
     appLifecycle.addChangeListener(handleAppState),

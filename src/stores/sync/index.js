@@ -1,14 +1,18 @@
 import {startDeviceSync} from './deviceSync';
 import {startEngineSync} from './engineSync';
+import {startPurchaseSync} from './purchaseSync';
+import {startShortcutSync} from './shortcutSync';
 
 /**
  * Connects the loaded store to the engine and the services.
  * @returns {Function} Disconnects them.
  */
-export function startStoreSync(runtime) {
+export function startStoreSync(runtime, {isRestart = false} = {}) {
   const unsubscribeFunctions = [
     ...startEngineSync(runtime),
-    ...startDeviceSync(runtime),
+    ...startDeviceSync(runtime, {isRestart}),
+    ...startPurchaseSync(runtime),
+    ...startShortcutSync(runtime),
   ];
   return () => unsubscribeFunctions.forEach(unsubscribe => unsubscribe());
 }

@@ -23,6 +23,7 @@ const deviceSlice = createSlice({
     lightListStatus: 'loading',
     lightListRequestId: null,
     pendingUrl: null,
+    isPurchaseAwaitingApproval: false,
   },
   reducers: {
     updateDevice(state, {payload: changes}) {

@@ -1,0 +1,21 @@
+import {selectShortcuts} from '../selectors/shortcuts';
+import {observeStore} from './observeStore';
+
+/** Publishes the mode list to the system. Returns unsubscribe functions. */
+export function startShortcutSync({store, services}) {
+  let publishedJson = null;
+
+  // Most mode changes, such as intensity, leave the list as it was.
+  const publishShortcuts = shortcuts => {
+    const json = JSON.stringify(shortcuts);
+    if (json !== publishedJson) {
+      publishedJson = json;
+      // After a failure, the next change publishes again.
+      services.shortcuts.setShortcuts(shortcuts).catch(() => {
+        publishedJson = null;
+      });
+    }
+  };
+
+  return [observeStore(store, selectShortcuts, publishShortcuts)];
+}
