@@ -9,6 +9,8 @@ import {usePreviewToggle} from './usePreviewToggle';
 
 const PREVIEW = {type: 'latencyTest'};
 const IDLE_TIMEOUT_MS = 30000;
+// A user who watches the lamp taps once more after the last tap is counted.
+const RESTART_COOLDOWN_MS = 1500;
 
 /**
  * Runs "Tap to the flash" and calls `onMeasure(latencyMs)` if it succeeds.
@@ -23,6 +25,12 @@ export function useLatencyTest(onMeasure) {
   const lastInputAtRef = useRef(null);
 
   function startTest() {
+    const hasJustCompleted =
+      taps.length === REQUIRED_TAP_COUNT &&
+      Date.now() - lastInputAtRef.current < RESTART_COOLDOWN_MS;
+    if (hasJustCompleted) {
+      return;
+    }
     latestPulseRef.current = null;
     lastInputAtRef.current = Date.now();
     setTaps([]);

@@ -9,7 +9,6 @@ const HIT_RADIUS = 30;
 
 /** Rounds `hue` to an integer from 0 to 359. */
 export function wrapHue(hue) {
-  'worklet';
   return (Math.round(hue) + 360) % 360;
 }
 

@@ -59,6 +59,7 @@ describe.each([
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
+  // The first move of a brightness cap persists the light's snapshot.
   test('writes nothing to storage after the first move of a drag', async () => {
     const {storage} = await openCalibration();
     await dragSlider(label, values.slice(0, 1));
@@ -126,6 +127,14 @@ describe('Tap to the flash', () => {
     await pressButton('Tap to the flash');
 
     expect(screen.getByText('0 of 8')).toBeOnTheScreen();
+  });
+
+  test('keeps the result after a ninth tap in rhythm', async () => {
+    await openCalibration();
+
+    await tapWithOffsets(new Array(9).fill(100));
+
+    expect(screen.getByText('Light delay set to 100 ms')).toBeOnTheScreen();
   });
 
   test('ignores a tap before the first pulse', async () => {

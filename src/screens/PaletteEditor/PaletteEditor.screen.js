@@ -101,7 +101,7 @@ const PaletteEditorScreen = ({navigation, route}) => {
       <DiscardGuard
         hasUnsavedChanges={hasChanges && !isSubmitSuccessful}
         title="Discard your changes?"
-        description="Your changes to this palette haven't been saved."
+        description="They haven't been saved yet."
       />
     </Screen>
   );

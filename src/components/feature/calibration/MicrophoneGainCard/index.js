@@ -31,7 +31,7 @@ const MicrophoneMeter = () => {
     <View style={styles.meter}>
       <LevelMeter label="Microphone level" />
       <AppText variant="caption">
-        Play music, then turn it up until the bars jump.
+        Play music and slide until the bars jump.
       </AppText>
     </View>
   );

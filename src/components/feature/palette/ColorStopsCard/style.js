@@ -15,7 +15,7 @@ export default StyleSheet.create({
   swatches: {
     flexDirection: 'row',
     marginTop: -SPACING.tiny,
-    marginBottom: -SPACING.small,
+    marginBottom: -SPACING.tiny,
     paddingHorizontal: 11,
   },
   swatch: {

@@ -10,7 +10,7 @@ import {useWheelGesture} from './useWheelGesture';
 
 const DIAMETER = {min: 210, max: 340};
 // The height of the editor's other controls and the safe areas.
-const RESERVED_HEIGHT = 572;
+const RESERVED_HEIGHT = 568;
 // Keeps a fully saturated stop's handle on the disc.
 const RIM_WIDTH = 14;
 
