@@ -54,7 +54,13 @@ export const SPACING = {tiny: 4, small: 8, gap: 12, margin: 16, large: 24};
 
 export const RADII = {thumbnail: 10, card: 16, sheet: 24, round: 999};
 
-export const SIZES = {touchTarget: 44, button: 56, tabBar: 76, sessionBar: 62};
+export const SIZES = {
+  touchTarget: 44,
+  button: 56,
+  header: 66,
+  tabBar: 70,
+  sessionBar: 62,
+};
 
 export const OPACITY = {pressed: 0.65, disabled: 0.4};
 

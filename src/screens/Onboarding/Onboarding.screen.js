@@ -44,7 +44,9 @@ const OnboardingScreen = () => {
         stepIndex={1}
         illustration={<MicrophoneIllustration />}
         title={'Any music,\nany speaker.'}
-        reason="Allow the microphone to hear the beat. Nothing is ever recorded."
+        reason={
+          'Allow the microphone to hear the beat.\nNothing is ever recorded.'
+        }
         notice="Shows use flashing lights, which can affect people with photosensitive epilepsy."
         onContinue={() => requestAndContinue(requestMicrophoneAccess(), 2)}
       />

@@ -1,9 +1,9 @@
 import {StyleSheet} from 'react-native';
-import {SPACING} from '../../../constants/theme';
+import {SIZES, SPACING} from '../../../constants/theme';
 
 export default StyleSheet.create({
   header: {
-    minHeight: 66,
+    minHeight: SIZES.header,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.gap,

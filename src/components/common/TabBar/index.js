@@ -1,4 +1,5 @@
 import {View} from 'react-native';
+import {SPACING} from '../../../constants/theme';
 import AppText from '../AppText';
 import IconBadge from '../IconBadge';
 import Touchable from '../Touchable';
@@ -6,6 +7,8 @@ import styles from './style';
 
 /** React Navigation's `tabBar`. Each screen's options give its `title` and `icon`. */
 const TabBar = ({state, descriptors, navigation, insets}) => {
+  const paddingBottom = Math.max(insets.bottom, SPACING.small);
+
   const openTab = route => {
     navigation.emit({
       type: 'tabPress',
@@ -16,7 +19,7 @@ const TabBar = ({state, descriptors, navigation, insets}) => {
   };
 
   return (
-    <View role="tablist" style={[styles.bar, {paddingBottom: insets.bottom}]}>
+    <View role="tablist" style={[styles.bar, {paddingBottom}]}>
       {state.routes.map((route, index) => {
         const {title, icon} = descriptors[route.key].options;
         const isSelected = index === state.index;

@@ -42,9 +42,9 @@ const ToastHost = () => {
     <Toast
       config={TOAST_TYPES}
       type="message"
-      position="bottom"
+      topOffset={insets.top + SIZES.header}
       bottomOffset={
-        insets.bottom + SIZES.tabBar + sessionBarHeight + SPACING.gap
+        insets.bottom + SIZES.tabBar + sessionBarHeight + SPACING.margin
       }
     />
   );

@@ -1,7 +1,7 @@
 import {StyleSheet} from 'react-native';
 import {COLORS, SPACING} from '../../../../constants/theme';
 
-const LIGHTS_HEIGHT = 124;
+const LIGHTS_HEIGHT = 118;
 
 export default StyleSheet.create({
   card: {

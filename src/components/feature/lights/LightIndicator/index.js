@@ -28,7 +28,7 @@ const LightIndicator = ({x, y, size, color, motion, progress, phase}) => {
     };
   });
   const dimmerStyle = useAnimatedStyle(() => ({
-    opacity: 0.3 * (1 - getMotionBrightness(motion, progress.get() + phase)),
+    opacity: 0.7 * (1 - getMotionBrightness(motion, progress.get() + phase)),
   }));
 
   return (
@@ -53,7 +53,9 @@ const LightIndicator = ({x, y, size, color, motion, progress, phase}) => {
           </Defs>
           <Circle cx={50} cy={50} r={50} fill={`url(#${gradientId})`} />
         </Svg>
-        <Animated.View style={[styles.dimmer, dimmerStyle]} />
+        <Animated.View
+          style={[styles.dimmer, {backgroundColor: color}, dimmerStyle]}
+        />
       </View>
     </View>
   );

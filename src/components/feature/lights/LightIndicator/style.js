@@ -12,6 +12,5 @@ export default StyleSheet.create({
   dimmer: {
     ...OVERLAY,
     borderRadius: RADII.round,
-    backgroundColor: COLORS.black,
   },
 });

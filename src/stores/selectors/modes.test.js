@@ -1,0 +1,112 @@
+import {createFakeServices} from '../../../dev/createFakeServices';
+import {createSavedScene} from '../../../dev/seeds/scenes';
+import {createStoredItems} from '../../../dev/seeds/storedItems';
+import {createRuntime} from '..';
+import {deletePalette} from '../slices/palettes';
+import {deleteScene} from '../slices/scenes';
+import {startStoreSync} from '../sync';
+import {setModePalette} from '../thunks/modes';
+import {startSession} from '../thunks/session';
+import {selectModeById, selectModes} from './modes';
+import {selectActiveMode} from './session';
+
+const USER_PALETTE = {
+  id: 'palette-1',
+  name: 'Mine',
+  colors: ['#FF0000', '#0000FF'],
+  createdAt: 0,
+};
+const SCENE = createSavedScene();
+
+async function loadRuntime(stored) {
+  const items = createStoredItems({
+    palettes: [USER_PALETTE],
+    scenes: [SCENE],
+    ...stored,
+  });
+  const runtime = createRuntime(createFakeServices({storage: {items}}));
+  await jest.advanceTimersByTimeAsync(0);
+  startStoreSync(runtime);
+  await jest.advanceTimersByTimeAsync(0);
+  return runtime;
+}
+
+function chooseUserPalette(store, modeId) {
+  store.dispatch(
+    setModePalette(selectModeById(store.getState(), modeId), USER_PALETTE.id),
+  );
+}
+
+afterEach(() => jest.clearAllTimers());
+
+test('the free tier opens only its own modes', async () => {
+  const {store} = await loadRuntime();
+
+  const freeModes = selectModes(store.getState()).filter(mode => !mode.locked);
+
+  expect(freeModes.map(mode => mode.id)).toEqual([
+    'beat-sync',
+    'campfire',
+    'movie-night',
+    SCENE.id,
+  ]);
+});
+
+test('the unlock opens every mode', async () => {
+  const {store} = await loadRuntime({isUnlocked: true});
+
+  expect(selectModes(store.getState()).filter(mode => mode.locked)).toEqual([]);
+});
+
+test.each([
+  ['beat-sync', 'Ember'],
+  ['campfire', 'Flame'],
+])(
+  '%s reverts to %s when its palette is deleted',
+  async (modeId, expectedName) => {
+    const {store} = await loadRuntime();
+    chooseUserPalette(store, modeId);
+
+    store.dispatch(deletePalette(USER_PALETTE.id));
+
+    expect(selectModeById(store.getState(), modeId).palette.name).toBe(
+      expectedName,
+    );
+  },
+);
+
+describe('a playing saved scene', () => {
+  test('takes another palette live', async () => {
+    const {store} = await loadRuntime();
+    store.dispatch(startSession(SCENE.id));
+
+    chooseUserPalette(store, SCENE.id);
+
+    expect(selectActiveMode(store.getState()).palette.colors).toEqual(
+      USER_PALETTE.colors,
+    );
+  });
+
+  test('starts in its own colors the next time', async () => {
+    const {store, engine} = await loadRuntime();
+    store.dispatch(startSession(SCENE.id));
+    chooseUserPalette(store, SCENE.id);
+    await engine.stopSession();
+
+    store.dispatch(startSession(SCENE.id));
+
+    expect(selectActiveMode(store.getState()).palette.colors).toEqual(
+      SCENE.palette.colors,
+    );
+  });
+
+  test('stops when it is deleted', async () => {
+    const {store, engine} = await loadRuntime();
+    store.dispatch(startSession(SCENE.id));
+
+    store.dispatch(deleteScene(SCENE.id));
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(engine.getStatus().state).toBe('ended');
+  });
+});
