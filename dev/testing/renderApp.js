@@ -19,8 +19,8 @@ export async function applyEvent(triggerEvent) {
 }
 
 /** Renders the whole app on existing `services`. */
-export async function launchApp(services) {
-  render(<App services={{...services, LinearGradient: View}} />);
+export async function launchApp(services, wrapper) {
+  render(<App services={{...services, LinearGradient: View}} />, {wrapper});
   // The first update loads the store; the second reads the phone's state.
   await advanceTime();
   await advanceTime();
@@ -31,11 +31,13 @@ export async function launchApp(services) {
  * Renders the whole app on fakes, after onboarding, and returns the fakes.
  * @param {?object} options.stored `createStoredItems` options; null for a first launch.
  * @param {object} options.fakes `createFakeServices` options.
+ * @param options.wrapper A component to render around the app.
  */
-export function renderApp({stored = {}, fakes = {}} = {}) {
+export function renderApp({stored = {}, fakes = {}, wrapper} = {}) {
   const items = stored === null ? {} : createStoredItems(stored);
   return launchApp(
     createFakeServices({...fakes, storage: {items, ...fakes.storage}}),
+    wrapper,
   );
 }
 

@@ -2,6 +2,7 @@ import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import TabBar from '../components/common/TabBar';
 import ActiveSessionBar from '../components/feature/session/ActiveSessionBar';
 import {useDeepLinkStart} from '../hooks/useDeepLinkStart';
+import {useSleepFadeNavigation} from '../hooks/useSleepFadeNavigation';
 import HomeScreen from '../screens/Home/Home.screen';
 import MyScenesScreen from '../screens/MyScenes/MyScenes.screen';
 import ScenesScreen from '../screens/Scenes/Scenes.screen';
@@ -20,6 +21,7 @@ const renderTabBar = tabBarProps => (
 const TabNavigator = () => {
   // The tabs are mounted exactly when onboarding is done and home access holds.
   useDeepLinkStart();
+  useSleepFadeNavigation();
 
   return (
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
