@@ -23,6 +23,9 @@ body {
 #phone :is(input, textarea) {
   outline: none;
 }
+#phone textarea {
+  field-sizing: content;
+}
 #tools:empty {
   display: none;
 }

@@ -25,10 +25,11 @@ const Backdrop = backdropProps => (
 
 /**
  * A bottom sheet as tall as its content, open for as long as it is mounted.
- * It calls `onClose` on a swipe down, a backdrop press, Android's back button
+ * It calls `onOpen` after its opening animation, and `onClose`
+ * on a swipe down, a backdrop press, Android's back button
  * or navigation. Its content renders in a portal, outside the screen's context.
  */
-const Sheet = ({title, description, onClose, children}) => {
+const Sheet = ({title, description, onOpen, onClose, children}) => {
   const sheetRef = useRef(null);
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
@@ -57,6 +58,7 @@ const Sheet = ({title, description, onClose, children}) => {
       backdropComponent={Backdrop}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
+      onChange={index => index === 0 && onOpen?.()}
       onDismiss={onClose}>
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View

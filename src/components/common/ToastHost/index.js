@@ -8,44 +8,45 @@ import AppText from '../AppText';
 import Button from '../Button';
 import styles from './style';
 
-// The library keeps a hidden toast mounted, so it is disabled while hidden.
-const renderToast = ({text1, props: {action}, isVisible, hide}) => (
-  <View
-    aria-hidden={!isVisible}
-    style={[styles.toast, !(isVisible && action) && styles.passThrough]}>
-    <AppText color="text" style={styles.message}>
-      {text1}
-    </AppText>
-    {action && (
-      <Button
-        variant="link"
-        label={action.label}
-        onPress={() => {
-          hide();
-          action.onPress();
-        }}
-      />
-    )}
-  </View>
-);
+const ToastMessage = ({text1, props: {action}, isVisible, hide}) => {
+  const isSessionActive = useSelector(selectIsSessionActive);
+  // The library keeps a hidden toast mounted.
+  const isInteractive = isVisible && action;
 
-const TOAST_TYPES = {message: renderToast};
+  const runAction = () => {
+    hide();
+    action.onPress();
+  };
 
-/** Displays `showToast` messages above the tab bar and the session bar. */
+  return (
+    <View
+      aria-hidden={!isVisible}
+      style={[
+        styles.toast,
+        isSessionActive && styles.aboveSessionBar,
+        !isInteractive && styles.passThrough,
+      ]}>
+      <AppText color="text" style={styles.message}>
+        {text1}
+      </AppText>
+      {action && (
+        <Button variant="link" label={action.label} onPress={runAction} />
+      )}
+    </View>
+  );
+};
+
+const TOAST_TYPES = {message: toastProps => <ToastMessage {...toastProps} />};
+
+/** Displays `showToast` messages, clear of the header and the tab bar. */
 const ToastHost = () => {
   const insets = useSafeAreaInsets();
-  const isSessionActive = useSelector(selectIsSessionActive);
-  const sessionBarHeight = isSessionActive
-    ? SIZES.sessionBar + SPACING.small
-    : 0;
   return (
     <Toast
       config={TOAST_TYPES}
       type="message"
       topOffset={insets.top + SIZES.header}
-      bottomOffset={
-        insets.bottom + SIZES.tabBar + sessionBarHeight + SPACING.margin
-      }
+      bottomOffset={insets.bottom + SIZES.tabBar + SPACING.margin}
     />
   );
 };

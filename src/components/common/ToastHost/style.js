@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {COLORS, RADII, SPACING} from '../../../constants/theme';
+import {COLORS, RADII, SIZES, SPACING} from '../../../constants/theme';
 
 export default StyleSheet.create({
   toast: {
@@ -14,6 +14,7 @@ export default StyleSheet.create({
     borderColor: COLORS.inputBorder,
     backgroundColor: COLORS.border,
   },
+  aboveSessionBar: {marginBottom: SIZES.sessionBar + SPACING.small},
   passThrough: {pointerEvents: 'none'},
   message: {flex: 1, paddingVertical: 14},
 });
