@@ -1,18 +1,5 @@
-import {createNanoEvents} from 'nanoevents';
+import {createFakeStateSource} from './createFakeStateSource';
 
-export function createFakeAppLifecycle({state = 'active'} = {}) {
-  const emitter = createNanoEvents();
-
-  return {
-    getState: () => state,
-    addChangeListener: listener => emitter.on('change', listener),
-
-    /** @param {'active'|'inactive'|'background'} nextState */
-    setState(nextState) {
-      if (nextState !== state) {
-        state = nextState;
-        emitter.emit('change', state);
-      }
-    },
-  };
-}
+/** `state` is 'active', 'inactive' or 'background'. */
+export const createFakeAppLifecycle = ({state = 'active'} = {}) =>
+  createFakeStateSource(state);

@@ -65,11 +65,12 @@ export function createSessionEngine({services, snapshotStore}) {
     }
   }
 
-  /** Releases every resource. It writes to no light, so stop a session first. */
+  /** Stops the session and releases every resource. The restore still finishes. */
   function dispose() {
     emitter.events = {};
     lifecycleMonitor.dispose();
-    setFields({...transitions.INITIAL_STATE, exitAction: 'skipRestore'});
+    dispatch(transitions.stopSession);
+    setFields({isLevelMeterEnabled: false});
   }
 
   return {

@@ -4,6 +4,7 @@ import {
   createPresetProgram,
 } from '../../dev/testing/engine/programs';
 import {
+  createLights,
   createTestEngine,
   recordEvents,
 } from '../../dev/testing/engine/testEngine';
@@ -140,3 +141,20 @@ test('releases every resource on dispose', async () => {
 
   expect(getHeldResources(context)).toEqual(NO_RESOURCES);
 });
+
+test.each(['active', 'background'])(
+  'restores the lights when disposed while the app is %s',
+  async appState => {
+    const context = await startTestSession({
+      lights: createLights(6, {bridgeId: 'hue'}),
+      ackLatencyMs: 50,
+    });
+    context.appLifecycle.setState(appState);
+
+    context.engine.dispose();
+    await advanceTime(3000);
+
+    expect(context.getLightStates()).toEqual(context.originalStates);
+    expect(getStoredLightIds(context)).toEqual([]);
+  },
+);

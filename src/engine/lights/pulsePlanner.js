@@ -57,7 +57,7 @@ export function createPulsePlanner() {
    * @param {{light: object, isPulsed: boolean}[]} steps The pattern's choice.
    * @returns The steps to pulse. One with `isEarly` starts EARLY_PULSE_MS early.
    */
-  function selectPulses(steps, {beatIndex, periodMs}) {
+  function selectPulses(steps, {index: beatIndex, periodMs}) {
     const pulses = [];
     const stepsByBridgeId = new Map();
     for (const step of steps) {

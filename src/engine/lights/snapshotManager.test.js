@@ -30,15 +30,13 @@ const startWithLight = overrides =>
 
 /** Kills the app during a show, and returns the engine of the next launch. */
 async function relaunchAfterCrash() {
-  const {engine, lights, snapshotStore, originalStates} =
-    await startTestSession();
-  const snapshots = snapshotStore.getSnapshots();
-  engine.dispose();
+  const {lights, snapshotStore, originalStates} = await startTestSession();
+  jest.clearAllTimers();
   const context = createTestEngine({
     lights: lights
       .getLights()
       .map(({id}) => createLight({id, state: lights.getState(id)})),
-    snapshotStore: createFakeSnapshotStore({snapshots}),
+    snapshotStore,
   });
   return {...context, originalStates};
 }

@@ -69,7 +69,7 @@ export function createAudioController({
   }
 
   // Each change of the target enqueues this again, so a stale run just returns.
-  async function startAudio() {
+  async function applyTarget() {
     const ownTarget = target;
     const {captureMode, loopKey, isFading, isPaused} = ownTarget;
     const shouldCapture = await isCaptureAllowed(captureMode);
@@ -91,7 +91,7 @@ export function createAudioController({
 
   function reactivateAudio() {
     activeCategory = null;
-    enqueueTask(startAudio);
+    enqueueTask(applyTarget);
   }
 
   /** Stops what `nextTarget` excludes at once, and starts the rest in order. */
@@ -104,11 +104,9 @@ export function createAudioController({
     if (target.isPaused || target.captureMode === null) {
       blockQueueUntil(capture.stop());
     }
-    if (
-      target.isPaused ||
-      !target.loopKey ||
-      (previousTarget.isFading && !target.isFading)
-    ) {
+    // Only a stop resets the volume after a fade.
+    const hasFadeEnded = previousTarget.isFading && !target.isFading;
+    if (target.isPaused || !target.loopKey || hasFadeEnded) {
       blockQueueUntil(playback.stopSounds());
     } else if (target.isFading && !previousTarget.isFading) {
       playback.fadeOut();
@@ -116,7 +114,7 @@ export function createAudioController({
     if (previousTarget.isPaused && activeCategory !== 'none') {
       activeCategory = null;
     }
-    enqueueTask(startAudio);
+    enqueueTask(applyTarget);
   }
 
   return {

@@ -11,6 +11,7 @@ import {startSleepFadePlayer} from './sleepFadePlayer';
  * `timers`, reads the current `{program, colors, lights, settings}` from
  * `getInput()`, and returns an object with two optional methods:
  * `handleBeat(beat)`, and `listPauseCommands()` to end a flash in progress.
+ * It receives the result of the previous player's as `pauseCommands`.
  */
 const PLAYERS = {
   beat: startBeatPlayer,

@@ -88,10 +88,7 @@ export function createPulseRenderer({scheduler, timers, getInput}) {
     // A toggling light that the previous beat raised is lowered by this one.
     const raisedLightIds = [...endCommands.keys()];
 
-    for (const step of planner.selectPulses(listPatternSteps(beat), {
-      beatIndex: beat.index,
-      periodMs: beat.periodMs,
-    })) {
+    for (const step of planner.selectPulses(listPatternSteps(beat), beat)) {
       if (!raisedLightIds.includes(step.light.id)) {
         const pulse = createPulse(step, beat);
         timers.schedule(delayMs + pulse.offsetMs, () => startPulse(pulse));
