@@ -15,7 +15,7 @@ export default StyleSheet.create({
   message: {flexShrink: 1},
   count: {flex: 1, fontVariant: ['tabular-nums']},
   cancelButton: {flex: 1, minWidth: 'auto', justifyContent: 'flex-end'},
-  dots: {flexDirection: 'row', gap: SPACING.small},
+  dots: {flexDirection: 'row', gap: 7},
   dot: {
     width: 8,
     height: 8,

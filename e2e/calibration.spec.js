@@ -1,0 +1,64 @@
+import {createNumberedLights} from '../dev/seeds/lights';
+import {expect, test} from './support/fixtures';
+import {tapAfterFlashes} from './support/latencyTest';
+import {openFromSettings} from './support/settingsScreens';
+
+async function openCalibration(app, options) {
+  await app.launch(options);
+  await openFromSettings(app, 'Calibration');
+}
+
+test('slider values survive a reload', async ({app, page}) => {
+  await openCalibration(app);
+
+  await app.dragSlider('Light delay', 0.6);
+  await app.dragSlider('Microphone gain', 1);
+  await app.dragSlider('Sofa', 0.5);
+  await app.pressButton('Back');
+  await page.reload();
+  await openFromSettings(app, 'Calibration');
+
+  await expect(app.getText('300 ms')).toBeVisible();
+  await expect(app.getText('3.0×')).toBeVisible();
+  await expect(app.getText('55%')).toBeVisible();
+});
+
+test('Tap to the flash replaces the default latency', async ({app}) => {
+  await openCalibration(app, {fakes: {lights: {visibleLatencyMs: 300}}});
+
+  await tapAfterFlashes(app, new Array(8).fill(0));
+
+  await expect(app.getText(/^Light delay set to [2-5]\d\d ms$/)).toBeVisible();
+});
+
+test('a light shows its cap only while it is adjusted', async ({app, page}) => {
+  await openCalibration(app);
+  const getBrightness = async () =>
+    (await app.callFake('lights', 'getState', 'sofa')).brightness;
+
+  await app.getControl('slider', 'Sofa').hover();
+  await page.mouse.down();
+  await app.getControl('slider', 'Sofa').hover({position: {x: 2, y: 10}});
+  await expect.poll(getBrightness).toBe(10);
+  await page.mouse.up();
+
+  await expect.poll(getBrightness).toBe(40);
+});
+
+test('the last of 50 lights mounts only after a scroll', async ({
+  app,
+  page,
+}) => {
+  const lights = createNumberedLights(50);
+  await openCalibration(app, {
+    stored: {enabledLights: lights},
+    fakes: {lights: {lights}},
+  });
+  await app.getText('Light 1').hover();
+  await expect(app.getText('Light 50')).toHaveCount(0);
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 2000);
+    await expect(app.getText('Light 50')).toBeInViewport({timeout: 500});
+  }).toPass();
+});

@@ -1,0 +1,67 @@
+import {createNumberedLights} from '../../dev/seeds/lights';
+import {expect, test} from '../support/fixtures';
+import {tapAfterFlashes} from '../support/latencyTest';
+import {openFromSettings} from '../support/settingsScreens';
+
+const scrollToTop = locator =>
+  locator.evaluate(element => element.scrollIntoView());
+
+test('Tap to the flash', async ({app}) => {
+  await app.launch();
+  await openFromSettings(app, 'Calibration');
+  await app.saveScreenshot('calibration');
+
+  await tapAfterFlashes(app, new Array(5).fill(0));
+  await app.saveScreenshot('calibration-test-running');
+
+  await app.pressButton('Cancel');
+  await tapAfterFlashes(app, [0, 450, 0, 450, 0, 450, 0, 450]);
+  await expect(app.getText("Let's try that again")).toBeVisible();
+  await app.saveScreenshot('calibration-test-scattered');
+});
+
+test('a measured latency', async ({app}) => {
+  await app.launch();
+  await openFromSettings(app, 'Calibration');
+  await tapAfterFlashes(app, new Array(8).fill(60));
+  await expect(app.getText(/^Light delay set to/)).toBeVisible();
+  await app.saveScreenshot('calibration-test-succeeded');
+});
+
+test('the idle timeout', async ({app, page}) => {
+  await page.clock.install();
+  await app.launch();
+  await openFromSettings(app, 'Calibration');
+  await app.pressButton('Tap to the flash');
+  await page.clock.fastForward('00:31');
+  await expect(app.getText(/^No taps for a while/)).toBeVisible();
+  await app.saveScreenshot('calibration-test-timed-out');
+});
+
+test('no lights or microphone permission', async ({app}) => {
+  await app.launch({
+    stored: {enabledLights: []},
+    fakes: {microphone: {permissionStatus: 'undetermined'}},
+  });
+  await openFromSettings(app, 'Calibration');
+  await expect(app.getText('Allow the microphone')).toBeVisible();
+  await app.saveScreenshot('calibration-no-lights');
+});
+
+test('50 lights with the microphone denied', async ({app}) => {
+  const lights = createNumberedLights(50);
+  lights[0].name =
+    'The tall reading lamp behind the armchair by the bay window';
+  lights[1].reachable = false;
+  Object.assign(lights[2], {supportsColor: false, supportsBrightness: false});
+  await app.launch({
+    stored: {enabledLights: lights},
+    fakes: {lights: {lights}, microphone: {permissionStatus: 'denied'}},
+  });
+  await openFromSettings(app, 'Calibration');
+  await app.getControl('button', 'Open Settings').scrollIntoViewIfNeeded();
+  await app.saveScreenshot('calibration-microphone-denied');
+
+  await scrollToTop(app.getText('Brightness limit'));
+  await app.saveScreenshot('calibration-many-lights');
+});
