@@ -14,13 +14,11 @@ const HEADINGS_BY_STATUS = {
   free: {title: 'Unlock everything', subtitle: 'Pay once. No subscription.'},
   awaitingApproval: {
     title: 'Waiting for approval',
-    subtitle:
-      "Everything unlocks once it's approved. You can close this for now.",
+    subtitle: "Unlocks as soon as it's approved.\nYou can close this for now.",
   },
   awaitingVerification: {
     title: 'Payment received',
-    subtitle:
-      "Everything unlocks once it's confirmed. You won't be charged again.",
+    subtitle: "Unlocks as soon as it's confirmed.\nYou won't be charged again.",
   },
   unlocked: {
     title: "It's all yours",

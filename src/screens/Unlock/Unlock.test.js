@@ -83,7 +83,7 @@ test.each(['Restore purchase', BUY_LABEL])(
 );
 
 test.each([
-  [BUY_LABEL, 'fail', "The purchase didn't go through. Try again."],
+  [BUY_LABEL, 'fail', 'Purchase failed. Please try again.'],
   [BUY_LABEL, 'refunded', "Couldn't confirm that purchase."],
   ['Restore purchase', 'fail', "Couldn't restore your purchase. Try again."],
   ['Restore purchase', 'succeed', 'No purchase found for this store account.'],

@@ -115,7 +115,7 @@ const buyFromStore =
         return dispatch(restoreFromStore());
       }
       return dispatch(
-        handleBillingError(error, "The purchase didn't go through. Try again."),
+        handleBillingError(error, 'Purchase failed. Please try again.'),
       );
     }
     return dispatch(submitReceipt(receiptId));

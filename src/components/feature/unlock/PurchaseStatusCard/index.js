@@ -11,13 +11,13 @@ const LABELS_BY_STATUS = {
   free: {title: 'Free version', subtitle: 'Pay once, keep it all'},
   awaitingApproval: {
     title: 'Waiting for approval',
-    subtitle: "Unlocks once it's approved",
+    subtitle: 'Unlocks once approved',
   },
   awaitingVerification: {
     title: 'Payment received',
-    subtitle: "Unlocks once it's confirmed",
+    subtitle: 'Unlocks once confirmed',
   },
-  unlocked: {title: 'Full version', subtitle: 'Unlocked for good. Thank you!'},
+  unlocked: {title: 'Full version', subtitle: 'Everything is unlocked'},
 };
 
 /** The purchase status in Settings. Opens Unlock. */

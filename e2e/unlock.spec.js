@@ -1,0 +1,59 @@
+import {expect, test} from './support/fixtures';
+
+const BUY_LABEL = 'Buy for $4.99';
+
+async function openUnlock(app, outcome) {
+  await app.launch({fakes: {billing: {outcome}}});
+  await app.pressButton('Storm, locked');
+}
+
+const expectSceneDetail = app =>
+  expect(app.getControl('slider', 'Intensity')).toBeVisible();
+
+test('a purchase survives an offline restart', async ({app, page}) => {
+  await openUnlock(app, 'succeed');
+  await app.pressButton(BUY_LABEL);
+  await expectSceneDetail(app);
+
+  await app.callFake('network', 'setState', 'offline');
+  await page.route('/api/**', route => route.abort());
+  await page.reload();
+  await app.openTab('Scenes');
+
+  await expect(app.getControl('button', 'Storm')).toBeVisible();
+  await expect(app.getControl('button', /, locked$/)).toHaveCount(0);
+});
+
+test('Restore unlocks a new install', async ({app}) => {
+  await openUnlock(app, 'owned');
+
+  await app.pressButton('Restore purchase');
+
+  await expectSceneDetail(app);
+});
+
+test('a refunded receipt leaves the locks', async ({app}) => {
+  await openUnlock(app, 'refunded');
+
+  await app.pressButton(BUY_LABEL);
+
+  await expect(app.getText("Couldn't confirm that purchase.")).toBeVisible();
+  await app.pressButton('Close');
+  await expect(app.getControl('button', 'Storm, locked')).toBeVisible();
+});
+
+test.describe('when verification fails after payment', () => {
+  test.use({expectedConsoleError: /ERR_FAILED/});
+
+  test('the next launch unlocks', async ({app, page}) => {
+    await page.route('/api/entitlement/verify', route => route.abort());
+    await openUnlock(app, 'succeed');
+    await app.pressButton(BUY_LABEL);
+    await expect(app.getText('You seem to be offline')).toBeVisible();
+
+    await page.unrouteAll();
+    await page.reload();
+
+    await expect(app.getControl('button', 'Storm')).toBeVisible();
+  });
+});
