@@ -88,6 +88,8 @@ export function createSessionEngine({services, snapshotStore}) {
     restoreStoredSnapshots: outputs.restoreStoredSnapshots,
     runSystemDialog: lifecycleMonitor.runSystemDialog,
     getStatus: () => status,
+    getLightStates: outputs.getLightStates,
+    getTempoBpm: outputs.getTempoBpm,
     addListener: (eventName, listener) => emitter.on(eventName, listener),
     dispose,
   };

@@ -9,6 +9,7 @@ export function createFrameEvents(emitter) {
   const beatLimit = createSlidingWindowLimit(MAX_FLASH_COUNT, FLASH_WINDOW_MS);
   const lightsTimer = createRestartableTimer(emitLights);
   let changedLights = {};
+  let lightStates = {};
   let lightsEmittedAt = -Infinity;
 
   function emitBeat(beat) {
@@ -21,6 +22,7 @@ export function createFrameEvents(emitter) {
   function emitLights() {
     const lights = changedLights;
     changedLights = {};
+    lightStates = {...lightStates, ...lights};
     lightsEmittedAt = Date.now();
     emitter.emit('lights', lights);
   }
@@ -41,8 +43,14 @@ export function createFrameEvents(emitter) {
 
   function discardLightStates() {
     lightsTimer.cancel();
+    lightStates = {};
     changedLights = {};
   }
 
-  return {emitBeat, recordLightState, discardLightStates};
+  return {
+    emitBeat,
+    recordLightState,
+    discardLightStates,
+    getLightStates: () => lightStates,
+  };
 }

@@ -116,6 +116,8 @@ export function createSessionOutputs({
   return {
     applyState,
     waitUntilReleased,
+    getLightStates: frameEvents.getLightStates,
+    getTempoBpm: audioAnalyzer.getTempoBpm,
     restoreStoredSnapshots: lightController.restoreStoredSnapshots,
     requestNotificationPermission: sleepTimer.requestNotificationPermission,
   };

@@ -63,5 +63,10 @@ export function createAudioAnalyzer({
     onLevel(0);
   }
 
-  return {processFrame, reset, updateSettings: beatSource.updateSettings};
+  return {
+    processFrame,
+    reset,
+    updateSettings: beatSource.updateSettings,
+    getTempoBpm: () => tempoBpm,
+  };
 }
