@@ -3,25 +3,7 @@ import {persistStore} from 'redux-persist';
 import {createSessionEngine} from '../engine';
 import {showToast} from '../utils/toast';
 import {createRootReducer} from './reducers';
-import {selectSnapshots} from './selectors/session';
-import {deleteSnapshots, saveSnapshots} from './slices/snapshots';
-
-const showWriteError = () =>
-  showToast(
-    "Couldn't save your changes. Check that your phone has free space.",
-  );
-
-function createSnapshotStore({store, persistor}) {
-  const dispatchAndFlush = action => {
-    store.dispatch(action);
-    return persistor.flush();
-  };
-  return {
-    getSnapshots: () => selectSnapshots(store.getState()),
-    saveSnapshots: snapshots => dispatchAndFlush(saveSnapshots(snapshots)),
-    deleteSnapshots: lightIds => dispatchAndFlush(deleteSnapshots(lightIds)),
-  };
-}
+import {createSnapshotStore} from './snapshotStore';
 
 /**
  * Creates the runtime, `{services, store, persistor, engine}`, and starts
@@ -29,11 +11,17 @@ function createSnapshotStore({store, persistor}) {
  */
 export function createRuntime(services) {
   const runtime = {services};
+  let writeErrorCount = 0;
+
+  const onWriteError = () => {
+    writeErrorCount += 1;
+    showToast(
+      "Couldn't save your changes. Check that your phone has free space.",
+    );
+  };
+
   runtime.store = configureStore({
-    reducer: createRootReducer({
-      storage: services.storage,
-      onWriteError: showWriteError,
-    }),
+    reducer: createRootReducer({storage: services.storage, onWriteError}),
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         thunk: {extraArgument: runtime},
@@ -45,7 +33,7 @@ export function createRuntime(services) {
   runtime.persistor = persistStore(runtime.store);
   runtime.engine = createSessionEngine({
     services,
-    snapshotStore: createSnapshotStore(runtime),
+    snapshotStore: createSnapshotStore(runtime, () => writeErrorCount),
   });
   return runtime;
 }

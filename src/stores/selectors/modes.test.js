@@ -1,10 +1,7 @@
-import {createFakeServices} from '../../../dev/createFakeServices';
 import {createSavedScene} from '../../../dev/seeds/scenes';
-import {createStoredItems} from '../../../dev/seeds/storedItems';
-import {createRuntime} from '..';
+import {loadRuntime} from '../../../dev/testing/loadRuntime';
 import {deletePalette} from '../slices/palettes';
 import {deleteScene} from '../slices/scenes';
-import {startStoreSync} from '../sync';
 import {setModePalette} from '../thunks/modes';
 import {startSession} from '../thunks/session';
 import {selectModeById, selectModes} from './modes';
@@ -18,18 +15,7 @@ const USER_PALETTE = {
 };
 const SCENE = createSavedScene();
 
-async function loadRuntime(stored) {
-  const items = createStoredItems({
-    palettes: [USER_PALETTE],
-    scenes: [SCENE],
-    ...stored,
-  });
-  const runtime = createRuntime(createFakeServices({storage: {items}}));
-  await jest.advanceTimersByTimeAsync(0);
-  startStoreSync(runtime);
-  await jest.advanceTimersByTimeAsync(0);
-  return runtime;
-}
+const STORED = {palettes: [USER_PALETTE], scenes: [SCENE]};
 
 function chooseUserPalette(store, modeId) {
   store.dispatch(
@@ -40,7 +26,7 @@ function chooseUserPalette(store, modeId) {
 afterEach(() => jest.clearAllTimers());
 
 test('the free tier opens only its own modes', async () => {
-  const {store} = await loadRuntime();
+  const {store} = await loadRuntime(STORED);
 
   const freeModes = selectModes(store.getState()).filter(mode => !mode.locked);
 
@@ -64,7 +50,7 @@ test.each([
 ])(
   '%s reverts to %s when its palette is deleted',
   async (modeId, expectedName) => {
-    const {store} = await loadRuntime();
+    const {store} = await loadRuntime(STORED);
     chooseUserPalette(store, modeId);
 
     store.dispatch(deletePalette(USER_PALETTE.id));
@@ -77,7 +63,7 @@ test.each([
 
 describe('a playing saved scene', () => {
   test('takes another palette live', async () => {
-    const {store} = await loadRuntime();
+    const {store} = await loadRuntime(STORED);
     store.dispatch(startSession(SCENE.id));
 
     chooseUserPalette(store, SCENE.id);
@@ -88,7 +74,7 @@ describe('a playing saved scene', () => {
   });
 
   test('starts in its own colors the next time', async () => {
-    const {store, engine} = await loadRuntime();
+    const {store, engine} = await loadRuntime(STORED);
     store.dispatch(startSession(SCENE.id));
     chooseUserPalette(store, SCENE.id);
     await engine.stopSession();
@@ -101,7 +87,7 @@ describe('a playing saved scene', () => {
   });
 
   test('stops when it is deleted', async () => {
-    const {store, engine} = await loadRuntime();
+    const {store, engine} = await loadRuntime(STORED);
     store.dispatch(startSession(SCENE.id));
 
     store.dispatch(deleteScene(SCENE.id));

@@ -6,7 +6,8 @@ const snapshotsSlice = createSlice({
   reducers: {
     saveSnapshots(state, {payload: snapshots}) {
       for (const snapshot of snapshots) {
-        state.byLightId[snapshot.lightId] = snapshot;
+        // A copy, so that saving again repeats a storage write that failed.
+        state.byLightId[snapshot.lightId] = {...snapshot};
       }
     },
     deleteSnapshots(state, {payload: lightIds}) {
