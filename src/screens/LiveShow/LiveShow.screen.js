@@ -1,8 +1,78 @@
-import Screen from '../../components/common/Screen';
-import ScreenHeader from '../../components/common/ScreenHeader';
+import {useIsFocused} from '@react-navigation/native';
+import {useCallback, useEffect, useState} from 'react';
+import {View} from 'react-native';
+import {useSelector} from 'react-redux';
+import DarkScreen from '../../components/feature/liveShow/DarkScreen';
+import LiveControlsSheet from '../../components/feature/liveShow/LiveControlsSheet';
+import LiveShowFooter from '../../components/feature/liveShow/LiveShowFooter';
+import LiveShowHeader from '../../components/feature/liveShow/LiveShowHeader';
+import SessionView from '../../components/feature/liveShow/SessionView';
+import SleepTimerSheet from '../../components/feature/sleep/SleepTimerSheet';
+import {useDarkScreen} from '../../hooks/useDarkScreen';
+import {selectIsSessionAdjustable} from '../../stores/selectors/liveShow';
+import {
+  selectIsSessionActive,
+  selectSessionMode,
+} from '../../stores/selectors/session';
+import styles from './LiveShow.style';
 
-const LiveShowScreen = () => (
-  <Screen header={<ScreenHeader title="LiveShow" hasBackButton />} />
-);
+const LiveShowScreen = ({navigation}) => {
+  const isFocused = useIsFocused();
+  const mode = useSelector(selectSessionMode);
+  const isSessionActive = useSelector(selectIsSessionActive);
+  const isAdjustable = useSelector(selectIsSessionAdjustable);
+  /** @type {'controls'|'sleepTimer'|null} */
+  const [sheetName, setSheetName] = useState(null);
+  const closeSheet = useCallback(() => setSheetName(null), []);
+  const openControls = () => setSheetName('controls');
+  const {isDark, showControls, hideControls, restartTimeout} = useDarkScreen(
+    sheetName !== null,
+  );
+
+  useEffect(() => {
+    if (!isAdjustable) {
+      closeSheet();
+    }
+  }, [closeSheet, isAdjustable]);
+
+  // After a sleep fade the screen is still dark, so it closes on the next tap.
+  useEffect(() => {
+    if (isFocused && !isSessionActive && !isDark) {
+      navigation.goBack();
+    }
+  }, [isDark, isFocused, isSessionActive, navigation]);
+
+  // SessionView is mounted only while it is visible, which stops its animations.
+  if (!isFocused || !mode) {
+    return null;
+  }
+  if (isDark) {
+    return <DarkScreen onShowControls={showControls} />;
+  }
+  return (
+    // The capture handler sees every touch and claims none.
+    <View
+      onStartShouldSetResponderCapture={restartTimeout}
+      style={styles.screen}>
+      <SessionView
+        mode={mode}
+        header={
+          <LiveShowHeader title={mode.name} onOpenControls={openControls} />
+        }
+        footer={
+          <LiveShowFooter
+            onDarkenScreen={hideControls}
+            onOpenSleepTimer={() => setSheetName('sleepTimer')}
+          />
+        }
+        onPressPalette={openControls}
+      />
+      {sheetName === 'controls' && (
+        <LiveControlsSheet mode={mode} onClose={closeSheet} />
+      )}
+      {sheetName === 'sleepTimer' && <SleepTimerSheet onClose={closeSheet} />}
+    </View>
+  );
+};
 
 export default LiveShowScreen;

@@ -1,7 +1,49 @@
+import {useState} from 'react';
+import {useSelector} from 'react-redux';
+import {useSleepCountdown} from '../../../../hooks/useSleepCountdown';
+import {selectSessionStatus} from '../../../../stores/selectors/session';
+import {convertToSleepMinutes} from '../../../../utils/sleepMinutes';
 import ListRow from '../../../common/ListRow';
+import SleepTimerSheet from '../SleepTimerSheet';
 
-const SleepTimerRow = () => (
-  <ListRow icon="timer-outline" title="Sleep Timer" value="Off" />
-);
+function describeTimer({pendingSleepDurationMs, isSleepFading}, countdown) {
+  if (countdown !== null) {
+    return {value: `Off in ${countdown}`};
+  }
+  if (pendingSleepDurationMs !== null) {
+    return {
+      value: `${convertToSleepMinutes(pendingSleepDurationMs)} min`,
+      subtitle: 'Starts with your next show',
+    };
+  }
+  return {value: isSleepFading ? 'Fading out' : 'Off'};
+}
+
+// Separate, so that the countdown does not render an open sheet every second.
+const CountdownRow = ({onPress}) => {
+  const status = useSelector(selectSessionStatus);
+  const {value, subtitle} = describeTimer(status, useSleepCountdown());
+  return (
+    <ListRow
+      icon="timer-outline"
+      title="Sleep Timer"
+      subtitle={subtitle}
+      value={value}
+      aria-label="Sleep Timer"
+      aria-valuetext={value}
+      onPress={onPress}
+    />
+  );
+};
+
+const SleepTimerRow = () => {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <>
+      <CountdownRow onPress={() => setIsSheetOpen(true)} />
+      {isSheetOpen && <SleepTimerSheet onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
+};
 
 export default SleepTimerRow;

@@ -1,0 +1,44 @@
+import {expect, test} from '../support/fixtures';
+
+test('before a session', async ({app}) => {
+  await app.launch();
+  await app.pressButton('Sleep Timer');
+  await expect(app.getText('Set timer')).toBeInViewport();
+  await app.saveScreenshot('sleep-timer-before-session');
+
+  await app.getControl('textbox', 'Custom minutes').fill('300');
+  await app.pressButton('Set timer');
+  await app.saveScreenshot('sleep-timer-invalid');
+
+  await app.pressControl('radio', '60 minutes');
+  await app.pressButton('Set timer');
+  await expect(app.getText('60 min')).toBeVisible();
+  await app.saveScreenshot('sleep-timer-pending');
+});
+
+test('during a session', async ({app, page}) => {
+  await page.clock.install();
+  await app.launch({stored: {isUnlocked: true}});
+  await app.pressButton('Rainy Night');
+  await app.pressButton('Start');
+  await app.pressButton('Sleep Timer');
+  await expect(app.getText('Start timer')).toBeInViewport();
+  await app.saveScreenshot('sleep-timer');
+
+  await app.pressButton('Start timer');
+  await expect(app.getText('Tap to show Stop')).toBeVisible();
+  await app.saveScreenshot('keep-screen-dark');
+
+  await app.pressButton('Show controls');
+  await app.pressButton('Sleep Timer');
+  await expect(app.getText('Cancel timer')).toBeInViewport();
+  await app.saveScreenshot('sleep-timer-change');
+
+  await app.pressButton('Change timer');
+  await app.saveScreenshot('live-show-countdown');
+
+  await page.clock.fastForward('30:00');
+  await app.pressButton('Show controls');
+  await expect(app.getText('Good night')).toBeVisible();
+  await app.saveScreenshot('live-show-fading');
+});

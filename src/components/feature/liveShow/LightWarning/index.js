@@ -1,0 +1,34 @@
+import {useNavigation} from '@react-navigation/native';
+import {useSelector} from 'react-redux';
+import {ROUTES} from '../../../../navigator/config/routes';
+import {selectSessionLights} from '../../../../stores/selectors/liveShow';
+import Banner from '../../../common/Banner';
+import Chip from '../../../common/Chip';
+import {getWarningText} from './warningText';
+
+/** Names the lights that are not responding. With none left, it offers the Light Picker. */
+const LightWarning = () => {
+  const navigation = useNavigation();
+  const lights = useSelector(selectSessionLights);
+  const unresponsiveNames = lights
+    .filter(light => !light.isResponding)
+    .map(light => light.name);
+  const warningText = getWarningText(unresponsiveNames, lights.length);
+
+  if (!warningText) {
+    return null;
+  }
+  return (
+    <Banner {...warningText}>
+      {unresponsiveNames.length === lights.length && (
+        <Chip
+          label="Choose lights"
+          isSelected
+          onPress={() => navigation.navigate(ROUTES.lightPicker)}
+        />
+      )}
+    </Banner>
+  );
+};
+
+export default LightWarning;

@@ -1,0 +1,25 @@
+import Card from '../../../common/Card';
+import SectionHeader from '../../../common/SectionHeader';
+import Sheet from '../../../common/Sheet';
+import PalettePicker from '../../palette/PalettePicker';
+import SceneControls from '../../scene/SceneControls';
+import SensitivityRow from '../../session/SensitivityRow';
+
+const LiveControlsSheet = ({mode, onClose}) => (
+  <Sheet
+    title="Adjust the show"
+    description="Your lights change straight away."
+    onClose={onClose}>
+    {mode.kind === 'beat' ? (
+      <Card>
+        <SensitivityRow />
+      </Card>
+    ) : (
+      <SceneControls mode={mode} />
+    )}
+    <SectionHeader title="Palette" />
+    <PalettePicker mode={mode} />
+  </Sheet>
+);
+
+export default LiveControlsSheet;

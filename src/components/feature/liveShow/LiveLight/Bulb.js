@@ -1,0 +1,87 @@
+import {useId} from 'react';
+import Animated, {useAnimatedStyle} from 'react-native-reanimated';
+import Svg, {Circle, Defs, RadialGradient, Stop} from 'react-native-svg';
+import {COLORS} from '../../../../constants/theme';
+import {parsePalette} from '../../../../engine/effects/palette';
+import {withFade} from '../../../../utils/animation';
+import styles from './style';
+
+const FADE_MS = 100;
+const [WARM_WHITE] = parsePalette([COLORS.warmWhite]);
+
+// `[offset, opacity]` from the center. The bulb ends at 0.53; the rest is its halo.
+const MASK_STOPS = [
+  [0.52, 0],
+  [0.55, 0.6],
+  [0.7, 0.84],
+  [0.85, 0.96],
+  [0.95, 1],
+];
+const HIGHLIGHT_STOPS = [
+  [0.1, 1],
+  [0.5, 0],
+];
+
+const RadialLayer = ({color, stops, size}) => {
+  const gradientId = useId();
+  return (
+    <Svg width={size} height={size} viewBox="0 0 100 100" style={styles.layer}>
+      <Defs>
+        <RadialGradient id={gradientId}>
+          {stops.map(([offset, opacity]) => (
+            <Stop
+              key={offset}
+              offset={offset}
+              stopColor={color}
+              stopOpacity={opacity}
+            />
+          ))}
+        </RadialGradient>
+      </Defs>
+      <Circle cx={50} cy={50} r={50} fill={`url(#${gradientId})`} />
+    </Svg>
+  );
+};
+
+// Perceived brightness is roughly the square root of light output.
+function getPerceivedLevel(state) {
+  'worklet';
+  return Math.sqrt((state?.brightness ?? 0) / 100);
+}
+
+function getFullBrightnessColor(state) {
+  'worklet';
+  const {hue, saturation} = state && state.hue !== null ? state : WARM_WHITE;
+  return `hsl(${Math.round(hue)}, 100%, ${Math.round(100 - saturation / 2)}%)`;
+}
+
+/**
+ * A bulb with the color and brightness of `lightStates[lightId]`, for a parent
+ * filled with COLORS.inset. SVG gradient stops cannot be animated, so a static
+ * mask in that color shapes a plain animated disc.
+ */
+const Bulb = ({lightId, lightStates, size}) => {
+  const colorStyle = useAnimatedStyle(() => {
+    const state = lightStates.get()[lightId];
+    return {
+      backgroundColor: withFade(getFullBrightnessColor(state), FADE_MS),
+      opacity: withFade(0.2 + 0.8 * getPerceivedLevel(state), FADE_MS),
+    };
+  });
+  const highlightStyle = useAnimatedStyle(() => ({
+    opacity: withFade(getPerceivedLevel(lightStates.get()[lightId]), FADE_MS),
+  }));
+
+  return (
+    <>
+      <Animated.View testID="bulb-color" style={[styles.color, colorStyle]} />
+      <RadialLayer color={COLORS.inset} stops={MASK_STOPS} size={size} />
+      <Animated.View
+        style={[styles.layer, {width: size, height: size}, highlightStyle]}>
+        <RadialLayer color={COLORS.white} stops={HIGHLIGHT_STOPS} size={size} />
+      </Animated.View>
+    </>
+  );
+};
+
+export default Bulb;

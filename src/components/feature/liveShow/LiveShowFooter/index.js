@@ -1,0 +1,58 @@
+import {View} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
+import {SIZES} from '../../../../constants/theme';
+import {useEngine} from '../../../../context/RuntimeContext';
+import {selectIsSessionAdjustable} from '../../../../stores/selectors/liveShow';
+import {selectSessionStatus} from '../../../../stores/selectors/session';
+import {setKeepScreenDark} from '../../../../stores/thunks/session';
+import Button from '../../../common/Button';
+import IconButton from '../../../common/IconButton';
+import styles from './style';
+
+const LiveShowFooter = ({onDarkenScreen, onOpenSleepTimer}) => {
+  const dispatch = useDispatch();
+  const engine = useEngine();
+  const isAdjustable = useSelector(selectIsSessionAdjustable);
+  const {keepScreenDark, sleepEndsAt, isSleepFading} =
+    useSelector(selectSessionStatus);
+
+  const toggleKeepScreenDark = () => {
+    dispatch(setKeepScreenDark(!keepScreenDark));
+    if (!keepScreenDark) {
+      onDarkenScreen();
+    }
+  };
+
+  return (
+    <View style={styles.footer}>
+      <IconButton
+        role="switch"
+        icon="brightness-4"
+        label="Keep Screen Dark"
+        aria-checked={keepScreenDark}
+        variant={keepScreenDark ? 'selected' : 'filled'}
+        size={SIZES.button}
+        disabled={!isAdjustable}
+        onPress={toggleKeepScreenDark}
+      />
+      <Button
+        icon="stop"
+        label="Stop"
+        isBusy={!isAdjustable && !isSleepFading}
+        onPress={() => engine.stopSession()}
+        style={styles.stopButton}
+      />
+      <IconButton
+        icon="timer-outline"
+        label="Sleep Timer"
+        aria-valuetext={sleepEndsAt === null ? 'Off' : 'On'}
+        variant={sleepEndsAt === null ? 'filled' : 'selected'}
+        size={SIZES.button}
+        disabled={!isAdjustable}
+        onPress={onOpenSleepTimer}
+      />
+    </View>
+  );
+};
+
+export default LiveShowFooter;

@@ -1,0 +1,47 @@
+import {useNavigation} from '@react-navigation/native';
+import {View} from 'react-native';
+import {useSelector} from 'react-redux';
+import {useSleepCountdown} from '../../../../hooks/useSleepCountdown';
+import {selectIsSessionAdjustable} from '../../../../stores/selectors/liveShow';
+import {selectSessionSummary} from '../../../../stores/selectors/sessionSummary';
+import AppText from '../../../common/AppText';
+import IconButton from '../../../common/IconButton';
+import styles from './style';
+
+const StatusLabel = () => {
+  const {label} = useSelector(selectSessionSummary);
+  const countdown = useSleepCountdown();
+  return (
+    <AppText variant="caption" color="text" isCentered style={styles.status}>
+      {countdown === null ? label : `Off in ${countdown}`}
+    </AppText>
+  );
+};
+
+const LiveShowHeader = ({title, onOpenControls}) => {
+  const navigation = useNavigation();
+  const isAdjustable = useSelector(selectIsSessionAdjustable);
+  return (
+    <View style={styles.header}>
+      <IconButton
+        icon="chevron-down"
+        label="Minimise"
+        onPress={() => navigation.goBack()}
+      />
+      <View style={styles.labels}>
+        <AppText variant="heading" isCentered numberOfLines={2}>
+          {title}
+        </AppText>
+        <StatusLabel />
+      </View>
+      <IconButton
+        icon="tune-variant"
+        label="Adjust the show"
+        disabled={!isAdjustable}
+        onPress={onOpenControls}
+      />
+    </View>
+  );
+};
+
+export default LiveShowHeader;

@@ -1,0 +1,33 @@
+import {View} from 'react-native';
+import {useDispatch} from 'react-redux';
+import {BEAT_PATTERNS} from '../../../../constants/modes';
+import {updateMode} from '../../../../stores/thunks/modes';
+import Chip from '../../../common/Chip';
+import styles from './style';
+
+const PATTERN_LABELS = {
+  auto: 'Auto',
+  pulse: 'Pulse',
+  chase: 'Chase',
+  alternate: 'Alternate',
+};
+
+const PatternPicker = ({mode}) => {
+  const dispatch = useDispatch();
+  return (
+    <View role="radiogroup" aria-label="Pattern" style={styles.patterns}>
+      {BEAT_PATTERNS.map(pattern => (
+        <Chip
+          key={pattern}
+          role="radio"
+          label={PATTERN_LABELS[pattern]}
+          aria-checked={pattern === mode.pattern}
+          isSelected={pattern === mode.pattern}
+          onPress={() => dispatch(updateMode(mode, {pattern}))}
+        />
+      ))}
+    </View>
+  );
+};
+
+export default PatternPicker;

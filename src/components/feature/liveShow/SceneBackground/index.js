@@ -1,0 +1,70 @@
+import {colord} from 'colord';
+import {View} from 'react-native';
+import Animated, {useAnimatedStyle} from 'react-native-reanimated';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useSelector} from 'react-redux';
+import {GRADIENTS} from '../../../../constants/theme';
+import {selectSessionStatus} from '../../../../stores/selectors/session';
+import {withFade} from '../../../../utils/animation';
+import Gradient from '../../../common/Gradient';
+import RadialFade from '../../../common/RadialFade';
+import ModeArtwork from '../../scene/ModeArtwork';
+import AnimatedLayer from './AnimatedLayer';
+import styles, {BOTTOM_OFFSET, HIGHLIGHT_SIZE} from './style';
+
+const DIMMER_OPACITY = 0.55;
+const DIMMER_FADE_MS = 600;
+const BOTTOM_SCRIM_LOCATIONS = [0.78, 0.9, 0.99];
+// Artwork drawn from a palette can be white, so its scrim darkens sooner.
+const HEADER_SCRIM_LOCATIONS_BY_KIND = {preset: [0, 0.7, 1], ai: [0, 0.4, 0.7]};
+
+const findLightestColor = colors =>
+  colors.reduce((lightest, color) =>
+    colord(color).brightness() > colord(lightest).brightness()
+      ? color
+      : lightest,
+  );
+
+/**
+ * A scene's artwork under its animated layer. It brightens with `pulse`, and
+ * dims while the session is not running.
+ */
+const SceneBackground = ({mode, pulse, lightStates}) => {
+  const bottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
+  const isRunning = useSelector(
+    state => selectSessionStatus(state).state === 'running',
+  );
+  const highlightStyle = useAnimatedStyle(() => ({opacity: pulse.get()}));
+  const dimmerStyle = useAnimatedStyle(() => ({
+    opacity: withFade(isRunning ? 0 : DIMMER_OPACITY, DIMMER_FADE_MS),
+  }));
+
+  return (
+    <View aria-hidden style={[styles.background, {bottom}]}>
+      <ModeArtwork mode={mode} resolution="full" />
+      <Animated.View
+        testID="artwork-highlight"
+        style={[styles.highlight, highlightStyle]}>
+        <RadialFade
+          color={findLightestColor(mode.palette.colors)}
+          size={HIGHLIGHT_SIZE}
+          opacity={0.55}
+        />
+      </Animated.View>
+      {isRunning && <AnimatedLayer mode={mode} lightStates={lightStates} />}
+      <Animated.View style={[styles.dimmer, dimmerStyle]} />
+      <Gradient
+        colors={GRADIENTS.fadeToBackground}
+        locations={HEADER_SCRIM_LOCATIONS_BY_KIND[mode.kind]}
+        direction="up"
+        style={styles.headerScrim}
+      />
+      <Gradient
+        colors={GRADIENTS.fadeToBackground}
+        locations={BOTTOM_SCRIM_LOCATIONS}
+      />
+    </View>
+  );
+};
+
+export default SceneBackground;

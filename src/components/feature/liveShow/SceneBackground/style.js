@@ -1,0 +1,20 @@
+import {StyleSheet} from 'react-native';
+import {COLORS, OVERLAY} from '../../../../constants/theme';
+
+// The artwork ends just below the top edge of the light panel.
+export const BOTTOM_OFFSET = 190;
+export const HIGHLIGHT_SIZE = 160;
+
+export default StyleSheet.create({
+  background: {...OVERLAY, overflow: 'hidden'},
+  highlight: {
+    position: 'absolute',
+    left: '50%',
+    top: '48%',
+    margin: -HIGHLIGHT_SIZE / 2,
+    transform: [{scale: 7}],
+  },
+  dimmer: {...OVERLAY, backgroundColor: COLORS.black},
+  colorField: {...OVERLAY, opacity: 0.45},
+  headerScrim: {height: 240, opacity: 0.85},
+});

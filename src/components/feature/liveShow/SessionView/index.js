@@ -1,0 +1,62 @@
+import {ScrollView, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useBeatPulse} from '../../../../hooks/useBeatPulse';
+import {useLightStates} from '../../../../hooks/useLightStates';
+import BeatRing from '../BeatRing';
+import ColorField from '../ColorField';
+import LightPanel from '../LightPanel';
+import LightWarning from '../LightWarning';
+import PatternPicker from '../PatternPicker';
+import SceneBackground from '../SceneBackground';
+import SessionNotice from '../SessionNotice';
+import styles from './style';
+
+const BACKGROUND_FADE_MS = 220;
+
+/** Everything on Live Show that animates, between a fixed `header` and `footer`. */
+const SessionView = ({mode, header, footer, onPressPalette}) => {
+  const insets = useSafeAreaInsets();
+  const pulse = useBeatPulse();
+  const lightStates = useLightStates();
+  const {colors} = mode.palette;
+
+  return (
+    <View
+      style={[
+        styles.container,
+        {paddingTop: insets.top, paddingBottom: insets.bottom},
+      ]}>
+      {mode.kind === 'beat' ? (
+        <ColorField
+          colors={colors}
+          lightStates={lightStates}
+          fadeMs={BACKGROUND_FADE_MS}
+        />
+      ) : (
+        <SceneBackground mode={mode} pulse={pulse} lightStates={lightStates} />
+      )}
+      {header}
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.content}>
+        <LightWarning />
+        <SessionNotice />
+        {mode.kind === 'preset' ? (
+          <View style={styles.spacer} />
+        ) : (
+          <BeatRing colors={colors} pulse={pulse} />
+        )}
+        {mode.kind === 'beat' && <PatternPicker mode={mode} />}
+        <LightPanel
+          mode={mode}
+          pulse={pulse}
+          lightStates={lightStates}
+          onPressPalette={onPressPalette}
+        />
+      </ScrollView>
+      {footer}
+    </View>
+  );
+};
+
+export default SessionView;

@@ -1,0 +1,98 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {StatusBar} from 'react-native';
+import {queryButton, renderLiveShow} from '../../../dev/testing/liveShow';
+import {
+  advanceTime,
+  applyEvent,
+  pressButton,
+  pressControl,
+} from '../../../dev/testing/renderApp';
+
+const renderDarkScreen = () =>
+  renderLiveShow('movie-night', {stored: {settings: {keepScreenDark: true}}});
+
+const performAccessibilityAction = actionName =>
+  applyEvent(() =>
+    fireEvent(queryButton('Show controls'), 'accessibilityAction', {
+      nativeEvent: {actionName},
+    }),
+  );
+
+test('shows only the Stop hint', async () => {
+  await renderDarkScreen();
+
+  expect(screen.getByRole('button')).toHaveTextContent(/Tap to show Stop$/);
+});
+
+test('hides the status bar', async () => {
+  await renderDarkScreen();
+
+  expect(screen.UNSAFE_getAllByType(StatusBar).at(-1).props.hidden).toBe(true);
+});
+
+test('shows the controls for 5 s after a tap', async () => {
+  await renderDarkScreen();
+
+  await pressButton('Show controls');
+  await advanceTime(4800);
+  expect(queryButton('Stop')).toBeOnTheScreen();
+  await advanceTime(100);
+
+  expect(queryButton('Stop')).toBeNull();
+});
+
+test('restarts the 5 s at each touch', async () => {
+  await renderDarkScreen();
+  await pressButton('Show controls');
+  await advanceTime(4000);
+
+  fireEvent(screen.getByText('Movie Night'), 'startShouldSetResponderCapture');
+  await advanceTime(4000);
+
+  expect(queryButton('Stop')).toBeOnTheScreen();
+});
+
+test('does not turn dark under an open sheet', async () => {
+  await renderDarkScreen();
+  await pressButton('Show controls');
+
+  await pressButton('Adjust the show');
+  await advanceTime(6000);
+
+  expect(screen.getByText('Intensity')).toBeOnTheScreen();
+});
+
+test('keeps the controls once Keep Screen Dark is turned off', async () => {
+  await renderDarkScreen();
+  await pressButton('Show controls');
+
+  await pressControl('switch', 'Keep Screen Dark');
+  await advanceTime(6000);
+
+  expect(queryButton('Stop')).toBeOnTheScreen();
+});
+
+test('shows the controls for longer to a screen reader', async () => {
+  await renderDarkScreen();
+
+  await performAccessibilityAction('activate');
+  await advanceTime(15000);
+
+  expect(queryButton('Stop')).toBeOnTheScreen();
+});
+
+test('stops the session from a screen-reader action', async () => {
+  await renderDarkScreen();
+
+  await performAccessibilityAction('stop');
+
+  expect(screen.getByText(/Nothing playing/)).toBeOnTheScreen();
+});
+
+test('closes when the session ends in the background', async () => {
+  const {appLifecycle} = await renderDarkScreen();
+
+  await applyEvent(() => appLifecycle.setState('background'));
+
+  expect(queryButton('Beat Sync')).toBeOnTheScreen();
+});

@@ -1,0 +1,172 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {queryButton, renderLiveShow} from '../../../dev/testing/liveShow';
+import {
+  advanceTime,
+  applyEvent,
+  pressButton,
+  pressControl,
+  renderApp,
+  typeText,
+} from '../../../dev/testing/renderApp';
+
+const TIMER_MS = 5 * 60 * 1000;
+const FADE_MS = 40000;
+
+const renderCampfire = () =>
+  renderLiveShow('campfire', {stored: {enabledLights: [{id: 'sofa'}]}});
+
+async function submitCustomTimer(minutesText) {
+  const services = await renderCampfire();
+  await pressButton('Sleep Timer');
+  await typeText('Custom minutes', minutesText);
+  await pressButton('Start timer');
+  return services;
+}
+
+// A closed sheet stays mounted in Jest, where it has no layout to animate.
+const pressInNewestSheet = (role, name) =>
+  applyEvent(() => fireEvent.press(screen.getAllByRole(role, {name}).at(-1)));
+
+// In two steps, so that the screen is dark and has no animation to simulate.
+async function advanceToDeadline() {
+  await advanceTime(5000);
+  await advanceTime(TIMER_MS - 5000);
+}
+
+test('acceptance check 4: a 5-minute timer fades the session out', async () => {
+  const {keepAwake, lights, soundscape} = await submitCustomTimer('5');
+
+  await advanceToDeadline();
+  expect(soundscape.getFade()).toEqual({targetVolume: 0, durationMs: 10000});
+  await advanceTime(9000);
+  const {brightness} = lights.getState('sofa');
+  await advanceTime(16000);
+  expect(lights.getState('sofa').on).toBe(true);
+  expect(lights.getState('sofa').brightness).toBeLessThan(brightness);
+  await advanceTime(15000);
+
+  expect(lights.getState('sofa').on).toBe(false);
+  expect(keepAwake.isEnabled()).toBe(false);
+  await pressButton('Wake the screen');
+  expect(screen.getByText(/Nothing playing/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['Live Show minimized', 'Minimise'],
+  ['a sheet open', 'Adjust the show'],
+])(
+  'ends on a black screen with %s at the deadline',
+  async (_title, buttonName) => {
+    await submitCustomTimer('5');
+    await advanceTime(5000);
+    await advanceTime(TIMER_MS - 6000);
+    await pressButton('Show controls');
+    await pressButton(buttonName);
+
+    await advanceTime(1000);
+    await advanceTime(FADE_MS);
+
+    expect(queryButton('Wake the screen')).toBeEmptyElement();
+  },
+);
+
+test('turns the lights off at once on Stop during the fade', async () => {
+  const {lights} = await submitCustomTimer('5');
+  await advanceToDeadline();
+
+  await pressButton('Show controls');
+  await pressButton('Stop');
+
+  expect(lights.getState('sofa').on).toBe(false);
+});
+
+test('counts down on the dark screen', async () => {
+  await submitCustomTimer('45');
+  expect(screen.getByText('Off in 45:00')).toBeOnTheScreen();
+
+  await advanceTime(5000);
+
+  expect(queryButton('Show controls')).toHaveTextContent(/Off in 44:55/);
+});
+
+test('refuses a duration outside the range', async () => {
+  const {notifications} = await submitCustomTimer('241');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    'Enter whole minutes, from 5 to 240',
+  );
+  expect(notifications.getCountdown()).toBeNull();
+});
+
+test('clears the error when a step corrects the duration', async () => {
+  await submitCustomTimer('2');
+
+  await pressButton('5 minutes more');
+
+  expect(screen.getByLabelText('Custom minutes')).toHaveDisplayValue('5');
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
+test('shows no error for the first digit of a duration', async () => {
+  await renderApp();
+  await pressButton('Sleep Timer');
+
+  await typeText('Custom minutes', '1');
+
+  expect(screen.queryByRole('alert')).toBeNull();
+});
+
+test('keeps the end time current while the sheet is open', async () => {
+  jest.setSystemTime(new Date(2027, 0, 8, 23, 41, 58));
+  await renderCampfire();
+  await pressButton('Sleep Timer');
+  expect(screen.getByText('Lights off at 12:11 am')).toBeOnTheScreen();
+
+  await advanceTime(2000);
+
+  expect(screen.getByText('Lights off at 12:12 am')).toBeOnTheScreen();
+});
+
+test('changes a running timer', async () => {
+  await submitCustomTimer('20');
+
+  await pressButton('Sleep Timer');
+  await pressInNewestSheet('radio', '90 minutes');
+  await pressInNewestSheet('button', 'Change timer');
+
+  expect(screen.getByText('Off in 1:30:00')).toBeOnTheScreen();
+});
+
+test('cancels a running timer from Home', async () => {
+  await submitCustomTimer('20');
+  await pressButton('Minimise');
+  expect(screen.getByText('Off in 20:00')).toBeOnTheScreen();
+
+  await pressButton('Sleep Timer');
+  await pressInNewestSheet('button', 'Cancel timer');
+  await advanceTime(1000);
+
+  expect(queryButton('Sleep Timer')).toHaveAccessibilityValue({text: 'Off'});
+});
+
+test('starts a timer that was set before the session at Start', async () => {
+  await renderApp();
+  await pressButton('Sleep Timer');
+  await pressControl('radio', '15 minutes');
+  await pressButton('Set timer');
+  await advanceTime(3000);
+
+  await pressButton('Beat Sync');
+
+  expect(screen.getByText('Off in 15:00')).toBeOnTheScreen();
+});
+
+test('darkens the screen when a timer is started from Home', async () => {
+  await renderCampfire();
+  await pressButton('Minimise');
+
+  await pressButton('Sleep Timer');
+  await pressButton('Start timer');
+
+  expect(screen.getByText('Tap to show Stop')).toBeOnTheScreen();
+});
