@@ -1,6 +1,7 @@
 export const GENERATION_TIMEOUT_MS = 15000;
 
 export const DEFAULT_MOTION = 'drift';
+export const DEFAULT_SCENE_NAME = 'New scene';
 
 /** For each of MOTIONS: its `name` and `icon` on screen, and a `description` for the model. */
 export const MOTION_DETAILS = {
@@ -14,8 +15,8 @@ export const MOTION_DETAILS = {
 export const MOOD_SUGGESTIONS = [
   'Jazz bar at 2 am',
   'Misty forest',
+  '70s disco',
   'Tokyo in the rain',
   'Desert dawn',
-  'Cosy cabin fire',
-  'Rooftop disco',
+  'Log fire',
 ];

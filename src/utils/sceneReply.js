@@ -6,7 +6,7 @@ import {
   SPEED,
 } from '../constants/limits';
 import {MOTIONS} from '../constants/modes';
-import {DEFAULT_MOTION} from '../constants/sceneAi';
+import {DEFAULT_MOTION, DEFAULT_SCENE_NAME} from '../constants/sceneAi';
 import {SOUNDSCAPES} from '../constants/soundscapes';
 import {clamp, roundToHundredths} from './math';
 import {normalizeText} from './text';
@@ -73,7 +73,7 @@ export function parseSceneReply(replyText, moodText) {
     return null;
   }
   return {
-    name: readName(reply.name) || readName(moodText),
+    name: readName(reply.name) || readName(moodText) || DEFAULT_SCENE_NAME,
     colors,
     motion: readOption(reply.motion, MOTIONS) ?? DEFAULT_MOTION,
     intensity: Math.round(readNumber(reply.intensity, INTENSITY)),

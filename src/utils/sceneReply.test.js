@@ -68,6 +68,15 @@ test.each([
   expect(scene[field]).toEqual(expected);
 });
 
+test('uses a default name when the mood is unprintable too', () => {
+  const scene = parseSceneReply(
+    createReply({name: null}),
+    '\u0001\u0002\u0003',
+  );
+
+  expect(scene.name).toBe('New scene');
+});
+
 test('keeps the first 6 valid colors', () => {
   const colors = [1, 2, 3, 4, 5, 6, 7].map(digit => `#FF000${digit}`);
   const replyText = createReply({colors: ['invalid', ...colors]});

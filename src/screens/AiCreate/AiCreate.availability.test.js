@@ -24,7 +24,7 @@ async function returnToApp(appLifecycle) {
 test('acceptance check 6: Generate is disabled without on-device AI', async () => {
   await openWithAvailability('unsupported');
 
-  expect(screen.getByText(/unavailable on this phone/)).toBeVisible();
+  expect(screen.getByText('AI Create is unavailable')).toBeVisible();
   expect(getGenerateButton()).toBeDisabled();
 });
 
@@ -39,7 +39,7 @@ test('offers the presets on an unsupported phone', async () => {
 test.each([
   ['disabled', 'Apple Intelligence is switched off'],
   ['downloadable', 'One download to go'],
-  ['downloading', 'Your phone is downloading its AI'],
+  ['downloading', "Downloading your phone's AI"],
 ])('says why Generate is disabled when %s', async (availability, expected) => {
   await openWithAvailability(availability);
 

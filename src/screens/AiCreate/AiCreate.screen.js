@@ -7,6 +7,7 @@ import Banner from '../../components/common/Banner';
 import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
 import AvailabilityNotice from '../../components/feature/aiCreate/AvailabilityNotice';
+import DraftPager from '../../components/feature/aiCreate/DraftPager';
 import GenerationFooter from '../../components/feature/aiCreate/GenerationFooter';
 import GenerationPreview from '../../components/feature/aiCreate/GenerationPreview';
 import MoodField from '../../components/feature/aiCreate/MoodField';
@@ -67,10 +68,18 @@ const AiCreateScreen = ({navigation}) => {
   const applySuggestion = suggestion =>
     setValue('moodText', suggestion, {shouldValidate: true});
 
+  const pager = draftCount > 1 && !isGenerating && (
+    <DraftPager
+      draftIndex={drafts.draftIndex}
+      draftCount={draftCount}
+      onIndexChange={drafts.setDraftIndex}
+    />
+  );
+
   return (
     <Screen
       isScrollable={false}
-      header={<ScreenHeader title="AI Create" hasBackButton />}
+      header={<ScreenHeader title="AI Create" hasBackButton trailing={pager} />}
       footer={
         <GenerationFooter
           draft={draft}
@@ -89,7 +98,7 @@ const AiCreateScreen = ({navigation}) => {
           <Banner
             icon="wifi-off"
             title="You're offline"
-            description="Reconnect to create a scene. Saved scenes still work."
+            description="Reconnect to create a new scene."
           />
         )}
         <AvailabilityNotice {...availability} />

@@ -35,6 +35,7 @@ test('acceptance check 1: a fresh install starts empty', async () => {
   const lights = createNumberedLights(3);
   await renderApp({stored: null, fakes: {lights: {lights}}});
   await pressButton('Continue');
+  await pressButton('Continue');
   await pressButton('Use 3 lights');
 
   await openTab('Settings');
@@ -78,6 +79,16 @@ describe('the list', () => {
     await pressButton('Scene 1, Today');
 
     expect(soundscape.getLoopKey()).toBe('waves');
+  });
+
+  test('reopens Live Show from the playing scene', async () => {
+    await openMyScenes(1);
+    await pressButton('Scene 1, Today');
+    await pressButton('Minimise');
+
+    await pressButton('Scene 1, Playing');
+
+    expect(screen.getByRole('heading', {name: 'Scene 1'})).toBeVisible();
   });
 
   test('shows the free limit', async () => {

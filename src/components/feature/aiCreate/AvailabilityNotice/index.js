@@ -8,8 +8,9 @@ import Chip from '../../../common/Chip';
 const NOTICES_BY_STATUS = {
   unsupported: {
     icon: 'cellphone-off',
-    title: 'AI Create is unavailable on this phone',
-    description: 'It needs built-in AI. The ready-made scenes still work.',
+    title: 'AI Create is unavailable',
+    description:
+      "This phone doesn't have the built-in AI it needs. The ready-made scenes still work.",
   },
   // Only iOS reports this status.
   disabled: {
@@ -27,7 +28,7 @@ const NOTICES_BY_STATUS = {
   downloading: {
     variant: 'info',
     icon: 'progress-download',
-    title: 'Your phone is downloading its AI',
+    title: "Downloading your phone's AI",
     description:
       'This can take a few minutes. Generate turns on when it finishes.',
   },

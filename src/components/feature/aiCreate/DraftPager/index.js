@@ -3,6 +3,9 @@ import AppText from '../../../common/AppText';
 import IconButton from '../../../common/IconButton';
 import styles from './style';
 
+// The pager shares the header with the screen's title.
+const MAX_LABEL_SCALE = 1.2;
+
 const DraftPager = ({draftIndex, draftCount, onIndexChange}) => (
   <View style={styles.pager}>
     <IconButton
@@ -12,8 +15,13 @@ const DraftPager = ({draftIndex, draftCount, onIndexChange}) => (
       disabled={draftIndex === 0}
       onPress={() => onIndexChange(draftIndex - 1)}
     />
-    <AppText variant="label" aria-live="polite" style={styles.position}>
-      {draftIndex + 1} of {draftCount}
+    <AppText
+      variant="label"
+      aria-live="polite"
+      aria-label={`Version ${draftIndex + 1} of ${draftCount}`}
+      maxFontSizeMultiplier={MAX_LABEL_SCALE}
+      style={styles.position}>
+      {draftIndex + 1}/{draftCount}
     </AppText>
     <IconButton
       icon="chevron-right"

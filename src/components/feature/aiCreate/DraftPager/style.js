@@ -1,12 +1,9 @@
 import {StyleSheet} from 'react-native';
-import {RADII, SPACING, SURFACES} from '../../../../constants/theme';
+import {RADII, SURFACES} from '../../../../constants/theme';
 
 export default StyleSheet.create({
   pager: {
     ...SURFACES.translucent,
-    position: 'absolute',
-    bottom: SPACING.small,
-    alignSelf: 'center',
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: RADII.round,

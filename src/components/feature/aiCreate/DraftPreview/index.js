@@ -4,20 +4,15 @@ import {SOUNDSCAPES} from '../../../../constants/soundscapes';
 import AppText from '../../../common/AppText';
 import Chip from '../../../common/Chip';
 import PaletteSwatches from '../../palette/PaletteSwatches';
-import DraftPager from '../DraftPager';
 import PreviewCard from '../PreviewCard';
 import styles from './style';
 
-/** The selected draft's name, palette, motion and sound. Other props go to DraftPager. */
-const DraftPreview = ({draft, isCompact, ...pagerProps}) => {
+/** The selected draft's name, palette, motion and sound. */
+const DraftPreview = ({draft, isCompact}) => {
   const {colors} = draft.palette;
   const motionDetails = MOTION_DETAILS[draft.motion];
   return (
-    <PreviewCard
-      colors={colors}
-      motion={draft.motion}
-      hasArtwork
-      overlay={pagerProps.draftCount > 1 && <DraftPager {...pagerProps} />}>
+    <PreviewCard colors={colors} motion={draft.motion} hasArtwork>
       <AppText variant="heading">{draft.name}</AppText>
       <View style={styles.attributes}>
         <PaletteSwatches colors={colors} size={isCompact ? 24 : 30} />
@@ -29,7 +24,7 @@ const DraftPreview = ({draft, isCompact, ...pagerProps}) => {
               label={SOUNDSCAPES[draft.soundscape].name}
             />
           )}
-          {draft.beatReactive && <Chip icon="waveform" label="On the beat" />}
+          {draft.beatReactive && <Chip icon="waveform" label="Beat" />}
         </View>
       </View>
     </PreviewCard>

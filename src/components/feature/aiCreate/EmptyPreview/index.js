@@ -1,10 +1,10 @@
 import {View} from 'react-native';
-import {COLORS} from '../../../../constants/theme';
+import {BRAND_PALETTE_COLORS} from '../../../../constants/palettes';
 import AppText from '../../../common/AppText';
 import PreviewCard from '../PreviewCard';
 
 const EmptyPreview = () => (
-  <PreviewCard colors={[COLORS.warmWhite]} motion="static" isDimmed>
+  <PreviewCard colors={BRAND_PALETTE_COLORS} motion="static" isDimmed>
     <View>
       <AppText variant="row">Your scene will appear here</AppText>
       <AppText variant="caption">Try it on your lights, then save it.</AppText>

@@ -10,15 +10,7 @@ const GenerationPreview = ({drafts, isCompact}) => {
   if (!drafts.draft) {
     return <EmptyPreview />;
   }
-  return (
-    <DraftPreview
-      draft={drafts.draft}
-      draftIndex={drafts.draftIndex}
-      draftCount={drafts.draftCount}
-      isCompact={isCompact}
-      onIndexChange={drafts.setDraftIndex}
-    />
-  );
+  return <DraftPreview draft={drafts.draft} isCompact={isCompact} />;
 };
 
 export default GenerationPreview;

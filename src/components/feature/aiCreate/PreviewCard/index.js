@@ -13,16 +13,9 @@ const LIGHT_POSITIONS = [
 
 /**
  * Light indicators animated in `colors`, above `children`. The illustration
- * takes the screen's spare height, and `overlay` is drawn over it.
+ * takes the screen's spare height.
  */
-const PreviewCard = ({
-  colors,
-  motion,
-  hasArtwork,
-  isDimmed,
-  overlay,
-  children,
-}) => (
+const PreviewCard = ({colors, motion, hasArtwork, isDimmed, children}) => (
   <Card style={styles.card}>
     <View style={styles.illustration}>
       <Animated.View key={colors.join()} entering={FadeIn} style={styles.layer}>
@@ -38,7 +31,6 @@ const PreviewCard = ({
           style={isDimmed && styles.dimmed}
         />
       </Animated.View>
-      {overlay}
     </View>
     <View style={styles.details}>{children}</View>
   </Card>

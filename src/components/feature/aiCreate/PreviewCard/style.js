@@ -11,7 +11,7 @@ export default StyleSheet.create({
   },
   layer: OVERLAY,
   artwork: {...OVERLAY, opacity: 0.62},
-  dimmed: {opacity: 0.3},
+  dimmed: {opacity: 0.36},
   details: {
     gap: SPACING.small,
     paddingHorizontal: SPACING.margin,

@@ -1,5 +1,5 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {Keyboard} from 'react-native';
 import ConfirmSheet from '../../../common/ConfirmSheet';
 
@@ -10,11 +10,19 @@ import ConfirmSheet from '../../../common/ConfirmSheet';
 const DiscardGuard = ({hasUnsavedChanges, title, description}) => {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
+  const [isConfirmed, setIsConfirmed] = useState(false);
 
   usePreventRemove(hasUnsavedChanges, ({data}) => {
     Keyboard.dismiss();
     setBlockedAction(data.action);
   });
+
+  // Dispatched from an effect, so that a double tap closes only one screen.
+  useEffect(() => {
+    if (isConfirmed && blockedAction) {
+      navigation.dispatch(blockedAction);
+    }
+  }, [blockedAction, isConfirmed, navigation]);
 
   if (!blockedAction) {
     return null;
@@ -25,7 +33,7 @@ const DiscardGuard = ({hasUnsavedChanges, title, description}) => {
       description={description}
       confirmLabel="Discard"
       cancelLabel="Keep editing"
-      onConfirm={() => navigation.dispatch(blockedAction)}
+      onConfirm={() => setIsConfirmed(true)}
       onClose={() => setBlockedAction(null)}
     />
   );

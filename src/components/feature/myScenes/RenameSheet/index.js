@@ -15,7 +15,7 @@ import TextField from '../../../common/TextField';
 const RenameSheet = ({scene, onClose}) => {
   const dispatch = useDispatch();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const {control, getValues, handleSubmit} = useForm({
+  const {control, getValues, handleSubmit, setFocus} = useForm({
     defaultValues: {name: scene.name},
   });
 
@@ -47,7 +47,10 @@ const RenameSheet = ({scene, onClose}) => {
     );
   }
   return (
-    <Sheet title="Rename scene" onClose={handleDismiss}>
+    <Sheet
+      title="Rename scene"
+      onOpen={() => setFocus('name')}
+      onClose={handleDismiss}>
       <TextField
         control={control}
         name="name"
@@ -55,7 +58,6 @@ const RenameSheet = ({scene, onClose}) => {
         lengthRange={SCENE_NAME_LENGTH}
         tooShortMessage="Give your scene a name"
         Input={BottomSheetTextInput}
-        autoFocus
         selectTextOnFocus
         autoCapitalize="words"
         returnKeyType="done"

@@ -1,10 +1,11 @@
-import {useScrollToTop} from '@react-navigation/native';
-import {useRef, useState} from 'react';
+import {useNavigation, useScrollToTop} from '@react-navigation/native';
+import {useCallback, useEffect, useRef, useState} from 'react';
 import Animated, {LinearTransition} from 'react-native-reanimated';
 import {useSelector} from 'react-redux';
 import {useDeleteScene} from '../../../../hooks/useDeleteScene';
 import {useStartMode} from '../../../../hooks/useStartMode';
 import {useStartOfToday} from '../../../../hooks/useStartOfToday';
+import {openLiveShow} from '../../../../navigator/config/routes';
 import {selectSavedScenes} from '../../../../stores/selectors/scenes';
 import {selectActiveMode} from '../../../../stores/selectors/session';
 import SceneListFooter from '../SceneListFooter';
@@ -16,6 +17,7 @@ const RENDER_WINDOW_SIZE = 7;
 
 /** The saved scenes, newest first. `onRename` must keep its identity between renders. */
 const SceneList = ({onRename}) => {
+  const navigation = useNavigation();
   const listRef = useRef(null);
   const [swipedSceneId, setSwipedSceneId] = useState(null);
   const scenes = useSelector(selectSavedScenes);
@@ -23,7 +25,13 @@ const SceneList = ({onRename}) => {
   const todayMs = useStartOfToday();
   const startMode = useStartMode();
   const deleteScene = useDeleteScene();
+  const openSession = useCallback(() => openLiveShow(navigation), [navigation]);
+
   useScrollToTop(listRef);
+  useEffect(
+    () => navigation.addListener('blur', () => setSwipedSceneId(null)),
+    [navigation],
+  );
 
   const renderScene = ({item: scene}) => (
     <SceneRow
@@ -32,7 +40,7 @@ const SceneList = ({onRename}) => {
       isPlaying={scene.id === activeModeId}
       isSwiped={scene.id === swipedSceneId}
       setSwipedSceneId={setSwipedSceneId}
-      onStart={startMode}
+      onPress={scene.id === activeModeId ? openSession : startMode}
       onRename={onRename}
       onDelete={deleteScene}
     />

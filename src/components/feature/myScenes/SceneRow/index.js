@@ -21,7 +21,7 @@ const SceneRow = ({
   isPlaying,
   isSwiped,
   setSwipedSceneId,
-  onStart,
+  onPress,
   onRename,
   onDelete,
 }) => {
@@ -84,10 +84,10 @@ const SceneRow = ({
         scene={scene}
         dateLabel={formatRelativeDay(scene.createdAt, todayMs)}
         isPlaying={isPlaying}
-        accessibilityHint="Starts the scene"
+        accessibilityHint={isPlaying ? 'Opens the show' : 'Starts the scene'}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={handleAccessibilityAction}
-        onPress={isSwiped ? undefined : () => onStart(scene.id)}
+        onPress={isSwiped ? undefined : () => onPress(scene.id)}
         onLongPress={isSwiped ? undefined : () => onRename(scene)}
       />
     </Swipeable>
