@@ -16,7 +16,12 @@ export function useLightStates() {
   const lightStates = useSharedValue(engine.getLightStates());
   const [timers] = useState(createTimerGroup);
 
-  useEffect(() => timers.cancelAll, [timers]);
+  useEffect(() => {
+    // An event can arrive between the first render and the subscription.
+    lightStates.set(engine.getLightStates());
+    return timers.cancelAll;
+  }, [engine, lightStates, timers]);
+
   useEngineEvent('lights', () => {
     const sentStates = engine.getLightStates();
     timers.schedule(latencyMs, () => lightStates.set(sentStates));

@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {BackHandler} from 'react-native';
 import {DEMO_LIGHTS} from '../../../dev/seeds/lights';
 import {createSavedScene} from '../../../dev/seeds/scenes';
 import {recordWrites} from '../../../dev/testing/engine/testEngine';
@@ -129,6 +130,16 @@ test('keeps the session running when minimized', async () => {
 
   expect(queryButton('Open Beat Sync')).toBeOnTheScreen();
   expect(microphone.isCapturing()).toBe(true);
+});
+
+test("minimizes on Android's back button", async () => {
+  const addEventListener = jest.spyOn(BackHandler, 'addEventListener');
+  await renderLiveShow('campfire');
+  const [, handleBackPress] = addEventListener.mock.lastCall;
+
+  await applyEvent(handleBackPress);
+
+  expect(queryButton('Open Campfire')).toBeOnTheScreen();
 });
 
 test('shows the tempo when reopened', async () => {

@@ -7,7 +7,8 @@ import RingContent from './RingContent';
 import styles from './style';
 
 const DIAMETER = {min: 92, max: 260};
-const DIAMETER_RATIO = 0.62;
+const MAX_WIDTH_RATIO = 0.62;
+const MAX_HEIGHT_RATIO = 0.68;
 const OUTER_RINGS = [
   {sizeRatio: 1.22, opacity: 0.65, maxScale: 1.08},
   {sizeRatio: 1.43, opacity: 0.3, maxScale: 1.11},
@@ -18,7 +19,10 @@ const BeatRing = ({colors, pulse}) => {
   const [diameter, setDiameter] = useState(DIAMETER.min);
 
   const fitDiameter = ({nativeEvent: {layout}}) => {
-    const size = DIAMETER_RATIO * Math.min(layout.width, layout.height);
+    const size = Math.min(
+      MAX_WIDTH_RATIO * layout.width,
+      MAX_HEIGHT_RATIO * layout.height,
+    );
     setDiameter(clamp(Math.round(size), DIAMETER.min, DIAMETER.max));
   };
 

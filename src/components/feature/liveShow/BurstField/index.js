@@ -1,4 +1,3 @@
-import {useRef} from 'react';
 import {View} from 'react-native';
 import Animated, {
   Easing,
@@ -9,16 +8,22 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, {Path} from 'react-native-svg';
 import {useSelector} from 'react-redux';
+import {useEngine} from '../../../../context/RuntimeContext';
+import {parsePalette} from '../../../../engine/effects/palette';
 import {useEngineEvent} from '../../../../hooks/useEngineEvent';
 import {selectReduceFlashing} from '../../../../stores/selectors/settings';
+import {getColorLevel} from '../../../../utils/colorLevel';
 import RadialFade from '../../../common/RadialFade';
 import styles, {BURST_SIZE} from './style';
 
+// One per palette color.
 const POSITIONS = [
-  {left: '27%', top: '30%'},
-  {left: '74%', top: '58%'},
-  {left: '30%', top: '64%'},
-  {left: '68%', top: '32%'},
+  {left: '27%', top: '67%'},
+  {left: '72%', top: '69%'},
+  {left: '16%', top: '29%'},
+  {left: '76%', top: '47%'},
+  {left: '50%', top: '66%'},
+  {left: '62%', top: '27%'},
 ];
 
 // A burst is brightest at `peakProgress`.
@@ -34,21 +39,31 @@ const RAY_PATH = Array.from({length: RAY_COUNT}, (_value, index) => {
   return `M${formatPoint(outerRadius)}L${formatPoint(outerRadius - 28)}`;
 }).join('');
 
-const Burst = ({index, color, timing: {durationMs, peakProgress}}) => {
+function findDominantColorIndex(lightStates, hexColors) {
+  const levels = parsePalette(hexColors).map(color =>
+    getColorLevel(lightStates, color),
+  );
+  return levels.indexOf(Math.max(...levels));
+}
+
+const Burst = ({colors, index}) => {
+  const engine = useEngine();
   const progress = useSharedValue(1);
-  const burstCountRef = useRef(0);
+  const {durationMs, peakProgress} = useSelector(selectReduceFlashing)
+    ? REDUCED_FLASHING_TIMING
+    : TIMING;
+  const color = colors[index];
 
   useEngineEvent('beat', ({type}) => {
-    if (type !== 'burst') {
-      return;
-    }
-    if (burstCountRef.current % POSITIONS.length === index) {
+    if (
+      type === 'burst' &&
+      findDominantColorIndex(engine.getLightStates(), colors) === index
+    ) {
       progress.set(0);
       progress.set(
         withTiming(1, {duration: durationMs, easing: Easing.linear}),
       );
     }
-    burstCountRef.current += 1;
   });
 
   const animatedStyle = useAnimatedStyle(() => ({
@@ -81,17 +96,10 @@ const Burst = ({index, color, timing: {durationMs, peakProgress}}) => {
   );
 };
 
-/** Draws a firework for each `burst` event, at each of four positions in turn. */
-const BurstField = ({colors}) => {
-  const reduceFlashing = useSelector(selectReduceFlashing);
-  return POSITIONS.map((_position, index) => (
-    <Burst
-      key={index}
-      index={index}
-      color={colors[index % colors.length]}
-      timing={reduceFlashing ? REDUCED_FLASHING_TIMING : TIMING}
-    />
+/** Draws a firework for each `burst` event, in the color that the lights show. */
+const BurstField = ({colors}) =>
+  colors.map((_color, index) => (
+    <Burst key={index} colors={colors} index={index} />
   ));
-};
 
 export default BurstField;

@@ -7,8 +7,8 @@ import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {parsePalette} from '../../../../engine/effects/palette';
 import {useLoopProgress} from '../../../../hooks/useLoopProgress';
 import {withFade} from '../../../../utils/animation';
+import {getColorLevel} from '../../../../utils/colorLevel';
 import RadialFade from '../../../common/RadialFade';
-import {getColorLevel} from './colorLevel';
 import styles, {DISC_SIZE} from './style';
 
 const DRIFT_DURATION_MS = 18000;
@@ -19,7 +19,7 @@ const DISCS = [
   {left: '10%', top: '24%', diameter: 1.9, minOpacity: 0.45},
   {left: '0%', top: '64%', diameter: 1.5, minOpacity: 0.1},
   {left: '94%', top: '48%', diameter: 1.9, minOpacity: 0.45},
-  {left: '100%', top: '16%', diameter: 1.2, minOpacity: 0.05},
+  {left: '2%', top: '33%', diameter: 1.1, minOpacity: 0},
   {left: '60%', top: '70%', diameter: 1.4, minOpacity: 0.1},
   {left: '50%', top: '38%', diameter: 1.6, minOpacity: 0.1},
 ];

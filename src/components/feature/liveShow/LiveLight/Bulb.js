@@ -7,19 +7,20 @@ import {withFade} from '../../../../utils/animation';
 import styles from './style';
 
 const FADE_MS = 100;
+const MIN_COLOR_OPACITY = 0.2;
 const [WARM_WHITE] = parsePalette([COLORS.warmWhite]);
 
 // `[offset, opacity]` from the center. The bulb ends at 0.53; the rest is its halo.
 const MASK_STOPS = [
   [0.52, 0],
-  [0.55, 0.6],
-  [0.7, 0.84],
-  [0.85, 0.96],
+  [0.55, 0.5],
+  [0.7, 0.77],
+  [0.85, 0.94],
   [0.95, 1],
 ];
 const HIGHLIGHT_STOPS = [
   [0.1, 1],
-  [0.5, 0],
+  [0.46, 0],
 ];
 
 const RadialLayer = ({color, stops, size}) => {
@@ -65,7 +66,10 @@ const Bulb = ({lightId, lightStates, size}) => {
     const state = lightStates.get()[lightId];
     return {
       backgroundColor: withFade(getFullBrightnessColor(state), FADE_MS),
-      opacity: withFade(0.2 + 0.8 * getPerceivedLevel(state), FADE_MS),
+      opacity: withFade(
+        Math.min(1, MIN_COLOR_OPACITY + getPerceivedLevel(state)),
+        FADE_MS,
+      ),
     };
   });
   const highlightStyle = useAnimatedStyle(() => ({

@@ -14,9 +14,11 @@ import styles, {BOTTOM_OFFSET, HIGHLIGHT_SIZE} from './style';
 
 const DIMMER_OPACITY = 0.55;
 const DIMMER_FADE_MS = 600;
-const BOTTOM_SCRIM_LOCATIONS = [0.78, 0.9, 0.99];
-// Artwork drawn from a palette can be white, so its scrim darkens sooner.
-const HEADER_SCRIM_LOCATIONS_BY_KIND = {preset: [0, 0.7, 1], ai: [0, 0.4, 0.7]};
+// Artwork drawn from a palette can be white, so its scrims cover more.
+const SCRIM_LOCATIONS_BY_KIND = {
+  preset: {top: [0.15, 0.7, 1], bottom: [0.78, 0.9, 0.99]},
+  ai: {top: [0, 0.42, 0.75], bottom: [0.5, 0.82, 0.99]},
+};
 
 const findLightestColor = colors =>
   colors.reduce((lightest, color) =>
@@ -48,20 +50,20 @@ const SceneBackground = ({mode, pulse, lightStates}) => {
         <RadialFade
           color={findLightestColor(mode.palette.colors)}
           size={HIGHLIGHT_SIZE}
-          opacity={0.55}
+          opacity={0.45}
         />
       </Animated.View>
       {isRunning && <AnimatedLayer mode={mode} lightStates={lightStates} />}
       <Animated.View style={[styles.dimmer, dimmerStyle]} />
       <Gradient
         colors={GRADIENTS.fadeToBackground}
-        locations={HEADER_SCRIM_LOCATIONS_BY_KIND[mode.kind]}
+        locations={SCRIM_LOCATIONS_BY_KIND[mode.kind].top}
         direction="up"
         style={styles.headerScrim}
       />
       <Gradient
         colors={GRADIENTS.fadeToBackground}
-        locations={BOTTOM_SCRIM_LOCATIONS}
+        locations={SCRIM_LOCATIONS_BY_KIND[mode.kind].bottom}
       />
     </View>
   );

@@ -12,9 +12,9 @@ export default StyleSheet.create({
     left: '50%',
     top: '48%',
     margin: -HIGHLIGHT_SIZE / 2,
-    transform: [{scale: 7}],
+    transform: [{scale: 6}],
   },
   dimmer: {...OVERLAY, backgroundColor: COLORS.black},
-  colorField: {...OVERLAY, opacity: 0.45},
+  colorField: {...OVERLAY, opacity: 0.32},
   headerScrim: {height: 240, opacity: 0.85},
 });
