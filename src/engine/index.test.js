@@ -119,6 +119,15 @@ test('emits the sent light states at most 20 times a second', async () => {
   expect(states.white.brightness).toBeLessThanOrEqual(50);
 });
 
+test('provides the sent light states until the session ends', async () => {
+  const {engine} = await startTestSession();
+  expect(Object.keys(engine.getLightStates())).toEqual(['light-0', 'light-1']);
+
+  await engine.stopSession();
+
+  expect(engine.getLightStates()).toEqual({});
+});
+
 test('allows a status listener to stop the session', async () => {
   const context = createTestEngine();
   context.engine.addListener('status', () => context.engine.stopSession());

@@ -6,3 +6,8 @@ export function getMedian(values) {
     (sortedValues[Math.floor(middle)] + sortedValues[Math.ceil(middle)]) / 2
   );
 }
+
+export const getSum = values => values.reduce((sum, value) => sum + value, 0);
+
+/** Returns the mean of a non-empty array of numbers. */
+export const getMean = values => getSum(values) / values.length;

@@ -68,24 +68,30 @@ export function createSessionOutputs({
   });
   let isKeepAwakeEnabled = false;
   let lightsReleased = Promise.resolve();
+  // Incremented to ignore the late completion of a superseded release.
+  let controlId = 0;
 
-  async function releaseLights({phase, id, exitAction}) {
+  async function releaseLights(exitAction) {
+    const ownControlId = controlId;
     frameEvents.discardLightStates();
     await lightController.releaseLights(exitAction);
-    if (phase === 'restoring') {
-      dispatch(finishRestore, {id});
+    if (controlId === ownControlId) {
+      dispatch(finishRestore);
     }
   }
 
   function applyLights(state) {
     const lights = selectControlledLights(state);
-    if (state.phase === 'restoring' && lights) {
-      // A preview has taken over the lights, with their snapshots.
-      dispatch(finishRestore, {id: state.id});
-    }
     if (!lights) {
-      lightsReleased = releaseLights(state);
-    } else if (state.isForeground) {
+      lightsReleased = releaseLights(state.exitAction);
+      return;
+    }
+    controlId += 1;
+    if (state.phase === 'restoring') {
+      // A preview has taken over the lights, with their snapshots.
+      dispatch(finishRestore);
+    }
+    if (state.isForeground) {
       lightController.controlLights(lights);
     } else {
       lightController.suspendLights(state.exitAction);

@@ -44,6 +44,7 @@ export const selectStatus = state => ({
   audioState:
     isBeatSession(state) && !selectPauseReason(state) ? state.audioState : null,
   unresponsiveLightIds: state.unresponsiveLightIds,
+  areLightsHeld: state.areLightsHeld,
   previewType: state.preview?.type ?? null,
 });
 

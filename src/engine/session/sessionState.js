@@ -18,6 +18,8 @@ export const INITIAL_STATE = {
   keepScreenDark: false,
   /** The ExitAction for the lights, set by each transition that gives them up. */
   exitAction: 'restore',
+  /** True from the start of a session or preview until its lights are released. */
+  areLightsHeld: false,
   preview: null,
   isLevelMeterEnabled: false,
   isForeground: true,
@@ -74,6 +76,7 @@ export function startSession(state, {id, program, now}) {
     id,
     program,
     startedAt: now,
+    areLightsHeld: true,
     endReason: null,
     pendingSleepDurationMs: null,
     keepScreenDark: isSwitch
@@ -114,11 +117,11 @@ export function stopSession(
   return stopPreview(state);
 }
 
-/** Ignores the late completion of a restore that a newer session superseded. */
-export const finishRestore = (state, {id}) =>
-  state.phase === 'restoring' && state.id === id
-    ? {...state, phase: 'ended'}
-    : state;
+export const finishRestore = state => ({
+  ...state,
+  phase: state.phase === 'restoring' ? 'ended' : state.phase,
+  areLightsHeld: state.preview !== null,
+});
 
 export function expireSleepTimer(state) {
   if (state.isForeground) {
@@ -138,6 +141,7 @@ export function startPreview(state, preview) {
   return {
     ...(state.phase === 'sleepFade' ? stopSession(state) : state),
     preview,
+    areLightsHeld: true,
   };
 }
 

@@ -36,6 +36,13 @@ test('acceptance 2: music pulses two lights with the beat indicator, within 10 w
   }
 });
 
+test('reports the tempo of steady music', async () => {
+  const {engine} = await startBeatSession();
+
+  expect(Math.abs(engine.getTempoBpm() - 120)).toBeLessThanOrEqual(1);
+  expect(engine.getStatus().audioState).toBe('tracking');
+});
+
 test('emits no status while steady music plays', async () => {
   const {engine} = await startBeatSession();
   const statuses = recordEvents(engine, 'status');

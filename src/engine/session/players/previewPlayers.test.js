@@ -136,3 +136,14 @@ test('slows the latency test for a light that takes one command a second', async
 
   expect(rises).toHaveLength(4);
 });
+
+test('reports the lights as held until the restore of a preview has finished', async () => {
+  const {engine} = await startTestPreview(PALETTE, {ackLatencyMs: 200});
+
+  engine.stopPreview();
+  await advanceTime(100);
+  expect(engine.getStatus().areLightsHeld).toBe(true);
+  await advanceTime(1000);
+
+  expect(engine.getStatus().areLightsHeld).toBe(false);
+});

@@ -7,6 +7,8 @@ import {BEAT_TIMEOUT_MS, FRAME_INTERVAL_MS} from './timing';
 // Scene time does not jump after timers were suspended.
 const MAX_FRAME_STEP_MS = 500;
 
+// For this long after an event, its brightness changes outrank other writes.
+const EVENT_PRIORITY_MS = 250;
 // A pause this soon after an event returns to the frame before the event.
 const EVENT_DURATION_MS = 1000;
 
@@ -60,7 +62,8 @@ export function startScenePlayer({
 
   function sendColors(colors, now) {
     const hasEvent =
-      now === lastEventAt || now - lastBeat.startedAt < FRAME_INTERVAL_MS;
+      now - lastEventAt < EVENT_PRIORITY_MS ||
+      now - lastBeat.startedAt < FRAME_INTERVAL_MS;
     const commands = getInput().lights.map((light, index) =>
       createCommand(light, colors[index], hasEvent ? 'event' : 'ambient'),
     );
