@@ -27,3 +27,30 @@ test('microphone denied', async ({app}) => {
   await expect(app.getText('The microphone is off')).toBeVisible();
   await app.saveScreenshot('home-microphone-denied');
 });
+
+test('a running session', async ({app}) => {
+  await app.launch({
+    fakes: {deepLinks: {initialUrl: 'emberbeat://start/campfire'}},
+  });
+  await app.pressButton('Minimise');
+  await expect(app.getText('Playing now · Living Room')).toBeVisible();
+  await app.saveScreenshot('home-playing');
+  await app.openTab('Scenes');
+  await app.saveScreenshot('scenes-playing');
+});
+
+test('resume prompt', async ({app}) => {
+  await app.launch();
+  await app.pressButton('Beat Sync');
+  await app.callFake('appLifecycle', 'setState', 'background');
+  await app.callFake('appLifecycle', 'setState', 'active');
+  await expect(app.getText('Resume Beat Sync?')).toBeVisible();
+  await app.saveScreenshot('home-resume');
+});
+
+test('restore prompt', async ({app}) => {
+  const snapshot = {lightId: 'sofa', on: true, brightness: 80};
+  await app.launch({stored: {snapshots: {byLightId: {sofa: snapshot}}}});
+  await expect(app.getText('Put your lights back')).toBeVisible();
+  await app.saveScreenshot('home-restore');
+});

@@ -52,7 +52,7 @@ export function selectResumableMode(state) {
 
 /** The number of snapshots that a crash or a failed restore left behind. */
 export function selectUnrestoredLightCount(state) {
-  if (selectIsSessionActive(state) || selectSessionStatus(state).previewType) {
+  if (selectSessionStatus(state).areLightsHeld) {
     return 0;
   }
   return Object.keys(selectSnapshots(state)).length;
