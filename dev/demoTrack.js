@@ -15,7 +15,7 @@ const CHORDS = [
 const sampleSine = cycles => Math.sin(2 * Math.PI * cycles);
 
 // A sine that sweeps from 170 Hz down to 50 Hz.
-const sampleKick = seconds =>
+export const sampleKick = seconds =>
   sampleSine(50 * seconds + 3 * (1 - Math.exp(-40 * seconds)));
 
 function createOscillator(midiNote) {

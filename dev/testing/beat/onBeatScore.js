@@ -1,0 +1,35 @@
+const TOLERANCE_SECONDS = 0.07;
+
+/** Counts one-to-one matches. Greedy matching is optimal for ascending lists. */
+export function countMatches(pulseTimes, beatTimes) {
+  let matchCount = 0;
+  let beatIndex = 0;
+  for (const pulseTime of pulseTimes) {
+    while (beatTimes[beatIndex] < pulseTime - TOLERANCE_SECONDS) {
+      beatIndex += 1;
+    }
+    if (beatTimes[beatIndex] <= pulseTime + TOLERANCE_SECONDS) {
+      matchCount += 1;
+      beatIndex += 1;
+    }
+  }
+  return matchCount;
+}
+
+/**
+ * Returns the F-measure (0-100) of `pulseTimes` against `beatTimes`, both in
+ * ascending seconds and trimmed to the given range. No match scores 0.
+ */
+export function getOnBeatScore(
+  pulseTimes,
+  beatTimes,
+  {startSeconds, endSeconds},
+) {
+  const isInRange = time => time >= startSeconds && time <= endSeconds;
+  const pulses = pulseTimes.filter(isInRange);
+  const beats = beatTimes.filter(isInRange);
+  const matchCount = countMatches(pulses, beats);
+  return matchCount === 0
+    ? 0
+    : (200 * matchCount) / (pulses.length + beats.length);
+}
