@@ -7,15 +7,17 @@ const TOLERANCE_WINDOW = [0.4, 0.8, 0.95, 1, 0.95, 0.8, 0.4];
 const PADDING_BIN_COUNT = (TOLERANCE_WINDOW.length - 1) / 2;
 const BIN_COUNT = Math.ceil(TEMPOS[0].periodHops) + TOLERANCE_WINDOW.length;
 const MIN_STATE_PROBABILITY = 1e-5;
+const TEMPO_PEAK_RADIUS = 3;
+const PERIODS_HOPS = TEMPOS.map(tempo => tempo.periodHops);
 
 /**
- * Bins the states by the delay from `earliestHops` to their next beat. A bin
- * holds their mass, and their mass-weighted sums of delay and period.
+ * Sums the states' masses by tempo, and by the delay from `earliestHops` to
+ * their next beat. `delaySums` holds each bin's mass-weighted exact delays.
  */
-function buildHistogram({posterior, tempoScores}, earliestHops) {
+function buildHistograms({posterior, tempoScores}, earliestHops) {
   const binMasses = createZeroVector(BIN_COUNT);
   const delaySums = createZeroVector(BIN_COUNT);
-  const periodSums = createZeroVector(BIN_COUNT);
+  const tempoMasses = createZeroVector(TEMPOS.length);
   const {masses, totalMass} = posterior;
   const minMass = MIN_STATE_PROBABILITY * totalMass;
 
@@ -27,7 +29,7 @@ function buildHistogram({posterior, tempoScores}, earliestHops) {
     const mass = masses[index] * tempoScores[tempoIndex].salience;
     binMasses[bin] += mass;
     delaySums[bin] += mass * delay;
-    periodSums[bin] += mass * periodHops;
+    tempoMasses[tempoIndex] += mass;
   }
 
   TEMPOS.forEach(({startIndex, endIndex}, tempoIndex) => {
@@ -37,7 +39,20 @@ function buildHistogram({posterior, tempoScores}, earliestHops) {
       }
     }
   });
-  return {binMasses, delaySums, periodSums};
+  return {binMasses, delaySums, tempoMasses};
+}
+
+/** Interpolates the period between the most probable tempo and its neighbors. */
+function getDominantPeriod(tempoMasses) {
+  const peakIndex = tempoMasses.indexOf(Math.max(...tempoMasses));
+  const startIndex = Math.max(0, peakIndex - TEMPO_PEAK_RADIUS);
+  const peakMasses = tempoMasses.slice(
+    startIndex,
+    peakIndex + TEMPO_PEAK_RADIUS + 1,
+  );
+  return (
+    getDotProduct(peakMasses, PERIODS_HOPS, startIndex) / getSum(peakMasses)
+  );
 }
 
 /**
@@ -46,7 +61,7 @@ function buildHistogram({posterior, tempoScores}, earliestHops) {
  * @returns {{timeHops: number, periodHops: number, probability: number}}
  */
 export function predictNextBeat(modelState, earliestHops) {
-  const {binMasses, delaySums, periodSums} = buildHistogram(
+  const {binMasses, delaySums, tempoMasses} = buildHistograms(
     modelState,
     earliestHops,
   );
@@ -55,11 +70,10 @@ export function predictNextBeat(modelState, earliestHops) {
     .map((_, startBin) => getDotProduct(TOLERANCE_WINDOW, binMasses, startBin));
   const peakMass = Math.max(...windowMasses);
   const peakBin = windowMasses.indexOf(peakMass);
-  const getPeakMean = sums =>
-    getDotProduct(TOLERANCE_WINDOW, sums, peakBin) / peakMass;
+  const peakDelaySum = getDotProduct(TOLERANCE_WINDOW, delaySums, peakBin);
   return {
-    timeHops: earliestHops + getPeakMean(delaySums),
-    periodHops: getPeakMean(periodSums),
+    timeHops: earliestHops + peakDelaySum / peakMass,
+    periodHops: getDominantPeriod(tempoMasses),
     probability: peakMass / getSum(binMasses),
   };
 }
