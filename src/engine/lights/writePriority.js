@@ -36,7 +36,8 @@ function rankWrite(channel, now) {
       channel,
       attributes: {brightness: channel.changes.brightness},
       rank: RANK[channel.command.type],
-      tieBreaker: getChangeSize(channel, 'brightness'),
+      // The largest rise marks the beat or event, so it precedes any fall.
+      tieBreaker: channel.changes.brightness - channel.state.brightness,
     };
   }
   const name = getLargestAttribute(channel);

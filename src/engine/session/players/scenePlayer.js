@@ -9,6 +9,8 @@ const MAX_FRAME_STEP_MS = 500;
 
 // For this long after an event, its brightness changes outrank other writes.
 const EVENT_PRIORITY_MS = 250;
+// Beats are frequent, so a longer priority would leave a bridge no time for color.
+const BEAT_PRIORITY_MS = 100;
 // A pause this soon after an event returns to the frame before the event.
 const EVENT_DURATION_MS = 1000;
 
@@ -63,7 +65,7 @@ export function startScenePlayer({
   function sendColors(colors, now) {
     const hasEvent =
       now - lastEventAt < EVENT_PRIORITY_MS ||
-      now - lastBeat.startedAt < FRAME_INTERVAL_MS;
+      now - lastBeat.startedAt < BEAT_PRIORITY_MS;
     const commands = getInput().lights.map((light, index) =>
       createCommand(light, colors[index], hasEvent ? 'event' : 'ambient'),
     );

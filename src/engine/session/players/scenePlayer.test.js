@@ -103,6 +103,22 @@ test('moves a beat-reactive scene exactly on each beat', async () => {
   ).toBeLessThanOrEqual(1);
 });
 
+test('gives the beat slot of a saturated bridge to a rise', async () => {
+  const {playBeats, rises} = await startTestPlayer({
+    program: NEON_CITY,
+    lights: createLights(12, {bridgeId: 'hue'}),
+    ackLatencyMs: 50,
+  });
+  await playBeats(8, {tempoBpm: 128});
+
+  const beatTimesMs = await playBeats(32, {tempoBpm: 128});
+
+  const missedTimesMs = beatTimesMs.filter(
+    timeMs => getNearestOffsetMs(rises, timeMs) > 70,
+  );
+  expect(missedTimesMs.length).toBeLessThanOrEqual(3);
+});
+
 test('runs a beat-reactive scene without microphone permission', async () => {
   const context = createTestEngine();
   const errors = recordEvents(context.engine, 'error');
