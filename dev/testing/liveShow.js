@@ -7,7 +7,7 @@ import {advanceTime, applyEvent, renderApp} from './renderApp';
 
 const SAMPLE_INTERVAL_MS = 50;
 // Long enough for the beat tracker to find the tempo of the demo track.
-const TEMPO_LOCK_MS = 8000;
+const TEMPO_LOCK_MS = 5000;
 
 /** Renders the app with `renderApp`'s `options`, starts `modeId` and returns the fakes. */
 export async function renderLiveShow(modeId, options) {

@@ -12,12 +12,15 @@ import ModeArtwork from '../../scene/ModeArtwork';
 import AnimatedLayer from './AnimatedLayer';
 import styles, {BOTTOM_OFFSET, HIGHLIGHT_SIZE} from './style';
 
+const EVENT_HIGHLIGHT_OPACITY = 0.45;
+// Beats are so frequent that a strong highlight would desaturate the artwork.
+const BEAT_HIGHLIGHT_OPACITY = 0.18;
 const DIMMER_OPACITY = 0.55;
 const DIMMER_FADE_MS = 600;
 // Artwork drawn from a palette can be white, so its scrims cover more.
 const SCRIM_LOCATIONS_BY_KIND = {
-  preset: {top: [0.15, 0.7, 1], bottom: [0.78, 0.9, 0.99]},
-  ai: {top: [0, 0.42, 0.75], bottom: [0.5, 0.82, 0.99]},
+  preset: {top: [0.25, 0.72, 1], bottom: [0.78, 0.9, 0.99]},
+  ai: {top: [0, 0.52, 1], bottom: [0.5, 0.82, 0.99]},
 };
 
 const findLightestColor = colors =>
@@ -50,7 +53,9 @@ const SceneBackground = ({mode, pulse, lightStates}) => {
         <RadialFade
           color={findLightestColor(mode.palette.colors)}
           size={HIGHLIGHT_SIZE}
-          opacity={0.45}
+          opacity={
+            mode.beatReactive ? BEAT_HIGHLIGHT_OPACITY : EVENT_HIGHLIGHT_OPACITY
+          }
         />
       </Animated.View>
       {isRunning && <AnimatedLayer mode={mode} lightStates={lightStates} />}

@@ -16,5 +16,5 @@ export default StyleSheet.create({
   },
   dimmer: {...OVERLAY, backgroundColor: COLORS.black},
   colorField: {...OVERLAY, opacity: 0.32},
-  headerScrim: {height: 240, opacity: 0.85},
+  headerScrim: {height: 240},
 });
