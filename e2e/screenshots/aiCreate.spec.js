@@ -19,7 +19,7 @@ const LARGEST_REPLY = JSON.stringify({
 
 const NOTICE_TITLES_BY_AVAILABILITY = {
   unsupported: 'AI Create is unavailable',
-  disabled: 'Apple Intelligence is switched off',
+  disabled: 'Apple Intelligence is off',
   downloading: "Downloading your phone's AI",
   downloadable: 'One download to go',
 };

@@ -1,12 +1,8 @@
 import {PALETTE_NAME_LENGTH} from '../constants/limits';
+import {truncateText} from './text';
 
-function appendSuffix(name, suffix) {
-  const codePoints = Array.from(name).slice(
-    0,
-    PALETTE_NAME_LENGTH.max - suffix.length,
-  );
-  return codePoints.join('').trimEnd() + suffix;
-}
+const appendSuffix = (name, suffix) =>
+  truncateText(name, PALETTE_NAME_LENGTH.max - suffix.length) + suffix;
 
 /**
  * Returns the first of "`name` copy", "`name` copy 2", … that is not in

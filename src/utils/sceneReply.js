@@ -9,7 +9,7 @@ import {MOTIONS} from '../constants/modes';
 import {DEFAULT_MOTION, DEFAULT_SCENE_NAME} from '../constants/sceneAi';
 import {SOUNDSCAPES} from '../constants/soundscapes';
 import {clamp, roundToHundredths} from './math';
-import {normalizeText} from './text';
+import {normalizeText, truncateText} from './text';
 
 const FENCED_OBJECT = /```(?:json)?\s*(\{[\s\S]*?\})\s*```/i;
 const UNPREFIXED_HEX_COLOR = /^[0-9a-f]{6}$/i;
@@ -32,8 +32,7 @@ function extractObject(text) {
 
 function readName(value) {
   const name = readString(value).replace(UNPRINTABLE_CHARACTERS, ' ');
-  const codePoints = Array.from(normalizeText(name));
-  return codePoints.slice(0, SCENE_NAME_LENGTH.max).join('').trim();
+  return truncateText(normalizeText(name), SCENE_NAME_LENGTH.max);
 }
 
 function readColors(values) {

@@ -36,8 +36,22 @@ test('offers the presets on an unsupported phone', async () => {
   expect(screen.getByRole('tab', {name: 'Scenes'})).toBeSelected();
 });
 
+test('asks for no mood on an unsupported phone', async () => {
+  await openWithAvailability('unsupported');
+
+  expect(screen.queryByLabelText('Mood')).toBeNull();
+});
+
+test('does not suggest reconnecting on an unsupported phone', async () => {
+  const {network} = await openWithAvailability('unsupported');
+
+  await applyEvent(() => network.setState('offline'));
+
+  expect(screen.queryByText("You're offline")).toBeNull();
+});
+
 test.each([
-  ['disabled', 'Apple Intelligence is switched off'],
+  ['disabled', 'Apple Intelligence is off'],
   ['downloadable', 'One download to go'],
   ['downloading', "Downloading your phone's AI"],
 ])('says why Generate is disabled when %s', async (availability, expected) => {
@@ -105,7 +119,7 @@ test('rechecks availability after a failed request', async () => {
   await submitMood();
   await waitForReply();
 
-  expect(screen.getByText(/is switched off/)).toBeVisible();
+  expect(screen.getByText('Apple Intelligence is off')).toBeVisible();
 });
 
 test('recovers from a failed availability check', async () => {

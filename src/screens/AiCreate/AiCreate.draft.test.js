@@ -1,4 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {DeviceEventEmitter} from 'react-native';
 import {createNumberedScenes} from '../../../dev/seeds/scenes';
 import {
   openDraft,
@@ -146,5 +147,37 @@ describe('Try', () => {
     await pressButton('Try');
 
     expect(screen.getByRole('heading', {name: 'Lights'})).toBeVisible();
+  });
+});
+
+describe('the keyboard', () => {
+  const emitKeyboardEvent = eventName =>
+    applyEvent(() =>
+      DeviceEventEmitter.emit(eventName, {endCoordinates: {height: 250}}),
+    );
+
+  afterEach(() => emitKeyboardEvent('keyboardDidHide'));
+
+  test('collapses the footer to Regenerate', async () => {
+    const {sceneAi} = await openDraft();
+    sceneAi.setReplyMode('error');
+    await pressButton('Regenerate');
+    await waitForReply();
+
+    await emitKeyboardEvent('keyboardDidShow');
+
+    expect(
+      screen.getByText(/^(Couldn't create.*|Try|Regenerate|Save)$/),
+    ).toHaveTextContent('Regenerate');
+  });
+
+  test('does not end a running preview', async () => {
+    await openDraft();
+    await pressButton('Try');
+
+    await emitKeyboardEvent('keyboardDidShow');
+    await emitKeyboardEvent('keyboardDidHide');
+
+    expect(screen.getByRole('button', {name: 'Stop'})).toBeVisible();
   });
 });

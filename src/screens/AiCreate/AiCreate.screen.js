@@ -3,7 +3,6 @@ import {useForm, useWatch} from 'react-hook-form';
 import {Keyboard, ScrollView} from 'react-native';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {useSelector} from 'react-redux';
-import Banner from '../../components/common/Banner';
 import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
 import AvailabilityNotice from '../../components/feature/aiCreate/AvailabilityNotice';
@@ -43,12 +42,15 @@ const AiCreateScreen = ({navigation}) => {
   const hasTypedMood = moodText !== '' && !MOOD_SUGGESTIONS.includes(moodText);
   const isPreviewEmpty = !draft && !isGenerating;
   const canGenerate = isOnline && availability.status === 'available';
+  const isFormVisible =
+    availability.status !== 'unsupported' || !isPreviewEmpty;
 
+  // Brings the preview into view when a request starts and when it ends.
   useEffect(() => {
-    if (draftCount > 0) {
+    if (!isPreviewEmpty) {
       scrollViewRef.current.scrollToEnd();
     }
-  }, [draftCount]);
+  }, [isGenerating, isPreviewEmpty]);
 
   useEffect(() => {
     if (savedSceneId) {
@@ -94,23 +96,20 @@ const AiCreateScreen = ({navigation}) => {
         ref={scrollViewRef}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}>
-        {!isOnline && (
-          <Banner
-            icon="wifi-off"
-            title="You're offline"
-            description="Reconnect to create a new scene."
-          />
-        )}
         <AvailabilityNotice {...availability} />
-        <MoodField control={control} onSubmit={submitMood} />
-        {(isPreviewEmpty || !isCompact) && (
-          <MoodSuggestions
-            isWrapped={isPreviewEmpty && !isCompact}
-            hasTypedMood={hasTypedMood}
-            onSelect={applySuggestion}
-          />
+        {isFormVisible && (
+          <>
+            <MoodField control={control} onSubmit={submitMood} />
+            {(isPreviewEmpty || !isCompact) && (
+              <MoodSuggestions
+                isWrapped={isPreviewEmpty && !isCompact}
+                hasTypedMood={hasTypedMood}
+                onSelect={applySuggestion}
+              />
+            )}
+            <GenerationPreview drafts={drafts} isCompact={isCompact} />
+          </>
         )}
-        <GenerationPreview drafts={drafts} isCompact={isCompact} />
       </ScrollView>
       <DiscardGuard
         hasUnsavedChanges={!savedSceneId && (hasTypedMood || draftCount > 0)}

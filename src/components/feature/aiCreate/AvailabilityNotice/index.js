@@ -1,29 +1,23 @@
-import {useNavigation} from '@react-navigation/native';
 import {useSelector} from 'react-redux';
-import {ROUTES} from '../../../../navigator/config/routes';
 import {selectIsOnline} from '../../../../stores/selectors/device';
 import Banner from '../../../common/Banner';
 import Chip from '../../../common/Chip';
+import UnsupportedCard from '../UnsupportedCard';
 
 const NOTICES_BY_STATUS = {
-  unsupported: {
-    icon: 'cellphone-off',
-    title: 'AI Create is unavailable',
-    description:
-      "This phone doesn't have the built-in AI it needs. The ready-made scenes still work.",
-  },
   // Only iOS reports this status.
   disabled: {
     icon: 'toggle-switch-off-outline',
-    title: 'Apple Intelligence is switched off',
+    title: 'Apple Intelligence is off',
     description:
-      'AI Create is unavailable until you turn it on in the Settings app.',
+      'To use AI Create, turn it on in the Settings app, under Apple Intelligence & Siri.',
   },
   downloadable: {
     variant: 'info',
     icon: 'tray-arrow-down',
     title: 'One download to go',
-    description: 'Your phone needs to download its AI before it makes scenes.',
+    description:
+      'Your phone needs to download its AI before it can make scenes.',
   },
   downloading: {
     variant: 'info',
@@ -42,27 +36,34 @@ const NOTICES_BY_STATUS = {
   },
 };
 
-/** Says why the model cannot be used. The props are the result of `useAiAvailability`. */
+/** Says why Generate is disabled. The props are the result of `useAiAvailability`. */
 const AvailabilityNotice = ({status, refreshStatus, downloadModel}) => {
-  const navigation = useNavigation();
   const isOnline = useSelector(selectIsOnline);
-
-  const notice = NOTICES_BY_STATUS[status];
-  if (!notice) {
-    return null;
+  if (status === 'unsupported') {
+    return <UnsupportedCard />;
   }
-  const openScenes = () =>
-    navigation.popTo(ROUTES.tabs, {screen: ROUTES.scenes});
+
   const downloadAction = {disabled: !isOnline, onPress: downloadModel};
   const actionsByStatus = {
-    unsupported: {label: 'Browse scenes', onPress: openScenes},
     downloadable: {label: 'Download', ...downloadAction},
     downloadFailed: {label: 'Download again', ...downloadAction},
     checkFailed: {label: 'Check again', onPress: refreshStatus},
   };
+  const notice = NOTICES_BY_STATUS[status];
   const action = actionsByStatus[status];
   return (
-    <Banner {...notice}>{action && <Chip isSelected {...action} />}</Banner>
+    <>
+      {!isOnline && (
+        <Banner
+          icon="wifi-off"
+          title="You're offline"
+          description="Reconnect to create a new scene."
+        />
+      )}
+      {notice && (
+        <Banner {...notice}>{action && <Chip isSelected {...action} />}</Banner>
+      )}
+    </>
   );
 };
 

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useMemo} from 'react';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
-import {useIsKeyboardVisible} from '../../../../hooks/useIsKeyboardVisible';
+import {useIsLargeText} from '../../../../hooks/useIsLargeText';
 import {usePreviewToggle} from '../../../../hooks/usePreviewToggle';
 import {useSaveScene} from '../../../../hooks/useSaveScene';
 import {ROUTES} from '../../../../navigator/config/routes';
@@ -13,11 +13,14 @@ import {selectEnabledLightCount} from '../../../../stores/selectors/lights';
 import Button from '../../../common/Button';
 import styles from './style';
 
-/** Try, Regenerate and Save. `generateProps` are the second button's props. */
-const DraftActions = ({draft, generateProps}) => {
+/**
+ * Try, Regenerate and Save. `generateProps` are the second button's props.
+ * While `isCollapsed` only that button shows, and a running preview continues.
+ */
+const DraftActions = ({draft, generateProps, isCollapsed}) => {
   const navigation = useNavigation();
   const saveScene = useSaveScene();
-  const isKeyboardVisible = useIsKeyboardVisible();
+  const isLargeText = useIsLargeText();
   const hasLights = useSelector(selectEnabledLightCount) > 0;
   const isSavingLocked = useSelector(selectIsSceneSavingLocked);
   const microphoneStatus = useSelector(selectMicrophoneStatus);
@@ -32,31 +35,36 @@ const DraftActions = ({draft, generateProps}) => {
   const saveDraft = () =>
     saveScene({...draft, createdAt: Date.now()}, `“${draft.name}” saved`);
 
+  if (isCollapsed) {
+    return <Button {...generateProps} />;
+  }
+  // Large text fits on one row only at its own width and without icons.
+  const buttonStyle = [styles.button, !isLargeText && styles.equalWidth];
+  const previewIcon = isPreviewing ? 'stop' : 'play';
   return (
     <>
-      <View style={styles.secondaryActions}>
+      <View style={styles.row}>
         <Button
           variant="secondary"
-          icon={isPreviewing ? 'stop' : 'play'}
+          icon={isLargeText ? null : previewIcon}
           label={isPreviewing ? 'Stop' : 'Try'}
           onPress={hasLights || isPreviewing ? togglePreview : openLightPicker}
-          style={[styles.secondaryAction, isPreviewing && styles.previewing]}
+          style={[buttonStyle, isPreviewing && styles.previewing]}
         />
         <Button
-          variant="secondary"
-          style={styles.secondaryAction}
           {...generateProps}
+          variant="secondary"
+          icon={isLargeText ? null : generateProps.icon}
+          style={buttonStyle}
         />
       </View>
-      {!isKeyboardVisible && (
-        <Button
-          icon={isSavingLocked ? 'lock' : 'heart'}
-          label="Save"
-          accessibilityHint={isSavingLocked ? 'Needs the unlock' : undefined}
-          disabled={generateProps.isBusy}
-          onPress={saveDraft}
-        />
-      )}
+      <Button
+        icon={isSavingLocked ? 'lock' : 'heart'}
+        label="Save"
+        accessibilityHint={isSavingLocked ? 'Needs the unlock' : undefined}
+        disabled={generateProps.isBusy}
+        onPress={saveDraft}
+      />
     </>
   );
 };

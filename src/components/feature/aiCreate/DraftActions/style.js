@@ -2,8 +2,8 @@ import {StyleSheet} from 'react-native';
 import {SPACING, SURFACES} from '../../../../constants/theme';
 
 export default StyleSheet.create({
-  secondaryActions: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.gap},
-  // Equal widths that stack when large text no longer fits side by side.
-  secondaryAction: {flexGrow: 1, minWidth: '47%'},
+  row: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.gap},
+  button: {flexGrow: 1, paddingHorizontal: SPACING.tiny},
+  equalWidth: {flexBasis: 0},
   previewing: SURFACES.selected,
 });

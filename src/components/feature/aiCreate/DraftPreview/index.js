@@ -15,7 +15,7 @@ const DraftPreview = ({draft, isCompact}) => {
     <PreviewCard colors={colors} motion={draft.motion} hasArtwork>
       <AppText variant="heading">{draft.name}</AppText>
       <View style={styles.attributes}>
-        <PaletteSwatches colors={colors} size={isCompact ? 24 : 30} />
+        <PaletteSwatches colors={colors} size={isCompact ? 22 : 30} />
         <View style={styles.tags}>
           <Chip icon={motionDetails.icon} label={motionDetails.name} />
           {draft.soundscape && (
@@ -24,7 +24,7 @@ const DraftPreview = ({draft, isCompact}) => {
               label={SOUNDSCAPES[draft.soundscape].name}
             />
           )}
-          {draft.beatReactive && <Chip icon="waveform" label="Beat" />}
+          {draft.beatReactive && <Chip icon="waveform" label="Follows music" />}
         </View>
       </View>
     </PreviewCard>

@@ -9,6 +9,7 @@ export default StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     rowGap: SPACING.small,
+    columnGap: SPACING.tiny,
   },
   tags: {...wrappedRow, flexShrink: 1, gap: SPACING.tiny},
 });

@@ -1,8 +1,12 @@
+import {useIsKeyboardVisible} from '../../../../hooks/useIsKeyboardVisible';
 import Banner from '../../../common/Banner';
 import Button from '../../../common/Button';
 import DraftActions from '../DraftActions';
 
-/** Generate alone until there is a `draft`, then the draft's actions. */
+/**
+ * Generate alone until there is a `draft`, then the draft's actions. Above the
+ * keyboard it is one button, which leaves the height to the mood field.
+ */
 const GenerationFooter = ({
   draft,
   moodText,
@@ -11,6 +15,7 @@ const GenerationFooter = ({
   isGenerating,
   onGenerate,
 }) => {
+  const isKeyboardVisible = useIsKeyboardVisible();
   const isRepeatedMood = draft?.promptText === moodText;
   const generateProps = {
     icon: isRepeatedMood ? 'refresh' : 'creation',
@@ -21,9 +26,13 @@ const GenerationFooter = ({
   };
   return (
     <>
-      {errorMessage && <Banner title={errorMessage} />}
+      {errorMessage && !isKeyboardVisible && <Banner title={errorMessage} />}
       {draft ? (
-        <DraftActions draft={draft} generateProps={generateProps} />
+        <DraftActions
+          draft={draft}
+          generateProps={generateProps}
+          isCollapsed={isKeyboardVisible}
+        />
       ) : (
         <Button {...generateProps} />
       )}

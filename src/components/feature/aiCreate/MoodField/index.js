@@ -4,6 +4,9 @@ import Icon from '../../../common/Icon';
 import TextField from '../../../common/TextField';
 import styles from './style';
 
+// The note shares a line with the length counter.
+const MAX_NOTE_SCALE = 1.3;
+
 /** The `moodText` field of the form that `control` belongs to. */
 const MoodField = ({control, onSubmit}) => (
   <TextField
@@ -20,7 +23,10 @@ const MoodField = ({control, onSubmit}) => (
     footer={
       <>
         <Icon name="shield-check" size={14} color="muted" />
-        <AppText variant="caption" style={styles.privacyNote}>
+        <AppText
+          variant="caption"
+          maxFontSizeMultiplier={MAX_NOTE_SCALE}
+          style={styles.privacyNote}>
           Made on your phone
         </AppText>
       </>
