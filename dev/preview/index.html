@@ -5,11 +5,14 @@
     <meta
       name="viewport"
       content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta name="color-scheme" content="dark" />
     <title>Emberbeat</title>
     <link rel="icon" href="data:," />
   </head>
   <body>
-    <main id="phone"></main>
+    <main id="phone">
+      Loading Emberbeat. The first start compiles its libraries.
+    </main>
     <aside id="tools" aria-label="Preview tools"></aside>
     <script type="module" src="./index.js"></script>
   </body>

@@ -15,6 +15,7 @@ body {
   flex-direction: column;
   min-width: 0;
   overflow: clip;
+  user-select: none;
   background: #0b0b0c;
 }
 #phone * {
