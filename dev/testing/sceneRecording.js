@@ -8,6 +8,7 @@ import {PRESETS} from '../../src/constants/presets';
 import {createNoiseSource} from '../../src/engine/effects/noiseSource';
 import {parsePalette} from '../../src/engine/effects/palette';
 import {getSceneEffect} from '../../src/engine/effects/sceneEffects';
+import {getSum} from '../../src/utils/statistics';
 
 export const FRAME_MS = 50;
 export const PRESET_KEYS = PRESETS.map(preset => preset.presetKey);
@@ -83,6 +84,9 @@ export const getIndexOfMax = values => values.indexOf(Math.max(...values));
 
 export const listDifferences = values =>
   values.slice(1).map((value, index) => value - values[index]);
+
+export const getTotalVariation = values =>
+  getSum(listDifferences(values).map(Math.abs));
 
 /** Returns the largest brightness change of any light between two frames. */
 export const getMaxBrightnessStep = recording =>

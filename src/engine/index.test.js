@@ -88,11 +88,11 @@ test.each([
 
 test('leaves the lights as they are with restoreOnExit off', async () => {
   const context = await startTestSession({settings: {restoreOnExit: false}});
-  const showStates = context.getLightStates();
+  const effectStates = context.getLightStates();
 
   await context.engine.stopSession();
 
-  expect(context.getLightStates()).toEqual(showStates);
+  expect(context.getLightStates()).toEqual(effectStates);
   expect(getStoredLightIds(context)).toEqual([]);
 });
 

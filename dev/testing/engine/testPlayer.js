@@ -79,6 +79,7 @@ export async function startTestPlayer({
     type: program.mode,
     program,
     lights: context.enabledLights,
+    unresponsiveLightIds: [],
     settings,
   });
   await advanceTime(1200);

@@ -1,12 +1,29 @@
 import {createBeatProgram, createPresetProgram} from './programs';
 import {createTestEngine, getMusicSignal, recordWrites} from './testEngine';
 
+const DISPLAY_FRAME_MS = 16;
+
 export const advanceTime = durationMs =>
   jest.advanceTimersByTimeAsync(durationMs);
 
-/** Gives each test a clock with no timers, at a fixed time that seeds the scenes. */
-export function resetClockBeforeEach() {
-  beforeEach(() => jest.useFakeTimers({now: Date.UTC(2027, 0, 1)}));
+/** Installs a clock with no timers, at a fixed time that seeds the scenes. */
+export function resetClock() {
+  jest.useFakeTimers({now: Date.UTC(2027, 0, 1)});
+}
+
+export const resetClockBeforeEach = () => beforeEach(resetClock);
+
+/** Makes each timer of the enclosing tests one display frame late, as on a phone. */
+export function delayTimersBeforeEach() {
+  let setExactTimeout;
+  beforeEach(() => {
+    setExactTimeout = global.setTimeout;
+    global.setTimeout = (callback, delayMs) =>
+      setExactTimeout(callback, delayMs + DISPLAY_FRAME_MS);
+  });
+  afterEach(() => {
+    global.setTimeout = setExactTimeout;
+  });
 }
 
 /** Starts `program`, by default Campfire, and lets it run for one second. */

@@ -10,6 +10,8 @@ export const selectLight = (records, lightId) =>
 export const listBrightnesses = writes =>
   writes.flatMap(write => write.attributes.brightness ?? []);
 
+export const listTimesMs = records => records.map(record => record.timeMs);
+
 export const listIntervalsMs = records =>
   records
     .slice(1)
@@ -18,6 +20,10 @@ export const listIntervalsMs = records =>
 /** Returns the distance in ms from `timeMs` to the nearest record. */
 export const getNearestOffsetMs = (records, timeMs) =>
   Math.min(...records.map(record => Math.abs(record.timeMs - timeMs)));
+
+/** Returns the largest distance in ms from one of `timesMs` to a record. */
+export const getMaxOffsetMs = (records, timesMs) =>
+  Math.max(...timesMs.map(timeMs => getNearestOffsetMs(records, timeMs)));
 
 /** Returns the records in the 1 s window that starts at `records[startIndex]`. */
 function sliceWindow(records, startIndex) {

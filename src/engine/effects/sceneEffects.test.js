@@ -6,11 +6,12 @@ import {
   getMaxBrightnessStep,
   getPaletteColors,
   getRange,
-  listDifferences,
+  getTotalVariation,
   PRESET_KEYS,
   recordScene,
 } from '../../../dev/testing/sceneRecording';
 import {INTENSITY, PALETTE_COLOR_COUNT, SPEED} from '../../constants/limits';
+import {getSum} from '../../utils/statistics';
 import {createFlashLimiter} from './flashLimiter';
 
 const EVENT_EFFECT_NAMES = [
@@ -54,11 +55,8 @@ const isValidState = ({hue, saturation, brightness}) =>
   hue <= 360 &&
   Math.max(saturation, brightness) <= 100;
 
-const getTotalVariation = recording =>
-  recording
-    .getBrightnessSeries()
-    .flatMap(listDifferences)
-    .reduce((sum, step) => sum + Math.abs(step), 0);
+const getBrightnessVariation = recording =>
+  getSum(recording.getBrightnessSeries().map(getTotalVariation));
 
 function countLimiterRefusals({frames}) {
   const limiter = createFlashLimiter();
@@ -169,7 +167,7 @@ describe.each(PRESET_KEYS)('preset %s', presetKey => {
 
   test('changes faster at a higher speed', () => {
     const [slow, normal, fast] = [SPEED.min, SPEED.default, SPEED.max].map(
-      speed => getTotalVariation(recordScene(presetKey, {speed})),
+      speed => getBrightnessVariation(recordScene(presetKey, {speed})),
     );
 
     expect(normal).toBeGreaterThan(2 * slow);

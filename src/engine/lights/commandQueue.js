@@ -1,5 +1,4 @@
 import {createRestartableTimer} from '../../utils/timers';
-import {isTimeCritical, rankBridgeWrites} from './writePriority';
 import {BRIDGE_INTERVAL_MS} from './commands';
 import {
   dropPulse,
@@ -9,13 +8,13 @@ import {
   recordWriteSuccess,
 } from './lightChannel';
 import {getNextBackoffMs, isBackoffError} from './lightErrors';
+import {getDeferralMs} from './reservation';
+import {rankBridgeWrites} from './writePriority';
 
 const MAX_PULSE_DELAY_MS = 250;
 // Near 180 BPM, a pulse that waits for the flash limit would make every third
 // pulse after it just as late.
 const MAX_PULSE_FLASH_WAIT_MS = 40;
-// A reservation lapses if its command is this late.
-const RESERVATION_TIMEOUT_MS = 100;
 
 /**
  * Sends the commands of lights that share capacity: all the lights of one
@@ -31,7 +30,7 @@ export function createCommandQueue({
   const channels = new Set();
   const dispatchTimer = createRestartableTimer(dispatchCommand);
   let availableAt = 0;
-  let reservedAt = null;
+  let reservation = null;
   let backoffMs = 0;
 
   async function writeAttributes(channel, attributes) {
@@ -84,19 +83,19 @@ export function createCommandQueue({
   }
 
   function listPendingWrites(now) {
-    const isReserved =
-      reservedAt !== null &&
-      now > reservedAt - BRIDGE_INTERVAL_MS &&
-      now < reservedAt + RESERVATION_TIMEOUT_MS;
     const pendingChannels = [];
-    let deferralMs = Infinity;
+    let minDeferralMs = Infinity;
     channels.forEach(channel => {
       if (now - channel.enqueuedAt > MAX_PULSE_DELAY_MS) {
         dropPulse(channel, now);
       }
-      if (channel.changes && isReserved && !isTimeCritical(channel)) {
-        deferralMs = reservedAt + RESERVATION_TIMEOUT_MS - now;
-      } else if (channel.changes) {
+      if (!channel.changes) {
+        return;
+      }
+      const deferralMs = getDeferralMs(channel, reservation, now);
+      if (deferralMs > 0) {
+        minDeferralMs = Math.min(minDeferralMs, deferralMs);
+      } else {
         pendingChannels.push(channel);
       }
     });
@@ -106,7 +105,7 @@ export function createCommandQueue({
           channel,
           attributes: channel.changes,
         }));
-    return {writes, deferralMs};
+    return {writes, minDeferralMs};
   }
 
   /** Starts the most important write that the limits allow. */
@@ -117,8 +116,8 @@ export function createCommandQueue({
       dispatchTimer.start(availableAt - now);
       return;
     }
-    const {writes, deferralMs} = listPendingWrites(now);
-    let retryMs = deferralMs;
+    const {writes, minDeferralMs} = listPendingWrites(now);
+    let retryMs = minDeferralMs;
     for (const write of writes) {
       const waitMs = attemptWrite(write, now);
       if (waitMs === 0) {
@@ -143,8 +142,8 @@ export function createCommandQueue({
     addChannel: channel => channels.add(channel),
     removeChannel,
     dispatchCommand,
-    setReservation(timeMs) {
-      reservedAt = timeMs;
+    setReservation(nextReservation) {
+      reservation = nextReservation;
     },
   };
 }

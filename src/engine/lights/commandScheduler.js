@@ -68,9 +68,9 @@ export function createCommandScheduler({
     changedQueues.forEach(queue => queue.dispatchCommand());
   }
 
-  /** Keeps the lights free for a time-critical command at `timeMs`, or null. */
-  function setReservation(timeMs) {
-    queues.forEach(queue => queue.setReservation(timeMs));
+  /** Replaces the Reservation of every light. Null cancels it. */
+  function setReservation(reservation) {
+    queues.forEach(queue => queue.setReservation(reservation));
   }
 
   function cancelCommands() {

@@ -6,10 +6,14 @@ const MAX_COMMANDS_PER_SECOND = 10;
 /** A Hue bridge drops attribute writes above 10 a second, for all its lights. */
 export const BRIDGE_INTERVAL_MS = 100;
 
+// Under 100, so a light that powers on far too bright dims before it changes color.
+const UNKNOWN_CHANGE_SIZE = 50;
+
 /**
  * @typedef {object} Command The state that an effect requests for one light.
  * @property {string} lightId
- * @property {'ambient'|'event'|'pulseStart'|'pulseEnd'} type Sets its priority.
+ * @property {'ambient'|'colorStep'|'event'|'pulseStart'|'pulseEnd'} type Sets
+ *   its priority.
  * @property {number} brightness
  * @property {number} [hue] With `saturation`; omit both to keep the color.
  * @property {number} [saturation]
@@ -49,8 +53,11 @@ export function getChangedAttributes(light, state, command) {
     );
   }
   if (light.supportsColor && command.hue !== undefined) {
-    target.hue = Math.round(command.hue) % 360;
-    target.saturation = Math.round(command.saturation);
+    const hue = Math.round(command.hue) % 360;
+    const saturation = Math.round(command.saturation);
+    // White has no hue, so a known one is not written again.
+    target.hue = saturation === 0 ? (state.hue ?? hue) : hue;
+    target.saturation = saturation;
   }
 
   let changes = null;
@@ -73,7 +80,7 @@ export function getChangeSize({light, state, changes}, name) {
     return Infinity;
   }
   if (state[name] === null) {
-    return 100;
+    return UNKNOWN_CHANGE_SIZE;
   }
   if (name === 'hue') {
     return (Math.abs(getHueDifference(state.hue, changes.hue)) * 100) / 180;

@@ -24,6 +24,7 @@ export function openLightConnection({
   const timeoutTimer = createRestartableTimer(checkForTimeout);
   let isResponding = true;
   let failureCount = 0;
+  let hasLastWriteFailed = false;
   let backoffMs = 0;
   // Incremented to invalidate the attempt in flight.
   let attemptId = 0;
@@ -48,14 +49,27 @@ export function openLightConnection({
     setResponding(false);
   }
 
-  function recordResult(error) {
-    if (!error) {
-      failureCount = 0;
-    } else if (!isBackoffError(error)) {
+  function recordSuccess() {
+    failureCount = 0;
+    setResponding(true);
+  }
+
+  function recordFailure(error) {
+    if (!isBackoffError(error)) {
       failureCount += 1;
     }
     if (failureCount >= MAX_FAILURE_COUNT) {
       markNotResponding();
+    }
+  }
+
+  function handleWriteSettled(error) {
+    if (error) {
+      hasLastWriteFailed = true;
+      recordFailure(error);
+    } else {
+      hasLastWriteFailed = false;
+      recordSuccess();
     }
   }
 
@@ -66,21 +80,26 @@ export function openLightConnection({
       isResponding &&
       requestLimiter.getRequestAgeMs(light) >= REQUEST_TIMEOUT_MS
     ) {
-      recordResult({code: 'timeout'});
+      recordFailure({code: 'timeout'});
     }
   }
 
   function handleConnectSuccess(state) {
-    failureCount = 0;
     backoffMs = 0;
-    scheduler.addLight(light, state, recordResult);
-    setResponding(true);
+    if (hasLastWriteFailed) {
+      // A platform can answer reads from a cache, so only a write shows that the
+      // light is back. An unknown power state forces one.
+      scheduler.addLight(light, {...state, on: null}, handleWriteSettled);
+    } else {
+      scheduler.addLight(light, state, handleWriteSettled);
+      recordSuccess();
+    }
   }
 
   function handleConnectFailure(error) {
     backoffMs = getNextBackoffMs(backoffMs);
     retryTimer.start(isResponding ? backoffMs : PROBE_INTERVAL_MS);
-    recordResult(error);
+    recordFailure(error);
   }
 
   async function connectLight() {

@@ -2,6 +2,7 @@ import {createPresetProgram} from '../../../dev/testing/engine/programs';
 import {
   createLights,
   createTestEngine,
+  recordEvents,
   recordWrites,
 } from '../../../dev/testing/engine/testEngine';
 import {connectTestLights} from '../../../dev/testing/engine/testPlayer';
@@ -30,7 +31,7 @@ function startWithTimeouts(options) {
   return {...context, writes: recordWrites(context.lights)};
 }
 
-test('acceptance 10: the others keep playing while one light is reported as not responding', async () => {
+test('acceptance check 10: the others keep playing while one light is reported as not responding', async () => {
   const context = await startTestSession();
   const writes = recordWrites(context.lights);
 
@@ -98,6 +99,36 @@ test('probes a light that is not responding every 10 s', async () => {
   await advanceTime(30000);
 
   expect(read).toHaveBeenCalledTimes(3);
+});
+
+describe('a light that answers reads but refuses writes', () => {
+  async function startWithRefusedWrites() {
+    const context = await startTestSession({lights: createLights(1)});
+    const write = jest
+      .spyOn(context.lights, 'write')
+      .mockRejectedValue({code: 'unreachable'});
+    await advanceTime(2000);
+    return {...context, write};
+  }
+
+  test('stays reported through its probes', async () => {
+    const context = await startWithRefusedWrites();
+    const statuses = recordEvents(context.engine, 'status');
+
+    await advanceTime(30000);
+
+    expect(getUnresponsiveIds(context)).toEqual(['light-0']);
+    expect(statuses).toEqual([]);
+  });
+
+  test('rejoins once a write succeeds', async () => {
+    const context = await startWithRefusedWrites();
+
+    context.write.mockRestore();
+    await advanceTime(10000);
+
+    expect(getUnresponsiveIds(context)).toEqual([]);
+  });
 });
 
 test('keeps a bridge playing while five of its lights time out on probes', async () => {

@@ -15,7 +15,7 @@ export function getRestoreAttributes(light, snapshot) {
   if (light.supportsBrightness && brightness > 0) {
     attributes.brightness = brightness;
   }
-  // A show never changes the color temperature of a white-only light.
+  // A session never changes the color temperature of a white-only light.
   if (!light.supportsColor) {
     return attributes;
   }
@@ -43,7 +43,7 @@ function listMismatches(attributes, state) {
   );
 }
 
-// A show leaves a light on, and each attribute occupies a bridge for 100 ms.
+// A session leaves a light on, and each attribute occupies a bridge for 100 ms.
 function omitPowerOn(attributes) {
   const {on, ...otherAttributes} = attributes;
   return on && Object.keys(otherAttributes).length > 0

@@ -28,7 +28,7 @@ async function recordRestore({engine, lights}) {
 const startWithLight = overrides =>
   startTestSession({program: STORM, lights: createLights(1, overrides)});
 
-/** Kills the app during a show, and returns the engine of the next launch. */
+/** Kills the app during a session, and returns the engine of the next launch. */
 async function relaunchAfterCrash() {
   const {lights, snapshotStore, originalStates} = await startTestSession();
   jest.clearAllTimers();
@@ -208,7 +208,7 @@ describe('restore', () => {
 });
 
 describe('after a crash', () => {
-  test('nothing is written unasked', async () => {
+  test('nothing is written without a request', async () => {
     const context = await relaunchAfterCrash();
 
     context.appLifecycle.setState('background');

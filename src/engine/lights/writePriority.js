@@ -4,9 +4,10 @@ const LARGE_CHANGE_SIZE = 15;
 const STARVATION_MS = 1400;
 
 const RANK = {
-  pulseStart: 5,
-  pulseEnd: 4,
-  event: 3,
+  pulseStart: 6,
+  pulseEnd: 5,
+  event: 4,
+  colorStep: 3,
   starved: 2,
   largeChange: 1,
   smallChange: 0,
@@ -20,39 +21,65 @@ function getLargestAttribute(channel) {
   );
 }
 
+const isLargeChange = (channel, name) =>
+  getChangeSize(channel, name) >= LARGE_CHANGE_SIZE;
+
+function selectAttribute(channel) {
+  if (isTimeCritical(channel)) {
+    return 'brightness';
+  }
+  const name = getLargestAttribute(channel);
+  const isTwoStepChange =
+    (name === 'hue' || name === 'saturation') &&
+    isLargeChange(channel, 'hue') &&
+    isLargeChange(channel, 'saturation');
+  if (!isTwoStepChange) {
+    return name;
+  }
+  // The state between the two writes is visible. The hue changes at the lower
+  // saturation, so white to blue does not pass through red.
+  const {changes, state} = channel;
+  return changes.saturation < state.saturation ? 'saturation' : 'hue';
+}
+
 /** Whether a channel's brightness has to meet a beat or a scene event. */
 export function isTimeCritical(channel) {
   const {type} = channel.command;
-  if (type === 'ambient' || channel.changes.on) {
+  if (type === 'ambient' || type === 'colorStep' || channel.changes.on) {
     return false;
   }
   const size = getChangeSize(channel, 'brightness');
   return type === 'event' ? size >= LARGE_CHANGE_SIZE : size > 0;
 }
 
-function rankWrite(channel, now) {
+function getPriority(channel, attributeName, now) {
+  const {command, changes, state, sentAt, enqueuedAt, pendingSince} = channel;
   if (isTimeCritical(channel)) {
-    return {
-      channel,
-      attributes: {brightness: channel.changes.brightness},
-      rank: RANK[channel.command.type],
-      // The largest rise marks the beat or event, so it precedes any fall.
-      tieBreaker: channel.changes.brightness - channel.state.brightness,
-    };
+    // The largest rise marks the beat or event, so it precedes any fall.
+    const rise = changes.brightness - state.brightness;
+    return {rank: RANK[command.type], tieBreaker: rise};
   }
-  const name = getLargestAttribute(channel);
-  const waitedMs = now - channel.pendingSince;
-  let rank = RANK.smallChange;
+  // One slot a beat is spare, so it goes to the first write of the newest step.
+  if (command.type === 'colorStep' && sentAt < enqueuedAt) {
+    return {rank: RANK.colorStep, tieBreaker: enqueuedAt};
+  }
+  const waitedMs = now - pendingSince;
   if (waitedMs >= STARVATION_MS) {
-    rank = RANK.starved;
-  } else if (getChangeSize(channel, name) >= LARGE_CHANGE_SIZE) {
-    rank = RANK.largeChange;
+    return {rank: RANK.starved, tieBreaker: waitedMs};
   }
+  const isLarge = isLargeChange(channel, attributeName);
+  return {
+    rank: isLarge ? RANK.largeChange : RANK.smallChange,
+    tieBreaker: waitedMs,
+  };
+}
+
+function rankWrite(channel, now) {
+  const name = selectAttribute(channel);
   return {
     channel,
     attributes: {[name]: channel.changes[name]},
-    rank,
-    tieBreaker: waitedMs,
+    ...getPriority(channel, name, now),
   };
 }
 

@@ -16,7 +16,9 @@ export function createLifecycleMonitor({appLifecycle, audioSession, dispatch}) {
     handleAppState(appLifecycle.getState()),
   );
   let openDialogCount = 0;
+  // `appState` omits the changes that a system dialog causes.
   let appState = 'active';
+  let reportedAppState = 'active';
   let interruptionEventCount = 0;
 
   /** Queries the call state, since its event can be late or never delivered. */
@@ -40,7 +42,11 @@ export function createLifecycleMonitor({appLifecycle, audioSession, dispatch}) {
 
   function handleAppState(nextAppState) {
     const isDialogOpen = openDialogCount > 0 || dialogCloseTimer.isPending();
-    if (nextAppState === 'active') {
+    // Only iOS reports `inactive`, and its dialogs never cause `background`.
+    const hasUserLeft =
+      reportedAppState === 'inactive' && nextAppState === 'background';
+    reportedAppState = nextAppState;
+    if (nextAppState === 'active' || hasUserLeft) {
       dialogCloseTimer.cancel();
     } else if (isDialogOpen) {
       return;

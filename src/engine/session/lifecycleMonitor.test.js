@@ -20,7 +20,7 @@ resetClockBeforeEach();
 const MINUTE_MS = 60000;
 
 describe('interruption', () => {
-  test('acceptance 9: Beat Sync resumes with the microphone active after a call', async () => {
+  test('acceptance check 9: Beat Sync resumes with the microphone active after a call', async () => {
     const {engine, audioSession, microphone} = await startBeatSession();
     audioSession.setInterrupted(true);
     await advanceTime(5000);
@@ -38,7 +38,7 @@ describe('interruption', () => {
     expect(beats.length).toBeGreaterThan(3);
   });
 
-  test('holds the lights steady in the show', async () => {
+  test('holds the lights at their effect state', async () => {
     const context = await startTestSession();
     context.audioSession.setInterrupted(true);
     await advanceTime(100);
@@ -77,7 +77,7 @@ describe('interruption', () => {
 });
 
 describe('background', () => {
-  test('acceptance 3: five bridged lights are warm white at 40% within 3 s', async () => {
+  test('acceptance check 3: five bridged lights are warm white at 40% within 3 s', async () => {
     const context = await startBeatSession({
       lights: createLights(5, {bridgeId: 'hue'}),
       ackLatencyMs: 50,
@@ -213,13 +213,24 @@ describe('system dialog', () => {
     return context;
   }
 
-  test('keeps the show running', async () => {
+  test('keeps the session running', async () => {
     const {engine, appLifecycle} = await showPermissionDialog();
 
     appLifecycle.setState('active');
     await advanceTime(5000);
 
     expect(engine.getStatus().state).toBe('running');
+  });
+
+  test('restores the lights when an iPhone is locked while it is open', async () => {
+    const context = await startTestSession();
+    context.engine.runSystemDialog(() => new Promise(() => {}));
+    context.appLifecycle.setState('inactive');
+
+    context.appLifecycle.setState('background');
+    await advanceTime(0);
+
+    expect(context.getLightStates()).toEqual(context.originalStates);
   });
 
   test('ends the session if the app stays in the background afterwards', async () => {

@@ -19,7 +19,7 @@ import {
 import {createSleepTimer} from './sleepTimer';
 
 /**
- * Owns the engine's side effects. `applyState` brings each of them in line
+ * Owns the engine's side effects. `applyState` reconciles each of them
  * with a state and is idempotent, so no order of events can leak a resource.
  */
 export function createSessionOutputs({

@@ -62,8 +62,9 @@ export function selectControlledLights(state) {
 
 /** Returns what drives the lights now, for `updatePlayback`, or null. */
 export function selectPlayback(state) {
-  const {preview, program, settings} = state;
-  const input = {lights: selectControlledLights(state), settings};
+  const {preview, program, settings, unresponsiveLightIds} = state;
+  const lights = selectControlledLights(state);
+  const input = {lights, unresponsiveLightIds, settings};
   if (!state.isForeground) {
     return null;
   }

@@ -16,7 +16,7 @@ export const INITIAL_STATE = {
   sleepEndsAt: null,
   pendingSleepDurationMs: null,
   keepScreenDark: false,
-  /** The ExitAction for the lights, set by each transition that gives them up. */
+  /** The ExitAction for the lights, set by each transition that releases them. */
   exitAction: 'restore',
   /** True from the start of a session or preview until its lights are released. */
   areLightsHeld: false,
@@ -148,7 +148,7 @@ export function startPreview(state, preview) {
 export const stopPreview = state =>
   state.preview ? {...state, preview: null, exitAction: 'restore'} : state;
 
-/** Gives up the lights at once, because HomeKit may refuse writes a moment later. */
+/** Releases the lights at once, because HomeKit may refuse writes a moment later. */
 export function leaveForeground(state) {
   const nextState =
     state.phase === 'sleepFade'

@@ -38,7 +38,7 @@ async function startFade(options) {
 const listPowerStates = ({getLightStates}) =>
   getLightStates().map(state => state.on);
 
-test('acceptance 4: Campfire fades its sound, then its lights, then ends', async () => {
+test('acceptance check 4: Campfire fades its sound, then its lights, then ends', async () => {
   const context = await startWithTimer(5 * MINUTE_MS);
   await advanceTime(5 * MINUTE_MS + 200);
   expect(context.soundscape.getFade()).toEqual({

@@ -47,7 +47,7 @@ test('pulse peaks at each of its events', () => {
   }
 });
 
-test('static never changes without beats', () => {
+test('static never changes at the default speed without beats', () => {
   const {frames} = recordScene('static');
 
   expect(new Set(frames.map(frame => JSON.stringify(frame))).size).toBe(1);

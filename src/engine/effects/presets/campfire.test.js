@@ -22,6 +22,7 @@ test('brightens a light at each flare', () => {
 });
 
 test('plays a crackle with each flare', () => {
+  expect(events.length).toBeGreaterThan(10);
   for (const {sounds} of events) {
     expect(sounds).toMatchObject([
       {soundKey: expect.stringMatching(/^crackle_/), delayMs: 0},

@@ -1,8 +1,7 @@
+import {DEFAULT_PERIOD_MS, SWELL_BEAT_COUNT} from '../beatTiming';
 import {easeInOut, getCosineWave, getFlashEnvelope} from './curves';
 
-const DEFAULT_PERIOD_MS = 500;
 const DECAY_PERIOD_FRACTION = 0.5;
-const SWELL_BEAT_COUNT = 8;
 const SWELL_FADE_IN_BEAT_COUNT = 4;
 
 // A bridge's 10 writes per second fit two pulses per beat at dance tempos.

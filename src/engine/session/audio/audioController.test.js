@@ -151,7 +151,7 @@ describe('errors', () => {
 });
 
 describe('level meter', () => {
-  test('emits levels without touching the lights', async () => {
+  test('emits levels without controlling the lights', async () => {
     const context = createTestEngine();
     const levels = recordEvents(context.engine, 'level');
     context.microphone.setSignal(getMusicSignal());

@@ -1,15 +1,13 @@
 import {getDriftColor} from '../../effects/beatLevels';
+import {DEFAULT_PERIOD_MS, SWELL_BEAT_COUNT} from '../../effects/beatTiming';
 import {createCommand} from '../../lights/commands';
 import {BEAT_TIMEOUT_MS, FRAME_INTERVAL_MS} from './timing';
 import {createPulseRenderer} from './pulseRenderer';
 
-// A detector beat has no period; its pulse is planned as if at 120 BPM.
-const DEFAULT_PERIOD_MS = 500;
-const SWELL_BEAT_COUNT = 8;
-
 /**
  * Plays Beat Sync. Lights pulse on beats, and otherwise drift. With
- * `reduceFlashing` they always drift, and swell once every 8 beats.
+ * `reduceFlashing` they always drift, and swell once every 8 beats. So does a
+ * white-only light that is too slow to pulse, since it cannot show the drift.
  */
 export function startBeatPlayer({scheduler, timers, getInput, emitBeat}) {
   const pulseRenderer = createPulseRenderer({scheduler, timers, getInput});
@@ -36,11 +34,13 @@ export function startBeatPlayer({scheduler, timers, getInput, emitBeat}) {
         !isPulsing ||
         !pulseRenderer.isFollowingBeats(light, lastBeat.periodMs)
       ) {
+        const isSwelling =
+          settings.reduceFlashing || (isPulsing && !light.supportsColor);
         const color = getDriftColor({
           colors,
           lightIndex,
           timeMs: now - startedAt,
-          swell: getSwellLevel(now),
+          swell: isSwelling ? getSwellLevel(now) : 0,
         });
         commands.push(createCommand(light, color));
       }
@@ -63,9 +63,8 @@ export function startBeatPlayer({scheduler, timers, getInput, emitBeat}) {
       isPredicted: periodMs !== null,
       loudness,
     };
-    if (getInput().settings.reduceFlashing) {
-      startSwellIfDue(lastBeat.periodMs);
-    } else {
+    startSwellIfDue(lastBeat.periodMs);
+    if (!getInput().settings.reduceFlashing) {
       pulseRenderer.renderBeat(lastBeat);
     }
     timers.schedule(timeMs - Date.now(), () =>

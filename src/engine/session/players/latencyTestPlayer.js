@@ -42,7 +42,7 @@ export function startLatencyTestPlayer({
       );
 
   function scheduleNextPulse(pulsedLights) {
-    scheduler.setReservation(Date.now() + periodMs);
+    scheduler.setReservation({timeMs: Date.now() + periodMs});
     timers.schedule(periodMs, startPulse);
     timers.schedule(periodMs * DUTY_CYCLE, () => {
       const otherLights = getInput().lights.filter(

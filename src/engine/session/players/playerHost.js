@@ -8,10 +8,12 @@ import {startSleepFadePlayer} from './sleepFadePlayer';
 
 /**
  * A player produces light commands over time. It schedules only through
- * `timers`, reads the current `{program, colors, lights, settings}` from
- * `getInput()`, and returns an object with two optional methods:
- * `handleBeat(beat)`, and `listPauseCommands()` to end a flash in progress.
- * It receives the result of the previous player's as `pauseCommands`.
+ * `timers`, and reads the current `{program, colors, lights,
+ * unresponsiveLightIds, settings}` from `getInput()`. It returns two optional
+ * methods:
+ * - `handleBeat(beat)`.
+ * - `listPauseCommands()`: the commands that end a flash in progress. The next
+ *   player receives them as `pauseCommands`.
  */
 const PLAYERS = {
   beat: startBeatPlayer,
@@ -35,7 +37,7 @@ export function createPlayerHost(playerContext) {
 
   /**
    * Restarts the player if `key` changed; otherwise only its input changes.
-   * @param {?{key, type, program, lights, settings}} playback Null holds the lights.
+   * @param {?object} playback From `selectPlayback`. Null holds the lights.
    */
   function updatePlayback(playback) {
     if (playback) {

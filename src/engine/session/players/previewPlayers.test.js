@@ -35,7 +35,7 @@ async function startTestPreview(preview, options) {
 describe.each([PALETTE, BRIGHTNESS_CAP, LATENCY_TEST, SCENE])(
   'a $type preview',
   preview => {
-    test('leaves the session state alone', async () => {
+    test('does not change the session state', async () => {
       const {engine} = await startTestPreview(preview);
 
       expect(engine.getStatus()).toMatchObject({
@@ -103,7 +103,7 @@ test('ends a preview when the app is left', async () => {
   expect(context.getLightStates()).toEqual(context.originalStates);
 });
 
-test('hands its snapshots to a session that starts during it', async () => {
+test('passes its snapshots to a session that starts during it', async () => {
   const context = await startTestPreview(PALETTE);
   context.engine.startSession(SCENE.program);
   await advanceTime(500);
@@ -113,7 +113,7 @@ test('hands its snapshots to a session that starts during it', async () => {
   expect(context.getLightStates()).toEqual(context.originalStates);
 });
 
-test('borrows the lights of a running session', async () => {
+test('overrides a running session until it stops', async () => {
   const {engine, lights} = await startTestSession();
   engine.startPreview(PALETTE);
   await advanceTime(500);

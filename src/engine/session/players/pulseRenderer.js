@@ -37,16 +37,20 @@ export function createPulseRenderer({scheduler, timers, getInput}) {
       }));
   }
 
-  function createPulse({light, colorIndex, isEarly}, {periodMs, loudness}) {
+  function getBaseColor(colorIndex) {
     const {colors, settings} = getInput();
+    return {
+      ...colors[colorIndex % colors.length],
+      brightness: getBaseBrightness(colors, settings.sensitivity),
+    };
+  }
+
+  function createPulse({light, colorIndex, isEarly}, {periodMs, loudness}) {
+    const {colors} = getInput();
     const color = colors[colorIndex % colors.length];
     const peakColor = {
       ...color,
       brightness: getPeakBrightness(color, loudness),
-    };
-    const baseColor = {
-      ...color,
-      brightness: getBaseBrightness(colors, settings.sensitivity),
     };
     const pulseMs = Math.min(periodMs * PULSE_DUTY_CYCLE, MAX_PULSE_MS);
     const isToggle = getResponse(light, periodMs) === 'toggle';
@@ -61,7 +65,7 @@ export function createPulseRenderer({scheduler, timers, getInput}) {
         light.bridgeId ? {brightness: peakColor.brightness} : peakColor,
         'pulseStart',
       ),
-      endCommand: createCommand(light, baseColor, 'pulseEnd'),
+      endCommand: createCommand(light, getBaseColor(colorIndex), 'pulseEnd'),
     };
   }
 
@@ -87,17 +91,24 @@ export function createPulseRenderer({scheduler, timers, getInput}) {
     const delayMs = Math.round(sendAt - Date.now());
     // A toggling light that the previous beat raised is lowered by this one.
     const raisedLightIds = [...endCommands.keys()];
+    const steps = listPatternSteps(beat);
 
-    for (const step of planner.selectPulses(listPatternSteps(beat), beat)) {
+    for (const step of planner.selectPulses(steps, beat)) {
       if (!raisedLightIds.includes(step.light.id)) {
         const pulse = createPulse(step, beat);
         timers.schedule(delayMs + pulse.offsetMs, () => startPulse(pulse));
       }
     }
+    const colorCommands = planner
+      .selectColorSteps(steps, beat)
+      .map(step =>
+        createCommand(step.light, getBaseColor(step.colorIndex), 'colorStep'),
+      );
     timers.schedule(delayMs, () => {
       raisedLightIds.forEach(endPulse);
+      scheduler.enqueueCommands(colorCommands);
       const nextSendAt = sendAt + beat.periodMs - getMaxEarlyMs(lights);
-      scheduler.setReservation(beat.isPredicted ? nextSendAt : null);
+      scheduler.setReservation(beat.isPredicted ? {timeMs: nextSendAt} : null);
     });
   }
 

@@ -1,7 +1,11 @@
 import {clamp} from '../../../utils/math';
+import {getMean} from '../../../utils/statistics';
+import {DEFAULT_PERIOD_MS} from '../../effects/beatTiming';
 import {createNoiseSource} from '../../effects/noiseSource';
 import {getSceneEffect} from '../../effects/sceneEffects';
 import {createCommand} from '../../lights/commands';
+import {getBeatResponse} from '../../lights/pulsePlanner';
+import {findSceneReservation} from './sceneReservation';
 import {BEAT_TIMEOUT_MS, FRAME_INTERVAL_MS} from './timing';
 
 // Scene time does not jump after timers were suspended.
@@ -14,9 +18,12 @@ const BEAT_PRIORITY_MS = 100;
 // A pause this soon after an event returns to the frame before the event.
 const EVENT_DURATION_MS = 1000;
 
-const getMeanLevel = colors =>
-  colors.reduce((sum, color) => sum + color.brightness, 0) /
-  (100 * colors.length);
+// An event on a light that cannot dim or is not responding would be invisible.
+const listEffectLights = ({lights, unresponsiveLightIds}) =>
+  lights.filter(
+    light =>
+      light.supportsBrightness && !unresponsiveLightIds.includes(light.id),
+  );
 
 /** Plays a scene: its effect on the lights, and each event's sounds. */
 export function startScenePlayer({
@@ -32,15 +39,16 @@ export function startScenePlayer({
   let renderedAt = Date.now();
   let lastEventAt = -Infinity;
   let lastBeat = {index: -1, startedAt: -Infinity};
+  let isBeatSkipped = false;
   let commandsBeforeEvent = [];
 
   function createContext(now) {
-    const {program, colors, lights, settings} = getInput();
+    const {program, colors, settings} = getInput();
     const ageMs = now - lastBeat.startedAt;
     return {
       timeMs,
       noise,
-      lightCount: Math.max(1, lights.length),
+      lightCount: Math.max(1, listEffectLights(getInput()).length),
       colors,
       intensity: program.intensity,
       speed: program.speed,
@@ -63,36 +71,23 @@ export function startScenePlayer({
   }
 
   function sendColors(colors, now) {
-    const hasEvent =
+    const hasPriority =
       now - lastEventAt < EVENT_PRIORITY_MS ||
       now - lastBeat.startedAt < BEAT_PRIORITY_MS;
-    const commands = getInput().lights.map((light, index) =>
-      createCommand(light, colors[index], hasEvent ? 'event' : 'ambient'),
-    );
+    const effectLights = listEffectLights(getInput());
+    // The remaining lights take the first color, which powers them on.
+    const commands = getInput().lights.map(light => {
+      const color = colors[effectLights.indexOf(light)] ?? colors[0];
+      return createCommand(light, color, hasPriority ? 'event' : 'ambient');
+    });
     scheduler.enqueueCommands(commands);
     if (now - lastEventAt >= EVENT_DURATION_MS) {
       commandsBeforeEvent = commands;
     }
   }
 
-  function reserveNextBeat({beat}) {
-    scheduler.setReservation(
-      beat?.periodMs ? lastBeat.startedAt + beat.periodMs : null,
-    );
-  }
-
-  // Effects are pure functions of time, so the next frame's events are known.
-  function reserveNextEvent(effect, context, now) {
-    const nextTimeMs = timeMs + FRAME_INTERVAL_MS * context.speed;
-    if (
-      effect.listEvents({...context, timeMs: nextTimeMs}, timeMs).length > 0
-    ) {
-      scheduler.setReservation(now + FRAME_INTERVAL_MS);
-    }
-  }
-
   function renderFrame() {
-    const {program} = getInput();
+    const {program, lights} = getInput();
     const now = Date.now();
     const previousTimeMs = timeMs;
     timeMs += clamp(now - renderedAt, 0, MAX_FRAME_STEP_MS) * program.speed;
@@ -104,28 +99,40 @@ export function startScenePlayer({
       lastEventAt = now;
       playEvent(event);
     }
+    scheduler.setReservation(
+      findSceneReservation({effect, context, lights, lastEventAt, now}),
+    );
     const colors = effect.renderLights(context);
-    reserveNextBeat(context);
     sendColors(colors, now);
-    reserveNextEvent(effect, context, now);
-    emitLightLevel(getMeanLevel(colors));
+    emitLightLevel(getMean(colors.map(color => color.brightness)) / 100);
   }
 
-  function handleBeat(beat) {
+  function renderBeat(periodMs) {
+    lastBeat = {index: lastBeat.index + 1, startedAt: Date.now(), periodMs};
+    renderFrame();
+  }
+
+  // If the fastest light cannot rise and fall within a beat, the scene follows
+  // every second beat. If it is slower than a beat, the motion stays timed.
+  function handleBeat({timeMs: audibleAt, periodMs}) {
     const {program, settings} = getInput();
-    if (!program.beatReactive) {
+    const response = getBeatResponse(
+      Math.min(...listEffectLights(getInput()).map(scheduler.getMinIntervalMs)),
+      periodMs ?? DEFAULT_PERIOD_MS,
+    );
+    if (!program.beatReactive || response === 'drift') {
       return;
     }
-    const audibleInMs = beat.timeMs - Date.now();
+    const audibleInMs = audibleAt - Date.now();
     timers.schedule(audibleInMs, () => emitBeat({type: 'beat', strength: 1}));
-    timers.schedule(Math.round(audibleInMs - settings.latencyMs), () => {
-      lastBeat = {
-        index: lastBeat.index + 1,
-        startedAt: Date.now(),
-        periodMs: beat.periodMs,
-      };
-      renderFrame();
-    });
+
+    const isHalved = response === 'toggle' && periodMs !== null;
+    isBeatSkipped = isHalved && !isBeatSkipped;
+    if (!isBeatSkipped) {
+      timers.schedule(Math.round(audibleInMs - settings.latencyMs), () =>
+        renderBeat(isHalved ? 2 * periodMs : periodMs),
+      );
+    }
   }
 
   timers.repeat(FRAME_INTERVAL_MS, renderFrame);

@@ -1,3 +1,4 @@
+import {createLight} from '../../../../dev/lights.fake';
 import {createPresetProgram} from '../../../../dev/testing/engine/programs';
 import {
   createLights,
@@ -12,7 +13,11 @@ import {
   resetClockBeforeEach,
   startTestSession,
 } from '../../../../dev/testing/engine/testSession';
-import {getNearestOffsetMs} from '../../../../dev/testing/engine/writeAnalysis';
+import {
+  getMaxOffsetMs,
+  getNearestOffsetMs,
+  listTimesMs,
+} from '../../../../dev/testing/engine/writeAnalysis';
 
 resetClockBeforeEach();
 
@@ -33,10 +38,25 @@ test('plays a sound at the moment that its light is visible', async () => {
   );
 });
 
-test('lands each lightning strike on time on a saturated bridge', async () => {
+test.each([
+  ['a saturated bridge', createLights(12, {bridgeId: 'hue'})],
+  ['lights of 4 commands a second', createLights(2, {maxCommandsPerSecond: 4})],
+  ['lights of 1 command a second', createLights(2, {maxCommandsPerSecond: 1})],
+  [
+    'a bulb among on/off-only lights',
+    [
+      ...createLights(3, {supportsBrightness: false}),
+      createLight({id: 'bulb'}),
+    ],
+  ],
+  [
+    'a bulb among unreachable lights',
+    [...createLights(3, {reachable: false}), createLight({id: 'bulb'})],
+  ],
+])('shows each lightning strike on time on %s', async (name, homeLights) => {
   const {engine, lights} = await startTestSession({
     program: STORM,
-    lights: createLights(12, {bridgeId: 'hue'}),
+    lights: homeLights,
     ackLatencyMs: 50,
     visibleLatencyMs: 150,
   });
@@ -47,9 +67,7 @@ test('lands each lightning strike on time on a saturated bridge', async () => {
   await advanceTime(60000);
 
   expect(strikeTimesMs.length).toBeGreaterThan(4);
-  expect(
-    Math.max(...strikeTimesMs.map(timeMs => getNearestOffsetMs(rises, timeMs))),
-  ).toBe(0);
+  expect(getMaxOffsetMs(rises, strikeTimesMs)).toBe(0);
 });
 
 test('cancels pending thunder when another mode starts', async () => {
@@ -96,11 +114,33 @@ test('moves a beat-reactive scene exactly on each beat', async () => {
 
   const beatTimesMs = await playBeats(16, {tempoBpm: 128});
 
-  expect(
-    Math.max(
-      ...beatTimesMs.slice(1).map(timeMs => getNearestOffsetMs(rises, timeMs)),
-    ),
-  ).toBeLessThanOrEqual(1);
+  expect(getMaxOffsetMs(rises, beatTimesMs.slice(1))).toBeLessThanOrEqual(1);
+});
+
+test('follows every second beat on a light of 4 commands a second', async () => {
+  const {playBeats, rises} = await startTestPlayer({
+    program: NEON_CITY,
+    lights: createLights(1, {maxCommandsPerSecond: 4}),
+  });
+  await playBeats(4, {tempoBpm: 128});
+  rises.length = 0;
+
+  const beatTimesMs = await playBeats(16, {tempoBpm: 128});
+
+  expect(listTimesMs(rises)).toEqual(
+    beatTimesMs.filter((_, index) => index % 2 === 1),
+  );
+});
+
+test('keeps its timed motion on a light that is slower than a beat', async () => {
+  const {playBeats, rises} = await startTestPlayer({
+    program: NEON_CITY,
+    lights: createLights(1, {maxCommandsPerSecond: 1}),
+  });
+
+  await playBeats(64, {tempoBpm: 118});
+
+  expect(rises.length).toBeGreaterThan(8);
 });
 
 test('gives the beat slot of a saturated bridge to a rise', async () => {
