@@ -8,15 +8,14 @@ const MAX_BACKLOG_MS = 2000;
 /** Returns one frame of `signal`. A signal that does not loop ends in silence. */
 function readSamples({samples, loop}, frameIndex) {
   const frameSamples = new Float32Array(FRAME_SAMPLE_COUNT);
-  const startIndex = frameIndex * FRAME_SAMPLE_COUNT;
+  const sampleIndex = frameIndex * FRAME_SAMPLE_COUNT;
+  const startIndex = loop ? sampleIndex % samples.length : sampleIndex;
+  const chunk = samples.subarray(startIndex, startIndex + FRAME_SAMPLE_COUNT);
+  frameSamples.set(chunk);
   if (loop) {
-    for (let index = 0; index < FRAME_SAMPLE_COUNT; index += 1) {
+    for (let index = chunk.length; index < FRAME_SAMPLE_COUNT; index += 1) {
       frameSamples[index] = samples[(startIndex + index) % samples.length];
     }
-  } else {
-    frameSamples.set(
-      samples.subarray(startIndex, startIndex + FRAME_SAMPLE_COUNT),
-    );
   }
   return frameSamples;
 }
