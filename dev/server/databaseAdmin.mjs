@@ -8,7 +8,7 @@ const CONNECT_TIMEOUT_MS = 5000;
 const UNKNOWN_DATABASE_CODE = '3D000';
 
 /** Returns DATABASE_URL, or the local server's address as the current user. */
-export function getDevelopmentDatabaseUrl() {
+function getDevelopmentDatabaseUrl() {
   if (process.env.DATABASE_URL) {
     return process.env.DATABASE_URL;
   }

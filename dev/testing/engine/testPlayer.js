@@ -7,8 +7,7 @@ import {createFakeSnapshotStore} from '../../snapshotstore.fake';
 import {createLights, recordRises, recordWrites} from './testEngine';
 import {advanceTime} from './testSession';
 
-/** Creates a light controller on fakes. Further options go to `createFakeLights`. */
-export function createTestController({
+function createTestController({
   lights = createLights(1),
   brightnessCap = 100,
   snapshotStore = createFakeSnapshotStore(),
@@ -48,7 +47,10 @@ export function createTestController({
   };
 }
 
-/** Like `createTestController`, after the snapshots have been taken. */
+/**
+ * Creates a light controller on fakes, and waits for its snapshots. Further
+ * options go to `createFakeLights`.
+ */
 export async function connectTestLights(options) {
   const context = createTestController(options);
   context.controller.controlLights(context.enabledLights);

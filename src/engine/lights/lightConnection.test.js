@@ -77,6 +77,15 @@ test('starts the other lights at once while one times out', async () => {
   ]);
 });
 
+test('keeps the rate of the other lights while one times out', async () => {
+  const {writes} = startWithTimeouts();
+
+  await advanceTime(60000);
+
+  // Campfire changes a light on most of its 600 frames.
+  expect(selectLight(writes, 'light-1').length).toBeGreaterThan(540);
+});
+
 test('snapshots a light that returns after 60 s before it rejoins', async () => {
   const context = startWithTimeouts();
   await advanceTime(60000);
