@@ -44,6 +44,16 @@ const ControlPanel = ({services}) => {
     appLifecycle.setState('active');
   };
 
+  const setIsInBackground = isInBackground => {
+    document.getElementById('phone').inert = isInBackground;
+    appLifecycle.setState(isInBackground ? 'background' : 'active');
+  };
+
+  const openDeepLink = event => {
+    event.preventDefault();
+    deepLinks.openUrl(event.target.elements.url.value);
+  };
+
   return (
     <div className="panel">
       <div className="grid">
@@ -94,9 +104,7 @@ const ControlPanel = ({services}) => {
         />
         <CheckboxControl
           label="In the background"
-          onToggle={isBackground =>
-            appLifecycle.setState(isBackground ? 'background' : 'active')
-          }
+          onToggle={setIsInBackground}
         />
       </fieldset>
       <fieldset>
@@ -110,7 +118,7 @@ const ControlPanel = ({services}) => {
           />
         ))}
       </fieldset>
-      <form action={formData => deepLinks.openUrl(formData.get('url'))}>
+      <form onSubmit={openDeepLink}>
         <input
           name="url"
           aria-label="Deep link"

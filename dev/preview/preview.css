@@ -18,6 +18,9 @@ body {
   user-select: none;
   background: #0b0b0c;
 }
+#phone[inert] {
+  opacity: 0.25;
+}
 #phone * {
   scrollbar-width: none;
 }
@@ -86,6 +89,7 @@ body {
 }
 .panel .grid {
   display: grid;
+  align-items: start;
   grid-template-columns: repeat(3, minmax(0, 1fr));
   gap: 12px;
 }
