@@ -1,12 +1,7 @@
 import {createNumberedLights} from '../dev/seeds/lights';
 import {expect, test} from './support/fixtures';
 import {tapAfterFlashes} from './support/latencyTest';
-import {openFromSettings} from './support/settingsScreens';
-
-async function openCalibration(app, options) {
-  await app.launch(options);
-  await openFromSettings(app, 'Calibration');
-}
+import {openCalibration, openFromSettings} from './support/settingsScreens';
 
 test('slider values survive a reload', async ({app, page}) => {
   await openCalibration(app);

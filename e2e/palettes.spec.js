@@ -1,13 +1,8 @@
 import {createUserPalette} from '../dev/seeds/palettes';
 import {expect, test} from './support/fixtures';
-import {openFromSettings} from './support/settingsScreens';
+import {openFromSettings, openPalettes} from './support/settingsScreens';
 
-const STORED = {isUnlocked: true, palettes: [createUserPalette()]};
-
-async function openPalettes(app, stored = STORED) {
-  await app.launch({stored});
-  await openFromSettings(app, 'Palettes');
-}
+const STORED_STATE = {isUnlocked: true, palettes: [createUserPalette()]};
 
 const getFirstHandle = app => app.getControl('slider', 'Colour 1 on the wheel');
 
@@ -58,7 +53,7 @@ test('a new palette survives a reload', async ({app, page}) => {
 });
 
 test('a tap on a handle selects its color', async ({app}) => {
-  await openPalettes(app);
+  await openPalettes(app, STORED_STATE);
   await app.pressButton('Edit Friday Night');
 
   await app.pressControl('slider', 'Colour 3 on the wheel');
@@ -67,7 +62,7 @@ test('a tap on a handle selects its color', async ({app}) => {
 });
 
 test('a tap on the wheel moves the selected stop there', async ({app}) => {
-  await openPalettes(app);
+  await openPalettes(app, STORED_STATE);
   await app.pressButton('Edit Friday Night');
 
   await getFirstHandle(app).locator('..').click();
@@ -76,7 +71,7 @@ test('a tap on the wheel moves the selected stop there', async ({app}) => {
 });
 
 test('discarding a previewed edit restores the lights', async ({app, page}) => {
-  await openPalettes(app);
+  await openPalettes(app, STORED_STATE);
   const getSofaState = () => app.callFake('lights', 'getState', 'sofa');
   const originalState = await getSofaState();
   await app.pressButton('Edit Friday Night');
@@ -93,7 +88,7 @@ test('discarding a previewed edit restores the lights', async ({app, page}) => {
 });
 
 test('a double tap on Discard closes only the editor', async ({app}) => {
-  await openPalettes(app);
+  await openPalettes(app, STORED_STATE);
   await app.pressButton('Edit Friday Night');
   await app.pressButton('Add a colour');
   await app.pressButton('Back');
@@ -105,7 +100,7 @@ test('a double tap on Discard closes only the editor', async ({app}) => {
 });
 
 test('a deleted palette stays deleted after a reload', async ({app, page}) => {
-  await openPalettes(app);
+  await openPalettes(app, STORED_STATE);
   await app.pressControl('radio', 'Friday Night');
 
   await app.pressButton('Delete Friday Night');

@@ -1,14 +1,13 @@
 import {createNumberedLights} from '../../dev/seeds/lights';
 import {expect, test} from '../support/fixtures';
 import {tapAfterFlashes} from '../support/latencyTest';
-import {openFromSettings} from '../support/settingsScreens';
+import {openCalibration} from '../support/settingsScreens';
 
 const scrollToTop = locator =>
   locator.evaluate(element => element.scrollIntoView());
 
 test('Tap to the flash', async ({app}) => {
-  await app.launch();
-  await openFromSettings(app, 'Calibration');
+  await openCalibration(app);
   await app.saveScreenshot('calibration');
 
   await tapAfterFlashes(app, new Array(5).fill(0));
@@ -21,8 +20,7 @@ test('Tap to the flash', async ({app}) => {
 });
 
 test('a measured latency', async ({app}) => {
-  await app.launch();
-  await openFromSettings(app, 'Calibration');
+  await openCalibration(app);
   await tapAfterFlashes(app, new Array(8).fill(60));
   await expect(app.getText(/^Light delay set to/)).toBeVisible();
   await app.saveScreenshot('calibration-test-succeeded');
@@ -30,8 +28,7 @@ test('a measured latency', async ({app}) => {
 
 test('the idle timeout', async ({app, page}) => {
   await page.clock.install();
-  await app.launch();
-  await openFromSettings(app, 'Calibration');
+  await openCalibration(app);
   await app.pressButton('Tap to the flash');
   await page.clock.fastForward('00:31');
   await expect(app.getText(/^No taps for a while/)).toBeVisible();
@@ -39,11 +36,10 @@ test('the idle timeout', async ({app, page}) => {
 });
 
 test('no lights or microphone permission', async ({app}) => {
-  await app.launch({
+  await openCalibration(app, {
     stored: {enabledLights: []},
     fakes: {microphone: {permissionStatus: 'undetermined'}},
   });
-  await openFromSettings(app, 'Calibration');
   await expect(app.getText('Allow the microphone')).toBeVisible();
   await app.saveScreenshot('calibration-no-lights');
 });
@@ -54,11 +50,10 @@ test('50 lights with the microphone denied', async ({app}) => {
     'The tall reading lamp behind the armchair by the bay window';
   lights[1].reachable = false;
   Object.assign(lights[2], {supportsColor: false, supportsBrightness: false});
-  await app.launch({
+  await openCalibration(app, {
     stored: {enabledLights: lights},
     fakes: {lights: {lights}, microphone: {permissionStatus: 'denied'}},
   });
-  await openFromSettings(app, 'Calibration');
   await app.getControl('button', 'Open Settings').scrollIntoViewIfNeeded();
   await app.saveScreenshot('calibration-microphone-denied');
 

@@ -1,11 +1,6 @@
 import {createUserPalette} from '../../dev/seeds/palettes';
 import {expect, test} from '../support/fixtures';
-import {openFromSettings} from '../support/settingsScreens';
-
-async function openPalettes(app, stored) {
-  await app.launch({stored});
-  await openFromSettings(app, 'Palettes');
-}
+import {openPalettes} from '../support/settingsScreens';
 
 test('locked editing', async ({app}) => {
   await openPalettes(app, {});

@@ -3,3 +3,13 @@ export async function openFromSettings(app, title) {
   await app.openTab('Settings');
   await app.pressButton(new RegExp(`^${title}`));
 }
+
+export async function openPalettes(app, stored) {
+  await app.launch({stored});
+  await openFromSettings(app, 'Palettes');
+}
+
+export async function openCalibration(app, launchOptions) {
+  await app.launch(launchOptions);
+  await openFromSettings(app, 'Calibration');
+}

@@ -13,7 +13,7 @@ function appendStop(state, newStop) {
   return {stops: [...state.stops, newStop], selectedIndex: state.stops.length};
 }
 
-function dropSelectedStop(state) {
+function deleteSelectedStop(state) {
   if (state.stops.length <= PALETTE_COLOR_COUNT.min) {
     return state;
   }
@@ -53,6 +53,6 @@ export function useColorStops(initialHexColors) {
       setState(state => updateStopById(state, stopId, changes)),
     addStop: () =>
       setState(state => appendStop(state, createDistinctStop(state.stops))),
-    removeSelectedStop: () => setState(dropSelectedStop),
+    removeSelectedStop: () => setState(deleteSelectedStop),
   };
 }

@@ -9,7 +9,7 @@ import {usePreviewToggle} from './usePreviewToggle';
 
 const PREVIEW = {type: 'latencyTest'};
 const IDLE_TIMEOUT_MS = 30000;
-// A user who watches the lamp taps once more after the last tap is counted.
+// A user who watches the light taps once more after the last tap is counted.
 const RESTART_COOLDOWN_MS = 1500;
 
 /**

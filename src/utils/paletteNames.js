@@ -15,3 +15,10 @@ export function createDuplicateName(name, existingNames) {
   }
   return duplicateName;
 }
+
+/** Returns whether a palette other than `palette` has its name, ignoring case. */
+export const hasNameConflict = (palette, palettes) =>
+  palettes.some(
+    ({id, name}) =>
+      id !== palette.id && name.toLowerCase() === palette.name.toLowerCase(),
+  );

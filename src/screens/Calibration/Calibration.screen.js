@@ -12,6 +12,7 @@ import MicrophoneGainCard from '../../components/feature/calibration/MicrophoneG
 import NoLightsCard from '../../components/feature/home/NoLightsCard';
 import MicrophonePrompt from '../../components/feature/session/MicrophonePrompt';
 import {useBrightnessCapPreview} from '../../hooks/useBrightnessCapPreview';
+import {useScreenContentStyle} from '../../hooks/useScreenContentStyle';
 import {selectEnabledRooms} from '../../stores/selectors/lights';
 import styles from './Calibration.style';
 
@@ -48,6 +49,7 @@ const renderRoomTitle = ({section}) => (
 const renderRoomFooter = () => <View style={styles.roomFooter} />;
 
 const CalibrationScreen = () => {
+  const contentStyle = useScreenContentStyle();
   const sections = useSelector(selectSections);
   const preview = useBrightnessCapPreview();
 
@@ -70,7 +72,7 @@ const CalibrationScreen = () => {
         ListEmptyComponent={NoLightsCard}
         stickySectionHeadersEnabled={false}
         windowSize={RENDER_WINDOW_SIZE}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={contentStyle}
       />
     </Screen>
   );

@@ -1,6 +1,6 @@
 import {useEffect, useState} from 'react';
 import {useForm} from 'react-hook-form';
-import {useDispatch} from 'react-redux';
+import {useDispatch, useSelector} from 'react-redux';
 import Button from '../../components/common/Button';
 import Card from '../../components/common/Card';
 import Screen from '../../components/common/Screen';
@@ -12,11 +12,15 @@ import ColorWheel from '../../components/feature/palette/ColorWheel';
 import PalettePreviewRow from '../../components/feature/palette/PalettePreviewRow';
 import {PALETTE_NAME_LENGTH} from '../../constants/limits';
 import {useColorStops} from '../../hooks/useColorStops';
+import {selectPalettes} from '../../stores/selectors/palettes';
 import {savePalette} from '../../stores/slices/palettes';
 import {isShallowEqual} from '../../utils/equality';
 import {createId} from '../../utils/ids';
+import {hasNameConflict} from '../../utils/paletteNames';
 import {normalizeText} from '../../utils/text';
 import {showToast} from '../../utils/toast';
+
+const NAME_CONFLICT_ERROR = {message: 'Another palette has that name'};
 
 /**
  * `route.params.draft` has the initial `name` and `colors`, and the `id` and
@@ -25,11 +29,13 @@ import {showToast} from '../../utils/toast';
 const PaletteEditorScreen = ({navigation, route}) => {
   const {draft} = route.params;
   const dispatch = useDispatch();
+  const palettes = useSelector(selectPalettes);
   // Fixed at mount, so that a second press of Save cannot add a second palette.
   const [paletteId] = useState(() => draft.id ?? createId());
   const {
     control,
     handleSubmit,
+    setError,
     formState: {isDirty, isSubmitSuccessful},
   } = useForm({defaultValues: {name: draft.name}});
   const {
@@ -52,15 +58,18 @@ const PaletteEditorScreen = ({navigation, route}) => {
   }, [isSubmitSuccessful, navigation]);
 
   const saveDraft = ({name}) => {
-    dispatch(
-      savePalette({
-        id: paletteId,
-        name: normalizeText(name),
-        colors,
-        builtIn: false,
-        createdAt: draft.createdAt ?? Date.now(),
-      }),
-    );
+    const palette = {
+      id: paletteId,
+      name: normalizeText(name),
+      colors,
+      builtIn: false,
+      createdAt: draft.createdAt ?? Date.now(),
+    };
+    if (hasNameConflict(palette, palettes)) {
+      setError('name', NAME_CONFLICT_ERROR, {shouldFocus: true});
+      return;
+    }
+    dispatch(savePalette(palette));
   };
 
   return (

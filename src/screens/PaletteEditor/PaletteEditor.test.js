@@ -9,6 +9,7 @@ import {
   advanceTime,
   applyEvent,
   dragSlider,
+  performAccessibilityAction,
   pressButton,
   pressControl,
   setSlider,
@@ -56,6 +57,7 @@ describe('saving', () => {
 
   test.each([
     ['   ', 'Give your palette a name'],
+    ['ember', 'Another palette has that name'],
     ['a'.repeat(31), 'Keep it to 30 characters or fewer'],
   ])('rejects the name %p', async (text, expectedMessage) => {
     const {storage} = await openEditor();
@@ -94,12 +96,9 @@ describe('saving', () => {
 
 describe('colors', () => {
   const fireHandleAction = actionName =>
-    applyEvent(() =>
-      fireEvent(
-        screen.getByLabelText('Colour 1 on the wheel'),
-        'accessibilityAction',
-        {nativeEvent: {actionName}},
-      ),
+    performAccessibilityAction(
+      screen.getByLabelText('Colour 1 on the wheel'),
+      actionName,
     );
 
   test.each([
@@ -170,7 +169,7 @@ describe('leaving', () => {
     );
   });
 
-  test('drops the draft on Discard', async () => {
+  test('stores nothing on Discard', async () => {
     const {storage} = await openEditor();
     await pressButton('Add a colour');
 

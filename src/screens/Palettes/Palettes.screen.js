@@ -3,23 +3,23 @@ import {SectionList, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import AppText from '../../components/common/AppText';
 import Card from '../../components/common/Card';
-import Chip from '../../components/common/Chip';
-import ConfirmSheet from '../../components/common/ConfirmSheet';
 import ListRow from '../../components/common/ListRow';
 import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
 import SectionHeader from '../../components/common/SectionHeader';
+import CreateButton from '../../components/feature/form/CreateButton';
+import DeletePaletteSheet from '../../components/feature/palette/DeletePaletteSheet';
 import PaletteCard from '../../components/feature/palette/PaletteCard';
 import {
   BRAND_PALETTE_COLORS,
   BUILT_IN_PALETTES,
 } from '../../constants/palettes';
+import {useScreenContentStyle} from '../../hooks/useScreenContentStyle';
 import {useUnlockGate} from '../../hooks/useUnlockGate';
 import {ROUTES} from '../../navigator/config/routes';
 import {selectIsPaletteEditingLocked} from '../../stores/selectors/freeTier';
 import {selectBeatMode} from '../../stores/selectors/modes';
 import {selectUserPalettes} from '../../stores/selectors/palettes';
-import {deletePalette} from '../../stores/slices/palettes';
 import {setModePalette} from '../../stores/thunks/modes';
 import {createDuplicateName} from '../../utils/paletteNames';
 import styles from './Palettes.style';
@@ -40,7 +40,7 @@ const renderSectionHeader = ({section}) => (
 );
 
 const EmptyPalettesCard = ({isLocked, onPress}) => (
-  <Card style={styles.block}>
+  <Card style={styles.listItem}>
     <ListRow
       icon={isLocked ? 'lock' : 'palette'}
       title="Make your own palette"
@@ -50,24 +50,9 @@ const EmptyPalettesCard = ({isLocked, onPress}) => (
   </Card>
 );
 
-const DeletePaletteSheet = ({palette, onClose}) => {
-  const dispatch = useDispatch();
-  return (
-    <ConfirmSheet
-      title="Delete this palette?"
-      description={`Anything that uses “${palette.name}” goes back to its usual colours.`}
-      confirmLabel="Delete"
-      onConfirm={() => {
-        dispatch(deletePalette(palette.id));
-        onClose();
-      }}
-      onClose={onClose}
-    />
-  );
-};
-
 const PalettesScreen = ({navigation}) => {
   const dispatch = useDispatch();
+  const contentStyle = useScreenContentStyle();
   const runWhenUnlocked = useUnlockGate();
   const isLocked = useSelector(selectIsPaletteEditingLocked);
   const beatMode = useSelector(selectBeatMode);
@@ -82,8 +67,10 @@ const PalettesScreen = ({navigation}) => {
   }, [newestPaletteId]);
 
   const openEditor = draft =>
-    runWhenUnlocked(isLocked, () =>
-      navigation.navigate(ROUTES.paletteEditor, {draft}),
+    runWhenUnlocked(
+      isLocked,
+      () => navigation.navigate(ROUTES.paletteEditor, {draft}),
+      'Editing comes with the unlock.',
     );
   const openNewPalette = () => openEditor(NEW_PALETTE_DRAFT);
   const openDuplicate = ({name, colors}) => {
@@ -104,7 +91,7 @@ const PalettesScreen = ({navigation}) => {
   );
 
   const newButton = (
-    <Chip
+    <CreateButton
       icon={isLocked ? 'lock' : 'plus'}
       label="New"
       aria-label={isLocked ? 'New palette, locked' : 'New palette'}
@@ -132,13 +119,13 @@ const PalettesScreen = ({navigation}) => {
           )
         }
         ListHeaderComponent={
-          <AppText style={styles.block}>
+          <AppText style={styles.listItem}>
             Tap a palette to use it for Beat Sync.
           </AppText>
         }
         stickySectionHeadersEnabled={false}
         initialNumToRender={12}
-        contentContainerStyle={styles.content}
+        contentContainerStyle={contentStyle}
       />
       {paletteToDelete && (
         <DeletePaletteSheet

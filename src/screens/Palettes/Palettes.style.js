@@ -1,8 +1,7 @@
 import {StyleSheet} from 'react-native';
-import {SCREEN_CONTENT, SPACING} from '../../constants/theme';
+import {SPACING} from '../../constants/theme';
 
 export default StyleSheet.create({
-  content: SCREEN_CONTENT,
-  block: {marginBottom: SPACING.gap},
+  listItem: {marginBottom: SPACING.gap},
   sectionHeader: {paddingBottom: 14},
 });

@@ -26,9 +26,7 @@ const BrightnessCapRow = ({preview, ...light}) => {
   if (!light.supportsBrightness) {
     return (
       <View accessible style={styles.switchOnlyRow}>
-        <AppText variant="row" numberOfLines={2}>
-          {light.name}
-        </AppText>
+        <AppText variant="row">{light.name}</AppText>
         <AppText variant="caption">
           On or off only, so it can't be dimmed
         </AppText>

@@ -8,7 +8,7 @@ import AppText from '../../../common/AppText';
 import Card from '../../../common/Card';
 import RowGroup from '../../../common/RowGroup';
 import SliderRow from '../../../common/SliderRow';
-import ChooseLightsRow from '../ChooseLightsRow';
+import ChooseLightsRow from '../../form/ChooseLightsRow';
 import LatencyTestStatus from '../LatencyTestStatus';
 import TapPad from '../TapPad';
 import styles from './style';

@@ -1,42 +1,45 @@
 import {useEffect} from 'react';
-import {AccessibilityInfo, PixelRatio, View} from 'react-native';
+import {AccessibilityInfo, View} from 'react-native';
+import {useIsLargeText} from '../../../../hooks/useIsLargeText';
 import {REQUIRED_TAP_COUNT} from '../../../../utils/latencyEstimate';
 import AppText from '../../../common/AppText';
 import Button from '../../../common/Button';
 import Icon from '../../../common/Icon';
 import styles from './style';
 
-// Above this scale the count and Cancel need the dots' width.
-const MAX_FONT_SCALE_WITH_DOTS = 1.2;
-
-const TapProgress = ({tapCount, onCancel}) => (
-  <View style={styles.row}>
-    <AppText
-      variant="caption"
-      aria-label={`${tapCount} of ${REQUIRED_TAP_COUNT} taps`}
-      style={styles.count}>
-      {tapCount} of {REQUIRED_TAP_COUNT}
-    </AppText>
-    {PixelRatio.getFontScale() <= MAX_FONT_SCALE_WITH_DOTS && (
-      <View style={styles.dots}>
-        {Array.from({length: REQUIRED_TAP_COUNT}, (_value, index) => (
-          <View
-            key={index}
-            style={[styles.dot, index < tapCount && styles.filledDot]}
-          />
-        ))}
-      </View>
-    )}
-    <Button
-      variant="link"
-      label="Cancel"
-      onPress={onCancel}
-      style={styles.cancelButton}
-    />
+const TapDots = ({tapCount}) => (
+  <View style={styles.dots}>
+    {Array.from({length: REQUIRED_TAP_COUNT}, (_value, index) => (
+      <View
+        key={index}
+        style={[styles.dot, index < tapCount && styles.filledDot]}
+      />
+    ))}
   </View>
 );
 
-const Outcome = ({isSuccess, message}) => {
+const TapProgress = ({tapCount, onCancel}) => {
+  const isLargeText = useIsLargeText();
+  return (
+    <View style={styles.row}>
+      <AppText
+        variant="caption"
+        aria-label={`${tapCount} of ${REQUIRED_TAP_COUNT} taps`}
+        style={styles.count}>
+        {tapCount} of {REQUIRED_TAP_COUNT}
+      </AppText>
+      {!isLargeText && <TapDots tapCount={tapCount} />}
+      <Button
+        variant="link"
+        label="Cancel"
+        onPress={onCancel}
+        style={styles.cancelButton}
+      />
+    </View>
+  );
+};
+
+const Outcome = ({isSuccess, message, hint}) => {
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
@@ -48,9 +51,10 @@ const Outcome = ({isSuccess, message}) => {
         color={isSuccess ? 'success' : 'warning'}
         size={18}
       />
-      <AppText variant="label" style={styles.message}>
-        {message}
-      </AppText>
+      <View accessible style={styles.message}>
+        <AppText variant="label">{message}</AppText>
+        {hint && <AppText variant="caption">{hint}</AppText>}
+      </View>
     </View>
   );
 };
@@ -65,9 +69,19 @@ const LatencyTestStatus = ({status, tapCount, latencyMs, onCancel}) => {
         <Outcome isSuccess message={`Light delay set to ${latencyMs} ms`} />
       );
     case 'scattered':
-      return <Outcome message="Let's try that again" />;
+      return (
+        <Outcome
+          message="Let's try that again"
+          hint="Keep to a steady rhythm."
+        />
+      );
     case 'timedOut':
-      return <Outcome message="No taps for a while, so we stopped" />;
+      return (
+        <Outcome
+          message="No taps for a while"
+          hint="Tap once to start again."
+        />
+      );
     default:
       return (
         <View style={styles.row}>

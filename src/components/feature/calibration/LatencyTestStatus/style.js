@@ -3,7 +3,7 @@ import {COLORS, RADII, SIZES, SPACING} from '../../../../constants/theme';
 
 export default StyleSheet.create({
   row: {
-    minHeight: SIZES.touchTarget,
+    minHeight: SIZES.touchTarget + SPACING.small,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -12,9 +12,9 @@ export default StyleSheet.create({
     marginBottom: SPACING.tiny,
     paddingHorizontal: SPACING.margin,
   },
-  message: {flexShrink: 1},
+  message: {flexShrink: 1, paddingVertical: SPACING.tiny},
   count: {flex: 1, fontVariant: ['tabular-nums']},
-  cancelButton: {flex: 1, minWidth: 'auto', justifyContent: 'flex-end'},
+  cancelButton: {flex: 1, justifyContent: 'flex-end'},
   dots: {flexDirection: 'row', gap: 7},
   dot: {
     width: 8,

@@ -10,10 +10,11 @@ import styles from './style';
 
 const RING_OPACITY = 0.2;
 const HIDDEN_RING_SCALE = 0.88;
+const MAX_LABEL_SCALE = 1.4;
 
 /**
  * The latency test's button. It never pulses, or the user would follow the
- * screen instead of the lamp. `onTap` receives the time of the touch down, but
+ * screen instead of the light. `onTap` receives the time of the touch down, but
  * only at release, so that a scroll that starts here is not a tap.
  */
 const TapPad = ({label, isRunning, onTap}) => {
@@ -54,7 +55,7 @@ const TapPad = ({label, isRunning, onTap}) => {
           variant="row"
           color="black"
           isCentered
-          maxFontSizeMultiplier={1.4}>
+          maxFontSizeMultiplier={MAX_LABEL_SCALE}>
           {label}
         </AppText>
       </Touchable>

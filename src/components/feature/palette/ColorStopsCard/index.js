@@ -9,6 +9,7 @@ import Touchable from '../../../common/Touchable';
 import styles from './style';
 
 const BRIGHTNESS_RANGE = {min: 10, max: 100};
+const BRIGHTNESS_STEP = 5;
 
 /** Selects, adds and removes color `stops`, and sets the selected one's brightness. */
 const ColorStopsCard = ({
@@ -36,8 +37,8 @@ const ColorStopsCard = ({
 
   return (
     <Card>
-      <View style={styles.header}>
-        <AppText variant="row" aria-live="polite" style={styles.count}>
+      <View aria-live="polite" style={styles.header}>
+        <AppText variant="row" style={styles.count}>
           {stops.length} of {PALETTE_COLOR_COUNT.max} colours
         </AppText>
         <Button
@@ -64,6 +65,7 @@ const ColorStopsCard = ({
       <SliderRow
         label="Brightness"
         range={BRIGHTNESS_RANGE}
+        step={BRIGHTNESS_STEP}
         value={selectedStop.brightness}
         formatValue={brightness => `${brightness}%`}
         onDrag={setBrightness}

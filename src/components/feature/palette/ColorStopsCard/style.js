@@ -10,7 +10,7 @@ export default StyleSheet.create({
     gap: SPACING.gap,
     paddingHorizontal: SPACING.margin,
   },
-  count: {flex: 1},
+  count: {flex: 1, paddingVertical: SPACING.gap},
   // Six swatches are 44 points each on a 320-point screen.
   swatches: {
     flexDirection: 'row',

@@ -1,4 +1,5 @@
 import {View} from 'react-native';
+import {useIsLargeText} from '../../../../hooks/useIsLargeText';
 import AppText from '../../../common/AppText';
 import Icon from '../../../common/Icon';
 import IconBadge from '../../../common/IconBadge';
@@ -32,59 +33,73 @@ const PaletteCard = ({
   onEdit,
   onDuplicate,
   onDelete,
-}) => (
-  <View style={styles.container}>
-    <Touchable
-      role="radio"
-      aria-label={palette.name}
-      aria-checked={isSelected}
-      onPress={onSelect}
-      style={[styles.card, isSelected && styles.selected]}>
-      <AppText
-        variant="row"
-        style={palette.builtIn ? styles.builtInName : styles.userName}>
-        {palette.name}
-      </AppText>
-      <View style={styles.stripRow}>
-        <PaletteStrip
-          colors={palette.colors}
-          height={26}
-          style={styles.strip}
+}) => {
+  const isLargeText = useIsLargeText();
+  const hasActionsBelow = isLargeText && !palette.builtIn;
+  const nameStyle = palette.builtIn
+    ? styles.builtInName
+    : styles.userPaletteName;
+
+  return (
+    <View style={styles.container}>
+      <Touchable
+        role="radio"
+        aria-label={palette.name}
+        aria-checked={isSelected}
+        onPress={onSelect}
+        style={[
+          styles.card,
+          isSelected && styles.selected,
+          hasActionsBelow && styles.cardAboveActions,
+        ]}>
+        <AppText variant="row" style={!hasActionsBelow && nameStyle}>
+          {palette.name}
+        </AppText>
+        <View style={styles.stripRow}>
+          <PaletteStrip
+            colors={palette.colors}
+            height={26}
+            style={styles.strip}
+          />
+          {isSelected && (
+            <View style={styles.selectionLabel}>
+              <AppText variant="label" color="iconTint">
+                In use
+              </AppText>
+              <IconBadge icon="check-bold" size={22} isHighlighted />
+            </View>
+          )}
+        </View>
+      </Touchable>
+      <View
+        style={[
+          styles.actions,
+          hasActionsBelow ? styles.bottomActions : styles.topActions,
+        ]}>
+        {!palette.builtIn && (
+          <ActionButton
+            icon="pencil"
+            label={`Edit ${palette.name}`}
+            isLocked={isEditingLocked}
+            onPress={onEdit}
+          />
+        )}
+        <ActionButton
+          icon="content-copy"
+          label={`Duplicate ${palette.name}`}
+          isLocked={isEditingLocked}
+          onPress={onDuplicate}
         />
-        {isSelected && (
-          <View style={styles.selectionLabel}>
-            <AppText variant="label" color="iconTint">
-              In use
-            </AppText>
-            <IconBadge icon="check-bold" size={22} isHighlighted />
-          </View>
+        {!palette.builtIn && (
+          <ActionButton
+            icon="delete-outline"
+            label={`Delete ${palette.name}`}
+            onPress={onDelete}
+          />
         )}
       </View>
-    </Touchable>
-    <View style={styles.actions}>
-      {!palette.builtIn && (
-        <ActionButton
-          icon="pencil"
-          label={`Edit ${palette.name}`}
-          isLocked={isEditingLocked}
-          onPress={onEdit}
-        />
-      )}
-      <ActionButton
-        icon="content-copy"
-        label={`Duplicate ${palette.name}`}
-        isLocked={isEditingLocked}
-        onPress={onDuplicate}
-      />
-      {!palette.builtIn && (
-        <ActionButton
-          icon="delete-outline"
-          label={`Delete ${palette.name}`}
-          onPress={onDelete}
-        />
-      )}
     </View>
-  </View>
-);
+  );
+};
 
 export default PaletteCard;

@@ -17,13 +17,16 @@ export default StyleSheet.create({
     borderRadius: RADII.card,
   },
   selected: SURFACES.selected,
+  cardAboveActions: {paddingBottom: SIZES.touchTarget + SPACING.tiny},
   // The margins leave room for one and for three action buttons.
   builtInName: {marginRight: SIZES.touchTarget - SPACING.gap},
-  userName: {marginRight: 3 * SIZES.touchTarget - SPACING.gap},
+  userPaletteName: {marginRight: 3 * SIZES.touchTarget - SPACING.gap},
   stripRow: {flexDirection: 'row', alignItems: 'center', gap: SPACING.gap},
   strip: {flex: 1},
   selectionLabel: {flexDirection: 'row', alignItems: 'center', gap: 6},
-  actions: {position: 'absolute', top: 3, right: 5, flexDirection: 'row'},
+  actions: {position: 'absolute', right: 5, flexDirection: 'row'},
+  topActions: {top: 3},
+  bottomActions: {bottom: 3},
   actionButton: {
     width: SIZES.touchTarget,
     height: SIZES.touchTarget,

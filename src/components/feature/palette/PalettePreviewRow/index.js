@@ -4,7 +4,7 @@ import {usePreviewToggle} from '../../../../hooks/usePreviewToggle';
 import {selectEnabledLights} from '../../../../stores/selectors/lights';
 import {listPreviewColors} from '../../../../utils/colorStops';
 import SwitchRow from '../../../common/SwitchRow';
-import ChooseLightsRow from '../../calibration/ChooseLightsRow';
+import ChooseLightsRow from '../../form/ChooseLightsRow';
 
 const TITLE = 'Preview on my lights';
 
