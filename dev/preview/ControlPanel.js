@@ -2,6 +2,7 @@ import {BILLING_OUTCOMES} from '../billing.fake';
 import {AI_AVAILABILITIES, AI_REPLY_MODES} from '../sceneai.fake';
 import {serializeSlice} from '../seeds/storedItems';
 import AudioSourceControl from './AudioSourceControl';
+import {loadFakeOptions} from './fakeOptions';
 import {CheckboxControl, SelectControl} from './PanelControls';
 
 const ENTITLEMENT_KEY = 'persist:entitlement';
@@ -30,18 +31,28 @@ const ControlPanel = ({services}) => {
     network,
     sceneAi,
   } = services;
+  const initialOptions = loadFakeOptions();
 
   const setHomeAccess = status => {
     lights.setAccessRequestResult(status);
     lights.setAccessStatus(status);
   };
 
-  // On a phone this permission changes in Settings, with the app in the background.
-  const setMicrophoneAccess = status => {
+  // On a phone these change in Settings, and the app reads them on its return.
+  const simulateReturnFromSettings = () => {
     appLifecycle.setState('background');
+    appLifecycle.setState('active');
+  };
+
+  const setMicrophoneAccess = status => {
     microphone.setPermissionRequestResult(status);
     microphone.setPermissionStatus(status);
-    appLifecycle.setState('active');
+    simulateReturnFromSettings();
+  };
+
+  const setAiAvailability = availability => {
+    sceneAi.setAvailability(availability);
+    simulateReturnFromSettings();
   };
 
   const setIsInBackground = isInBackground => {
@@ -61,17 +72,19 @@ const ControlPanel = ({services}) => {
         <SelectControl
           label="Home permission"
           options={['granted', 'denied', 'unavailable']}
+          defaultValue={initialOptions.lights.accessStatus}
           onSelect={setHomeAccess}
         />
         <SelectControl
           label="Microphone permission"
           options={['granted', 'denied']}
+          defaultValue={initialOptions.microphone.permissionStatus}
           onSelect={setMicrophoneAccess}
         />
         <SelectControl
           label="AI availability"
           options={AI_AVAILABILITIES}
-          onSelect={sceneAi.setAvailability}
+          onSelect={setAiAvailability}
         />
         <SelectControl
           label="AI reply"
