@@ -1,6 +1,7 @@
 import {createFakeAppLifecycle} from './applifecycle.fake';
 import {createFakeAudioSession} from './audiosession.fake';
 import {createFakeBilling} from './billing.fake';
+import {createFakeClock} from './clock.fake';
 import {createFakeDeepLinks} from './deeplinks.fake';
 import {createFakeEntitlementApi} from './entitlementapi.fake';
 import {createFakeKeepAwake} from './keepawake.fake';
@@ -21,6 +22,7 @@ export function createFakeServices(options = {}) {
     appLifecycle: createFakeAppLifecycle(options.appLifecycle),
     audioSession: createFakeAudioSession(options.audioSession),
     billing: createFakeBilling(options.billing),
+    clock: createFakeClock(options.clock),
     deepLinks: createFakeDeepLinks(options.deepLinks),
     entitlementApi: createFakeEntitlementApi(options.entitlementApi),
     keepAwake: createFakeKeepAwake(),

@@ -21,7 +21,7 @@ test('turns the lights off after a custom timer', async ({app, page}) => {
     .poll(() => app.callFake('lights', 'getState', 'sofa'))
     .toMatchObject({on: false});
   await app.pressButton('Wake the screen');
-  await expect(app.getControl('button', 'Start')).toBeVisible();
+  await expect(app.getText('Ready when the music is')).toBeVisible();
 });
 
 test('cancels a timer that was set before the session', async ({app}) => {

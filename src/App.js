@@ -13,6 +13,8 @@ import {RuntimeContext} from './context/RuntimeContext';
 import {useRuntimeLifecycle} from './hooks/useRuntimeLifecycle';
 import LaunchGate from './navigator/LaunchGate';
 import CrashScreen from './screens/Crash/Crash.screen';
+import {selectPendingUrl} from './stores/selectors/device';
+import {createId} from './utils/ids';
 
 // Screens read connectivity from the store, so queries never pause themselves.
 const QUERY_OPTIONS = {networkMode: 'always', retry: false};
@@ -21,15 +23,22 @@ const createQueryClient = () =>
     defaultOptions: {queries: QUERY_OPTIONS, mutations: QUERY_OPTIONS},
   });
 
-const AppInstance = ({services, isRestart, onRestart}) => {
-  const runtime = useRuntimeLifecycle(services, {isRestart});
+const AppInstance = ({services, restart, onRestart}) => {
+  const runtime = useRuntimeLifecycle(services, restart);
   const [queryClient] = useState(createQueryClient);
+
+  const restartAfterStorageError = () =>
+    onRestart(selectPendingUrl(runtime.store.getState()));
+  // Replaying a link could repeat the crash.
+  const restartAfterCrash = () => onRestart(null);
+
   return (
     <RuntimeContext value={runtime}>
       <StoreProvider store={runtime.store}>
         <QueryClientProvider client={queryClient}>
-          <CrashBoundary fallback={<CrashScreen onRestart={onRestart} />}>
-            <LaunchGate onRestart={onRestart} />
+          <CrashBoundary
+            fallback={<CrashScreen onRestart={restartAfterCrash} />}>
+            <LaunchGate onRestart={restartAfterStorageError} />
           </CrashBoundary>
           <ToastHost />
         </QueryClientProvider>
@@ -40,16 +49,16 @@ const AppInstance = ({services, isRestart, onRestart}) => {
 
 /** The root component. The entry point supplies `services`, real or fake. */
 const App = ({services}) => {
-  const [restartCount, setRestartCount] = useState(0);
+  const [restart, setRestart] = useState(null);
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar barStyle="light-content" />
         <AppInstance
-          key={restartCount}
-          isRestart={restartCount > 0}
+          key={restart?.id}
+          restart={restart}
           services={services}
-          onRestart={() => setRestartCount(restartCount + 1)}
+          onRestart={pendingUrl => setRestart({id: createId(), pendingUrl})}
         />
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -28,8 +28,6 @@ export async function renderBeatSyncWithMusic(options) {
   return services;
 }
 
-export const queryButton = name => screen.queryByRole('button', {name});
-
 /** Advances `durationMs` and returns the animated style of `testID` at each step. */
 export async function sampleAnimatedStyle(testID, durationMs) {
   const [element] = screen.getAllByTestId(testID, {

@@ -1,4 +1,11 @@
-import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import Slider from '@react-native-community/slider';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  within,
+} from '@testing-library/react-native';
 import {View} from 'react-native';
 import App from '../../src/App';
 import {createFakeServices} from '../createFakeServices';
@@ -6,6 +13,11 @@ import {createStoredItems} from '../seeds/storedItems';
 
 // Long enough for storage writes, a navigation and a sheet's first frame.
 const UPDATE_DURATION_MS = 100;
+const FRAME_INTERVAL_MS = 16;
+
+// On import, Worklets installs a version that runs 1,000 frames per simulated second.
+globalThis.requestAnimationFrame = callback =>
+  setTimeout(() => callback(performance.now()), FRAME_INTERVAL_MS);
 
 export const advanceTime = (durationMs = UPDATE_DURATION_MS) =>
   act(() => jest.advanceTimersByTimeAsync(durationMs));
@@ -46,6 +58,8 @@ export function relaunchApp(services) {
   return launchApp(services);
 }
 
+export const queryButton = name => screen.queryByRole('button', {name});
+
 export const pressControl = (role, name) =>
   applyEvent(() => fireEvent.press(screen.getByRole(role, {name})));
 
@@ -56,8 +70,15 @@ export const openTab = name => pressControl('tab', name);
 export const typeText = (label, text) =>
   applyEvent(() => fireEvent.changeText(screen.getByLabelText(label), text));
 
-const fireSliderEvent = (label, eventName, value) =>
-  applyEvent(() => fireEvent(screen.getByLabelText(label), eventName, value));
+export const performAccessibilityAction = (element, actionName) =>
+  applyEvent(() =>
+    fireEvent(element, 'accessibilityAction', {nativeEvent: {actionName}}),
+  );
+
+function fireSliderEvent(label, eventName, value) {
+  const slider = within(screen.getByLabelText(label)).UNSAFE_getByType(Slider);
+  return applyEvent(() => fireEvent(slider, eventName, value));
+}
 
 /** Drags the slider named `label` through `values` without releasing it. */
 export async function dragSlider(label, values) {

@@ -1,5 +1,6 @@
 import {FAKE_OPTIONS_KEY} from '../../dev/preview/fakeOptions';
 import {createStoredItems} from '../../dev/seeds/storedItems';
+import {DOUBLE_TAP_INTERVAL_MS} from '../../src/components/common/Touchable/doubleTap';
 
 const TRANSITION_DURATION_MS = 700;
 const SLIDER_THUMB_RADIUS = 10;
@@ -29,6 +30,15 @@ function seedLocalStorage(items) {
 /** Operates the preview as a user does. */
 export function createAppDriver(page) {
   const getControl = (role, name) => page.getByRole(role, {name, exact: true});
+  let pressedAt = 0;
+
+  // Two quick presses at one position would count as a double tap.
+  async function pressControl(role, name) {
+    const delayMs = pressedAt + DOUBLE_TAP_INTERVAL_MS - Date.now();
+    await page.waitForTimeout(Math.max(0, delayMs));
+    await getControl(role, name).click();
+    pressedAt = Date.now();
+  }
 
   return {
     /** Takes the options of `renderApp`, and `rawItems` to store as they are. */
@@ -43,8 +53,8 @@ export function createAppDriver(page) {
     getControl,
     getText: text =>
       page.getByText(text, {exact: true}).filter({visible: true}),
-    pressControl: (role, name) => getControl(role, name).click(),
-    pressButton: name => getControl('button', name).click(),
+    pressControl,
+    pressButton: name => pressControl('button', name),
     openTab: name => getControl('tab', name).click(),
 
     /** Drags a slider to `fraction` (0-1) of its track. */

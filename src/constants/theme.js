@@ -39,6 +39,7 @@ export const GRADIENTS = {
   button: ['#FD8033', '#FE9A5C'],
   header: ['#0B0B0C', '#3A1119', '#A83A3A', '#FD753F'],
   cord: ['#FFFFFF00', '#FFFFFF59'],
+  statusBarScrim: ['#0B0B0CB8', '#0B0B0C00'],
   fadeToBackground: ['#0B0B0C00', '#0B0B0C99', '#0B0B0C'],
 };
 
@@ -49,6 +50,10 @@ export const FONTS = {
   semiBold: 'Inter-SemiBold',
   bold: 'Inter-Bold',
 };
+
+export const MAX_TEXT_SCALE = 2;
+// Above this, the label of a button or chip wraps on a 320-point screen.
+export const MAX_CONTROL_TEXT_SCALE = 1.6;
 
 export const SPACING = {tiny: 4, small: 8, gap: 12, margin: 16, large: 24};
 

@@ -1,22 +1,22 @@
 import {screen} from '@testing-library/react-native';
 import {createSavedScene} from '../../dev/seeds/scenes';
 import {
+  advanceTime,
   applyEvent,
   pressButton,
   pressControl,
+  queryButton,
   renderApp,
 } from '../../dev/testing/renderApp';
 
 const launchWithUrl = (initialUrl, {stored, fakes} = {}) =>
   renderApp({stored, fakes: {...fakes, deepLinks: {initialUrl}}});
 
-const queryStopButton = () => screen.queryByRole('button', {name: 'Stop'});
-
 test('acceptance check 11: the Storm shortcut opens Live Show with Storm', async () => {
   await launchWithUrl('emberbeat://start/storm', {stored: {isUnlocked: true}});
 
   expect(screen.getByRole('heading', {name: 'Storm'})).toBeVisible();
-  expect(queryStopButton()).toBeVisible();
+  expect(queryButton('Stop')).toBeVisible();
 });
 
 test('starts a saved scene', async () => {
@@ -70,7 +70,7 @@ test('starts from the Light Picker when no light was selected', async () => {
   await pressControl('checkbox', /Sofa/);
   await pressButton('Start Campfire');
 
-  expect(queryStopButton()).toBeVisible();
+  expect(queryButton('Stop')).toBeVisible();
 });
 
 test('explains on Home that Beat Sync needs the microphone', async () => {
@@ -85,11 +85,21 @@ test('waits for the active app state', async () => {
   const {appLifecycle} = await launchWithUrl('emberbeat://start/campfire', {
     fakes: {appLifecycle: {state: 'inactive'}},
   });
-  expect(queryStopButton()).toBeNull();
+  expect(queryButton('Stop')).toBeNull();
 
   await applyEvent(() => appLifecycle.setState('active'));
 
-  expect(queryStopButton()).toBeVisible();
+  expect(queryButton('Stop')).toBeVisible();
+});
+
+test('waits for the store to load', async () => {
+  const {deepLinks} = await renderApp({fakes: {storage: {readDelayMs: 1000}}});
+  await applyEvent(() => deepLinks.openUrl('emberbeat://start/campfire'));
+
+  await advanceTime(1000);
+  await advanceTime();
+
+  expect(queryButton('Stop')).toBeVisible();
 });
 
 test('waits for onboarding', async () => {
@@ -102,5 +112,5 @@ test('waits for onboarding', async () => {
 
   await pressButton('Use 5 lights');
 
-  expect(queryStopButton()).toBeVisible();
+  expect(queryButton('Stop')).toBeVisible();
 });

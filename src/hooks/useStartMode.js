@@ -8,7 +8,7 @@ import {selectModeById} from '../stores/selectors/modes';
 import {startSession} from '../stores/thunks/session';
 import {requestMicrophoneAccess} from '../stores/thunks/permissions';
 import {showToast} from '../utils/toast';
-import {useUnlockGate} from './useUnlockGate';
+import {getModeUnlockReason, useUnlockGate} from './useUnlockGate';
 
 /**
  * Returns `startMode(modeId)`, the one entry point for screens and deep links.
@@ -37,7 +37,7 @@ export function useStartMode() {
         selectMicrophoneStatus(getState()) !== 'granted'
       ) {
         openHome(navigation);
-        showToast('Beat Sync needs the microphone to hear your music.');
+        showToast("Couldn't start Beat Sync without the microphone.");
         return;
       }
       dispatch(startSession(mode.id));
@@ -54,7 +54,11 @@ export function useStartMode() {
         showToast("Couldn't find that scene. It may have been deleted.");
         return;
       }
-      runWhenUnlocked(mode.locked, () => startUnlockedMode(mode));
+      runWhenUnlocked(
+        mode.locked,
+        () => startUnlockedMode(mode),
+        getModeUnlockReason(mode),
+      );
     },
     [getState, navigation, runWhenUnlocked, startUnlockedMode],
   );

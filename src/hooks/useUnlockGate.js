@@ -3,22 +3,26 @@ import {useCallback, useContext, useEffect} from 'react';
 import {UnlockContext} from '../context/UnlockContext';
 import {ROUTES} from '../navigator/config/routes';
 
+export const getModeUnlockReason = mode =>
+  `${mode.name} comes with the unlock.`;
+
 /**
- * Returns `runWhenUnlocked(isLocked, action)`, which runs `action` now or, when
- * `isLocked`, opens Unlock and runs it after a purchase.
+ * Returns `runWhenUnlocked(isLocked, action, reason)`, which runs `action` now
+ * or, when `isLocked`, opens Unlock and runs it after a purchase. Unlock shows
+ * the optional sentence `reason`.
  */
 export function useUnlockGate() {
   const navigation = useNavigation();
   const pendingActionRef = useContext(UnlockContext);
 
   return useCallback(
-    (isLocked, action) => {
+    (isLocked, action, reason) => {
       if (!isLocked) {
         action();
         return;
       }
       pendingActionRef.current = action;
-      navigation.navigate(ROUTES.unlock);
+      navigation.navigate(ROUTES.unlock, {reason});
     },
     [navigation, pendingActionRef],
   );

@@ -1,8 +1,8 @@
-import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
 import {DarkTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useRef} from 'react';
 import {useSelector} from 'react-redux';
+import SheetHost from '../components/common/SheetHost';
 import {COLORS} from '../constants/theme';
 import {UnlockContext} from '../context/UnlockContext';
 import {useHideSplashScreen} from '../hooks/useHideSplashScreen';
@@ -81,7 +81,7 @@ const RootNavigator = () => {
   return (
     <NavigationContainer theme={NAVIGATION_THEME}>
       <UnlockContext value={pendingUnlockActionRef}>
-        <BottomSheetModalProvider>
+        <SheetHost>
           <Stack.Navigator
             screenOptions={{
               headerShown: false,
@@ -89,7 +89,7 @@ const RootNavigator = () => {
             }}>
             {availableScreens}
           </Stack.Navigator>
-        </BottomSheetModalProvider>
+        </SheetHost>
       </UnlockContext>
     </NavigationContainer>
   );

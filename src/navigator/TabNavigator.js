@@ -19,7 +19,7 @@ const renderTabBar = tabBarProps => (
 );
 
 const TabNavigator = () => {
-  // The tabs are mounted exactly when onboarding is done and home access holds.
+  // The tabs are mounted only when onboarding is complete and home access is granted.
   useDeepLinkStart();
   useSleepFadeNavigation();
 

@@ -4,6 +4,7 @@ import {SOUND_ASSETS} from '../constants/soundAssets';
 import {createAppLifecycleService} from './appLifecycle';
 import {createAudioSessionService} from './audioSession';
 import {createBillingService} from './billing';
+import {createClockService} from './clock';
 import {createDeepLinksService} from './deepLinks';
 import {createEntitlementApiService} from './entitlementApi';
 import {createKeepAwakeService} from './keepAwake';
@@ -23,6 +24,7 @@ export function createServices() {
     appLifecycle: createAppLifecycleService(),
     audioSession: createAudioSessionService(),
     billing: createBillingService(),
+    clock: createClockService(),
     deepLinks: createDeepLinksService(),
     entitlementApi: createEntitlementApiService(),
     keepAwake: createKeepAwakeService(),

@@ -3,8 +3,9 @@ import notifee, {
   AndroidVisibility,
   AuthorizationStatus,
 } from '@notifee/react-native';
-import dayjs from 'dayjs';
+import {uses24HourClock} from 'react-native-localize';
 
+import {formatClockTime} from '../utils/dates';
 import {createTaskQueue} from '../utils/taskQueue';
 
 const COUNTDOWN_ID = 'sleep-timer';
@@ -26,7 +27,7 @@ async function displayCountdown(endsAt) {
     id: COUNTDOWN_ID,
     title: COUNTDOWN_TITLE,
     // iOS notifications cannot count down, so the text gives the end time.
-    body: `Your lights fade out at ${dayjs(endsAt).format('HH:mm')}.`,
+    body: `Your lights fade out at ${formatClockTime(endsAt, uses24HourClock())}.`,
     android: {
       channelId: COUNTDOWN_ID,
       smallIcon: 'ic_logo_monochrome',

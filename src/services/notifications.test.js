@@ -1,4 +1,5 @@
 import notifee, {AuthorizationStatus} from '@notifee/react-native';
+import {uses24HourClock} from 'react-native-localize';
 
 import {createNotificationsService} from './notifications';
 
@@ -13,6 +14,7 @@ jest.mock('@notifee/react-native', () => ({
   onBackgroundEvent: jest.fn(),
   requestPermission: jest.fn(),
 }));
+jest.mock('react-native-localize', () => ({uses24HourClock: jest.fn()}));
 
 const START_TIME = new Date(2026, 0, 1, 22, 50).getTime();
 const DURATION_MS = 15 * 60 * 1000;
@@ -48,9 +50,17 @@ test('expires at endsAt on Android', async () => {
   expect((await showTestCountdown()).android.timeoutAfter).toBe(DURATION_MS);
 });
 
-test('states the local end time', async () => {
-  expect((await showTestCountdown()).body).toContain('23:05');
-});
+test.each([
+  [true, '23:05'],
+  [false, '11:05 pm'],
+])(
+  'states the local end time when uses24HourClock is %s',
+  async (is24Hour, expectedTime) => {
+    uses24HourClock.mockReturnValueOnce(is24Hour);
+
+    expect((await showTestCountdown()).body).toContain(expectedTime);
+  },
+);
 
 test('appears silently on iOS', async () => {
   const {ios} = await showTestCountdown();

@@ -29,7 +29,7 @@ export function persistSlice(key, reducer, {storage, onWriteError}) {
       version: STORE_VERSION,
       migrate,
       storage: {...storage, setItem},
-      // The default gives up on a slow read after 5 s.
+      // By default a read times out after 5 s.
       timeout: 0,
       writeFailHandler: onWriteError,
     },

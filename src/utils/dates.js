@@ -12,3 +12,7 @@ export function formatRelativeDay(timeMs, todayMs) {
   }
   return day.format(today.diff(day, 'year') >= 1 ? 'D MMM YYYY' : 'D MMM');
 }
+
+/** Formats `timeMs` as "23:05" or, unless `is24Hour`, "11:05 pm". */
+export const formatClockTime = (timeMs, is24Hour) =>
+  dayjs(timeMs).format(is24Hour ? 'HH:mm' : 'h:mm a');

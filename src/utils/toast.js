@@ -4,18 +4,28 @@ import Toast from 'react-native-toast-message';
 const DURATION_MS = 4000;
 const DURATION_WITH_ACTION_MS = 7000;
 
+let latestPosition = null;
+
 /**
  * Shows `message` in a toast, replacing the current one.
  * @param {{label: string, onPress: Function}} [action] Optional button.
- * @param {'bottom'|'top'} [options.position] 'top' on a screen with a tall footer.
+ * @param {'bottom'|'top'} [options.position] By default the top, clear of footers,
+ *   sheets and the keyboard; with an `action`, the bottom, within thumb reach.
  */
-export function showToast(message, action, {position = 'bottom'} = {}) {
+export function showToast(message, action, {position} = {}) {
+  latestPosition = position ?? (action ? 'bottom' : 'top');
   Toast.show({
     type: 'message',
-    position,
+    position: latestPosition,
     text1: message,
     props: {action},
     visibilityTime: action ? DURATION_WITH_ACTION_MS : DURATION_MS,
   });
   AccessibilityInfo.announceForAccessibility(message);
+}
+
+export function hideBottomToast() {
+  if (latestPosition === 'bottom') {
+    Toast.hide();
+  }
 }

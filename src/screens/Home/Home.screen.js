@@ -2,6 +2,7 @@ import {useDispatch, useSelector} from 'react-redux';
 import Button from '../../components/common/Button';
 import Carousel from '../../components/common/Carousel';
 import Chip from '../../components/common/Chip';
+import Logo from '../../components/common/Logo';
 import RowGroup from '../../components/common/RowGroup';
 import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
@@ -16,8 +17,12 @@ import SceneTile from '../../components/feature/scene/SceneTile';
 import MicrophonePrompt from '../../components/feature/session/MicrophonePrompt';
 import SensitivityRow from '../../components/feature/session/SensitivityRow';
 import SleepTimerRow from '../../components/feature/sleep/SleepTimerRow';
+import {useIsLargeText} from '../../hooks/useIsLargeText';
 import {ROUTES} from '../../navigator/config/routes';
-import {selectEnabledLightCount} from '../../stores/selectors/lights';
+import {
+  selectEnabledLightCount,
+  selectLightListStatus,
+} from '../../stores/selectors/lights';
 import {selectPresetModes} from '../../stores/selectors/modes';
 import {selectKeepScreenDark} from '../../stores/selectors/session';
 import {setKeepScreenDark} from '../../stores/thunks/session';
@@ -28,22 +33,24 @@ const renderSceneTile = ({item: mode}) => <SceneTile mode={mode} isCompact />;
 const HomeScreen = ({navigation}) => {
   const dispatch = useDispatch();
   const lightCount = useSelector(selectEnabledLightCount);
+  const isLoading = useSelector(selectLightListStatus) === 'loading';
   const presetModes = useSelector(selectPresetModes);
   const keepScreenDark = useSelector(selectKeepScreenDark);
+  const brandMark = useIsLargeText() ? <Logo /> : <Wordmark />;
 
   const lightCountChip = (
     <Chip
-      icon={lightCount > 0 ? 'lightbulb-group' : 'lightbulb-group-off'}
-      label={formatCount(lightCount, 'light')}
+      icon={
+        isLoading || lightCount > 0 ? 'lightbulb-group' : 'lightbulb-group-off'
+      }
+      label={isLoading ? 'Lights' : formatCount(lightCount, 'light')}
       onPress={() => navigation.navigate(ROUTES.lightPicker)}
     />
   );
 
   return (
     <Screen
-      header={
-        <ScreenHeader leading={<Wordmark />} trailing={lightCountChip} />
-      }>
+      header={<ScreenHeader leading={brandMark} trailing={lightCountChip} />}>
       <RestorePrompt />
       <ResumePrompt />
       {lightCount > 0 ? <BeatSyncCard /> : <NoLightsCard />}

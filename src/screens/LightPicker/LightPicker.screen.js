@@ -1,5 +1,4 @@
 import {useSelector} from 'react-redux';
-import AppText from '../../components/common/AppText';
 import Button from '../../components/common/Button';
 import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
@@ -11,7 +10,6 @@ import {
 } from '../../stores/selectors/lights';
 import {selectModeById} from '../../stores/selectors/modes';
 import {formatCount} from '../../utils/text';
-import styles from './LightPicker.style';
 
 /** `route.params.modeId`, if given, is a mode that waits for lights to start. */
 const LightPickerScreen = ({navigation, route}) => {
@@ -48,11 +46,6 @@ const LightPickerScreen = ({navigation, route}) => {
       header={<ScreenHeader title="Lights" hasBackButton />}
       footer={hasLights && footer}
       isScrollable={false}>
-      {hasLights && (
-        <AppText style={styles.instruction}>
-          Tick the ones that should join the show.
-        </AppText>
-      )}
       <LightList />
     </Screen>
   );

@@ -1,22 +1,17 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {StatusBar} from 'react-native';
-import {queryButton, renderLiveShow} from '../../../dev/testing/liveShow';
+import {renderLiveShow} from '../../../dev/testing/liveShow';
 import {
   advanceTime,
   applyEvent,
+  performAccessibilityAction,
   pressButton,
   pressControl,
+  queryButton,
 } from '../../../dev/testing/renderApp';
 
 const renderDarkScreen = () =>
   renderLiveShow('movie-night', {stored: {settings: {keepScreenDark: true}}});
-
-const performAccessibilityAction = actionName =>
-  applyEvent(() =>
-    fireEvent(queryButton('Show controls'), 'accessibilityAction', {
-      nativeEvent: {actionName},
-    }),
-  );
 
 test('shows only the Stop hint', async () => {
   await renderDarkScreen();
@@ -75,7 +70,7 @@ test('keeps the controls once Keep Screen Dark is turned off', async () => {
 test('shows the controls for longer to a screen reader', async () => {
   await renderDarkScreen();
 
-  await performAccessibilityAction('activate');
+  await performAccessibilityAction(queryButton('Show controls'), 'activate');
   await advanceTime(15000);
 
   expect(queryButton('Stop')).toBeOnTheScreen();
@@ -84,7 +79,7 @@ test('shows the controls for longer to a screen reader', async () => {
 test('stops the session from a screen-reader action', async () => {
   await renderDarkScreen();
 
-  await performAccessibilityAction('stop');
+  await performAccessibilityAction(queryButton('Show controls'), 'stop');
 
   expect(screen.getByText(/Nothing playing/)).toBeOnTheScreen();
 });

@@ -9,9 +9,11 @@ import LiveShowHeader from '../../components/feature/liveShow/LiveShowHeader';
 import SessionView from '../../components/feature/liveShow/SessionView';
 import SleepTimerSheet from '../../components/feature/sleep/SleepTimerSheet';
 import {useDarkScreen} from '../../hooks/useDarkScreen';
+import {openHome} from '../../navigator/config/routes';
 import {selectIsSessionAdjustable} from '../../stores/selectors/liveShow';
 import {
   selectIsSessionActive,
+  selectResumableMode,
   selectSessionMode,
 } from '../../stores/selectors/session';
 import styles from './LiveShow.style';
@@ -21,6 +23,7 @@ const LiveShowScreen = ({navigation}) => {
   const mode = useSelector(selectSessionMode);
   const isSessionActive = useSelector(selectIsSessionActive);
   const isAdjustable = useSelector(selectIsSessionAdjustable);
+  const isResumable = useSelector(selectResumableMode) !== undefined;
   /** @type {'controls'|'sleepTimer'|null} */
   const [sheetName, setSheetName] = useState(null);
   const closeSheet = useCallback(() => setSheetName(null), []);
@@ -39,8 +42,11 @@ const LiveShowScreen = ({navigation}) => {
   useEffect(() => {
     if (isFocused && !isSessionActive && !isDark) {
       navigation.goBack();
+      if (isResumable) {
+        openHome(navigation);
+      }
     }
-  }, [isDark, isFocused, isSessionActive, navigation]);
+  }, [isDark, isFocused, isResumable, isSessionActive, navigation]);
 
   // SessionView is mounted only while it is visible, which stops its animations.
   if (!isFocused || !mode) {

@@ -1,10 +1,11 @@
-import {fireEvent, screen} from '@testing-library/react-native';
-import {queryButton, renderLiveShow} from '../../../dev/testing/liveShow';
+import {screen} from '@testing-library/react-native';
+import {renderLiveShow} from '../../../dev/testing/liveShow';
 import {
   advanceTime,
   applyEvent,
   pressButton,
   pressControl,
+  queryButton,
   renderApp,
   typeText,
 } from '../../../dev/testing/renderApp';
@@ -23,15 +24,14 @@ async function submitCustomTimer(minutesText) {
   return services;
 }
 
-// A closed sheet stays mounted in Jest, where it has no layout to animate.
-const pressInNewestSheet = (role, name) =>
-  applyEvent(() => fireEvent.press(screen.getAllByRole(role, {name}).at(-1)));
-
 // In two steps, so that the screen is dark and has no animation to simulate.
 async function advanceToDeadline() {
   await advanceTime(5000);
   await advanceTime(TIMER_MS - 5000);
 }
+
+// The deadline is absolute, so no timer has to run before it.
+const skipTime = durationMs => jest.setSystemTime(Date.now() + durationMs);
 
 test('acceptance check 4: a 5-minute timer fades the session out', async () => {
   const {keepAwake, lights, soundscape} = await submitCustomTimer('5');
@@ -59,7 +59,7 @@ test.each([
   async (_title, buttonName) => {
     await submitCustomTimer('5');
     await advanceTime(5000);
-    await advanceTime(TIMER_MS - 6000);
+    skipTime(TIMER_MS - 6000);
     await pressButton('Show controls');
     await pressButton(buttonName);
 
@@ -72,7 +72,9 @@ test.each([
 
 test('turns the lights off at once on Stop during the fade', async () => {
   const {lights} = await submitCustomTimer('5');
-  await advanceToDeadline();
+  await advanceTime(5000);
+  skipTime(TIMER_MS - 6000);
+  await advanceTime(1000);
 
   await pressButton('Show controls');
   await pressButton('Stop');
@@ -89,7 +91,7 @@ test('counts down on the dark screen', async () => {
   expect(queryButton('Show controls')).toHaveTextContent(/Off in 44:55/);
 });
 
-test('refuses a duration outside the range', async () => {
+test('rejects a duration outside the range', async () => {
   const {notifications} = await submitCustomTimer('241');
 
   expect(screen.getByRole('alert')).toHaveTextContent(
@@ -127,12 +129,21 @@ test('keeps the end time current while the sheet is open', async () => {
   expect(screen.getByText('Lights off at 12:12 am')).toBeOnTheScreen();
 });
 
+test("states the end time in the phone's 24-hour format", async () => {
+  jest.setSystemTime(new Date(2027, 0, 8, 21, 41));
+  await renderLiveShow('campfire', {fakes: {clock: {is24Hour: true}}});
+
+  await pressButton('Sleep Timer');
+
+  expect(screen.getByText('Lights off at 22:11')).toBeOnTheScreen();
+});
+
 test('changes a running timer', async () => {
   await submitCustomTimer('20');
 
   await pressButton('Sleep Timer');
-  await pressInNewestSheet('radio', '90 minutes');
-  await pressInNewestSheet('button', 'Change timer');
+  await pressControl('radio', '90 minutes');
+  await pressButton('Change timer');
 
   expect(screen.getByText('Off in 1:30:00')).toBeOnTheScreen();
 });
@@ -143,7 +154,7 @@ test('cancels a running timer from Home', async () => {
   expect(screen.getByText('Off in 20:00')).toBeOnTheScreen();
 
   await pressButton('Sleep Timer');
-  await pressInNewestSheet('button', 'Cancel timer');
+  await pressButton('Cancel timer');
   await advanceTime(1000);
 
   expect(queryButton('Sleep Timer')).toHaveAccessibilityValue({text: 'Off'});
@@ -169,4 +180,37 @@ test('darkens the screen when a timer is started from Home', async () => {
   await pressButton('Start timer');
 
   expect(screen.getByText('Tap to show Stop')).toBeOnTheScreen();
+});
+
+describe('a session that ended in the background', () => {
+  async function leaveApp(durationMs) {
+    const services = await submitCustomTimer('5');
+    await applyEvent(() => services.appLifecycle.setState('background'));
+    skipTime(durationMs);
+    await applyEvent(() => services.appLifecycle.setState('active'));
+    return services;
+  }
+
+  test('resumes with its deadline', async () => {
+    await leaveApp(60000);
+
+    await pressButton('Resume');
+
+    expect(queryButton('Show controls')).toHaveTextContent(/Off in 4:00/);
+  });
+
+  test('reports an expired deadline in the prompt', async () => {
+    await leaveApp(TIMER_MS);
+
+    expect(screen.getByText(/sleep timer has run out/)).toBeOnTheScreen();
+  });
+
+  test('resumes without an expired deadline', async () => {
+    await leaveApp(TIMER_MS);
+
+    await pressButton('Resume');
+
+    expect(queryButton('Stop')).toBeEnabled();
+    expect(queryButton('Sleep Timer')).toHaveAccessibilityValue({text: 'Off'});
+  });
 });

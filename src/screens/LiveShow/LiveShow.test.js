@@ -10,7 +10,6 @@ import {
 import {
   countIndicatorPulses,
   playMusic,
-  queryButton,
   renderBeatSyncWithMusic,
   renderLiveShow,
 } from '../../../dev/testing/liveShow';
@@ -19,6 +18,7 @@ import {
   applyEvent,
   pressButton,
   pressControl,
+  queryButton,
   renderApp,
 } from '../../../dev/testing/renderApp';
 

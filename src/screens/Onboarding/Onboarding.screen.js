@@ -25,6 +25,7 @@ const OnboardingScreen = () => {
   if (stepIndex === 0 || !hasHomeAccess) {
     return (
       <PermissionStep
+        key="homeAccess"
         stepIndex={0}
         illustration={
           <LightIndicatorGroup
@@ -41,12 +42,11 @@ const OnboardingScreen = () => {
   if (stepIndex === 1) {
     return (
       <PermissionStep
+        key="microphone"
         stepIndex={1}
         illustration={<MicrophoneIllustration />}
         title={'Any music,\nany speaker.'}
-        reason={
-          'Allow the microphone to hear the beat.\nNothing is ever recorded.'
-        }
+        reason="Allow the microphone to hear the beat. Nothing is ever recorded."
         notice="Shows use flashing lights, which can affect people with photosensitive epilepsy."
         onContinue={() => requestAndContinue(requestMicrophoneAccess(), 2)}
       />

@@ -55,6 +55,15 @@ test('blocks the app when home access is denied', async () => {
   expect(screen.getByRole('button', {name: 'Open Settings'})).toBeVisible();
 });
 
+test('reports a home access request that fails', async () => {
+  const {lights} = await renderFirstLaunch();
+  jest.spyOn(lights, 'requestAccess').mockRejectedValue(new Error('timeout'));
+
+  await pressButton('Continue');
+
+  expect(screen.getByText(/Couldn't reach Apple Home/)).toBeOnTheScreen();
+});
+
 test('continues at the microphone step once home access is granted', async () => {
   const {lights} = await renderFirstLaunch({lights: {accessStatus: 'denied'}});
 

@@ -14,27 +14,33 @@ import {useStartMode} from '../../hooks/useStartMode';
 import {selectModeById} from '../../stores/selectors/modes';
 import styles from './SceneDetail.style';
 
-const SCRIM_LOCATIONS = [0.5, 0.78, 1];
+const SCRIM_LOCATIONS = [0, 0.45, 1];
 
-const SceneDetailScreen = ({route}) => {
+const SceneDetailScreen = ({navigation, route}) => {
   const startMode = useStartMode();
   const mode = useSelector(state => selectModeById(state, route.params.modeId));
+
+  // Live Show replaces this screen, so it minimizes to the active-session bar.
+  const startScene = () => {
+    navigation.goBack();
+    startMode(mode.id);
+  };
 
   return (
     <Screen
       isFullBleed
       header={<ScreenHeader hasBackButton />}
-      footer={
-        <Button icon="play" label="Start" onPress={() => startMode(mode.id)} />
-      }>
+      footer={<Button icon="play" label="Start" onPress={startScene} />}>
       <View style={styles.artwork}>
         <ModeArtwork mode={mode} resolution="full" />
-        <Gradient
-          colors={GRADIENTS.fadeToBackground}
-          locations={SCRIM_LOCATIONS}
-        />
-        <AppText variant="title">{mode.name}</AppText>
-        <AppText>{mode.description}</AppText>
+        <View style={styles.labels}>
+          <Gradient
+            colors={GRADIENTS.fadeToBackground}
+            locations={SCRIM_LOCATIONS}
+          />
+          <AppText variant="title">{mode.name}</AppText>
+          <AppText>{mode.description}</AppText>
+        </View>
       </View>
       <SceneControls mode={mode} />
       <SectionHeader title="Palette" />

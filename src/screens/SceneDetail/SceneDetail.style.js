@@ -4,9 +4,9 @@ import {SPACING} from '../../constants/theme';
 export default StyleSheet.create({
   artwork: {
     flexGrow: 1,
-    minHeight: 240,
     justifyContent: 'flex-end',
     marginHorizontal: -SPACING.margin,
-    paddingHorizontal: SPACING.margin,
+    paddingTop: 88,
   },
+  labels: {paddingTop: 64, paddingHorizontal: SPACING.margin},
 });

@@ -70,6 +70,25 @@ test('plays a loop for a silent preset once its soundscape is on', async () => {
   expect(soundscape.getLoopKey()).toBe('projector');
 });
 
+test('is replaced by Live Show on Start', async () => {
+  await openSceneDetail('Campfire');
+  await pressButton('Start');
+
+  await pressButton('Minimise');
+
+  expect(screen.getByRole('button', {name: 'Open Campfire'})).toBeVisible();
+});
+
+test('opens Live Show after a microphone request', async () => {
+  await openSceneDetail('Neon City', {
+    microphone: {permissionStatus: 'undetermined'},
+  });
+
+  await pressButton('Start');
+
+  expect(screen.getByRole('button', {name: 'Stop'})).toBeVisible();
+});
+
 test('reports a sound that fails to load', async () => {
   const {soundscape} = await openSceneDetail('Campfire');
   soundscape.setLoadFailing(true);

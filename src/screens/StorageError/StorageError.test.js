@@ -30,6 +30,20 @@ test('opens the stored data when Try again succeeds', async () => {
   expect(screen.getByRole('button', {name: '5 lights'})).toBeVisible();
 });
 
+test('starts the launch link when Try again succeeds', async () => {
+  const {storage} = await renderApp({
+    fakes: {
+      storage: {isReadFailing: true},
+      deepLinks: {initialUrl: 'emberbeat://start/campfire'},
+    },
+  });
+  storage.setFaults({});
+
+  await pressButton('Try again');
+
+  expect(screen.getByRole('heading', {name: 'Campfire'})).toBeVisible();
+});
+
 test('appears when a read is slow', async () => {
   await renderWithStorage({readDelayMs: 12000});
 
@@ -52,6 +66,7 @@ test('keeps the readable slices on Start fresh', async () => {
 
   await pressButton('Start fresh');
 
+  // A lost entitlement would name the tile "Storm, locked".
   expect(screen.getByRole('button', {name: 'Storm'})).toHaveAccessibleName(
     'Storm',
   );

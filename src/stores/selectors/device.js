@@ -9,14 +9,16 @@ export const selectHomeAccessStatus = state => state.device.homeAccessStatus;
 
 export const selectMicrophoneStatus = state => state.device.microphoneStatus;
 
+export const selectPendingUrl = state => state.device.pendingUrl;
+
 /** The pending deep link, once the app is active and has read the phone's state. */
 export function selectStartableUrl(state) {
-  const {pendingUrl, lightListStatus, microphoneStatus} = state.device;
+  const {lightListStatus, microphoneStatus} = state.device;
   const isReady =
     selectIsAppActive(state) &&
     lightListStatus !== 'loading' &&
     microphoneStatus !== 'unknown';
-  return isReady ? pendingUrl : null;
+  return isReady ? selectPendingUrl(state) : null;
 }
 
 export function selectIsHomeAccessBlocked(state) {

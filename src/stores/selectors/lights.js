@@ -38,6 +38,9 @@ export const selectEnabledLights = createSelector([selectLights], lights =>
 export const selectEnabledLightCount = state =>
   selectEnabledLights(state).length;
 
+export const selectUnreachableLightCount = state =>
+  selectEnabledLights(state).filter(light => !light.reachable).length;
+
 export const selectEnabledRooms = createSelector([selectRooms], rooms =>
   rooms.filter(room => room.data.some(light => light.enabled)),
 );

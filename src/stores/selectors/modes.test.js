@@ -1,3 +1,4 @@
+import {createUserPalette} from '../../../dev/seeds/palettes';
 import {createSavedScene} from '../../../dev/seeds/scenes';
 import {loadRuntime} from '../../../dev/testing/loadRuntime';
 import {deletePalette} from '../slices/palettes';
@@ -7,12 +8,7 @@ import {startSession} from '../thunks/session';
 import {selectModeById, selectModes} from './modes';
 import {selectActiveMode} from './session';
 
-const USER_PALETTE = {
-  id: 'palette-1',
-  name: 'Mine',
-  colors: ['#FF0000', '#0000FF'],
-  createdAt: 0,
-};
+const USER_PALETTE = createUserPalette();
 const SCENE = createSavedScene();
 
 const STORED = {palettes: [USER_PALETTE], scenes: [SCENE]};
@@ -25,7 +21,7 @@ function chooseUserPalette(store, modeId) {
 
 afterEach(() => jest.clearAllTimers());
 
-test('the free tier opens only its own modes', async () => {
+test('leaves only the free modes unlocked on the free tier', async () => {
   const {store} = await loadRuntime(STORED);
 
   const freeModes = selectModes(store.getState()).filter(mode => !mode.locked);
@@ -38,7 +34,7 @@ test('the free tier opens only its own modes', async () => {
   ]);
 });
 
-test('the unlock opens every mode', async () => {
+test('locks no mode after the purchase', async () => {
   const {store} = await loadRuntime({isUnlocked: true});
 
   expect(selectModes(store.getState()).filter(mode => mode.locked)).toEqual([]);
@@ -62,7 +58,7 @@ test.each([
 );
 
 describe('a playing saved scene', () => {
-  test('takes another palette live', async () => {
+  test('applies a palette override', async () => {
     const {store} = await loadRuntime(STORED);
     store.dispatch(startSession(SCENE.id));
 
@@ -73,7 +69,7 @@ describe('a playing saved scene', () => {
     );
   });
 
-  test('starts in its own colors the next time', async () => {
+  test('restarts without the palette override', async () => {
     const {store, engine} = await loadRuntime(STORED);
     store.dispatch(startSession(SCENE.id));
     chooseUserPalette(store, SCENE.id);

@@ -50,10 +50,14 @@ export function selectResumableMode(state) {
   return selectSessionMode(state);
 }
 
-/** The number of snapshots that a crash or a failed restore left behind. */
-export function selectUnrestoredLightCount(state) {
-  if (selectSessionStatus(state).areLightsHeld) {
-    return 0;
-  }
-  return Object.keys(selectSnapshots(state)).length;
-}
+/** The resumable session's sleep deadline, or null. A timer set since replaces it. */
+export const selectResumeSleepEndsAt = state =>
+  selectSessionStatus(state).pendingSleepDurationMs === null
+    ? state.session.resumeSleepEndsAt
+    : null;
+
+/** The ids of the snapshots that remain after a crash or a failed restore. */
+export const selectUnrestoredLightIds = createSelector(
+  [state => selectSessionStatus(state).areLightsHeld, selectSnapshots],
+  (areLightsHeld, snapshots) => (areLightsHeld ? [] : Object.keys(snapshots)),
+);

@@ -3,11 +3,8 @@ import {refreshHome, updateDevice} from '../slices/device';
 import {refreshMicrophoneStatus} from '../thunks/permissions';
 
 /** Copies the phone's state into the store. Returns unsubscribe functions. */
-export function startDeviceSync(
-  {store: {dispatch}, persistor, services},
-  {isRestart},
-) {
-  const {appLifecycle, deepLinks, lights, network} = services;
+export function startDeviceSync({store: {dispatch}, persistor, services}) {
+  const {appLifecycle, lights, network} = services;
 
   const refreshDevice = () => {
     dispatch(refreshHome());
@@ -30,23 +27,12 @@ export function startDeviceSync(
   const handleNetworkState = networkState =>
     dispatch(updateDevice({isOnline: networkState === 'online'}));
 
-  const handleUrl = pendingUrl => {
-    if (pendingUrl) {
-      dispatch(updateDevice({pendingUrl}));
-    }
-  };
-
   handleAppState(appLifecycle.getState());
   handleNetworkState(network.getState());
-  // Replaying the launch link could repeat the crash that led to the restart.
-  if (!isRestart) {
-    deepLinks.getInitialUrl().then(handleUrl);
-  }
 
   return [
     appLifecycle.addChangeListener(handleAppState),
     network.addChangeListener(handleNetworkState),
     lights.addChangeListener(() => dispatch(refreshHome())),
-    deepLinks.addUrlListener(handleUrl),
   ];
 }

@@ -7,10 +7,10 @@ import {startShortcutSync} from './shortcutSync';
  * Connects the loaded store to the engine and the services.
  * @returns {Function} Disconnects them.
  */
-export function startStoreSync(runtime, {isRestart = false} = {}) {
+export function startStoreSync(runtime) {
   const unsubscribeFunctions = [
     ...startEngineSync(runtime),
-    ...startDeviceSync(runtime, {isRestart}),
+    ...startDeviceSync(runtime),
     ...startPurchaseSync(runtime),
     ...startShortcutSync(runtime),
   ];

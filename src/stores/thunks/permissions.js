@@ -1,23 +1,25 @@
+import {HOME_PLATFORM_TEXT} from '../../constants/homePlatform';
+import {showToast} from '../../utils/toast';
 import {refreshHome, updateDevice} from '../slices/device';
+
+async function runHomeAccessDialog(dispatch, engine, openDialog) {
+  try {
+    await engine.runSystemDialog(openDialog);
+  } catch {
+    showToast(`Couldn't reach ${HOME_PLATFORM_TEXT.appName}. Try again.`);
+  }
+  await dispatch(refreshHome());
+}
 
 export const requestHomeAccess =
   () =>
-  async (dispatch, _getState, {engine, services}) => {
-    // A failed request is not an error here: the refresh reports the outcome.
-    await Promise.allSettled([
-      engine.runSystemDialog(services.lights.requestAccess),
-    ]);
-    await dispatch(refreshHome());
-  };
+  (dispatch, _getState, {engine, services}) =>
+    runHomeAccessDialog(dispatch, engine, services.lights.requestAccess);
 
 export const openHomeAccessSettings =
   () =>
-  async (dispatch, _getState, {engine, services}) => {
-    await Promise.allSettled([
-      engine.runSystemDialog(services.lights.openAccessSettings),
-    ]);
-    await dispatch(refreshHome());
-  };
+  (dispatch, _getState, {engine, services}) =>
+    runHomeAccessDialog(dispatch, engine, services.lights.openAccessSettings);
 
 export const refreshMicrophoneStatus =
   () =>

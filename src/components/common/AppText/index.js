@@ -1,11 +1,10 @@
 import {Text} from 'react-native';
-import {COLORS} from '../../../constants/theme';
+import {COLORS, MAX_TEXT_SCALE} from '../../../constants/theme';
 import styles from './style';
 
 const HEADING_VARIANTS = ['display', 'title', 'heading', 'section'];
-// Headings start large, so they scale less before one word overflows a line.
-const MAX_HEADING_SCALE = 1.4;
-const MAX_TEXT_SCALE = 2;
+// These start large, so they scale less before one word overflows a line.
+const MAX_SCALE_BY_VARIANT = {display: 1.2, title: 1.4, heading: 1.4};
 
 /**
  * All text in the app.
@@ -23,7 +22,7 @@ const AppText = ({
   return (
     <Text
       role={isHeading ? 'heading' : undefined}
-      maxFontSizeMultiplier={isHeading ? MAX_HEADING_SCALE : MAX_TEXT_SCALE}
+      maxFontSizeMultiplier={MAX_SCALE_BY_VARIANT[variant] ?? MAX_TEXT_SCALE}
       style={[
         styles[variant],
         color && {color: COLORS[color]},

@@ -1,4 +1,5 @@
 import {View} from 'react-native';
+import {useIosAnnouncement} from '../../../hooks/useIosAnnouncement';
 import AppText from '../AppText';
 import Icon from '../Icon';
 import styles from './style';
@@ -10,24 +11,28 @@ const Banner = ({
   title,
   description,
   children,
-}) => (
-  <View style={[styles.banner, styles[variant]]}>
-    <View accessible role="alert" aria-live="polite" style={styles.summary}>
-      <Icon
-        name={icon}
-        color={variant === 'warning' ? 'warning' : 'iconTint'}
-      />
-      <View style={styles.labels}>
-        <AppText variant="row">{title}</AppText>
-        {description && (
-          <AppText variant="caption" color="secondary">
-            {description}
-          </AppText>
-        )}
+}) => {
+  useIosAnnouncement(description ? `${title}\n${description}` : title);
+
+  return (
+    <View style={[styles.banner, styles[variant]]}>
+      <View accessible role="alert" aria-live="polite" style={styles.summary}>
+        <Icon
+          name={icon}
+          color={variant === 'warning' ? 'warning' : 'iconTint'}
+        />
+        <View style={styles.labels}>
+          <AppText variant="row">{title}</AppText>
+          {description && (
+            <AppText variant="caption" color="secondary">
+              {description}
+            </AppText>
+          )}
+        </View>
       </View>
+      {children && <View style={styles.actions}>{children}</View>}
     </View>
-    {children && <View style={styles.actions}>{children}</View>}
-  </View>
-);
+  );
+};
 
 export default Banner;

@@ -1,5 +1,9 @@
 import {ActivityIndicator, View} from 'react-native';
-import {COLORS, GRADIENTS} from '../../../constants/theme';
+import {
+  COLORS,
+  GRADIENTS,
+  MAX_CONTROL_TEXT_SCALE,
+} from '../../../constants/theme';
 import AppText from '../AppText';
 import Gradient from '../Gradient';
 import Icon from '../Icon';
@@ -8,12 +12,13 @@ import styles from './style';
 
 const VARIANTS = {
   primary: {color: 'black', textVariant: 'button'},
+  primaryDisabled: {color: 'muted', textVariant: 'button'},
   secondary: {color: 'text', textVariant: 'row'},
   danger: {color: 'white', textVariant: 'row'},
   link: {color: 'accent', textVariant: 'row'},
 };
 
-/** A labelled button. While `isBusy` it shows a spinner and ignores presses. */
+/** A labeled button. While `isBusy` it shows a spinner and ignores presses. */
 const Button = ({
   label,
   icon,
@@ -23,15 +28,18 @@ const Button = ({
   style,
   ...touchableProps
 }) => {
-  const {color, textVariant} = VARIANTS[variant];
+  // Translucent orange looks brown, so a disabled primary button is gray.
+  const appearance =
+    variant === 'primary' && disabled && !isBusy ? 'primaryDisabled' : variant;
+  const {color, textVariant} = VARIANTS[appearance];
   return (
     <Touchable
       aria-label={label}
       aria-busy={isBusy}
       disabled={disabled || isBusy}
-      style={[styles.button, styles[variant], isBusy && styles.busy, style]}
+      style={[styles.button, styles[appearance], isBusy && styles.busy, style]}
       {...touchableProps}>
-      {variant === 'primary' && (
+      {appearance === 'primary' && (
         <View style={styles.primaryFill}>
           <Gradient colors={GRADIENTS.button} direction="right" />
           <View style={styles.primaryHighlight} />
@@ -43,6 +51,7 @@ const Button = ({
         variant={textVariant}
         color={color}
         isCentered
+        maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}
         style={styles.label}>
         {label}
       </AppText>

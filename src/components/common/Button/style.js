@@ -18,6 +18,13 @@ export default StyleSheet.create({
     borderColor: COLORS.primaryBorder,
     backgroundColor: COLORS.primary,
   },
+  primaryDisabled: {
+    minHeight: SIZES.button,
+    borderWidth: 1,
+    borderColor: COLORS.inputBorder,
+    backgroundColor: COLORS.border,
+    opacity: 1,
+  },
   primaryFill: {...OVERLAY, borderRadius: RADII.round, overflow: 'hidden'},
   primaryHighlight: {
     ...OVERLAY,
@@ -37,6 +44,6 @@ export default StyleSheet.create({
     minWidth: SIZES.touchTarget,
     paddingHorizontal: 0,
   },
-  busy: {opacity: 0.85},
+  busy: {opacity: 1},
   label: {flexShrink: 1},
 });

@@ -1,8 +1,9 @@
 import {StyleSheet} from 'react-native';
-import {RADII, SURFACES} from '../../../constants/theme';
+import {COLORS, RADII, SURFACES} from '../../../constants/theme';
 
 export default StyleSheet.create({
   segment: {...SURFACES.card, borderTopWidth: 0},
+  inset: {backgroundColor: COLORS.inset},
   first: {
     borderTopWidth: 1,
     borderTopLeftRadius: RADII.card,

@@ -1,4 +1,5 @@
 import {View} from 'react-native';
+import {MAX_CONTROL_TEXT_SCALE} from '../../../constants/theme';
 import AppText from '../AppText';
 import Icon from '../Icon';
 import Touchable from '../Touchable';
@@ -12,6 +13,7 @@ const Chip = ({label, icon, isSelected, onPress, ...touchableProps}) => {
       <AppText
         variant="label"
         color={isSelected ? 'iconTint' : 'text'}
+        maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}
         style={styles.label}>
         {label}
       </AppText>

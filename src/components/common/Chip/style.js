@@ -2,14 +2,18 @@ import {StyleSheet} from 'react-native';
 import {RADII, SIZES, SPACING, SURFACES} from '../../../constants/theme';
 
 export default StyleSheet.create({
-  touchTarget: {minHeight: SIZES.touchTarget, justifyContent: 'center'},
+  touchTarget: {
+    maxWidth: '100%',
+    minHeight: SIZES.touchTarget,
+    justifyContent: 'center',
+  },
   pill: {
     ...SURFACES.translucent,
     minHeight: 36,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    paddingHorizontal: 14,
+    paddingHorizontal: SPACING.gap,
     paddingVertical: SPACING.tiny,
     borderRadius: RADII.round,
   },

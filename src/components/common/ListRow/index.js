@@ -1,4 +1,5 @@
 import {View} from 'react-native';
+import {useIsLargeText} from '../../../hooks/useIsLargeText';
 import AppText from '../AppText';
 import Icon from '../Icon';
 import IconBadge from '../IconBadge';
@@ -8,6 +9,7 @@ import styles from './style';
 /**
  * A row with an `icon` (or a `leading` element), a title and a subtitle. With
  * `onPress` it is a button, which ends in a chevron unless `trailing` is given.
+ * Large text takes the icon's width, and `value` moves under the title.
  */
 const ListRow = ({
   icon,
@@ -19,21 +21,25 @@ const ListRow = ({
   onPress,
   ...containerProps
 }) => {
+  const isLargeText = useIsLargeText();
   const Container = onPress ? Touchable : View;
+  const valueText = value && (
+    <AppText variant="caption" style={styles.value}>
+      {value}
+    </AppText>
+  );
+
   return (
     <Container onPress={onPress} style={styles.row} {...containerProps}>
-      {icon ? <IconBadge icon={icon} /> : leading}
+      {icon && !isLargeText ? <IconBadge icon={icon} /> : leading}
       <View style={styles.labels}>
-        <AppText variant="row" numberOfLines={2}>
+        <AppText variant="row" numberOfLines={isLargeText ? undefined : 2}>
           {title}
         </AppText>
         {subtitle && <AppText variant="caption">{subtitle}</AppText>}
+        {isLargeText && valueText}
       </View>
-      {value && (
-        <AppText variant="caption" style={styles.value}>
-          {value}
-        </AppText>
-      )}
+      {!isLargeText && valueText}
       {trailing}
       {onPress && !trailing && <Icon name="chevron-right" color="muted" />}
     </Container>

@@ -1,8 +1,8 @@
-import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
-import {useContext} from 'react';
 import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {SPACING} from '../../../constants/theme';
+import {GRADIENTS, SCREEN_CONTENT, SPACING} from '../../../constants/theme';
+import {useScreenContentStyle} from '../../../hooks/useScreenContentStyle';
+import Gradient from '../Gradient';
 import HeaderGradient from '../HeaderGradient';
 import styles from './style';
 
@@ -10,7 +10,7 @@ import styles from './style';
  * The frame of a screen: a fixed `header`, scrolling content and a fixed
  * `footer`, clear of the safe areas and the keyboard.
  * @param {boolean} props.isFullBleed The content starts with artwork that extends under the status bar and the header.
- * @param {boolean} props.isScrollable False when the content is its own list, styled with SCREEN_CONTENT.
+ * @param {boolean} props.isScrollable False when the content is its own list, styled with SCREEN_CONTENT or, without a footer, useScreenContentStyle.
  */
 const Screen = ({
   header,
@@ -20,22 +20,28 @@ const Screen = ({
   children,
 }) => {
   const insets = useSafeAreaInsets();
-  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const insetContentStyle = useScreenContentStyle();
+  const contentStyle = footer ? SCREEN_CONTENT : insetContentStyle;
   const paddingTop = Math.max(insets.top, SPACING.small);
-  const bottomInset = isAboveTabBar ? 0 : insets.bottom;
 
   return (
-    <View style={[styles.screen, {paddingBottom: bottomInset}]}>
+    <View style={[styles.screen, footer && {paddingBottom: insets.bottom}]}>
       {!isFullBleed && <HeaderGradient />}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={[{paddingTop}, isFullBleed && styles.floatingHeader]}>
+          {isFullBleed && (
+            <Gradient
+              colors={GRADIENTS.statusBarScrim}
+              style={{height: paddingTop + SPACING.large}}
+            />
+          )}
           {header}
         </View>
         {isScrollable ? (
           <ScrollView
             keyboardShouldPersistTaps="handled"
             bounces={!isFullBleed}
-            contentContainerStyle={styles.content}>
+            contentContainerStyle={[contentStyle, styles.content]}>
             {children}
           </ScrollView>
         ) : (

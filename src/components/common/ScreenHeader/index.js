@@ -24,7 +24,8 @@ const ScreenHeader = ({title, hasBackButton, leading, trailing}) => {
         {title && (
           <AppText
             variant={hasBackButton ? 'heading' : 'title'}
-            numberOfLines={2}>
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.2}>
             {title}
           </AppText>
         )}

@@ -4,7 +4,7 @@ import styles from './style';
 
 const SectionHeader = ({title, trailing}) => (
   <View style={[styles.header, trailing && styles.withTrailing]}>
-    <AppText variant="section" numberOfLines={2} style={styles.title}>
+    <AppText variant="section" style={styles.title}>
       {title}
     </AppText>
     {trailing}

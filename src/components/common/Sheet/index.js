@@ -4,13 +4,15 @@ import {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import {useNavigation} from '@react-navigation/native';
-import {useEffect, useRef} from 'react';
+import {useEffect} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {SPACING} from '../../../constants/theme';
 import {useAndroidBack} from '../../../hooks/useAndroidBack';
+import {hideBottomToast} from '../../../utils/toast';
 import AppText from '../AppText';
 import styles from './style';
+import {usePresentation} from './usePresentation';
 
 const Backdrop = backdropProps => (
   <BottomSheetBackdrop
@@ -23,20 +25,22 @@ const Backdrop = backdropProps => (
   />
 );
 
+// Screen readers announce the library's own background and handle as sliders.
+const Background = ({style}) => <View style={[style, styles.background]} />;
+const Handle = () => <View style={styles.handle} />;
+
 /**
  * A bottom sheet as tall as its content, open for as long as it is mounted.
- * It calls `onOpen` after its opening animation, and `onClose`
- * on a swipe down, a backdrop press, Android's back button
- * or navigation. Its content renders in a portal, outside the screen's context.
+ * It calls `onOpen` after its opening animation, and `onClose` on a swipe down,
+ * a backdrop press, Android's back button or navigation. Its content renders in
+ * a portal, outside the screen's context.
  */
 const Sheet = ({title, description, onOpen, onClose, children}) => {
-  const sheetRef = useRef(null);
+  const presentationProps = usePresentation(onClose);
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
 
-  useEffect(() => {
-    sheetRef.current.present();
-  }, []);
+  useEffect(hideBottomToast, []);
   useEffect(
     () => navigation.addListener('blur', () => onClose()),
     [navigation, onClose],
@@ -45,7 +49,7 @@ const Sheet = ({title, description, onOpen, onClose, children}) => {
 
   return (
     <BottomSheetModal
-      ref={sheetRef}
+      {...presentationProps}
       // By default the sheet is one accessibility element, which hides its content.
       accessible={false}
       accessibilityRole="none"
@@ -56,10 +60,9 @@ const Sheet = ({title, description, onOpen, onClose, children}) => {
       activeOffsetY={[-10, 10]}
       failOffsetX={[-10, 10]}
       backdropComponent={Backdrop}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
-      onChange={index => index === 0 && onOpen?.()}
-      onDismiss={onClose}>
+      backgroundComponent={Background}
+      handleComponent={Handle}
+      onChange={index => index === 0 && onOpen?.()}>
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
           aria-modal

@@ -2,8 +2,20 @@ import {StyleSheet} from 'react-native';
 import {COLORS, RADII, SPACING} from '../../../constants/theme';
 
 export default StyleSheet.create({
-  background: {borderRadius: RADII.sheet, backgroundColor: COLORS.card},
-  handle: {width: 40, backgroundColor: COLORS.controlBorder},
+  background: {
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    backgroundColor: COLORS.card,
+    pointerEvents: 'none',
+  },
+  handle: {
+    width: 40,
+    height: 4,
+    alignSelf: 'center',
+    marginVertical: 10,
+    borderRadius: RADII.round,
+    backgroundColor: COLORS.controlBorder,
+  },
   content: {
     gap: SPACING.gap,
     paddingHorizontal: SPACING.margin,

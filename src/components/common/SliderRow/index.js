@@ -2,12 +2,14 @@ import Slider from '@react-native-community/slider';
 import {useRef, useState} from 'react';
 import {View} from 'react-native';
 import {COLORS} from '../../../constants/theme';
-import {roundToHundredths} from '../../../utils/math';
+import {clamp, roundToHundredths} from '../../../utils/math';
 import AppText from '../AppText';
 import styles from './style';
 
+const ADJUST_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
+
 /**
- * A labelled slider over `range` (`{min, max}`). `onDrag` receives every move,
+ * A labeled slider over `range` (`{min, max}`). `onDrag` receives every move,
  * for live feedback; `onCommit` receives only the final value, for the store.
  * Values are rounded, because the native sliders report 32-bit floats.
  */
@@ -36,7 +38,7 @@ const SliderRow = ({
   };
 
   const handleValueChange = sliderValue => {
-    // A screen reader changes the value without a drag.
+    // A hardware keyboard changes the value without a drag.
     if (!isDraggingRef.current) {
       commitValue(sliderValue);
       return;
@@ -46,32 +48,46 @@ const SliderRow = ({
     onDrag?.(nextValue);
   };
 
+  const adjustValue = ({nativeEvent: {actionName}}) => {
+    const change = actionName === 'increment' ? step : -step;
+    commitValue(clamp(value + change, range.min, range.max));
+  };
+
   return (
     <View style={styles.row}>
-      <View style={styles.labels}>
-        <AppText variant="row" numberOfLines={2} style={styles.label}>
-          {label}
-        </AppText>
-        <AppText variant="row" color="accent">
-          {valueText}
-        </AppText>
+      {/* On Fabric, the iOS slider does not receive VoiceOver's adjustments. */}
+      <View
+        accessible
+        accessibilityRole="adjustable"
+        aria-label={label}
+        aria-valuetext={valueText}
+        accessibilityActions={ADJUST_ACTIONS}
+        onAccessibilityAction={adjustValue}>
+        <View style={styles.labels}>
+          <AppText variant="row" style={styles.label}>
+            {label}
+          </AppText>
+          <AppText variant="row" color="accent">
+            {valueText}
+          </AppText>
+        </View>
+        <View aria-hidden>
+          <Slider
+            value={value}
+            minimumValue={range.min}
+            maximumValue={range.max}
+            step={step}
+            tapToSeek
+            minimumTrackTintColor={COLORS.primary}
+            maximumTrackTintColor={COLORS.inputBorder}
+            thumbTintColor={COLORS.heading}
+            onSlidingStart={startDrag}
+            onValueChange={handleValueChange}
+            onSlidingComplete={commitValue}
+            style={styles.slider}
+          />
+        </View>
       </View>
-      <Slider
-        accessibilityLabel={label}
-        accessibilityValue={{text: valueText}}
-        value={value}
-        minimumValue={range.min}
-        maximumValue={range.max}
-        step={step}
-        tapToSeek
-        minimumTrackTintColor={COLORS.primary}
-        maximumTrackTintColor={COLORS.inputBorder}
-        thumbTintColor={COLORS.heading}
-        onSlidingStart={startDrag}
-        onValueChange={handleValueChange}
-        onSlidingComplete={commitValue}
-        style={styles.slider}
-      />
       {children}
     </View>
   );

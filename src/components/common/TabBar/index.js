@@ -1,9 +1,12 @@
-import {View} from 'react-native';
+import {Platform, View} from 'react-native';
 import {SPACING} from '../../../constants/theme';
 import AppText from '../AppText';
 import IconBadge from '../IconBadge';
 import Touchable from '../Touchable';
 import styles from './style';
+
+// iOS has no trait for 'tablist', and Android rejects 'tabbar'.
+const BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 
 /** React Navigation's `tabBar`. Each screen's options give its `title` and `icon`. */
 const TabBar = ({state, descriptors, navigation, insets}) => {
@@ -19,7 +22,7 @@ const TabBar = ({state, descriptors, navigation, insets}) => {
   };
 
   return (
-    <View role="tablist" style={[styles.bar, {paddingBottom}]}>
+    <View accessibilityRole={BAR_ROLE} style={[styles.bar, {paddingBottom}]}>
       {state.routes.map((route, index) => {
         const {title, icon} = descriptors[route.key].options;
         const isSelected = index === state.index;

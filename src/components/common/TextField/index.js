@@ -1,7 +1,8 @@
 import {useState} from 'react';
 import {useController} from 'react-hook-form';
 import {TextInput, View} from 'react-native';
-import {COLORS} from '../../../constants/theme';
+import {COLORS, MAX_TEXT_SCALE} from '../../../constants/theme';
+import {useIosAnnouncement} from '../../../hooks/useIosAnnouncement';
 import {countCodePoints, normalizeText} from '../../../utils/text';
 import AppText from '../AppText';
 import styles from './style';
@@ -43,6 +44,7 @@ const TextField = ({
   const length = measureLength(field.value);
   const isTooLong = length > lengthRange.max;
   const errorMessage = isTooLong ? tooLongMessage : fieldState.error?.message;
+  useIosAnnouncement(errorMessage);
 
   return (
     <View style={styles.container}>
@@ -59,6 +61,7 @@ const TextField = ({
           placeholder={label}
           value={field.value}
           multiline={multiline}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
           keyboardAppearance="dark"
           placeholderTextColor={COLORS.muted}
           selectionColor={COLORS.accent}
@@ -76,19 +79,19 @@ const TextField = ({
           <AppText
             variant="caption"
             color={isTooLong ? 'dangerText' : 'muted'}
+            maxFontSizeMultiplier={1.3}
             style={styles.counter}>
             {length}/{lengthRange.max}
           </AppText>
         </View>
       </View>
       {errorMessage && (
-        <AppText
-          role="alert"
-          aria-live="polite"
-          variant="caption"
-          color="dangerText">
-          {errorMessage}
-        </AppText>
+        // Text ignores `aria-live`.
+        <View aria-live="polite">
+          <AppText role="alert" variant="caption" color="dangerText">
+            {errorMessage}
+          </AppText>
+        </View>
       )}
     </View>
   );

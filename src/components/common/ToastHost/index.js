@@ -8,7 +8,7 @@ import AppText from '../AppText';
 import Button from '../Button';
 import styles from './style';
 
-const ToastMessage = ({text1, props: {action}, isVisible, hide}) => {
+const ToastMessage = ({text1, props: {action}, position, isVisible, hide}) => {
   const isSessionActive = useSelector(selectIsSessionActive);
   // The library keeps a hidden toast mounted.
   const isInteractive = isVisible && action;
@@ -23,7 +23,7 @@ const ToastMessage = ({text1, props: {action}, isVisible, hide}) => {
       aria-hidden={!isVisible}
       style={[
         styles.toast,
-        isSessionActive && styles.aboveSessionBar,
+        position === 'bottom' && isSessionActive && styles.aboveSessionBar,
         !isInteractive && styles.passThrough,
       ]}>
       <AppText color="text" style={styles.message}>

@@ -13,6 +13,7 @@ export default StyleSheet.create({
     borderWidth: 1,
     borderColor: COLORS.inputBorder,
     backgroundColor: COLORS.border,
+    boxShadow: `0 4px 16px ${COLORS.translucentFill}`,
   },
   aboveSessionBar: {marginBottom: SIZES.sessionBar + SPACING.small},
   passThrough: {pointerEvents: 'none'},

@@ -9,6 +9,8 @@ const sessionSlice = createSlice({
     // A palette chosen while a saved scene plays lasts only until it stops.
     paletteOverrideId: null,
     isResumeDismissed: false,
+    // The sleep deadline when the session ended; its status no longer has it.
+    resumeSleepEndsAt: null,
   },
   reducers: {
     setSessionStatus(state, {payload: status}) {
@@ -17,6 +19,9 @@ const sessionSlice = createSlice({
       }
       if (status.state === 'running') {
         state.isResumeDismissed = false;
+      }
+      if (status.endReason === null) {
+        state.resumeSleepEndsAt = status.sleepEndsAt;
       }
       state.status = status;
     },

@@ -8,7 +8,9 @@ import {selectMicrophoneStatus} from '../../../../stores/selectors/device';
 import {
   selectEnabledLightCount,
   selectEnabledRooms,
+  selectUnreachableLightCount,
 } from '../../../../stores/selectors/lights';
+import {selectIsSessionAdjustable} from '../../../../stores/selectors/liveShow';
 import {selectBeatMode} from '../../../../stores/selectors/modes';
 import {
   selectActiveMode,
@@ -40,14 +42,14 @@ const BeatSyncCard = () => {
   const beatMode = useSelector(selectBeatMode);
   const activeMode = useSelector(selectActiveMode);
   const sessionState = useSelector(state => selectSessionStatus(state).state);
+  const isPlaying = useSelector(selectIsSessionAdjustable);
   const lightCount = useSelector(selectEnabledLightCount);
+  const unreachableCount = useSelector(selectUnreachableLightCount);
   const rooms = useSelector(selectEnabledRooms);
   const isMicrophoneDenied = useSelector(selectMicrophoneStatus) === 'denied';
 
   const roomSummary =
     rooms.length === 1 ? rooms[0].title : formatCount(rooms.length, 'room');
-  const isBeatSyncPlaying =
-    activeMode?.kind === 'beat' && sessionState !== 'restoring';
 
   return (
     <Card isPadded style={styles.card}>
@@ -62,14 +64,19 @@ const BeatSyncCard = () => {
         locations={SCRIM_LOCATIONS}
       />
       <View>
-        <AppText variant="heading" numberOfLines={2}>
+        <AppText variant="heading" numberOfLines={2} style={styles.title}>
           {activeMode?.name ?? 'Ready when the music is'}
         </AppText>
         <AppText numberOfLines={2}>
           {LABELS_BY_SESSION_STATE[sessionState]} · {roomSummary}
         </AppText>
+        {unreachableCount > 0 && (
+          <AppText color="warning">
+            {formatCount(unreachableCount, 'light')} not responding
+          </AppText>
+        )}
       </View>
-      {isBeatSyncPlaying ? (
+      {isPlaying && activeMode?.kind === 'beat' ? (
         <Button
           icon="waveform"
           label="Back to the show"
@@ -78,7 +85,7 @@ const BeatSyncCard = () => {
       ) : (
         <Button
           icon="waveform"
-          label="Beat Sync"
+          label={isPlaying ? 'Switch to Beat Sync' : 'Beat Sync'}
           disabled={isMicrophoneDenied}
           onPress={() => startMode(beatMode.id)}
         />

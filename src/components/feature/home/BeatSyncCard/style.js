@@ -9,5 +9,7 @@ export default StyleSheet.create({
     paddingTop: LIGHTS_HEIGHT,
     backgroundColor: COLORS.background,
   },
+  // The default title needs part of the padding to fit a 320-point screen.
+  title: {marginRight: -SPACING.gap},
   lights: {height: LIGHTS_HEIGHT},
 });

@@ -1,7 +1,8 @@
 import {useMutation} from '@tanstack/react-query';
 import {useDispatch, useSelector} from 'react-redux';
 import {useEngine} from '../../../../context/RuntimeContext';
-import {selectUnrestoredLightCount} from '../../../../stores/selectors/session';
+import {selectLights} from '../../../../stores/selectors/lights';
+import {selectUnrestoredLightIds} from '../../../../stores/selectors/session';
 import {dismissSnapshots} from '../../../../stores/thunks/lights';
 import {formatCount} from '../../../../utils/text';
 import {showToast} from '../../../../utils/toast';
@@ -18,24 +19,36 @@ function showRestoreResult({failedLightIds}) {
   }
 }
 
+function describeLights(lightIds, lights) {
+  if (lightIds.length > 1) {
+    return {
+      title: `${lightIds.length} lights aren't back to normal`,
+      description: "We couldn't put them back after your last show.",
+    };
+  }
+  const name = lights.find(light => light.id === lightIds[0])?.name;
+  return {
+    title: `${name ?? '1 light'} isn't back to normal`,
+    description: "We couldn't put it back after your last show.",
+  };
+}
+
 /** Offers to restore the snapshots that a crash or a failed write left behind. */
 const RestorePrompt = () => {
   const dispatch = useDispatch();
   const engine = useEngine();
-  const lightCount = useSelector(selectUnrestoredLightCount);
+  const lightIds = useSelector(selectUnrestoredLightIds);
+  const lights = useSelector(selectLights);
   const restore = useMutation({
     mutationFn: () => engine.restoreStoredSnapshots(),
     onSuccess: showRestoreResult,
   });
 
-  if (lightCount === 0) {
+  if (lightIds.length === 0) {
     return null;
   }
   return (
-    <Banner
-      icon="backup-restore"
-      title={`${formatCount(lightCount, 'light')} didn't go back`}
-      description="The last show ended before we could finish.">
+    <Banner icon="backup-restore" {...describeLights(lightIds, lights)}>
       <Chip
         label="Dismiss"
         disabled={restore.isPending}

@@ -2,12 +2,15 @@ import {SectionList, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {selectRooms} from '../../../../stores/selectors/lights';
 import {setRoomEnabled} from '../../../../stores/thunks/lights';
+import AppText from '../../../common/AppText';
 import CardSegment from '../../../common/CardSegment';
 import Chip from '../../../common/Chip';
 import SectionHeader from '../../../common/SectionHeader';
 import EmptyLightListCard from '../EmptyLightListCard';
 import LightRow from '../LightRow';
 import styles from './style';
+
+const INSTRUCTION = <AppText>Tick the ones that should join the show.</AppText>;
 
 const RoomHeader = ({room}) => {
   const dispatch = useDispatch();
@@ -47,6 +50,7 @@ const LightList = () => {
       renderSectionHeader={renderRoomHeader}
       stickySectionHeadersEnabled={false}
       initialNumToRender={16}
+      ListHeaderComponent={rooms.length > 0 ? INSTRUCTION : null}
       ListEmptyComponent={<EmptyLightListCard style={styles.empty} />}
       contentContainerStyle={styles.content}
     />

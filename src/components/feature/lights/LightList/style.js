@@ -3,6 +3,6 @@ import {SCREEN_CONTENT} from '../../../../constants/theme';
 
 export default StyleSheet.create({
   content: SCREEN_CONTENT,
-  roomHeader: {paddingTop: 14, paddingBottom: 18},
+  roomHeader: {paddingVertical: 18},
   empty: {marginVertical: 'auto'},
 });

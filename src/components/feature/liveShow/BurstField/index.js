@@ -1,4 +1,3 @@
-import {View} from 'react-native';
 import Animated, {
   Easing,
   interpolate,
@@ -80,9 +79,12 @@ const Burst = ({colors, index}) => {
 
   return (
     <Animated.View style={[styles.burst, POSITIONS[index], animatedStyle]}>
-      <View style={styles.halo}>
-        <RadialFade color={color} size={BURST_SIZE} opacity={0.55} />
-      </View>
+      <RadialFade
+        color={color}
+        size={BURST_SIZE}
+        opacity={0.55}
+        style={styles.halo}
+      />
       <Svg width={BURST_SIZE} height={BURST_SIZE} viewBox="-50 -50 100 100">
         <Path
           d={RAY_PATH}

@@ -9,7 +9,7 @@ import {useLoopProgress} from '../../../../hooks/useLoopProgress';
 import {withFade} from '../../../../utils/animation';
 import {getColorLevel} from '../../../../utils/colorLevel';
 import RadialFade from '../../../common/RadialFade';
-import styles, {DISC_SIZE} from './style';
+import styles from './style';
 
 const DRIFT_DURATION_MS = 18000;
 const DRIFT_RADIUS = 36;
@@ -26,7 +26,7 @@ const DISCS = [
 
 const ColorDisc = ({index, hexColor, lightStates, progress, fadeMs}) => {
   const {left, top, diameter, minOpacity} = DISCS[index];
-  const scale = (diameter * useSafeAreaFrame().width) / DISC_SIZE;
+  const size = diameter * useSafeAreaFrame().width;
   const [{hue, saturation}] = parsePalette([hexColor]);
 
   const level = useDerivedValue(() =>
@@ -42,7 +42,6 @@ const ColorDisc = ({index, hexColor, lightStates, progress, fadeMs}) => {
       transform: [
         {translateX: DRIFT_RADIUS * Math.sin(angle)},
         {translateY: DRIFT_RADIUS * Math.cos(angle)},
-        {scale},
       ],
     };
   });
@@ -50,8 +49,8 @@ const ColorDisc = ({index, hexColor, lightStates, progress, fadeMs}) => {
   return (
     <Animated.View
       testID="background-color"
-      style={[styles.disc, {left, top}, animatedStyle]}>
-      <RadialFade color={hexColor} size={DISC_SIZE} />
+      style={[styles.disc, {left, top, margin: -size / 2}, animatedStyle]}>
+      <RadialFade color={hexColor} size={size} />
     </Animated.View>
   );
 };

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect} from 'react';
-import {Pressable, StatusBar, View} from 'react-native';
+import {StatusBar, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useSelector} from 'react-redux';
 import {useEngine} from '../../../../context/RuntimeContext';
@@ -8,6 +8,7 @@ import {useSleepCountdown} from '../../../../hooks/useSleepCountdown';
 import {selectIsSessionActive} from '../../../../stores/selectors/session';
 import AppText from '../../../common/AppText';
 import Icon from '../../../common/Icon';
+import Touchable from '../../../common/Touchable';
 import styles from './style';
 
 const SESSION_ACTIONS = [{name: 'activate'}, {name: 'stop', label: 'Stop'}];
@@ -46,8 +47,7 @@ const DarkScreen = ({onShowControls}) => {
   };
 
   return (
-    <Pressable
-      role="button"
+    <Touchable
       aria-label={isSessionActive ? 'Show controls' : 'Wake the screen'}
       aria-valuetext={countdownText}
       accessibilityActions={isSessionActive ? SESSION_ACTIONS : []}
@@ -67,7 +67,7 @@ const DarkScreen = ({onShowControls}) => {
           )}
         </View>
       )}
-    </Pressable>
+    </Touchable>
   );
 };
 

@@ -1,4 +1,4 @@
-import Card from '../../../common/Card';
+import RowGroup from '../../../common/RowGroup';
 import SectionHeader from '../../../common/SectionHeader';
 import Sheet from '../../../common/Sheet';
 import PalettePicker from '../../palette/PalettePicker';
@@ -11,14 +11,14 @@ const LiveControlsSheet = ({mode, onClose}) => (
     description="Your lights change straight away."
     onClose={onClose}>
     {mode.kind === 'beat' ? (
-      <Card>
+      <RowGroup isInset>
         <SensitivityRow />
-      </Card>
+      </RowGroup>
     ) : (
-      <SceneControls mode={mode} />
+      <SceneControls mode={mode} isInset />
     )}
     <SectionHeader title="Palette" />
-    <PalettePicker mode={mode} />
+    <PalettePicker mode={mode} isInset />
   </Sheet>
 );
 

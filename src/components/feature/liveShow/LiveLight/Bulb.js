@@ -1,9 +1,8 @@
-import {useId} from 'react';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
-import Svg, {Circle, Defs, RadialGradient, Stop} from 'react-native-svg';
 import {COLORS} from '../../../../constants/theme';
 import {parsePalette} from '../../../../engine/effects/palette';
 import {withFade} from '../../../../utils/animation';
+import RadialFade from '../../../common/RadialFade';
 import styles from './style';
 
 const FADE_MS = 100;
@@ -22,27 +21,6 @@ const HIGHLIGHT_STOPS = [
   [0.1, 1],
   [0.46, 0],
 ];
-
-const RadialLayer = ({color, stops, size}) => {
-  const gradientId = useId();
-  return (
-    <Svg width={size} height={size} viewBox="0 0 100 100" style={styles.layer}>
-      <Defs>
-        <RadialGradient id={gradientId}>
-          {stops.map(([offset, opacity]) => (
-            <Stop
-              key={offset}
-              offset={offset}
-              stopColor={color}
-              stopOpacity={opacity}
-            />
-          ))}
-        </RadialGradient>
-      </Defs>
-      <Circle cx={50} cy={50} r={50} fill={`url(#${gradientId})`} />
-    </Svg>
-  );
-};
 
 // Perceived brightness is roughly the square root of light output.
 function getPerceivedLevel(state) {
@@ -79,10 +57,14 @@ const Bulb = ({lightId, lightStates, size}) => {
   return (
     <>
       <Animated.View testID="bulb-color" style={[styles.color, colorStyle]} />
-      <RadialLayer color={COLORS.inset} stops={MASK_STOPS} size={size} />
-      <Animated.View
-        style={[styles.layer, {width: size, height: size}, highlightStyle]}>
-        <RadialLayer color={COLORS.white} stops={HIGHLIGHT_STOPS} size={size} />
+      <RadialFade
+        color={COLORS.inset}
+        stops={MASK_STOPS}
+        size={size}
+        style={styles.layer}
+      />
+      <Animated.View style={[styles.layer, highlightStyle]}>
+        <RadialFade color={COLORS.white} stops={HIGHLIGHT_STOPS} size={size} />
       </Animated.View>
     </>
   );

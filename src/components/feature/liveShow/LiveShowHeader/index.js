@@ -8,11 +8,19 @@ import AppText from '../../../common/AppText';
 import IconButton from '../../../common/IconButton';
 import styles from './style';
 
+// The header is fixed, so larger labels would leave no height for the content.
+const MAX_LABEL_SCALE = 1.25;
+
 const StatusLabel = () => {
   const {label} = useSelector(selectSessionSummary);
   const countdown = useSleepCountdown();
   return (
-    <AppText variant="caption" color="text" isCentered style={styles.status}>
+    <AppText
+      variant="caption"
+      color="text"
+      isCentered
+      maxFontSizeMultiplier={MAX_LABEL_SCALE}
+      style={styles.status}>
       {countdown === null ? label : `Off in ${countdown}`}
     </AppText>
   );
@@ -29,7 +37,11 @@ const LiveShowHeader = ({title, onOpenControls}) => {
         onPress={() => navigation.goBack()}
       />
       <View style={styles.labels}>
-        <AppText variant="heading" isCentered numberOfLines={2}>
+        <AppText
+          variant="heading"
+          isCentered
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_LABEL_SCALE}>
           {title}
         </AppText>
         <StatusLabel />

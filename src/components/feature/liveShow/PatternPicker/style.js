@@ -7,8 +7,6 @@ export default StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'center',
     columnGap: 6,
-    // The four chips need part of the margins to fit a 320-point screen.
-    marginHorizontal: -SPACING.small,
     marginBottom: -SPACING.tiny,
   },
 });

@@ -3,7 +3,7 @@ import {COLORS, OVERLAY} from '../../../../constants/theme';
 
 // The artwork ends just below the top edge of the light panel.
 export const BOTTOM_OFFSET = 190;
-export const HIGHLIGHT_SIZE = 160;
+export const HIGHLIGHT_SIZE = 960;
 
 export default StyleSheet.create({
   background: {...OVERLAY, overflow: 'hidden'},
@@ -12,7 +12,6 @@ export default StyleSheet.create({
     left: '50%',
     top: '48%',
     margin: -HIGHLIGHT_SIZE / 2,
-    transform: [{scale: 6}],
   },
   dimmer: {...OVERLAY, backgroundColor: COLORS.black},
   colorField: {...OVERLAY, opacity: 0.32},

@@ -1,5 +1,4 @@
 import {useEffect} from 'react';
-import {View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {
   selectEnabledLightCount,
@@ -8,12 +7,11 @@ import {
 import {updateSettings} from '../../../../stores/slices/settings';
 import {enableDefaultRoom} from '../../../../stores/thunks/lights';
 import {formatCount} from '../../../../utils/text';
-import AppText from '../../../common/AppText';
 import Button from '../../../common/Button';
 import Screen from '../../../common/Screen';
+import ScreenHeader from '../../../common/ScreenHeader';
 import LightList from '../../lights/LightList';
 import StepIndicator from '../StepIndicator';
-import styles from './style';
 
 const LightSelectionStep = ({stepIndex}) => {
   const dispatch = useDispatch();
@@ -28,12 +26,7 @@ const LightSelectionStep = ({stepIndex}) => {
   }, [dispatch, hasLights]);
 
   const header = hasLights && (
-    <View style={styles.header}>
-      <AppText variant="title">
-        We found {formatCount(lightCount, 'light')}
-      </AppText>
-      <AppText>Tick the ones that should join the show.</AppText>
-    </View>
+    <ScreenHeader title={`We found ${formatCount(lightCount, 'light')}`} />
   );
   const footer = (
     <>

@@ -25,15 +25,19 @@ const MicrophoneIllustration = () => {
   const progress = useLoopProgress(LOOP_DURATION_MS);
   return (
     <View aria-hidden style={styles.container}>
-      <View style={styles.upperLeft}>
-        <RadialFade color={ORANGE} size={460} opacity={0.7} />
-      </View>
-      <View style={styles.lowerRight}>
-        <RadialFade color={VIOLET} size={440} opacity={0.65} />
-      </View>
-      <View style={styles.center}>
-        <RadialFade color={PINK} size={400} opacity={0.8} />
-      </View>
+      <RadialFade
+        color={ORANGE}
+        size={460}
+        opacity={0.7}
+        style={styles.upperLeft}
+      />
+      <RadialFade
+        color={VIOLET}
+        size={440}
+        opacity={0.65}
+        style={styles.lowerRight}
+      />
+      <RadialFade color={PINK} size={400} opacity={0.8} style={styles.center} />
       {RING_PHASES.map(phase => (
         <ExpandingRing key={phase} progress={progress} phase={phase} />
       ))}

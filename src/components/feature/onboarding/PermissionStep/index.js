@@ -1,5 +1,6 @@
 import {useMutation} from '@tanstack/react-query';
 import {View} from 'react-native';
+import {useIsLargeText} from '../../../../hooks/useIsLargeText';
 import AppText from '../../../common/AppText';
 import Button from '../../../common/Button';
 import Screen from '../../../common/Screen';
@@ -17,6 +18,8 @@ const PermissionStep = ({
   onContinue,
 }) => {
   const request = useMutation({mutationFn: onContinue});
+  // Large text overflows the screen, so a fixed button would skip the notice.
+  const isFooterFixed = !useIsLargeText();
   const footer = (
     <>
       <StepIndicator stepIndex={stepIndex} />
@@ -29,7 +32,7 @@ const PermissionStep = ({
   );
 
   return (
-    <Screen isFullBleed footer={footer}>
+    <Screen isFullBleed footer={isFooterFixed && footer}>
       <View style={styles.illustration}>{illustration}</View>
       <View style={styles.labels}>
         {stepIndex === 0 && <Wordmark />}
@@ -45,6 +48,7 @@ const PermissionStep = ({
           </AppText>
         )}
       </View>
+      {!isFooterFixed && footer}
     </Screen>
   );
 };

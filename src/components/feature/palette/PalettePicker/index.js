@@ -9,7 +9,7 @@ import PaletteStrip from '../PaletteStrip';
 import styles from './style';
 
 /** Chooses `mode`'s palette. The one in use at mount comes first, so it is in view. */
-const PalettePicker = ({mode}) => {
+const PalettePicker = ({mode, isInset}) => {
   const dispatch = useDispatch();
   const sharedPalettes = useSelector(selectPalettes);
   const [firstPaletteId] = useState(mode.palette.id);
@@ -29,7 +29,11 @@ const PalettePicker = ({mode}) => {
         aria-label={palette.name}
         aria-checked={isSelected}
         onPress={() => dispatch(setModePalette(mode, palette.id))}
-        style={[styles.option, isSelected && styles.selected]}>
+        style={[
+          styles.option,
+          isInset && styles.inset,
+          isSelected && styles.selected,
+        ]}>
         <PaletteStrip colors={palette.colors} height={22} />
         <AppText variant="label" numberOfLines={1}>
           {palette.name}

@@ -14,7 +14,7 @@ import {
 } from './speedScale';
 
 /** A scene's intensity, speed and soundscape. Changes apply live while it plays. */
-const SceneControls = ({mode}) => {
+const SceneControls = ({mode, isInset}) => {
   const dispatch = useDispatch();
   const engine = useEngine();
   const isPlaying = useSelector(
@@ -29,7 +29,7 @@ const SceneControls = ({mode}) => {
   const saveChanges = changes => dispatch(updateMode(mode, changes));
 
   return (
-    <RowGroup>
+    <RowGroup isInset={isInset}>
       <SliderRow
         label="Intensity"
         range={INTENSITY}

@@ -1,7 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {View} from 'react-native';
 import {GRADIENTS} from '../../../../constants/theme';
-import {useUnlockGate} from '../../../../hooks/useUnlockGate';
+import {
+  getModeUnlockReason,
+  useUnlockGate,
+} from '../../../../hooks/useUnlockGate';
 import {ROUTES} from '../../../../navigator/config/routes';
 import AppText from '../../../common/AppText';
 import Gradient from '../../../common/Gradient';
@@ -10,7 +13,7 @@ import Touchable from '../../../common/Touchable';
 import ModeArtwork from '../ModeArtwork';
 import styles from './style';
 
-const SCRIM_LOCATIONS = [0.45, 0.75, 1];
+const SCRIM_LOCATIONS = [0, 0.45, 1];
 
 /** A preset's artwork tile, which opens Scene Detail, through Unlock if locked. */
 const SceneTile = ({mode, isCompact}) => {
@@ -22,20 +25,21 @@ const SceneTile = ({mode, isCompact}) => {
   return (
     <Touchable
       aria-label={mode.locked ? `${mode.name}, locked` : mode.name}
-      onPress={() => runWhenUnlocked(mode.locked, openSceneDetail)}
+      onPress={() =>
+        runWhenUnlocked(mode.locked, openSceneDetail, getModeUnlockReason(mode))
+      }
       style={[styles.tile, isCompact ? styles.compact : styles.regular]}>
       <ModeArtwork mode={mode} />
-      <Gradient
-        colors={GRADIENTS.fadeToBackground}
-        locations={SCRIM_LOCATIONS}
-      />
-      <View style={styles.outline} />
       {mode.locked && (
         <View style={styles.lockBadge}>
           <Icon name="lock" size={15} />
         </View>
       )}
       <View style={styles.caption}>
+        <Gradient
+          colors={GRADIENTS.fadeToBackground}
+          locations={SCRIM_LOCATIONS}
+        />
         {!isCompact && <Icon name={mode.icon} size={18} />}
         <AppText
           variant={isCompact ? 'label' : 'row'}
@@ -45,6 +49,7 @@ const SceneTile = ({mode, isCompact}) => {
           {mode.name}
         </AppText>
       </View>
+      <View style={styles.outline} />
     </Touchable>
   );
 };

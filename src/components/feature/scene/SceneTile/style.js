@@ -23,6 +23,12 @@ export default StyleSheet.create({
     borderRadius: RADII.round,
     backgroundColor: COLORS.translucentFill,
   },
-  caption: {flexDirection: 'row', alignItems: 'center', gap: 6, padding: 11},
+  caption: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    padding: 11,
+    paddingTop: 32,
+  },
   name: {flexShrink: 1},
 });

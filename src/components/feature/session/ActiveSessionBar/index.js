@@ -10,6 +10,7 @@ import {
   selectActiveMode,
   selectSessionStatus,
 } from '../../../../stores/selectors/session';
+import {selectSessionSummary} from '../../../../stores/selectors/sessionSummary';
 import {formatCount} from '../../../../utils/text';
 import AppText from '../../../common/AppText';
 import Gradient from '../../../common/Gradient';
@@ -18,13 +19,10 @@ import Touchable from '../../../common/Touchable';
 import ModeThumbnail from '../../scene/ModeThumbnail';
 import styles from './style';
 
-function summarizeSession(status, lightCount, countdown) {
-  if (status.state === 'restoring') {
-    return status.isSleepFading ? 'Fading out…' : 'Stopping…';
-  }
-  if (status.state === 'paused') {
-    return 'Paused';
-  }
+// Both lines fit in SIZES.sessionBar, the height that toasts keep clear of.
+const MAX_LABEL_SCALE = 1.2;
+
+function describeRunningSession(status, lightCount, countdown) {
   if (status.unresponsiveLightIds.length > 0) {
     return `${formatCount(status.unresponsiveLightIds.length, 'light')} not responding`;
   }
@@ -39,29 +37,38 @@ const ActiveSessionBar = () => {
   const mode = useSelector(selectActiveMode);
   const status = useSelector(selectSessionStatus);
   const lightCount = useSelector(selectEnabledLightCount);
+  const {label: stateLabel} = useSelector(selectSessionSummary);
   const countdown = useSleepCountdown();
 
   if (!mode) {
     return null;
   }
-  const summary = summarizeSession(status, lightCount, countdown);
+  const summary =
+    status.state === 'running'
+      ? describeRunningSession(status, lightCount, countdown)
+      : stateLabel;
   return (
     <View style={styles.bar}>
       <Gradient colors={GRADIENTS.brand} direction="right" />
       <Touchable
         aria-label={`Open ${mode.name}`}
-        accessibilityHint={summary}
+        aria-valuetext={summary}
         onPress={() => openLiveShow(navigation)}
         style={styles.summary}>
         <ModeThumbnail mode={mode} size={46} />
         <View style={styles.labels}>
-          <AppText variant="row" color="black" numberOfLines={1}>
+          <AppText
+            variant="row"
+            color="black"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_LABEL_SCALE}>
             {mode.name}
           </AppText>
           <AppText
             variant="caption"
             color="black"
             numberOfLines={1}
+            maxFontSizeMultiplier={MAX_LABEL_SCALE}
             style={styles.status}>
             {summary}
           </AppText>

@@ -35,6 +35,8 @@ const CustomDurationField = ({field, hasError, onStep, onSubmit}) => {
         aria-label="Custom minutes"
         value={field.value}
         inputMode="numeric"
+        // Adds a Done button to the iOS number pad, which has no return key.
+        returnKeyType="done"
         keyboardAppearance="dark"
         selectTextOnFocus
         selectionColor={COLORS.accent}

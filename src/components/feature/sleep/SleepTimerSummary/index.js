@@ -1,11 +1,15 @@
-import dayjs from 'dayjs';
 import {useEffect, useState} from 'react';
 import {View} from 'react-native';
+import {SLEEP_MINUTES} from '../../../../constants/limits';
+import {useServices} from '../../../../context/RuntimeContext';
+import {useIosAnnouncement} from '../../../../hooks/useIosAnnouncement';
+import {formatClockTime} from '../../../../utils/dates';
 import {MINUTE_MS} from '../../../../utils/sleepMinutes';
 import AppText from '../../../common/AppText';
 import Icon from '../../../common/Icon';
 import styles from './style';
 
+// Returns the epoch time in ms, updated at the start of each minute.
 function useCurrentMinute() {
   const [now, setNow] = useState(Date.now);
   useEffect(() => {
@@ -15,22 +19,26 @@ function useCurrentMinute() {
     );
     return () => clearTimeout(timeoutId);
   }, [now]);
-  return dayjs(now);
+  return now;
 }
 
-function describeEndTime(minutes, startTime) {
+function describeEndTime(minutes, startTimeMs, is24Hour) {
   if (minutes === null) {
-    return 'Choose when the lights go off';
+    return `Choose ${SLEEP_MINUTES.min} to ${SLEEP_MINUTES.max} minutes`;
   }
-  if (startTime === null) {
+  if (startTimeMs === null) {
     return `Lights off ${minutes} min into your next show`;
   }
-  return `Lights off at ${startTime.add(minutes, 'minute').format('h:mm a')}`;
+  const endTimeMs = startTimeMs + minutes * MINUTE_MS;
+  return `Lights off at ${formatClockTime(endTimeMs, is24Hour)}`;
 }
 
 /** Says when a timer of `minutes` (null while invalid) ends, or shows `errorMessage`. */
 const SleepTimerSummary = ({minutes, startsNow, errorMessage}) => {
-  const currentMinute = useCurrentMinute();
+  const is24Hour = useServices().clock.uses24HourClock();
+  const now = useCurrentMinute();
+  useIosAnnouncement(errorMessage);
+
   return (
     <View aria-live="polite" style={styles.summary}>
       {errorMessage ? (
@@ -41,7 +49,7 @@ const SleepTimerSummary = ({minutes, startsNow, errorMessage}) => {
         <View style={styles.endTime}>
           <Icon name="weather-night" size={16} />
           <AppText color="text" style={styles.endTimeLabel}>
-            {describeEndTime(minutes, startsNow ? currentMinute : null)}
+            {describeEndTime(minutes, startsNow ? now : null, is24Hour)}
           </AppText>
         </View>
       )}

@@ -1,0 +1,3 @@
+export function createFakeClock({is24Hour = false} = {}) {
+  return {uses24HourClock: () => is24Hour};
+}
