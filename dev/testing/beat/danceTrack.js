@@ -1,4 +1,4 @@
-import {mixVoice, sampleKick} from '../../demoTrack';
+import {mixVoice, sampleDecay, sampleKick, sampleSine} from '../../demoTrack';
 import {createSilence, createWhiteNoise, scaleToLevel} from './signals';
 
 const STEPS_PER_BEAT = 4;
@@ -47,31 +47,33 @@ const ENVELOPES = {
 };
 
 /** The first six harmonics of a sawtooth. */
-function sampleSawtooth(cycles) {
+export function sampleSawtooth(cycles) {
   let sum = 0;
   for (let harmonic = 1; harmonic <= 6; harmonic++) {
-    sum += Math.sin(2 * Math.PI * harmonic * cycles) / harmonic;
+    sum += sampleSine(harmonic * cycles) / harmonic;
   }
   return sum;
 }
 
-function createWaveforms(rootHz, sampleNoise) {
+/** The first difference of white noise, which has little bass. */
+export function createHatNoise() {
+  const sampleNoise = createWhiteNoise();
   let previousNoise = 0;
-
-  // The first difference of noise, which removes its low frequencies.
-  function sampleHat() {
+  return () => {
     const noise = sampleNoise();
     const difference = noise - previousNoise;
     previousNoise = noise;
     return difference;
-  }
+  };
+}
 
+function createWaveforms(rootHz, sampleNoise) {
   return {
     kick: seconds =>
-      sampleKick(seconds) + 0.3 * Math.exp(-250 * seconds) * sampleNoise(),
+      sampleKick(seconds) + 0.3 * sampleDecay(seconds, 0.004) * sampleNoise(),
     clap: sampleNoise,
-    closedHat: sampleHat,
-    openHat: sampleHat,
+    closedHat: createHatNoise(),
+    openHat: createHatNoise(),
     bass: seconds => sampleSawtooth(rootHz * seconds),
     chord: seconds =>
       sampleSawtooth(6 * rootHz * seconds) +

@@ -1,7 +1,9 @@
 const TOLERANCE_SECONDS = 0.07;
+/** The first seconds are not scored, since a tracker needs them to lock. */
+export const SCORE_START_SECONDS = 5;
 
 /** Counts one-to-one matches. Greedy matching is optimal for ascending lists. */
-export function countMatches(pulseTimes, beatTimes) {
+function countMatches(pulseTimes, beatTimes) {
   let matchCount = 0;
   let beatIndex = 0;
   for (const pulseTime of pulseTimes) {
@@ -23,7 +25,7 @@ export function countMatches(pulseTimes, beatTimes) {
 export function getOnBeatScore(
   pulseTimes,
   beatTimes,
-  {startSeconds, endSeconds},
+  {startSeconds = SCORE_START_SECONDS, endSeconds},
 ) {
   const isInRange = time => time >= startSeconds && time <= endSeconds;
   const pulses = pulseTimes.filter(isInRange);

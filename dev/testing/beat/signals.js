@@ -1,5 +1,6 @@
 // A signal is mono `{samples, sampleRate}`.
 import Alea from 'alea';
+import {FRAME_SAMPLE_COUNT} from '../../../src/constants/limits';
 import {convertToAmplitude} from '../../../src/engine/beat/decibels';
 import {getSum} from '../../../src/utils/statistics';
 import {mixVoice} from '../../demoTrack';
@@ -102,4 +103,35 @@ export function addClaps(background, timesSeconds, gain = 0.5) {
   };
   timesSeconds.forEach(seconds => mixVoice(signal, voice, seconds));
   return signal;
+}
+
+/** Returns the complete microphone frames of a signal. */
+export function splitIntoFrames({samples, sampleRate}) {
+  const frames = [];
+  for (
+    let end = FRAME_SAMPLE_COUNT;
+    end <= samples.length;
+    end += FRAME_SAMPLE_COUNT
+  ) {
+    const start = end - FRAME_SAMPLE_COUNT;
+    frames.push({
+      samples: samples.subarray(start, end),
+      sampleRate,
+      timeSeconds: start / sampleRate,
+    });
+  }
+  return frames;
+}
+
+/** Repeats a signal that has `beatTimesSeconds`. */
+export function repeatTrack(track, count) {
+  const tracks = Array(count).fill(track);
+  return {
+    ...concatenateSignals(tracks),
+    beatTimesSeconds: tracks.flatMap((_, index) =>
+      track.beatTimesSeconds.map(
+        time => time + index * getDurationSeconds(track),
+      ),
+    ),
+  };
 }

@@ -10,10 +10,8 @@ import {createFrameClock} from './frameClock';
 import {createHighPassFilter} from './highPassFilter';
 import {createLevelMeter} from './levelMeter';
 import {createNoiseGate} from './noiseGate';
+import {createPredictionGate} from './predictionGate';
 import {createBeatTracker} from './tracker/beatTracker';
-
-const MIN_PROBABILITY = 0.25;
-const MIN_ISOLATED_SOUND_PROBABILITY = 0.7;
 
 const NO_SIGNAL = {level: 0, loudness: 0, hasSignal: false, tempoBpm: null};
 
@@ -26,6 +24,7 @@ function createPipeline(sampleRate, onBeat) {
     levelMeter: createLevelMeter(frameDurationMs),
     noiseGate: createNoiseGate(frameDurationMs),
     detector: createBeatDetector(frameDurationMs),
+    predictionGate: createPredictionGate(frameDurationMs),
     tracker: createBeatTracker(sampleRate),
     scheduler: createBeatScheduler(onBeat),
   };
@@ -45,18 +44,21 @@ export function createBeatSource({onBeat}) {
   };
   let pipeline = null;
 
-  function predictConfidentBeat({hasSignal, hasIsolatedSounds}) {
-    if (!hasSignal) {
+  /** Schedules and returns the next beat, if it reaches `minProbability`. */
+  function updatePrediction(minProbability) {
+    const {tracker, scheduler} = pipeline;
+    scheduler.cancelPredictedBeat();
+    if (minProbability === null) {
       return null;
     }
-    const {tracker, scheduler} = pipeline;
     const beat = tracker.predictBeat(
       scheduler.getSearchStartMs(settings.leadMs),
     );
-    const minProbability = hasIsolatedSounds
-      ? MIN_ISOLATED_SOUND_PROBABILITY
-      : MIN_PROBABILITY;
-    return beat?.probability >= minProbability ? beat : null;
+    if (beat.probability < minProbability) {
+      return null;
+    }
+    scheduler.schedulePredictedBeat(beat, settings.leadMs);
+    return beat;
   }
 
   /**
@@ -69,7 +71,7 @@ export function createBeatSource({onBeat}) {
       pipeline = createPipeline(frame.sampleRate, onBeat);
     }
     const {clock, highPassFilter, levelMeter, noiseGate} = pipeline;
-    const {detector, tracker, scheduler} = pipeline;
+    const {detector, predictionGate, tracker, scheduler} = pipeline;
 
     const rms = settings.micGain * highPassFilter.measureRms(frame.samples);
     // One non-finite sample would stay in every running average.
@@ -81,13 +83,12 @@ export function createBeatSource({onBeat}) {
     const gate = noiseGate.classifyFrame(rms);
     tracker.addSamples(frame.samples, frameEndMs);
 
-    const predictedBeat = predictConfidentBeat(gate);
-    if (predictedBeat) {
-      scheduler.schedulePredictedBeat(predictedBeat, settings.leadMs);
-    } else {
-      scheduler.cancelPredictedBeat();
-    }
-    if (detector.detectBeat(rms, settings.sensitivity) && gate.hasSignal) {
+    const isDetectedBeat =
+      detector.detectBeat(rms, settings.sensitivity) && gate.hasSignal;
+    const predictedBeat = updatePrediction(
+      predictionGate.updateThreshold(gate, isDetectedBeat),
+    );
+    if (isDetectedBeat) {
       scheduler.handleDetectedBeat(frameEndMs);
     }
     return {

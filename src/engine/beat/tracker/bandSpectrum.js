@@ -2,16 +2,16 @@ import FFT from 'fft.js';
 import {HOP_SAMPLE_COUNT} from './resampler';
 
 const FFT_SIZE = 2 * HOP_SAMPLE_COUNT;
-// Eight octaves up from bin 2: 43 Hz to 10.4 kHz.
+// Seven octaves up from bin 2: 43 Hz to 5.5 kHz.
 const FIRST_BIN = 2;
-const SEMITONE_COUNT = 96;
+const SEMITONE_COUNT = 84;
 // Keeps logarithms finite in digital silence.
 const MIN_MAGNITUDE = 1e-6;
 
 // Low semitones share an FFT bin, so they merge into one band.
 const BAND_EDGE_BINS = Array.from(
   new Set(
-    Array.from({length: SEMITONE_COUNT}, (_, semitone) =>
+    Array.from({length: SEMITONE_COUNT + 1}, (_, semitone) =>
       Math.round(FIRST_BIN * 2 ** (semitone / 12)),
     ),
   ),

@@ -19,5 +19,5 @@ export function createBeatModel(weights) {
     return {features, activations, tempoScores, posterior};
   }
 
-  return {processFeatures};
+  return {processFeatures, autocorrelations: tempoScorer.autocorrelations};
 }

@@ -2,6 +2,7 @@ import {createBandSpectrum} from './bandSpectrum';
 import {createBeatModel} from './beatModel';
 import {predictNextBeat} from './beatPrediction';
 import {createOnsetFeatures} from './onsetFeatures';
+import {refinePeriod} from './periodRefinement';
 import {createResampler, HOP_MS} from './resampler';
 import weights from './weights.json';
 
@@ -9,7 +10,7 @@ import weights from './weights.json';
 export function createBeatTracker(sampleRate) {
   const {measureBands} = createBandSpectrum();
   const {extractFeatures} = createOnsetFeatures();
-  const {processFeatures} = createBeatModel(weights);
+  const {processFeatures, autocorrelations} = createBeatModel(weights);
   let modelState = null;
   let hopEndMs = 0;
 
@@ -24,18 +25,15 @@ export function createBeatTracker(sampleRate) {
   }
 
   /**
-   * Returns the most probable first beat after `earliestMs`, or null before the
-   * first complete hop.
-   * @returns {?{timeMs: number, periodMs: number, probability: number}}
+   * Returns the most probable first beat after `earliestMs`. At least one hop
+   * must have been analyzed.
+   * @returns {{timeMs: number, periodMs: number, probability: number}}
    */
   function predictBeat(earliestMs) {
-    if (!modelState) {
-      return null;
-    }
     const beat = predictNextBeat(modelState, (earliestMs - hopEndMs) / HOP_MS);
     return {
       timeMs: hopEndMs + beat.timeHops * HOP_MS,
-      periodMs: beat.periodHops * HOP_MS,
+      periodMs: refinePeriod(beat.periodHops, autocorrelations) * HOP_MS,
       probability: beat.probability,
     };
   }

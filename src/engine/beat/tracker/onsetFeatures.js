@@ -3,8 +3,8 @@ import {BAND_COUNT} from './bandSpectrum';
 import {createRunningMean, createStandardizer} from './runningStatistics';
 
 // A channel covers the bands from one edge up to the next.
-const CHANNEL_EDGES = [0, 3, 8, 18, 30, 42, 54, 66, BAND_COUNT];
-const NOVELTY_CHANNEL_EDGES = [0, 5, 14, 30, 50, BAND_COUNT];
+const CHANNEL_EDGES = [0, 3, 6, 12, 20, 28, 37, 46, 55, BAND_COUNT];
+const NOVELTY_CHANNEL_EDGES = [0, 5, 14, 30, 46, BAND_COUNT];
 const NOVELTY_TIME_CONSTANT_HOPS = 16;
 // A floor that follows the signal makes every feature independent of its gain.
 const FLOOR_TO_MEAN_RATIO = 0.3;

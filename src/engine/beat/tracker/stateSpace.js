@@ -6,7 +6,7 @@ const MIN_TEMPO_BPM = 55;
 const MAX_TEMPO_BPM = 200;
 const TEMPO_COUNT = 48;
 // The probability, at each beat, of a move to each adjacent tempo.
-const TEMPO_STEP_PROBABILITY = 0.06;
+const TEMPO_STEP_PROBABILITY = 0.09;
 
 export const PHASE_BIN_COUNT = 24;
 /** The ratio between adjacent tempos. */
@@ -40,7 +40,8 @@ export const STATE_PHASES = TEMPOS.flatMap(
     ),
 );
 export const STATE_COUNT = STATE_PHASES.length;
-export const STATE_PHASE_BINS = STATE_PHASES.map(
+export const STATE_PHASE_BINS = Uint8Array.from(
+  STATE_PHASES,
   phase => Math.round(phase * PHASE_BIN_COUNT) % PHASE_BIN_COUNT,
 );
 

@@ -87,5 +87,5 @@ export function createTempoScorer(weights) {
     return tempoScores;
   }
 
-  return {scoreTempos};
+  return {scoreTempos, autocorrelations};
 }

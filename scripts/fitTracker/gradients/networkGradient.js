@@ -1,0 +1,52 @@
+import {getSmoothingRate} from '../../../src/engine/beat/tracker/runningStatistics';
+import {
+  addVectors,
+  createZeroVector,
+} from '../../../src/engine/beat/tracker/vectors';
+
+const backpropagateRelu = (outputs, gradients) =>
+  outputs.map((output, index) => (output > 0 ? gradients[index] : 0));
+
+/** The backward pass of `onsetNetwork.js`. */
+export function createNetworkBackward(hiddenCount, backpropagateMatrix) {
+  let meanGradients = createZeroVector(hiddenCount);
+  let gradientsFromNextHop = createZeroVector(hiddenCount);
+
+  function backpropagateMeanRemoval(gradients, hopIndex) {
+    const rate = getSmoothingRate(hopIndex + 1);
+    const totals = meanGradients.map(
+      (total, index) => total - gradients[index],
+    );
+    meanGradients = totals.map(total => (1 - rate) * total);
+    return gradients.map((gradient, index) => gradient + rate * totals[index]);
+  }
+
+  function backpropagateHop(
+    {features, activations},
+    {hopIndex, phaseGradients, accentGradients},
+  ) {
+    const {hidden, context, residual, embedding} = activations;
+    const embeddingGradients = addVectors(
+      backpropagateMatrix('phase', embedding, phaseGradients),
+      backpropagateMatrix('accent', embedding, accentGradients),
+    );
+    const sumGradients = backpropagateMeanRemoval(embeddingGradients, hopIndex);
+    const contextGradients = backpropagateMatrix(
+      'residual',
+      context,
+      backpropagateRelu(residual, sumGradients),
+    );
+    const hiddenGradients = sumGradients.map(
+      (gradient, index) =>
+        gradient + contextGradients[index] + gradientsFromNextHop[index],
+    );
+    gradientsFromNextHop = contextGradients.slice(hiddenCount);
+    backpropagateMatrix(
+      'hidden',
+      features,
+      backpropagateRelu(hidden, hiddenGradients),
+    );
+  }
+
+  return {backpropagateHop};
+}
