@@ -82,7 +82,7 @@ export const SURFACES = {
   translucent: createSurface(COLORS.translucentFill, COLORS.translucentBorder),
 };
 
-/** A decorative layer that fills its parent and lets touches through. */
+/** A decorative layer that fills its parent and receives no touches. */
 export const OVERLAY = {
   position: 'absolute',
   top: 0,

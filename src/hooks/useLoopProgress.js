@@ -12,7 +12,7 @@ import {selectIsReduceMotionEnabled} from '../stores/selectors/device';
 
 /**
  * Returns a shared value that runs from 0 to 1 every `durationMs` on the UI
- * thread. It holds still off screen, with Reduce Motion, and unless `isEnabled`.
+ * thread. It is paused off screen, with Reduce Motion, and unless `isEnabled`.
  */
 export function useLoopProgress(durationMs, isEnabled = true) {
   const progress = useSharedValue(0);

@@ -108,13 +108,16 @@ test.each(['bulb-color', 'background-color'])(
   },
 );
 
-test('brightens the artwork on a scene event', async () => {
-  await renderLiveShow('storm', {stored: {isUnlocked: true}});
+test.each(['storm', 'campfire'])(
+  'brightens the artwork of %s on a scene event',
+  async modeId => {
+    await renderLiveShow(modeId, {stored: {isUnlocked: true}});
 
-  expect(await measureOpacityRange('artwork-highlight', 2000)).toBeGreaterThan(
-    0.2,
-  );
-});
+    expect(
+      await measureOpacityRange('artwork-event-layer', 2000),
+    ).toBeGreaterThan(0.2);
+  },
+);
 
 test('pulses the beat indicator on a scene event', async () => {
   await renderLiveShow('campfire');

@@ -56,7 +56,7 @@ const LiveShowScreen = ({navigation}) => {
     return <DarkScreen onShowControls={showControls} />;
   }
   return (
-    // The capture handler sees every touch and claims none.
+    // The capture handler receives every touch but never becomes the responder.
     <View
       onStartShouldSetResponderCapture={restartTimeout}
       style={styles.screen}>

@@ -53,12 +53,13 @@ const BeatSyncCard = () => {
 
   return (
     <Card isPadded style={styles.card}>
-      <LightIndicatorGroup
-        positions={getLightPositions(lightCount)}
-        colors={(activeMode ?? beatMode).palette.colors}
-        motion={activeMode?.motion}
-        style={styles.lights}
-      />
+      <View style={styles.lights}>
+        <LightIndicatorGroup
+          positions={getLightPositions(lightCount)}
+          colors={(activeMode ?? beatMode).palette.colors}
+          motion={activeMode?.motion}
+        />
+      </View>
       <Gradient
         colors={GRADIENTS.fadeToBackground}
         locations={SCRIM_LOCATIONS}

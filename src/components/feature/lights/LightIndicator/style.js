@@ -9,8 +9,5 @@ export default StyleSheet.create({
     borderRadius: 3,
     backgroundColor: COLORS.inset,
   },
-  dimmer: {
-    ...OVERLAY,
-    borderRadius: RADII.round,
-  },
+  dimmer: {...OVERLAY, borderRadius: RADII.round},
 });

@@ -1,4 +1,3 @@
-import {colord} from 'colord';
 import {View} from 'react-native';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -7,14 +6,11 @@ import {GRADIENTS} from '../../../../constants/theme';
 import {selectSessionStatus} from '../../../../stores/selectors/session';
 import {withFade} from '../../../../utils/animation';
 import Gradient from '../../../common/Gradient';
-import RadialFade from '../../../common/RadialFade';
 import ModeArtwork from '../../scene/ModeArtwork';
 import AnimatedLayer from './AnimatedLayer';
-import styles, {BOTTOM_OFFSET, HIGHLIGHT_SIZE} from './style';
+import EventLayer from './EventLayer';
+import styles, {BOTTOM_OFFSET} from './style';
 
-const EVENT_HIGHLIGHT_OPACITY = 0.45;
-// Beats are so frequent that a strong highlight would desaturate the artwork.
-const BEAT_HIGHLIGHT_OPACITY = 0.18;
 const DIMMER_OPACITY = 0.55;
 const DIMMER_FADE_MS = 600;
 // Artwork drawn from a palette can be white, so its scrims cover more.
@@ -22,13 +18,6 @@ const SCRIM_LOCATIONS_BY_KIND = {
   preset: {top: [0.25, 0.72, 1], bottom: [0.78, 0.9, 0.99]},
   ai: {top: [0, 0.52, 1], bottom: [0.5, 0.82, 0.99]},
 };
-
-const findLightestColor = colors =>
-  colors.reduce((lightest, color) =>
-    colord(color).brightness() > colord(lightest).brightness()
-      ? color
-      : lightest,
-  );
 
 /**
  * A scene's artwork under its animated layer. It brightens with `pulse`, and
@@ -39,7 +28,6 @@ const SceneBackground = ({mode, pulse, lightStates}) => {
   const isRunning = useSelector(
     state => selectSessionStatus(state).state === 'running',
   );
-  const highlightStyle = useAnimatedStyle(() => ({opacity: pulse.get()}));
   const dimmerStyle = useAnimatedStyle(() => ({
     opacity: withFade(isRunning ? 0 : DIMMER_OPACITY, DIMMER_FADE_MS),
   }));
@@ -47,17 +35,7 @@ const SceneBackground = ({mode, pulse, lightStates}) => {
   return (
     <View aria-hidden style={[styles.background, {bottom}]}>
       <ModeArtwork mode={mode} resolution="full" />
-      <Animated.View
-        testID="artwork-highlight"
-        style={[styles.highlight, highlightStyle]}>
-        <RadialFade
-          color={findLightestColor(mode.palette.colors)}
-          size={HIGHLIGHT_SIZE}
-          opacity={
-            mode.beatReactive ? BEAT_HIGHLIGHT_OPACITY : EVENT_HIGHLIGHT_OPACITY
-          }
-        />
-      </Animated.View>
+      <EventLayer mode={mode} pulse={pulse} />
       {isRunning && <AnimatedLayer mode={mode} lightStates={lightStates} />}
       <Animated.View style={[styles.dimmer, dimmerStyle]} />
       <Gradient

@@ -39,7 +39,7 @@ const PermissionStep = ({
         <AppText variant="display" isCentered>
           {title}
         </AppText>
-        <AppText variant="lead" isCentered>
+        <AppText variant="lead" isCentered style={styles.reason}>
           {reason}
         </AppText>
         {notice && (

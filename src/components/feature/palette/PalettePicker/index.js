@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
+import {useIsLargeText} from '../../../../hooks/useIsLargeText';
 import {selectPalettes} from '../../../../stores/selectors/palettes';
 import {setModePalette} from '../../../../stores/thunks/modes';
 import AppText from '../../../common/AppText';
@@ -11,6 +12,7 @@ import styles from './style';
 /** Chooses `mode`'s palette. The one in use at mount comes first, so it is in view. */
 const PalettePicker = ({mode, isInset}) => {
   const dispatch = useDispatch();
+  const isLargeText = useIsLargeText();
   const sharedPalettes = useSelector(selectPalettes);
   const [firstPaletteId] = useState(mode.palette.id);
   const palettes = mode.originalPalette
@@ -31,6 +33,7 @@ const PalettePicker = ({mode, isInset}) => {
         onPress={() => dispatch(setModePalette(mode, palette.id))}
         style={[
           styles.option,
+          isLargeText && styles.wide,
           isInset && styles.inset,
           isSelected && styles.selected,
         ]}>
