@@ -1,8 +1,5 @@
 import Alea from 'alea';
 
-// Jest's sandbox makes each lookup of a global too slow for a per-sample loop.
-const {exp, min, PI, sin} = Math;
-
 const BEATS_PER_BAR = 4;
 const MASTER_GAIN = 0.4;
 // A voice is rendered until its envelope has fallen by about 50 dB.
@@ -15,10 +12,10 @@ const CHORDS = [
   [55, 59, 62],
 ];
 
-export const sampleSine = cycles => sin(2 * PI * cycles);
+export const sampleSine = cycles => Math.sin(2 * Math.PI * cycles);
 
 export const sampleDecay = (seconds, decaySeconds) =>
-  exp(-seconds / decaySeconds);
+  Math.exp(-seconds / decaySeconds);
 
 // A sine that sweeps from 170 Hz down to 50 Hz.
 export const sampleKick = seconds =>
@@ -80,7 +77,7 @@ export function mixVoice({samples, sampleRate}, voice, startSeconds) {
   for (let index = 0; index < sampleCount; index++) {
     const seconds = index / sampleRate;
     const envelope =
-      min(1, seconds / attackSeconds) * sampleDecay(seconds, decaySeconds);
+      Math.min(1, seconds / attackSeconds) * sampleDecay(seconds, decaySeconds);
     samples[(startIndex + index) % samples.length] +=
       MASTER_GAIN * gain * envelope * waveform(seconds);
   }
