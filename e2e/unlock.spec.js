@@ -1,17 +1,11 @@
 import {expect, test} from './support/fixtures';
-
-const BUY_LABEL = 'Buy for $4.99';
-
-async function openUnlock(app, outcome) {
-  await app.launch({fakes: {billing: {outcome}}});
-  await app.pressButton('Storm, locked');
-}
+import {BUY_LABEL, openUnlock} from './support/unlock';
 
 const expectSceneDetail = app =>
   expect(app.getControl('slider', 'Intensity')).toBeVisible();
 
 test('a purchase survives an offline restart', async ({app, page}) => {
-  await openUnlock(app, 'succeed');
+  await openUnlock(app, {billing: {outcome: 'succeed'}});
   await app.pressButton(BUY_LABEL);
   await expectSceneDetail(app);
 
@@ -25,7 +19,7 @@ test('a purchase survives an offline restart', async ({app, page}) => {
 });
 
 test('Restore unlocks a new install', async ({app}) => {
-  await openUnlock(app, 'owned');
+  await openUnlock(app, {billing: {outcome: 'owned'}});
 
   await app.pressButton('Restore purchase');
 
@@ -33,7 +27,7 @@ test('Restore unlocks a new install', async ({app}) => {
 });
 
 test('a refunded receipt leaves the locks', async ({app}) => {
-  await openUnlock(app, 'refunded');
+  await openUnlock(app, {billing: {outcome: 'refunded'}});
 
   await app.pressButton(BUY_LABEL);
 
@@ -47,7 +41,7 @@ test.describe('when verification fails after payment', () => {
 
   test('the next launch unlocks', async ({app, page}) => {
     await page.route('/api/entitlement/verify', route => route.abort());
-    await openUnlock(app, 'succeed');
+    await openUnlock(app, {billing: {outcome: 'succeed'}});
     await app.pressButton(BUY_LABEL);
     await expect(app.getText('You seem to be offline')).toBeVisible();
 

@@ -1,4 +1,5 @@
-import {useMutation, useQuery} from '@tanstack/react-query';
+import {useMutation, useMutationState, useQuery} from '@tanstack/react-query';
+import Toast from 'react-native-toast-message';
 import {useDispatch, useSelector} from 'react-redux';
 import {useServices} from '../context/RuntimeContext';
 import {selectIsOnline} from '../stores/selectors/device';
@@ -8,6 +9,8 @@ import {
   restorePurchase,
   verifyPendingReceipt,
 } from '../stores/thunks/purchase';
+
+const MUTATION_KEY = ['purchaseRequest'];
 
 const THUNKS_BY_REQUEST_TYPE = {
   buy: buyUnlock,
@@ -42,7 +45,15 @@ export function usePurchase() {
     enabled: isOnline && status === 'free',
   });
   const request = useMutation({
+    mutationKey: MUTATION_KEY,
     mutationFn: requestType => dispatch(THUNKS_BY_REQUEST_TYPE[requestType]()),
+    // The previous request's error toast no longer applies.
+    onMutate: () => Toast.hide(),
+  });
+  // Includes a request that was sent before the screen was last closed.
+  const pendingRequestTypes = useMutationState({
+    filters: {mutationKey: MUTATION_KEY, status: 'pending'},
+    select: mutation => mutation.state.variables,
   });
 
   return {
@@ -50,7 +61,7 @@ export function usePurchase() {
     price: priceQuery.data,
     isPriceLoading: priceQuery.isLoading,
     errorType: getErrorType({status, isOnline, request, priceQuery}),
-    activeRequestType: request.isPending ? request.variables : null,
+    pendingRequestTypes,
     canSendRequest: isOnline && !request.isPending,
     sendRequest: request.mutate,
     refetchPrice: () => priceQuery.refetch(),

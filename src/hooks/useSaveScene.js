@@ -1,5 +1,6 @@
 import {useCallback} from 'react';
 import {useStore} from 'react-redux';
+import {FREE_SAVED_SCENE_COUNT} from '../constants/limits';
 import {selectIsSceneSavingLocked} from '../stores/selectors/freeTier';
 import {selectSavedSceneById} from '../stores/selectors/scenes';
 import {addScene} from '../stores/slices/scenes';
@@ -20,7 +21,11 @@ export function useSaveScene() {
         return;
       }
       const isLocked = selectIsSceneSavingLocked(getState());
-      runWhenUnlocked(isLocked, () => dispatch(addScene(scene)));
+      runWhenUnlocked(
+        isLocked,
+        () => dispatch(addScene(scene)),
+        `You've used your ${FREE_SAVED_SCENE_COUNT} free scenes. Unlock to save “${scene.name}”.`,
+      );
       if (!isLocked) {
         showToast(toastMessage);
       }

@@ -7,6 +7,7 @@ import ArtworkGrid from '../../components/feature/unlock/ArtworkGrid';
 import BenefitList from '../../components/feature/unlock/BenefitList';
 import PurchaseActions from '../../components/feature/unlock/PurchaseActions';
 import {useCloseOnUnlock} from '../../hooks/useCloseOnUnlock';
+import {useIosAnnouncement} from '../../hooks/useIosAnnouncement';
 import {usePurchase} from '../../hooks/usePurchase';
 import styles from './Unlock.style';
 
@@ -26,10 +27,13 @@ const HEADINGS_BY_STATUS = {
   },
 };
 
-const UnlockScreen = ({navigation}) => {
+/** `route.params.reason`, if given, is a sentence that says why Unlock opened. */
+const UnlockScreen = ({navigation, route}) => {
   const purchase = usePurchase();
   useCloseOnUnlock();
   const {title, subtitle} = HEADINGS_BY_STATUS[purchase.status];
+  const reason = purchase.status === 'free' && route.params?.reason;
+  useIosAnnouncement(title);
   const closeScreen = () => navigation.goBack();
 
   return (
@@ -48,6 +52,11 @@ const UnlockScreen = ({navigation}) => {
         <AppText variant="title" isCentered>
           {title}
         </AppText>
+        {reason && (
+          <AppText variant="lead" color="iconTint" isCentered>
+            {reason}
+          </AppText>
+        )}
         <AppText variant="lead" isCentered>
           {subtitle}
         </AppText>

@@ -61,24 +61,35 @@ describe('a successful purchase', () => {
   });
 });
 
-test.each(['Restore purchase', BUY_LABEL])(
-  '"%s" unlocks a second install with the first one\'s payment',
-  async buttonLabel => {
-    const firstInstall = await buyWithOutcome('succeed');
-    const {billing, entitlementApi} = firstInstall;
-    const secondInstall = createFakeServices({
-      storage: {items: createStoredItems()},
+describe.each(['Restore purchase', BUY_LABEL])(
+  '"%s" on a second install',
+  buttonLabel => {
+    let firstInstall;
+
+    beforeEach(async () => {
+      firstInstall = await buyWithOutcome('succeed');
+      await relaunchApp({
+        ...createFakeServices({storage: {items: createStoredItems()}}),
+        billing: firstInstall.billing,
+        entitlementApi: firstInstall.entitlementApi,
+      });
+      await pressButton('Storm, locked');
+      await pressButton(buttonLabel);
     });
-    await relaunchApp({...secondInstall, billing, entitlementApi});
-    await pressButton('Storm, locked');
 
-    await pressButton(buttonLabel);
+    test("unlocks it with the first install's payment", () => {
+      const {billing, entitlementApi} = firstInstall;
 
-    expect(countLockBadges()).toBe(0);
-    expect(billing.getPaymentCount()).toBe(1);
-    expect(entitlementApi.getUnlockedInstallIds()).toHaveLength(2);
-    await relaunchApp(firstInstall);
-    expect(screen.getByLabelText('Storm')).toBeOnTheScreen();
+      expect(countLockBadges()).toBe(0);
+      expect(billing.getPaymentCount()).toBe(1);
+      expect(entitlementApi.getUnlockedInstallIds()).toHaveLength(2);
+    });
+
+    test('leaves the first install unlocked', async () => {
+      await relaunchApp(firstInstall);
+
+      expect(screen.getByLabelText('Storm')).toBeOnTheScreen();
+    });
   },
 );
 
@@ -100,6 +111,15 @@ test.each([
   },
 );
 
+test('hides the previous error toast on a new attempt', async () => {
+  const {billing} = await buyWithOutcome('fail');
+  billing.setOutcome('hang');
+
+  await pressButton(BUY_LABEL);
+
+  expect(screen.queryByText(/^Purchase failed/)).toBeNull();
+});
+
 test('shows nothing new after a canceled purchase', async () => {
   await openUnlock({billing: {outcome: 'cancel'}});
   const listTexts = () =>
@@ -116,6 +136,22 @@ test('disables both buttons while the store is busy', async () => {
 
   expect(getButton('Buying…')).toBeDisabled();
   expect(getButton('Restore purchase')).toBeDisabled();
+});
+
+describe('reopened while the store is busy', () => {
+  beforeEach(async () => {
+    await buyWithOutcome('hang');
+    await pressButton('Close');
+    await pressButton('Storm, locked');
+  });
+
+  test('prevents a second purchase', () => {
+    expect(getButton('Buying…')).toBeDisabled();
+  });
+
+  test('offers Restore in case the store never answers', () => {
+    expect(getButton('Restore purchase')).toBeEnabled();
+  });
 });
 
 test('keeps a session running behind the store dialog', async () => {
@@ -136,6 +172,15 @@ describe('a purchase that needs approval', () => {
     await buyWithOutcome('pend');
 
     expect(screen.getByText('Waiting for approval')).toBeOnTheScreen();
+  });
+
+  test('can be requested again', async () => {
+    const {billing} = await buyWithOutcome('pend');
+    billing.setOutcome('succeed');
+
+    await pressButton('Ask again');
+
+    expect(countLockBadges()).toBe(0);
   });
 
   test('unlocks when it is approved', async () => {

@@ -15,9 +15,6 @@ import {
 const COMPLETED = {isUnreachable: false};
 const UNREACHABLE = {isUnreachable: true};
 
-// At the bottom, a toast would cover the Buy button.
-const showErrorToast = message => showToast(message, null, {position: 'top'});
-
 const applyUnlock =
   ({receiptId, verifiedAt}) =>
   async (dispatch, getState, {persistor, services}) => {
@@ -59,7 +56,7 @@ export const verifyPendingReceipt =
     }
     dispatch(deletePendingReceipt(receiptId));
     if (!isRefusalSilent) {
-      showErrorToast("Couldn't confirm that purchase.");
+      showToast("Couldn't confirm that purchase.");
     }
     return COMPLETED;
   };
@@ -81,7 +78,7 @@ const handleBillingError = (error, failureMessage) => dispatch => {
   if (error.code === BILLING_ERROR_CODES.pending) {
     dispatch(updateDevice({isPurchaseAwaitingApproval: true}));
   } else if (error.code !== BILLING_ERROR_CODES.canceled) {
-    showErrorToast(failureMessage);
+    showToast(failureMessage);
   }
   return COMPLETED;
 };
@@ -98,7 +95,7 @@ const restoreFromStore =
       );
     }
     if (!receiptId) {
-      showErrorToast('No purchase found for this store account.');
+      showToast('No purchase found for this store account.');
       return COMPLETED;
     }
     return dispatch(submitReceipt(receiptId));

@@ -1,5 +1,5 @@
 import {createSlice} from '@reduxjs/toolkit';
-import uuid from 'react-native-uuid';
+import {createId} from '../../../utils/ids';
 
 const entitlementSlice = createSlice({
   name: 'entitlement',
@@ -8,7 +8,7 @@ const entitlementSlice = createSlice({
     // The receiptId that the server verified.
     paymentId: null,
     verifiedAt: null,
-    installId: uuid.v4(),
+    installId: createId(),
     // The receipt of a payment that the server has not yet verified or refused.
     pendingReceiptId: null,
   }),

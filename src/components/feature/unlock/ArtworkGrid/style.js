@@ -4,7 +4,7 @@ import {COLORS, OVERLAY, RADII, SPACING} from '../../../../constants/theme';
 export default StyleSheet.create({
   container: {
     flexGrow: 1,
-    minHeight: 124,
+    minHeight: 100,
     marginHorizontal: -SPACING.margin,
     marginBottom: -SPACING.gap,
     overflow: 'hidden',

@@ -1,3 +1,4 @@
+import {useIsLargeText} from '../../../../hooks/useIsLargeText';
 import Banner from '../../../common/Banner';
 import Button from '../../../common/Button';
 
@@ -19,8 +20,21 @@ const BUSY_LABELS = {
   verify: 'Confirming…',
 };
 
+// With large text, the description would make the footer cover the screen.
+const ErrorBanner = ({errorType}) => {
+  const isLargeText = useIsLargeText();
+  const {icon, title, description} = BANNERS_BY_ERROR_TYPE[errorType];
+  return (
+    <Banner
+      icon={icon}
+      title={title}
+      description={isLargeText ? null : description}
+    />
+  );
+};
+
 const RequestButton = ({purchase, requestType, label, variant}) => {
-  const isBusy = purchase.activeRequestType === requestType;
+  const isBusy = purchase.pendingRequestTypes.includes(requestType);
   return (
     <Button
       label={isBusy ? BUSY_LABELS[requestType] : label}
@@ -32,12 +46,19 @@ const RequestButton = ({purchase, requestType, label, variant}) => {
   );
 };
 
-const MainButton = ({purchase}) => {
-  const {status, price, activeRequestType} = purchase;
+const PrimaryAction = ({purchase, onClose}) => {
+  const {status, price, pendingRequestTypes} = purchase;
+  if (status === 'unlocked' || status === 'awaitingApproval') {
+    return <Button label="Done" onPress={onClose} />;
+  }
+  if (
+    status === 'awaitingVerification' &&
+    pendingRequestTypes.includes('buy')
+  ) {
+    return <Button label={BUSY_LABELS.verify} isBusy />;
+  }
   if (status === 'awaitingVerification') {
-    return activeRequestType === 'buy' ? (
-      <Button label={BUSY_LABELS.verify} isBusy />
-    ) : (
+    return (
       <RequestButton
         purchase={purchase}
         requestType="verify"
@@ -57,33 +78,29 @@ const MainButton = ({purchase}) => {
   if (purchase.isPriceLoading) {
     return <Button label="Getting the price…" isBusy />;
   }
-  return purchase.canSendRequest ? (
-    <Button label="Try again" onPress={purchase.refetchPrice} />
-  ) : (
-    <Button label="Buy" disabled />
-  );
+  if (purchase.canSendRequest) {
+    return <Button label="Try again" onPress={purchase.refetchPrice} />;
+  }
+  return <Button label="Buy" disabled />;
 };
 
 /** The Unlock screen's footer. `purchase` is the result of `usePurchase`. */
 const PurchaseActions = ({purchase, onClose}) => {
   const {status, errorType} = purchase;
-  const doneButton = <Button label="Done" onPress={onClose} />;
-  if (status === 'unlocked') {
-    return doneButton;
-  }
-
   // The stores report no declined approval, so a new attempt stays possible.
   const isAwaitingApproval = status === 'awaitingApproval';
   return (
     <>
-      {errorType && <Banner {...BANNERS_BY_ERROR_TYPE[errorType]} />}
-      {isAwaitingApproval ? doneButton : <MainButton purchase={purchase} />}
-      <RequestButton
-        purchase={purchase}
-        variant="secondary"
-        requestType={isAwaitingApproval ? 'buy' : 'restore'}
-        label={isAwaitingApproval ? 'Try again' : 'Restore purchase'}
-      />
+      {errorType && <ErrorBanner errorType={errorType} />}
+      <PrimaryAction purchase={purchase} onClose={onClose} />
+      {status !== 'unlocked' && (
+        <RequestButton
+          purchase={purchase}
+          variant="secondary"
+          requestType={isAwaitingApproval ? 'buy' : 'restore'}
+          label={isAwaitingApproval ? 'Ask again' : 'Restore purchase'}
+        />
+      )}
     </>
   );
 };
