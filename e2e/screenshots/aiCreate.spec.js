@@ -71,6 +71,10 @@ test('AI Create with the largest result', async ({app, page}) => {
   await submitMood(app, 'fireworks over the lake at midsummer');
   await expect(app.getText(LONGEST_SCENE_NAME)).toBeVisible();
   await app.saveScreenshot('ai-create-longest-name');
+
+  await app.pressButton('Save');
+  await expect(app.getText(/^Buy for/)).toBeVisible();
+  await app.saveScreenshot('unlock-free-limit');
 });
 
 test('AI Create unavailable', async ({app}) => {

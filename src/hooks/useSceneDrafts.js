@@ -24,23 +24,20 @@ export function useSceneDrafts({onError}) {
     AccessibilityInfo.announceForAccessibility(`${draft.name} is ready`);
   };
 
-  const reportFailure = () => {
-    AccessibilityInfo.announceForAccessibility(FAILURE_MESSAGE);
-    onError();
+  const selectDraft = index => {
+    setDraftIndex(index);
+    AccessibilityInfo.announceForAccessibility(drafts[index].name);
   };
 
   // Callbacks passed to `mutate` do not run for a superseded or reset request.
   const requestDraft = moodText =>
-    generation.mutate(moodText, {
-      onSuccess: appendDraft,
-      onError: reportFailure,
-    });
+    generation.mutate(moodText, {onSuccess: appendDraft, onError});
 
   return {
     draft: drafts[draftIndex],
     draftIndex,
     draftCount: drafts.length,
-    setDraftIndex,
+    selectDraft,
     isGenerating: generation.isPending,
     errorMessage: generation.isError ? FAILURE_MESSAGE : null,
     requestDraft,

@@ -122,6 +122,16 @@ test('rechecks availability after a failed request', async () => {
   expect(screen.getByText('Apple Intelligence is off')).toBeVisible();
 });
 
+test('does not suggest a retry once the model is unavailable', async () => {
+  const {sceneAi} = await openAiCreate();
+  sceneAi.setAvailability('disabled');
+
+  await submitMood();
+  await waitForReply();
+
+  expect(screen.queryByText(/try again$/)).toBeNull();
+});
+
 test('recovers from a failed availability check', async () => {
   const {sceneAi, appLifecycle} = await openAiCreate();
   jest

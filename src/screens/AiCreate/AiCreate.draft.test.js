@@ -74,6 +74,10 @@ describe('Save', () => {
       expect(screen.getByText('Unlock everything')).toBeVisible();
     });
 
+    test('says why Unlock opened', () => {
+      expect(screen.getByText(/Unlock to save “Dusk Tide”/)).toBeVisible();
+    });
+
     test('completes after a purchase', async () => {
       await pressButton(/^Buy for/);
       await advanceTime();
@@ -139,6 +143,14 @@ describe('Try', () => {
     await advanceTime();
 
     expect(soundscape.getLoopKey()).toBe('storm');
+  });
+
+  test('is disabled while a request hides the draft', async () => {
+    await openDraft();
+
+    await pressButton('Regenerate');
+
+    expect(screen.getByRole('button', {name: 'Try'})).toBeDisabled();
   });
 
   test('opens the Light Picker when no light is selected', async () => {

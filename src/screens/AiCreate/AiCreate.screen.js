@@ -74,7 +74,7 @@ const AiCreateScreen = ({navigation}) => {
     <DraftPager
       draftIndex={drafts.draftIndex}
       draftCount={draftCount}
-      onIndexChange={drafts.setDraftIndex}
+      onIndexChange={drafts.selectDraft}
     />
   );
 

@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 import {SLOW_REPLY_DELAY_MS} from '../../../dev/sceneai.fake';
 import {
   openAiCreate,
@@ -141,6 +142,16 @@ describe('Regenerate', () => {
     await pressButton('Previous version');
 
     expect(screen.getByText('Dusk Tide')).toBeVisible();
+  });
+
+  test('announces the draft that the pager selects', async () => {
+    await regenerateDraft('good');
+
+    await pressButton('Previous version');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Dusk Tide',
+    );
   });
 
   test('keeps the draft when it fails', async () => {

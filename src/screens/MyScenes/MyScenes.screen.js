@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
-import Chip from '../../components/common/Chip';
 import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
+import CreateButton from '../../components/feature/form/CreateButton';
 import EmptySceneList from '../../components/feature/myScenes/EmptySceneList';
 import RenameSheet from '../../components/feature/myScenes/RenameSheet';
 import SceneList from '../../components/feature/myScenes/SceneList';
@@ -16,7 +16,7 @@ const MyScenesScreen = ({navigation, route}) => {
 
   const openAiCreate = () => navigation.navigate(ROUTES.aiCreate);
   const createButton = (
-    <Chip icon="creation" label="Create" onPress={openAiCreate} />
+    <CreateButton icon="creation" label="Create" onPress={openAiCreate} />
   );
 
   return (

@@ -2,8 +2,10 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {createNumberedLights} from '../../../dev/seeds/lights';
 import {createNumberedScenes} from '../../../dev/seeds/scenes';
 import {
+  advanceTime,
   applyEvent,
   openTab,
+  performAccessibilityAction,
   pressButton,
   renderApp,
   typeText,
@@ -18,18 +20,16 @@ async function openMyScenes(sceneCount, {isUnlocked = false} = {}) {
   return services;
 }
 
-const getRowLabels = () =>
+const getRowLabels = queryOptions =>
   screen
-    .queryAllByHintText('Starts the scene')
+    .queryAllByHintText('Starts the scene', queryOptions)
     .map(row => row.props.accessibilityLabel);
 
-const fireRowEvent = (sceneName, ...event) =>
-  applyEvent(() =>
-    fireEvent(screen.getByLabelText(new RegExp(`^${sceneName},`)), ...event),
-  );
+const getSceneRow = sceneName =>
+  screen.getByLabelText(new RegExp(`^${sceneName},`));
 
 const runRowAction = (sceneName, actionName) =>
-  fireRowEvent(sceneName, 'accessibilityAction', {nativeEvent: {actionName}});
+  performAccessibilityAction(getSceneRow(sceneName), actionName);
 
 test('acceptance check 1: a fresh install starts empty', async () => {
   const lights = createNumberedLights(3);
@@ -97,6 +97,14 @@ describe('the list', () => {
     expect(screen.getByText('1 of 2 free scenes')).toBeVisible();
   });
 
+  test('opens Unlock from the free limit', async () => {
+    await openMyScenes(1);
+
+    await pressButton('1 of 2 free scenes');
+
+    expect(screen.getByText('Unlock everything')).toBeVisible();
+  });
+
   test('hides the free limit once unlocked', async () => {
     await openMyScenes(1, {isUnlocked: true});
 
@@ -144,10 +152,15 @@ describe('deleting', () => {
 });
 
 describe('renaming', () => {
-  async function renameScene(name) {
-    await openMyScenes(1);
-    await fireRowEvent('Scene 1', 'longPress');
+  async function typeSceneName(name) {
+    const services = await openMyScenes(1);
+    await applyEvent(() => fireEvent(getSceneRow('Scene 1'), 'longPress'));
     await typeText('Scene name', name);
+    return services;
+  }
+
+  async function renameScene(name) {
+    await typeSceneName(name);
     await pressButton('Save');
   }
 
@@ -167,7 +180,31 @@ describe('renaming', () => {
     await renameScene(name);
 
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
-    expect(getRowLabels()).toEqual(['Scene 1, Today']);
+    expect(getRowLabels({includeHiddenElements: true})).toEqual([
+      'Scene 1, Today',
+    ]);
+  });
+
+  describe('interrupted by a deep link', () => {
+    beforeEach(async () => {
+      const {deepLinks} = await typeSceneName('Half a name');
+      await applyEvent(() => deepLinks.openUrl('emberbeat://start/campfire'));
+      await advanceTime();
+    });
+
+    test('shows no sheet over Live Show', () => {
+      expect(screen.getByRole('heading', {name: 'Campfire'})).toBeVisible();
+      expect(screen.queryByText('Discard the new name?')).toBeNull();
+    });
+
+    test('continues on return', async () => {
+      await pressButton('Minimise');
+      await advanceTime();
+
+      expect(screen.getByLabelText('Scene name')).toHaveDisplayValue(
+        'Half a name',
+      );
+    });
   });
 
   test('is available as a screen-reader action', async () => {

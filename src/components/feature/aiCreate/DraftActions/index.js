@@ -48,6 +48,7 @@ const DraftActions = ({draft, generateProps, isCollapsed}) => {
           variant="secondary"
           icon={isLargeText ? null : previewIcon}
           label={isPreviewing ? 'Stop' : 'Try'}
+          disabled={generateProps.isBusy && !isPreviewing}
           onPress={hasLights || isPreviewing ? togglePreview : openLightPicker}
           style={[buttonStyle, isPreviewing && styles.previewing]}
         />

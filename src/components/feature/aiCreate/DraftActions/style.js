@@ -3,7 +3,7 @@ import {SPACING, SURFACES} from '../../../../constants/theme';
 
 export default StyleSheet.create({
   row: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.gap},
-  button: {flexGrow: 1, paddingHorizontal: SPACING.tiny},
+  button: {flexGrow: 1, gap: SPACING.tiny, paddingHorizontal: SPACING.tiny},
   equalWidth: {flexBasis: 0},
   previewing: SURFACES.selected,
 });

@@ -17,7 +17,6 @@ const DraftPager = ({draftIndex, draftCount, onIndexChange}) => (
     />
     <AppText
       variant="label"
-      aria-live="polite"
       aria-label={`Version ${draftIndex + 1} of ${draftCount}`}
       maxFontSizeMultiplier={MAX_LABEL_SCALE}
       style={styles.position}>

@@ -16,6 +16,7 @@ const GenerationFooter = ({
   onGenerate,
 }) => {
   const isKeyboardVisible = useIsKeyboardVisible();
+  const isErrorVisible = errorMessage && canGenerate && !isKeyboardVisible;
   const isRepeatedMood = draft?.promptText === moodText;
   const generateProps = {
     icon: isRepeatedMood ? 'refresh' : 'creation',
@@ -26,7 +27,7 @@ const GenerationFooter = ({
   };
   return (
     <>
-      {errorMessage && !isKeyboardVisible && <Banner title={errorMessage} />}
+      {isErrorVisible && <Banner title={errorMessage} />}
       {draft ? (
         <DraftActions
           draft={draft}

@@ -1,4 +1,5 @@
 import {BottomSheetTextInput} from '@gorhom/bottom-sheet';
+import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {Keyboard} from 'react-native';
@@ -11,9 +12,14 @@ import ConfirmSheet from '../../../common/ConfirmSheet';
 import Sheet from '../../../common/Sheet';
 import TextField from '../../../common/TextField';
 
-/** Renames `scene`. Dismissing the sheet with an edited name asks first. */
+/**
+ * Renames `scene`. Dismissing the sheet with an edited name asks first. While a
+ * deep link covers the screen, the sheet is hidden and keeps the edited name.
+ */
 const RenameSheet = ({scene, onClose}) => {
   const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const {control, getValues, handleSubmit, setFocus} = useForm({
     defaultValues: {name: scene.name},
@@ -26,6 +32,9 @@ const RenameSheet = ({scene, onClose}) => {
   });
 
   const handleDismiss = () => {
+    if (!navigation.isFocused()) {
+      return;
+    }
     const name = normalizeText(getValues('name'));
     if (name === '' || name === scene.name) {
       onClose();
@@ -34,6 +43,9 @@ const RenameSheet = ({scene, onClose}) => {
     }
   };
 
+  if (!isFocused) {
+    return null;
+  }
   if (isConfirmingDiscard) {
     return (
       <ConfirmSheet

@@ -1,4 +1,5 @@
 import {View} from 'react-native';
+import {useIsLargeText} from '../../../../hooks/useIsLargeText';
 import AppText from '../../../common/AppText';
 import Card from '../../../common/Card';
 import IconBadge from '../../../common/IconBadge';
@@ -9,6 +10,7 @@ import styles from './style';
 
 /** A button with a saved scene's artwork, name, palette and date. */
 const SceneCard = ({scene, dateLabel, isPlaying, ...touchableProps}) => {
+  const isLargeText = useIsLargeText();
   const caption = isPlaying ? 'Playing' : dateLabel;
   return (
     <Card style={isPlaying && styles.playing}>
@@ -18,7 +20,7 @@ const SceneCard = ({scene, dateLabel, isPlaying, ...touchableProps}) => {
         {...touchableProps}>
         <ModeThumbnail mode={scene} size={60} />
         <View style={styles.summary}>
-          <AppText variant="row" numberOfLines={2}>
+          <AppText variant="row" numberOfLines={isLargeText ? undefined : 2}>
             {scene.name}
           </AppText>
           <View style={styles.metadata}>
@@ -28,10 +30,12 @@ const SceneCard = ({scene, dateLabel, isPlaying, ...touchableProps}) => {
             </AppText>
           </View>
         </View>
-        <IconBadge
-          icon={isPlaying ? 'waveform' : 'play'}
-          isHighlighted={isPlaying}
-        />
+        {!isLargeText && (
+          <IconBadge
+            icon={isPlaying ? 'waveform' : 'play'}
+            isHighlighted={isPlaying}
+          />
+        )}
       </Touchable>
     </Card>
   );

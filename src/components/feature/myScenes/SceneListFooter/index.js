@@ -1,15 +1,12 @@
-import {useNavigation} from '@react-navigation/native';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {FREE_SAVED_SCENE_COUNT} from '../../../../constants/limits';
-import {ROUTES} from '../../../../navigator/config/routes';
 import {selectIsUnlocked} from '../../../../stores/selectors/freeTier';
 import {selectSavedSceneCount} from '../../../../stores/selectors/scenes';
 import AppText from '../../../common/AppText';
 import Card from '../../../common/Card';
-import Chip from '../../../common/Chip';
 import Icon from '../../../common/Icon';
-import ListRow from '../../../common/ListRow';
+import UnlockRow from '../../unlock/UnlockRow';
 import styles from './style';
 
 const GestureHint = ({icon, label}) => (
@@ -19,30 +16,25 @@ const GestureHint = ({icon, label}) => (
   </View>
 );
 
-/** Explains the rows' gestures and, on the free tier, the limit on saved scenes. */
+/**
+ * Explains the rows' gestures and, on the free tier, the limit on saved scenes.
+ * Screen readers skip the gestures, because they use the rows' actions instead.
+ */
 const SceneListFooter = () => {
-  const navigation = useNavigation();
   const isUnlocked = useSelector(selectIsUnlocked);
   const sceneCount = useSelector(selectSavedSceneCount);
 
   return (
     <View style={styles.footer}>
-      <View style={styles.hints}>
+      <View aria-hidden style={styles.hints}>
         <GestureHint icon="gesture-swipe-left" label="Swipe to delete" />
         <GestureHint icon="gesture-tap-hold" label="Hold to rename" />
       </View>
       {!isUnlocked && (
         <Card style={styles.freeLimit}>
-          <ListRow
+          <UnlockRow
             title={`${sceneCount} of ${FREE_SAVED_SCENE_COUNT} free scenes`}
             subtitle="Unlock to save as many as you like"
-            trailing={
-              <Chip
-                label="Unlock"
-                isSelected
-                onPress={() => navigation.navigate(ROUTES.unlock)}
-              />
-            }
           />
         </Card>
       )}
