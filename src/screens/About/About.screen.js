@@ -13,10 +13,11 @@ import styles from './About.style';
 
 const AboutScreen = ({navigation}) => (
   <Screen header={<ScreenHeader title="About" hasBackButton />}>
-    <View style={styles.identity}>
+    <View style={styles.appSummary}>
       <Logo size={64} />
       <AppText variant="title">Emberbeat</AppText>
-      <AppText>Smart Light Sync · Version {version}</AppText>
+      <AppText>Smart Light Sync</AppText>
+      <AppText variant="caption">Version {version}</AppText>
     </View>
     <SectionHeader title="Your privacy" />
     <RowGroup>
@@ -41,7 +42,7 @@ const AboutScreen = ({navigation}) => (
       <ListRow
         icon="flash-alert"
         title="Flashing lights"
-        subtitle="Shows flash at most three times a second, but can still affect people with photosensitive epilepsy."
+        subtitle="Your lights flash at most three times a second, but that can still affect people with photosensitive epilepsy."
       />
       <ListRow
         icon="license"

@@ -2,14 +2,28 @@ import {useState} from 'react';
 import {FlatList} from 'react-native';
 import LICENSES from '../../../assets/licenses.json';
 import AppText from '../../components/common/AppText';
+import Button from '../../components/common/Button';
 import CardSegment from '../../components/common/CardSegment';
 import ListRow from '../../components/common/ListRow';
 import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
 import Sheet from '../../components/common/Sheet';
-import {SCREEN_CONTENT} from '../../constants/theme';
+import {useScreenContentStyle} from '../../hooks/useScreenContentStyle';
+
+// One text view per paragraph, so that a screen reader can step through them.
+const LicenseSheet = ({license, onClose}) => (
+  <Sheet title={license.name} onClose={onClose}>
+    {license.text.split(/\n{2,}/).map((paragraph, index) => (
+      <AppText key={index} variant="caption" color="secondary">
+        {paragraph}
+      </AppText>
+    ))}
+    <Button variant="secondary" label="Done" onPress={onClose} />
+  </Sheet>
+);
 
 const LicensesScreen = () => {
+  const contentStyle = useScreenContentStyle();
   const [openLicense, setOpenLicense] = useState(null);
 
   const renderLicense = ({item: license, index}) => (
@@ -30,12 +44,13 @@ const LicensesScreen = () => {
         data={LICENSES}
         keyExtractor={license => license.name}
         renderItem={renderLicense}
-        contentContainerStyle={SCREEN_CONTENT}
+        contentContainerStyle={contentStyle}
       />
       {openLicense && (
-        <Sheet title={openLicense.name} onClose={() => setOpenLicense(null)}>
-          <AppText variant="caption">{openLicense.text}</AppText>
-        </Sheet>
+        <LicenseSheet
+          license={openLicense}
+          onClose={() => setOpenLicense(null)}
+        />
       )}
     </Screen>
   );

@@ -8,6 +8,7 @@ import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
 import PinnedModeRow from '../../components/feature/shortcuts/PinnedModeRow';
 import ShortcutGuides from '../../components/feature/shortcuts/ShortcutGuides';
+import {useScreenContentStyle} from '../../hooks/useScreenContentStyle';
 import {selectModes} from '../../stores/selectors/modes';
 import {selectPinnedModeIds} from '../../stores/selectors/shortcuts';
 import styles from './Shortcuts.style';
@@ -16,6 +17,7 @@ import styles from './Shortcuts.style';
 const COLLAPSED_MODE_COUNT = 5;
 
 const ShortcutsScreen = () => {
+  const contentStyle = useScreenContentStyle();
   const modes = useSelector(selectModes);
   const pinnedModeIds = useSelector(selectPinnedModeIds);
   // A row that the user unpins stays in view.
@@ -60,7 +62,7 @@ const ShortcutsScreen = () => {
             <ShortcutGuides />
           </>
         }
-        contentContainerStyle={styles.content}
+        contentContainerStyle={contentStyle}
       />
     </Screen>
   );

@@ -1,7 +1,6 @@
 import {StyleSheet} from 'react-native';
-import {SCREEN_CONTENT, SPACING} from '../../constants/theme';
+import {SPACING} from '../../constants/theme';
 
 export default StyleSheet.create({
-  content: SCREEN_CONTENT,
   introduction: {marginBottom: SPACING.gap},
 });

@@ -6,6 +6,7 @@ import {
   pressControl,
   renderApp,
 } from '../../../dev/testing/renderApp';
+import {BUY_LABEL} from '../../../dev/testing/unlock';
 
 async function openShortcuts(stored) {
   const {shortcuts} = await renderApp({stored});
@@ -81,6 +82,15 @@ test('opens Unlock for a locked mode', async () => {
   await pressButton('Storm, locked');
 
   expect(screen.getByText('Unlock everything')).toBeVisible();
+});
+
+test('pins a locked mode after the purchase', async () => {
+  const shortcuts = await openShortcuts();
+  await pressButton('Storm, locked');
+
+  await pressButton(BUY_LABEL);
+
+  expect(getPinnedIds(shortcuts)).toEqual(['beat-sync', 'campfire', 'storm']);
 });
 
 test('explains how to add the control', async () => {

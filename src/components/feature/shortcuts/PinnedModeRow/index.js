@@ -1,9 +1,7 @@
 import {useDispatch, useSelector} from 'react-redux';
-import {MAX_PINNED_MODE_COUNT} from '../../../../constants/limits';
 import {useUnlockGate} from '../../../../hooks/useUnlockGate';
 import {selectPinnedModeIds} from '../../../../stores/selectors/shortcuts';
-import {updateSettings} from '../../../../stores/slices/settings';
-import {showToast} from '../../../../utils/toast';
+import {pinMode, unpinMode} from '../../../../stores/thunks/shortcuts';
 import Icon from '../../../common/Icon';
 import ListRow from '../../../common/ListRow';
 import SwitchRow from '../../../common/SwitchRow';
@@ -12,25 +10,9 @@ import ModeThumbnail from '../../scene/ModeThumbnail';
 const PinnedModeRow = ({mode}) => {
   const dispatch = useDispatch();
   const runWhenUnlocked = useUnlockGate();
-  const pinnedModeIds = useSelector(selectPinnedModeIds);
-  const isPinned = pinnedModeIds.includes(mode.id);
-
-  const pinMode = () => {
-    if (pinnedModeIds.length >= MAX_PINNED_MODE_COUNT) {
-      showToast(
-        `The app icon holds ${MAX_PINNED_MODE_COUNT} modes. Turn one off first.`,
-      );
-      return;
-    }
-    dispatch(updateSettings({pinnedModeIds: [...pinnedModeIds, mode.id]}));
-  };
-
-  const unpinMode = () =>
-    dispatch(
-      updateSettings({
-        pinnedModeIds: pinnedModeIds.filter(id => id !== mode.id),
-      }),
-    );
+  const isPinned = useSelector(selectPinnedModeIds).includes(mode.id);
+  const setIsPinned = isOn =>
+    dispatch(isOn ? pinMode(mode.id) : unpinMode(mode.id));
 
   const thumbnail = <ModeThumbnail mode={mode} />;
   if (mode.locked) {
@@ -40,7 +22,13 @@ const PinnedModeRow = ({mode}) => {
         leading={thumbnail}
         title={mode.name}
         trailing={<Icon name="lock" size={18} />}
-        onPress={() => runWhenUnlocked(mode.locked, pinMode)}
+        onPress={() =>
+          runWhenUnlocked(
+            mode.locked,
+            () => setIsPinned(true),
+            `Unlock to pin ${mode.name}.`,
+          )
+        }
       />
     );
   }
@@ -49,7 +37,7 @@ const PinnedModeRow = ({mode}) => {
       leading={thumbnail}
       title={mode.name}
       isOn={isPinned}
-      onChange={isPinned ? unpinMode : pinMode}
+      onChange={setIsPinned}
     />
   );
 };
