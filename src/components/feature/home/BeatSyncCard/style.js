@@ -8,8 +8,8 @@ export default StyleSheet.create({
     paddingTop: 0,
     backgroundColor: COLORS.background,
   },
-  // The default title needs part of the padding to fit a 320-point screen.
-  title: {marginRight: -SPACING.gap},
+  // One point smaller, so that the default title fits a 320-point screen.
+  title: {fontSize: 21},
   lights: {
     flexGrow: 1,
     minHeight: 118,

@@ -8,7 +8,8 @@ import styles from './style';
 
 const DIAMETER = {min: 92, max: 260};
 const MAX_WIDTH_RATIO = 0.62;
-const MAX_HEIGHT_RATIO = 0.68;
+// The outermost ring, at its maxScale, then fits the height.
+const MAX_HEIGHT_RATIO = 0.63;
 const OUTER_RINGS = [
   {sizeRatio: 1.22, opacity: 0.65, maxScale: 1.08},
   {sizeRatio: 1.43, opacity: 0.3, maxScale: 1.11},
