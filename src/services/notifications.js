@@ -58,7 +58,7 @@ function isAuthorized({authorizationStatus}) {
 
 /** Creates the service for the sleep timer's silent countdown notification. */
 export function createNotificationsService() {
-  // Keeps a cancellation from overtaking the display call that preceded it.
+  // Serializes calls, so that cancelCountdown runs after a pending display.
   const enqueueTask = createTaskQueue();
 
   // Notifee requires a handler, although no background event needs an action.
