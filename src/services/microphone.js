@@ -22,7 +22,7 @@ function createPermissionAdapter() {
     Platform.OS === 'ios'
       ? PERMISSIONS.IOS.MICROPHONE
       : PERMISSIONS.ANDROID.RECORD_AUDIO;
-  // On Android, check() cannot distinguish "refused" from "never requested".
+  // On Android, check() cannot distinguish "denied" from "never requested".
   let hasRequested = false;
 
   function toPermissionStatus(result) {

@@ -74,7 +74,7 @@ describe('permission', () => {
     expect(request).toHaveBeenCalledWith(expected);
   });
 
-  test('remembers a refusal that Android cannot report', async () => {
+  test('caches a denial that check() cannot report on Android', async () => {
     request.mockResolvedValue('blocked');
     check.mockResolvedValue('denied');
     const microphone = createMicrophoneService();
