@@ -104,3 +104,13 @@ test('mounts only the visible part of 50 lights', async ({app, page}) => {
     .poll(() => page.getByRole('img', {name: /^Light \d+$/}).count())
     .toBeLessThanOrEqual(18);
 });
+
+test('a double tap on Start does not press Stop', async ({app}) => {
+  await app.launch();
+  await app.pressButton('Campfire');
+
+  await app.getControl('button', 'Start').dblclick();
+
+  await app.pressButton('Minimise');
+  await expect(app.getText(/^Playing now/)).toBeVisible();
+});

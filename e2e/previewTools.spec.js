@@ -36,13 +36,11 @@ test('Beat Sync follows an audio file', async ({app, page}) => {
 test('a file that is not audio is reported', async ({page}) => {
   await page.getByLabel('Audio source').selectOption('Audio file');
 
-  await page
-    .getByLabel('Audio file', {exact: true})
-    .setInputFiles({
-      name: 'notes.wav',
-      mimeType: 'audio/wav',
-      buffer: Buffer.from('text'),
-    });
+  await page.getByLabel('Audio file', {exact: true}).setInputFiles({
+    name: 'notes.wav',
+    mimeType: 'audio/wav',
+    buffer: Buffer.from('text'),
+  });
 
   await expect(page.getByText(/Unable to decode/)).toBeVisible();
 });

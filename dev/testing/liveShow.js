@@ -3,8 +3,10 @@ import {getAnimatedStyle} from 'react-native-reanimated';
 import {BEAT_SYNC_MODE_ID} from '../../src/constants/modes';
 import {createStartUrl} from '../../src/utils/deepLinks';
 import {getMusicSignal} from './engine/testEngine';
-import {advanceTime, applyEvent, renderApp} from './renderApp';
+import {advanceTime, applyEvent, pressButton, renderApp} from './renderApp';
 
+// The footer ignores touches for a moment after it appears.
+const FOOTER_READY_MS = 400;
 const SAMPLE_INTERVAL_MS = 50;
 // Long enough for the beat tracker to find the tempo of the demo track.
 const TEMPO_LOCK_MS = 5000;
@@ -13,7 +15,13 @@ const TEMPO_LOCK_MS = 5000;
 export async function renderLiveShow(modeId, options) {
   const services = await renderApp(options);
   await applyEvent(() => services.deepLinks.openUrl(createStartUrl(modeId)));
+  await advanceTime(FOOTER_READY_MS);
   return services;
+}
+
+export async function showControls() {
+  await pressButton('Show controls');
+  await advanceTime(FOOTER_READY_MS);
 }
 
 /** Plays the demo track at 120 BPM until the tempo is known. */
@@ -28,6 +36,15 @@ export async function renderBeatSyncWithMusic(options) {
   return services;
 }
 
+// Until an animation's first frame, Reanimated's Jest support reports the
+// animation object instead of its `current` value.
+function getCurrentStyle(element) {
+  const entries = Object.entries(getAnimatedStyle(element));
+  return Object.fromEntries(
+    entries.map(([name, value]) => [name, value.current ?? value]),
+  );
+}
+
 /** Advances `durationMs` and returns the animated style of `testID` at each step. */
 export async function sampleAnimatedStyle(testID, durationMs) {
   const [element] = screen.getAllByTestId(testID, {
@@ -36,7 +53,7 @@ export async function sampleAnimatedStyle(testID, durationMs) {
   const styles = [];
   for (let timeMs = 0; timeMs < durationMs; timeMs += SAMPLE_INTERVAL_MS) {
     await advanceTime(SAMPLE_INTERVAL_MS);
-    styles.push(getAnimatedStyle(element));
+    styles.push(getCurrentStyle(element));
   }
   return styles;
 }

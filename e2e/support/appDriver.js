@@ -1,6 +1,5 @@
 import {FAKE_OPTIONS_KEY} from '../../dev/preview/fakeOptions';
 import {createStoredItems} from '../../dev/seeds/storedItems';
-import {DOUBLE_TAP_INTERVAL_MS} from '../../src/components/common/Touchable/doubleTap';
 
 const TRANSITION_DURATION_MS = 700;
 const SLIDER_THUMB_RADIUS = 10;
@@ -30,15 +29,7 @@ function seedLocalStorage(items) {
 /** Operates the preview as a user does. */
 export function createAppDriver(page) {
   const getControl = (role, name) => page.getByRole(role, {name, exact: true});
-  let pressedAt = 0;
-
-  // Two quick presses at one position would count as a double tap.
-  async function pressControl(role, name) {
-    const delayMs = pressedAt + DOUBLE_TAP_INTERVAL_MS - Date.now();
-    await page.waitForTimeout(Math.max(0, delayMs));
-    await getControl(role, name).click();
-    pressedAt = Date.now();
-  }
+  const pressControl = (role, name) => getControl(role, name).click();
 
   return {
     /** Takes the options of `renderApp`, and `rawItems` to store as they are. */

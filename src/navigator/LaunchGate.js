@@ -1,5 +1,5 @@
-import {useEffect, useState} from 'react';
 import {useSelector} from 'react-redux';
+import {useHasElapsed} from '../hooks/useHasElapsed';
 import StorageErrorScreen from '../screens/StorageError/StorageError.screen';
 import {
   selectHasReadError,
@@ -9,26 +9,23 @@ import RootNavigator from './RootNavigator';
 
 const SLOW_READ_MS = 8000;
 
+// Renders nothing, behind the launch screen, until the read fails or is slow.
+const PendingRead = ({onRestart}) => {
+  const hasReadError = useSelector(selectHasReadError);
+  const isReadSlow = useHasElapsed(SLOW_READ_MS);
+  return hasReadError || isReadSlow ? (
+    <StorageErrorScreen onRestart={onRestart} />
+  ) : null;
+};
+
 /** Renders the app once stored data has loaded, even after a slow read was reported. */
 const LaunchGate = ({onRestart}) => {
   const isStoreLoaded = useSelector(selectIsStoreLoaded);
-  const hasReadError = useSelector(selectHasReadError);
-  const [isReadSlow, setIsReadSlow] = useState(false);
-
-  useEffect(() => {
-    if (!isStoreLoaded) {
-      const timeoutId = setTimeout(() => setIsReadSlow(true), SLOW_READ_MS);
-      return () => clearTimeout(timeoutId);
-    }
-  }, [isStoreLoaded]);
-
-  if (isStoreLoaded) {
-    return <RootNavigator />;
-  }
-  if (hasReadError || isReadSlow) {
-    return <StorageErrorScreen onRestart={onRestart} />;
-  }
-  return null;
+  return isStoreLoaded ? (
+    <RootNavigator />
+  ) : (
+    <PendingRead onRestart={onRestart} />
+  );
 };
 
 export default LaunchGate;

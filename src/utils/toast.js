@@ -7,13 +7,12 @@ const DURATION_WITH_ACTION_MS = 7000;
 let latestPosition = null;
 
 /**
- * Shows `message` in a toast, replacing the current one.
+ * Shows `message` in a toast, replacing the current one: at the top, clear of
+ * footers, sheets and the keyboard, or with an `action` at the bottom.
  * @param {{label: string, onPress: Function}} [action] Optional button.
- * @param {'bottom'|'top'} [options.position] By default the top, clear of footers,
- *   sheets and the keyboard; with an `action`, the bottom, within thumb reach.
  */
-export function showToast(message, action, {position} = {}) {
-  latestPosition = position ?? (action ? 'bottom' : 'top');
+export function showToast(message, action) {
+  latestPosition = action ? 'bottom' : 'top';
   Toast.show({
     type: 'message',
     position: latestPosition,

@@ -1,6 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {StatusBar} from 'react-native';
-import {renderLiveShow} from '../../../dev/testing/liveShow';
+import {renderLiveShow, showControls} from '../../../dev/testing/liveShow';
 import {
   advanceTime,
   applyEvent,
@@ -59,7 +59,7 @@ test('does not turn dark under an open sheet', async () => {
 
 test('keeps the controls once Keep Screen Dark is turned off', async () => {
   await renderDarkScreen();
-  await pressButton('Show controls');
+  await showControls();
 
   await pressControl('switch', 'Keep Screen Dark');
   await advanceTime(6000);

@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {renderLiveShow} from '../../../dev/testing/liveShow';
+import {renderLiveShow, showControls} from '../../../dev/testing/liveShow';
 import {
   advanceTime,
   applyEvent,
@@ -60,7 +60,7 @@ test.each([
     await submitCustomTimer('5');
     await advanceTime(5000);
     skipTime(TIMER_MS - 6000);
-    await pressButton('Show controls');
+    await showControls();
     await pressButton(buttonName);
 
     await advanceTime(1000);
@@ -76,7 +76,7 @@ test('turns the lights off at once on Stop during the fade', async () => {
   skipTime(TIMER_MS - 6000);
   await advanceTime(1000);
 
-  await pressButton('Show controls');
+  await showControls();
   await pressButton('Stop');
 
   expect(lights.getState('sofa').on).toBe(false);

@@ -2,6 +2,7 @@ import {View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {SIZES} from '../../../../constants/theme';
 import {useEngine} from '../../../../context/RuntimeContext';
+import {useHasElapsed} from '../../../../hooks/useHasElapsed';
 import {selectIsSessionAdjustable} from '../../../../stores/selectors/liveShow';
 import {selectSessionStatus} from '../../../../stores/selectors/session';
 import {setKeepScreenDark} from '../../../../stores/thunks/session';
@@ -9,12 +10,16 @@ import Button from '../../../common/Button';
 import IconButton from '../../../common/IconButton';
 import styles from './style';
 
+const DOUBLE_TAP_INTERVAL_MS = 350;
+
 const LiveShowFooter = ({onDarkenScreen, onOpenSleepTimer}) => {
   const dispatch = useDispatch();
   const engine = useEngine();
   const isAdjustable = useSelector(selectIsSessionAdjustable);
   const {keepScreenDark, sleepEndsAt, isSleepFading} =
     useSelector(selectSessionStatus);
+  // Stop appears where Start was, so a double tap would otherwise press both.
+  const isTouchable = useHasElapsed(DOUBLE_TAP_INTERVAL_MS);
 
   const toggleKeepScreenDark = () => {
     dispatch(setKeepScreenDark(!keepScreenDark));
@@ -24,7 +29,7 @@ const LiveShowFooter = ({onDarkenScreen, onOpenSleepTimer}) => {
   };
 
   return (
-    <View style={styles.footer}>
+    <View style={[styles.footer, !isTouchable && styles.inert]}>
       <IconButton
         role="switch"
         icon="brightness-4"

@@ -9,5 +9,6 @@ export default StyleSheet.create({
     marginHorizontal: SPACING.margin,
     marginVertical: SPACING.gap,
   },
+  inert: {pointerEvents: 'box-only'},
   stopButton: {flex: 1},
 });
