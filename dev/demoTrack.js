@@ -1,6 +1,10 @@
 import Alea from 'alea';
 
 const BEATS_PER_BAR = 4;
+const SEMITONES_PER_OCTAVE = 12;
+const A4_HZ = 440;
+const A4_MIDI_NOTE = 69;
+const SECOND_HARMONIC_GAIN = 0.3;
 const MASTER_GAIN = 0.4;
 // A voice is rendered until its envelope has fallen by about 50 dB.
 const RENDERED_DECAY_COUNT = 6;
@@ -22,10 +26,11 @@ export const sampleKick = seconds =>
   sampleSine(50 * seconds + 3 * (1 - sampleDecay(seconds, 0.025)));
 
 function createOscillator(midiNote) {
-  const frequencyHz = 440 * 2 ** ((midiNote - 69) / 12);
+  const frequencyHz =
+    A4_HZ * 2 ** ((midiNote - A4_MIDI_NOTE) / SEMITONES_PER_OCTAVE);
   return seconds =>
     sampleSine(frequencyHz * seconds) +
-    0.3 * sampleSine(2 * frequencyHz * seconds);
+    SECOND_HARMONIC_GAIN * sampleSine(2 * frequencyHz * seconds);
 }
 
 const ENVELOPES = {
@@ -41,7 +46,7 @@ const ENVELOPES = {
 function listBeatVoices(beatIndex, sampleNoise) {
   const chord = CHORDS[Math.floor(beatIndex / BEATS_PER_BAR)];
   const beatInBar = beatIndex % BEATS_PER_BAR;
-  const melodyNote = chord[beatInBar % chord.length] + 12;
+  const melodyNote = chord[beatInBar % chord.length] + SEMITONES_PER_OCTAVE;
   const voices = [
     {...ENVELOPES.kick, waveform: sampleKick},
     {...ENVELOPES.click, waveform: sampleNoise},
@@ -49,7 +54,7 @@ function listBeatVoices(beatIndex, sampleNoise) {
     {...ENVELOPES.hiHat, waveform: sampleNoise, delayBeats: 0.5},
     {
       ...ENVELOPES.bass,
-      waveform: createOscillator(chord[0] - 24),
+      waveform: createOscillator(chord[0] - 2 * SEMITONES_PER_OCTAVE),
       delayBeats: 0.5,
     },
   ];

@@ -14,6 +14,9 @@ const POSITIONS = {
   wardrobe: {cx: 850, cy: 92},
 };
 
+// Below 1, so that a dim light still has a visible halo.
+const HALO_OPACITY_EXPONENT = 0.7;
+
 function getAppearance(light, {on, brightness, hue, saturation}) {
   const color =
     hue === null
@@ -41,7 +44,11 @@ const RoomView = ({lights}) => {
       role="img"
       aria-label="The simulated home">
       {appearances.map(({id, color, level}) => (
-        <g key={id} className="halo" color={color} opacity={level ** 0.7}>
+        <g
+          key={id}
+          className="halo"
+          color={color}
+          opacity={level ** HALO_OPACITY_EXPONENT}>
           <radialGradient id={`room-${id}`}>
             <stop offset="0" stopColor="currentColor" />
             <stop offset="0.3" stopColor="currentColor" stopOpacity="0.5" />

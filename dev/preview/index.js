@@ -1,4 +1,4 @@
-// Browser entry point: hands the fakes to the app.
+// Browser entry point: injects the fakes into the app.
 import {createRoot} from 'react-dom/client';
 import {TextInput} from 'react-native';
 import App from '../../src/App';

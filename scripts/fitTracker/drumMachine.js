@@ -11,6 +11,8 @@ import {getLogUniform, getUniform} from '../generateSounds/dsp/randomSignals';
 
 const STEPS_PER_BEAT = 4;
 const MIX_LEVEL_DBFS = -23;
+const TRACK_LEVEL_DBFS = {min: -55, max: -25};
+const CLICK_DECAY_PER_SECOND = 200;
 const PART_PROBABILITY = 0.7;
 // Patterns are in sixteenth notes. The plain off-beat is the most common one.
 const ACCOMPANIMENT_PATTERNS = [
@@ -34,7 +36,8 @@ function createKick(context) {
   function sampleKick(seconds) {
     const sweepCycles =
       (sweepHz / sweepRate) * (1 - Math.exp(-sweepRate * seconds));
-    const click = clickGain * Math.exp(-200 * seconds) * sampleNoise();
+    const click =
+      clickGain * Math.exp(-CLICK_DECAY_PER_SECOND * seconds) * sampleNoise();
     return Math.sin(2 * Math.PI * (endHz * seconds + sweepCycles)) + click;
   }
 
@@ -60,6 +63,7 @@ function listAccompaniment(context) {
     attackSeconds: getLogUniform(context, 0.001, 0.01),
     decaySeconds: getUniform(context, 0.02, 0.08),
   });
+  // Clap, hi-hat, bass and lead.
   return [
     {...createPart(createWhiteNoise(), 0.5), pattern: '....x...'},
     createPart(createHatNoise(), 0.3),
@@ -71,7 +75,10 @@ function listAccompaniment(context) {
 /** Returns `track` under a random four-on-the-floor pattern on its own beats. */
 export function addDrumMachine(track, random) {
   const context = {random};
-  const mix = scaleToLevel(track, getUniform(context, -55, -25));
+  const mix = scaleToLevel(
+    track,
+    getUniform(context, TRACK_LEVEL_DBFS.min, TRACK_LEVEL_DBFS.max),
+  );
   const parts = [createKick(context), ...listAccompaniment(context)];
   const beatTimes = track.beatTimesSeconds;
 

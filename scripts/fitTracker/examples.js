@@ -41,12 +41,13 @@ export function createExample(
   const {measureBands} = createBandSpectrum();
   const {extractFeatures} = createOnsetFeatures();
   const featureValues = [];
-  createResampler(sampleRate * speed, hop => {
+  const resampler = createResampler(sampleRate * speed, hop => {
     const magnitudes = measureBands(hop).map(
       (magnitude, band) => magnitude * bandGains[band],
     );
     featureValues.push(...extractFeatures(magnitudes));
-  }).addSamples(samples);
+  });
+  resampler.addSamples(samples);
   return {
     // One flat array per example keeps a whole data set in a few hundred MB.
     featureValues: new Float32Array(featureValues),

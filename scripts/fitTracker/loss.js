@@ -18,11 +18,11 @@ const MIN_CREDIT = 0.01;
 const getErrorCredit = (error, {full, none}) =>
   clamp((none - Math.abs(error)) / (none - full), 0, 1);
 
+/** `octave` is 1 at half the annotated tempo, and -1 at double. */
 function getOctaveCredit(octave, label) {
-  if (
-    octave === 0 ||
-    (octave === 1 && label.periodHops < MIN_PULSED_PERIOD_HOPS)
-  ) {
+  const isAcceptedHalfTempo =
+    octave === 1 && label.periodHops < MIN_PULSED_PERIOD_HOPS;
+  if (octave === 0 || isAcceptedHalfTempo) {
     return 1;
   }
   return Math.abs(octave) === 1 ? OCTAVE_ERROR_CREDIT : 0;

@@ -25,6 +25,7 @@ export function fitWeights(examples, {stepCount, random, onStep}) {
     const gradients = batch
       .map(result => result.gradients)
       .reduce(addGradients);
+    // Linear warm-up, then linear decay.
     const rateScale = Math.min(
       step / WARM_UP_STEP_COUNT,
       1 - (step - 1) / stepCount,

@@ -3,7 +3,7 @@ import {PHASE_BIN_COUNT} from '../../src/engine/beat/tracker/stateSpace';
 import {countTempoFeatures} from '../../src/engine/beat/tracker/tempoScorer';
 import {createZeroVector} from '../../src/engine/beat/tracker/vectors';
 
-const HIDDEN_COUNT = 16;
+const HIDDEN_UNIT_COUNT = 16;
 const ACCENT_COUNT = 3;
 // A likelihood and a salience.
 const TEMPO_OUTPUT_COUNT = 2;
@@ -18,10 +18,10 @@ export function createInitialWeights(random) {
       row.map(() => (2 * random() - 1) / Math.sqrt(columnCount)),
     );
   return {
-    hidden: createRandomMatrix(HIDDEN_COUNT, FEATURE_COUNT),
-    residual: createRandomMatrix(HIDDEN_COUNT, 2 * HIDDEN_COUNT),
-    accent: createRandomMatrix(ACCENT_COUNT, HIDDEN_COUNT),
-    phase: createZeroMatrix(PHASE_BIN_COUNT, HIDDEN_COUNT),
+    hidden: createRandomMatrix(HIDDEN_UNIT_COUNT, FEATURE_COUNT),
+    residual: createRandomMatrix(HIDDEN_UNIT_COUNT, 2 * HIDDEN_UNIT_COUNT),
+    accent: createRandomMatrix(ACCENT_COUNT, HIDDEN_UNIT_COUNT),
+    phase: createZeroMatrix(PHASE_BIN_COUNT, HIDDEN_UNIT_COUNT),
     tempo: createZeroMatrix(
       TEMPO_OUTPUT_COUNT,
       countTempoFeatures(ACCENT_COUNT),

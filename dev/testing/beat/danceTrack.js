@@ -75,6 +75,7 @@ function createWaveforms(rootHz, sampleNoise) {
     closedHat: createHatNoise(),
     openHat: createHatNoise(),
     bass: seconds => sampleSawtooth(rootHz * seconds),
+    // Harmonics 6 and 8 are the fifth and the root, in higher octaves.
     chord: seconds =>
       sampleSawtooth(6 * rootHz * seconds) +
       sampleSawtooth(8 * rootHz * seconds),

@@ -31,7 +31,9 @@ export function getOnBeatScore(
   const pulses = pulseTimes.filter(isInRange);
   const beats = beatTimes.filter(isInRange);
   const matchCount = countMatches(pulses, beats);
-  return matchCount === 0
-    ? 0
-    : (200 * matchCount) / (pulses.length + beats.length);
+  if (matchCount === 0) {
+    return 0;
+  }
+  // F = 2 * matches / (pulses + beats), as a percentage.
+  return (200 * matchCount) / (pulses.length + beats.length);
 }

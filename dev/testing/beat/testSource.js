@@ -23,7 +23,8 @@ export function startTestSource({burstSize = 1, ...settings} = {}) {
     startedAt = Date.now();
     const burstMs = (1000 * burstSize * FRAME_SAMPLE_COUNT) / signal.sampleRate;
     const analyses = splitIntoFrames(signal).map((frame, index) => {
-      const arrivalMs = Math.ceil(Math.ceil((index + 1) / burstSize) * burstMs);
+      const burstCount = Math.ceil((index + 1) / burstSize);
+      const arrivalMs = Math.ceil(burstCount * burstMs);
       jest.advanceTimersByTime(startedAt + arrivalMs - Date.now());
       return source.processFrame(frame);
     });

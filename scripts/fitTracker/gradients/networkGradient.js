@@ -8,9 +8,9 @@ const backpropagateRelu = (outputs, gradients) =>
   outputs.map((output, index) => (output > 0 ? gradients[index] : 0));
 
 /** The backward pass of `onsetNetwork.js`. */
-export function createNetworkBackward(hiddenCount, backpropagateMatrix) {
-  let meanGradients = createZeroVector(hiddenCount);
-  let gradientsFromNextHop = createZeroVector(hiddenCount);
+export function createNetworkBackward(hiddenUnitCount, backpropagateMatrix) {
+  let meanGradients = createZeroVector(hiddenUnitCount);
+  let gradientsFromNextHop = createZeroVector(hiddenUnitCount);
 
   function backpropagateMeanRemoval(gradients, hopIndex) {
     const rate = getSmoothingRate(hopIndex + 1);
@@ -40,7 +40,7 @@ export function createNetworkBackward(hiddenCount, backpropagateMatrix) {
       (gradient, index) =>
         gradient + contextGradients[index] + gradientsFromNextHop[index],
     );
-    gradientsFromNextHop = contextGradients.slice(hiddenCount);
+    gradientsFromNextHop = contextGradients.slice(hiddenUnitCount);
     backpropagateMatrix(
       'hidden',
       features,

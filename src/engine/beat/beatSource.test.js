@@ -19,7 +19,7 @@ import {convertToAmplitude} from './decibels';
 
 const createMusic = options => repeatTrack(createDemoTrack(options), 2);
 const music = createMusic();
-const quietRoom = createSteadySound('pink noise', {
+const backgroundNoise = createSteadySound('pink noise', {
   durationSeconds: 16,
   levelDbfs: -60,
 });
@@ -34,9 +34,9 @@ describe('with music', () => {
     leadMs => {
       const {predictedBeats} = playSignal(music, {leadMs});
 
-      const leadsMs = predictedBeats.map(beat => beat.leadMs);
-      expect(Math.max(...leadsMs)).toBe(leadMs);
-      expect(Math.min(...leadsMs.slice(4))).toBeGreaterThan(leadMs - 25);
+      const leadTimesMs = predictedBeats.map(beat => beat.leadMs);
+      expect(Math.max(...leadTimesMs)).toBe(leadMs);
+      expect(Math.min(...leadTimesMs.slice(4))).toBeGreaterThan(leadMs - 25);
     },
   );
 
@@ -51,7 +51,7 @@ describe('with music', () => {
     expect(scorePredictions(music, {burstSize: 4})).toBeGreaterThan(95);
   });
 
-  test.each([-35, -55])('keeps 90%% of the beats at %i dBFS', levelDbfs => {
+  test.each([-35, -55])('predicts the beats at %i dBFS', levelDbfs => {
     const score = scorePredictions(scaleToLevel(music, levelDbfs), {
       sensitivity: 10,
     });
@@ -164,7 +164,7 @@ describe('without music', () => {
   test('emits exactly one beat for each irregular clap', () => {
     const clapTimes = [2, 6.3, 7.1, 11.9, 13.4, 14.1];
 
-    const {beats} = playSignal(addClaps(quietRoom, clapTimes));
+    const {beats} = playSignal(addClaps(backgroundNoise, clapTimes));
 
     expect(listTimes(beats)).toEqual(
       clapTimes.map(time => expect.closeTo(time, 1)),
@@ -178,7 +178,7 @@ describe('without music', () => {
     );
 
     const score = scorePredictions({
-      ...addClaps(quietRoom, beatTimesSeconds),
+      ...addClaps(backgroundNoise, beatTimesSeconds),
       beatTimesSeconds,
     });
 

@@ -11,8 +11,8 @@ const MIN_RUN_LENGTH = 4;
 const MAX_RUN_INTERVAL_MS = 1100;
 
 /**
- * Decides when the tracker is trusted, since it finds a tempo in any sound, even
- * in one clap. That takes a sustained signal, or a run of detected beats.
+ * Accepts predictions only after a sustained signal or a run of detected beats,
+ * since the tracker finds a tempo in any sound, even in one clap.
  */
 export function createPredictionGate(frameDurationMs) {
   let signalMs = 0;

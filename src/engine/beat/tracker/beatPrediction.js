@@ -2,10 +2,11 @@ import {getSum} from '../../../utils/statistics';
 import {ONSET_DELAY_HOPS, TEMPOS} from './stateSpace';
 import {createZeroVector, getDotProduct} from './vectors';
 
-// The chance that a beat in each nearby hop is within 70 ms of the middle one.
+// The probability that a beat in each nearby hop is within 70 ms of the middle one.
 const TOLERANCE_WINDOW = [0.4, 0.8, 0.95, 1, 0.95, 0.8, 0.4];
 const PADDING_BIN_COUNT = (TOLERANCE_WINDOW.length - 1) / 2;
 const BIN_COUNT = Math.ceil(TEMPOS[0].periodHops) + TOLERANCE_WINDOW.length;
+const WINDOW_POSITION_COUNT = BIN_COUNT - TOLERANCE_WINDOW.length + 1;
 const MIN_STATE_PROBABILITY = 1e-5;
 const TEMPO_PEAK_RADIUS = 3;
 const PERIODS_HOPS = TEMPOS.map(tempo => tempo.periodHops);
@@ -66,7 +67,7 @@ export function predictNextBeat(modelState, earliestHops) {
     earliestHops,
   );
   const windowMasses = binMasses
-    .slice(0, 1 - TOLERANCE_WINDOW.length)
+    .slice(0, WINDOW_POSITION_COUNT)
     .map((_, startBin) => getDotProduct(TOLERANCE_WINDOW, binMasses, startBin));
   const peakMass = Math.max(...windowMasses);
   const peakBin = windowMasses.indexOf(peakMass);

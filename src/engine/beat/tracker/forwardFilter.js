@@ -5,7 +5,7 @@ import {
   TEMPOS,
 } from './stateSpace';
 
-/** The probability, per hop and state, of a jump there, as at a new song. */
+/** The probability per hop of a jump to any one state, as at a change of song. */
 export const JUMP_PROBABILITY = 1e-4 / STATE_COUNT;
 
 /** Decrements every countdown, and restarts those that were at 0. */

@@ -11,6 +11,7 @@ const FLOOR_TO_MEAN_RATIO = 0.3;
 // Brings the levels to about the range of the z-scores.
 const LEVEL_SCALE = 2;
 
+/** A flux and a level per channel, and one value per novelty channel. */
 export const FEATURE_COUNT =
   2 * (CHANNEL_EDGES.length - 1) + NOVELTY_CHANNEL_EDGES.length - 1;
 

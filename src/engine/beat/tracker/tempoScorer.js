@@ -9,6 +9,7 @@ export const TEMPO_LIKELIHOOD_SCALE = 0.01;
 const PERIOD_MULTIPLES = [1 / 4, 1 / 3, 1 / 2, 2 / 3, 3 / 4, 1, 3 / 2, 2, 3, 4];
 // Scales the log tempo to a variance of about 1.
 const LOG_TEMPO_RANGE = 3.4;
+const PRIOR_TERM_COUNT = 2;
 
 /** Returns a triangular window around `centerLag` that spans adjacent tempos. */
 function createLagWindow(centerLag) {
@@ -49,7 +50,7 @@ function listTempoFeatures(autocorrelations, tempoIndex) {
 }
 
 export const countTempoFeatures = accentCount =>
-  accentCount * PERIOD_MULTIPLES.length + 2;
+  accentCount * PERIOD_MULTIPLES.length + PRIOR_TERM_COUNT;
 
 /**
  * Scores each tempo with two log-linear models of its features. The forward
