@@ -31,7 +31,7 @@ export async function applyEvent(triggerEvent) {
 }
 
 /** Renders the whole app on existing `services`. */
-export async function launchApp(services, wrapper) {
+async function launchApp(services, wrapper) {
   render(<App services={{...services, LinearGradient: View}} />, {wrapper});
   // The first update loads the store; the second reads the phone's state.
   await advanceTime();

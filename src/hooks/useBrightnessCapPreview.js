@@ -10,12 +10,12 @@ function createBrightnessCapPreview(engine) {
   const restoreTimer = createRestartableTimer(restoreLight);
 
   function showCap(lightId, brightnessCap) {
-    restoreTimer.cancel();
+    restoreTimer.cancelTimeout();
     engine.startPreview({type: 'brightnessCap', lightId, brightnessCap});
   }
 
   function restoreLight() {
-    restoreTimer.cancel();
+    restoreTimer.cancelTimeout();
     // The latency test may have replaced this preview during the delay.
     if (engine.getStatus().previewType === 'brightnessCap') {
       engine.stopPreview();
@@ -25,7 +25,7 @@ function createBrightnessCapPreview(engine) {
   return {
     showCap,
     restoreLight,
-    scheduleRestore: () => restoreTimer.start(RESTORE_DELAY_MS),
+    scheduleRestore: () => restoreTimer.startTimeout(RESTORE_DELAY_MS),
   };
 }
 

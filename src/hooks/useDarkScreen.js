@@ -22,8 +22,8 @@ export function useDarkScreen(isSheetOpen) {
 
   useEffect(() => {
     if (canHideControls && !hasTimedOut) {
-      timer.start(timeoutMsRef.current);
-      return timer.cancel;
+      timer.startTimeout(timeoutMsRef.current);
+      return timer.cancelTimeout;
     }
   }, [canHideControls, hasTimedOut, timer]);
 
@@ -40,7 +40,7 @@ export function useDarkScreen(isSheetOpen) {
 
     restartTimeout() {
       if (timer.isPending()) {
-        timer.start(timeoutMsRef.current);
+        timer.startTimeout(timeoutMsRef.current);
       }
     },
   };

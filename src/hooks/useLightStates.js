@@ -24,7 +24,7 @@ export function useLightStates() {
 
   useEngineEvent('lights', () => {
     const sentStates = engine.getLightStates();
-    timers.schedule(latencyMs, () => lightStates.set(sentStates));
+    timers.scheduleTimeout(latencyMs, () => lightStates.set(sentStates));
   });
 
   return lightStates;

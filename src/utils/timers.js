@@ -2,13 +2,13 @@
 export function createRestartableTimer(callback) {
   let timeoutId = null;
 
-  function cancel() {
+  function cancelTimeout() {
     clearTimeout(timeoutId);
     timeoutId = null;
   }
 
-  function start(delayMs) {
-    cancel();
+  function startTimeout(delayMs) {
+    cancelTimeout();
     timeoutId = setTimeout(
       () => {
         timeoutId = null;
@@ -18,7 +18,7 @@ export function createRestartableTimer(callback) {
     );
   }
 
-  return {start, cancel, isPending: () => timeoutId !== null};
+  return {startTimeout, cancelTimeout, isPending: () => timeoutId !== null};
 }
 
 /** Creates a set of timeouts that are canceled together. */
@@ -26,7 +26,7 @@ export function createTimerGroup() {
   const timeoutIds = new Set();
 
   /** Runs `callback` after `delayMs`, or synchronously if that is not positive. */
-  function schedule(delayMs, callback) {
+  function scheduleTimeout(delayMs, callback) {
     if (delayMs <= 0) {
       callback();
       return;
@@ -39,8 +39,8 @@ export function createTimerGroup() {
   }
 
   /** Runs `callback` now, then again every `intervalMs` or slightly later. */
-  function repeat(intervalMs, callback) {
-    schedule(intervalMs, () => repeat(intervalMs, callback));
+  function scheduleInterval(intervalMs, callback) {
+    scheduleTimeout(intervalMs, () => scheduleInterval(intervalMs, callback));
     callback();
   }
 
@@ -49,5 +49,5 @@ export function createTimerGroup() {
     timeoutIds.clear();
   }
 
-  return {schedule, repeat, cancelAll};
+  return {scheduleTimeout, scheduleInterval, cancelAll};
 }

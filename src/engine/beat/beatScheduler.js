@@ -31,7 +31,7 @@ export function createBeatScheduler(onBeat) {
   /** Replaces the pending beat, so the newest prediction is the one emitted. */
   function schedulePredictedBeat({timeMs, periodMs}, leadMs) {
     pendingBeat = {timeMs: Math.round(timeMs), periodMs};
-    timer.start(pendingBeat.timeMs - leadMs - Date.now());
+    timer.startTimeout(pendingBeat.timeMs - leadMs - Date.now());
   }
 
   function handleDetectedBeat(timeMs) {
@@ -43,7 +43,7 @@ export function createBeatScheduler(onBeat) {
   return {
     getSearchStartMs,
     schedulePredictedBeat,
-    cancelPredictedBeat: timer.cancel,
+    cancelPredictedBeat: timer.cancelTimeout,
     handleDetectedBeat,
   };
 }

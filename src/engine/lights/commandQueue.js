@@ -111,9 +111,9 @@ export function createCommandQueue({
   /** Starts the most important write that the limits allow. */
   function dispatchCommand() {
     const now = Date.now();
-    dispatchTimer.cancel();
+    dispatchTimer.cancelTimeout();
     if (now < availableAt && channels.size > 0) {
-      dispatchTimer.start(availableAt - now);
+      dispatchTimer.startTimeout(availableAt - now);
       return;
     }
     const {writes, minDeferralMs} = listPendingWrites(now);
@@ -127,14 +127,14 @@ export function createCommandQueue({
       retryMs = Math.min(retryMs, waitMs);
     }
     if (retryMs < Infinity) {
-      dispatchTimer.start(retryMs);
+      dispatchTimer.startTimeout(retryMs);
     }
   }
 
   function removeChannel(channel) {
     channels.delete(channel);
     if (channels.size === 0) {
-      dispatchTimer.cancel();
+      dispatchTimer.cancelTimeout();
     }
   }
 

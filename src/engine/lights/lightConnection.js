@@ -31,8 +31,8 @@ export function openLightConnection({
 
   function disconnectLight() {
     attemptId += 1;
-    retryTimer.cancel();
-    timeoutTimer.cancel();
+    retryTimer.cancelTimeout();
+    timeoutTimer.cancelTimeout();
     scheduler.removeLight(light.id);
   }
 
@@ -45,7 +45,7 @@ export function openLightConnection({
 
   function markNotResponding() {
     disconnectLight();
-    retryTimer.start(PROBE_INTERVAL_MS);
+    retryTimer.startTimeout(PROBE_INTERVAL_MS);
     setResponding(false);
   }
 
@@ -75,7 +75,7 @@ export function openLightConnection({
 
   // A native call can take much longer than 2 s to time out by itself.
   function checkForTimeout() {
-    timeoutTimer.start(REQUEST_TIMEOUT_MS);
+    timeoutTimer.startTimeout(REQUEST_TIMEOUT_MS);
     if (
       isResponding &&
       requestLimiter.getRequestAgeMs(light) >= REQUEST_TIMEOUT_MS
@@ -98,13 +98,13 @@ export function openLightConnection({
 
   function handleConnectFailure(error) {
     backoffMs = getNextBackoffMs(backoffMs);
-    retryTimer.start(isResponding ? backoffMs : PROBE_INTERVAL_MS);
+    retryTimer.startTimeout(isResponding ? backoffMs : PROBE_INTERVAL_MS);
     recordFailure(error);
   }
 
   async function connectLight() {
     disconnectLight();
-    timeoutTimer.start(REQUEST_TIMEOUT_MS);
+    timeoutTimer.startTimeout(REQUEST_TIMEOUT_MS);
     const ownAttemptId = attemptId;
     const isCanceled = () => attemptId !== ownAttemptId;
     const takeSnapshot = () => snapshotManager.takeSnapshot(light, isCanceled);

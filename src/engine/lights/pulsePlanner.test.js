@@ -29,7 +29,7 @@ const startBridge = options =>
 const countColorWrites = writes =>
   writes.length - listBrightnesses(writes).length;
 
-test('pulses two lights around one beat, then one light on the next', async () => {
+test('alternates between two pulsed lights a beat and one', async () => {
   const {playBeats, rises} = await startBridge();
   await playBeats(2, {tempoBpm: 128});
   rises.length = 0;

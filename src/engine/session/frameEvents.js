@@ -35,14 +35,14 @@ export function createFrameEvents(emitter) {
       brightness: light.supportsBrightness ? (brightness ?? 0) : 100,
     };
     if (!lightsTimer.isPending()) {
-      lightsTimer.start(
+      lightsTimer.startTimeout(
         lightsEmittedAt + MIN_LIGHTS_EVENT_INTERVAL_MS - Date.now(),
       );
     }
   }
 
   function discardLightStates() {
-    lightsTimer.cancel();
+    lightsTimer.cancelTimeout();
     lightStates = {};
     changedLights = {};
   }

@@ -47,7 +47,7 @@ export function createLifecycleMonitor({appLifecycle, audioSession, dispatch}) {
       reportedAppState === 'inactive' && nextAppState === 'background';
     reportedAppState = nextAppState;
     if (nextAppState === 'active' || hasUserLeft) {
-      dialogCloseTimer.cancel();
+      dialogCloseTimer.cancelTimeout();
     } else if (isDialogOpen) {
       return;
     }
@@ -70,7 +70,7 @@ export function createLifecycleMonitor({appLifecycle, audioSession, dispatch}) {
     } finally {
       openDialogCount -= 1;
       if (appLifecycle.getState() !== appState) {
-        dialogCloseTimer.start(DIALOG_CLOSE_TIMEOUT_MS);
+        dialogCloseTimer.startTimeout(DIALOG_CLOSE_TIMEOUT_MS);
       }
     }
   }
@@ -86,7 +86,7 @@ export function createLifecycleMonitor({appLifecycle, audioSession, dispatch}) {
   function dispose() {
     removeAppStateListener();
     removeInterruptionListener();
-    dialogCloseTimer.cancel();
+    dialogCloseTimer.cancelTimeout();
   }
 
   if (appLifecycle.getState() !== appState) {

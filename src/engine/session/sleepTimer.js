@@ -12,7 +12,7 @@ export function createSleepTimer({notifications, onExpire}) {
   let endsAt = null;
 
   const schedulePoll = () =>
-    pollTimer.start(Math.min(endsAt - Date.now(), POLL_INTERVAL_MS));
+    pollTimer.startTimeout(Math.min(endsAt - Date.now(), POLL_INTERVAL_MS));
 
   function checkDeadline() {
     if (Date.now() >= endsAt) {
@@ -38,7 +38,7 @@ export function createSleepTimer({notifications, onExpire}) {
     endsAt = nextEndsAt;
     updateNotification();
     if (endsAt === null) {
-      pollTimer.cancel();
+      pollTimer.cancelTimeout();
     } else {
       schedulePoll();
     }

@@ -82,7 +82,7 @@ export function createAudioController({
       playback.playLoop(loopKey);
     }
     if (shouldCapture) {
-      capture.start();
+      capture.startCapture();
     }
   }
 
@@ -102,7 +102,7 @@ export function createAudioController({
     const previousTarget = target;
     target = nextTarget;
     if (target.isPaused || target.captureMode === null) {
-      blockQueueUntil(capture.stop());
+      blockQueueUntil(capture.stopCapture());
     }
     // Only a stop resets the volume after a fade.
     const hasFadeEnded = previousTarget.isFading && !target.isFading;

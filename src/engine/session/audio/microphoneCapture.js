@@ -36,7 +36,9 @@ export function createMicrophoneCapture({
 
   function checkForStall() {
     const remainingMs = lastActivityAt + STALL_TIMEOUT_MS - Date.now();
-    watchdogTimer.start(remainingMs > 0 ? remainingMs : STALL_TIMEOUT_MS);
+    watchdogTimer.startTimeout(
+      remainingMs > 0 ? remainingMs : STALL_TIMEOUT_MS,
+    );
     if (remainingMs > 0) {
       return;
     }
@@ -55,14 +57,14 @@ export function createMicrophoneCapture({
   }
 
   /** Starts capture, or restarts it if it has stalled. Never rejects. */
-  async function start() {
+  async function startCapture() {
     if (state === 'starting' || state === 'receiving') {
       return;
     }
     if (state === 'stopped') {
       state = 'starting';
       lastActivityAt = Date.now();
-      watchdogTimer.start(STALL_TIMEOUT_MS);
+      watchdogTimer.startTimeout(STALL_TIMEOUT_MS);
     }
     captureId += 1;
     const ownCaptureId = captureId;
@@ -83,18 +85,22 @@ export function createMicrophoneCapture({
     pendingStartCount -= 1;
   }
 
-  async function stop() {
+  async function stopCapture() {
     if (state === 'stopped') {
       return;
     }
     captureId += 1;
     hasReportedError = false;
-    watchdogTimer.cancel();
+    watchdogTimer.cancelTimeout();
     setState('stopped');
     onReset();
     // A recorder that fails to stop has already been stopped by the system.
     await microphone.stopCapture().catch(() => {});
   }
 
-  return {start, stop, isReceivingFrames: () => state === 'receiving'};
+  return {
+    startCapture,
+    stopCapture,
+    isReceivingFrames: () => state === 'receiving',
+  };
 }

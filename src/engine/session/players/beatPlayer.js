@@ -67,12 +67,12 @@ export function startBeatPlayer({scheduler, timers, getInput, emitBeat}) {
     if (!getInput().settings.reduceFlashing) {
       pulseRenderer.renderBeat(lastBeat);
     }
-    timers.schedule(timeMs - Date.now(), () =>
+    timers.scheduleTimeout(timeMs - Date.now(), () =>
       emitBeat({type: 'beat', strength: 1}),
     );
   }
 
-  timers.repeat(FRAME_INTERVAL_MS, renderDrift);
+  timers.scheduleInterval(FRAME_INTERVAL_MS, renderDrift);
 
   return {handleBeat, listPauseCommands: pulseRenderer.listEndCommands};
 }

@@ -43,8 +43,8 @@ export function startLatencyTestPlayer({
 
   function scheduleNextPulse(pulsedLights) {
     scheduler.setReservation({timeMs: Date.now() + periodMs});
-    timers.schedule(periodMs, startPulse);
-    timers.schedule(periodMs * DUTY_CYCLE, () => {
+    timers.scheduleTimeout(periodMs, startPulse);
+    timers.scheduleTimeout(periodMs * DUTY_CYCLE, () => {
       const otherLights = getInput().lights.filter(
         light => !pulsedLights.includes(light),
       );

@@ -3,7 +3,7 @@ import {FRAME_INTERVAL_MS} from './timing';
 
 /** Shows the palette's colors, steadily, spread across the lights. */
 export function startPalettePlayer({scheduler, timers, getInput}) {
-  timers.repeat(FRAME_INTERVAL_MS, () => {
+  timers.scheduleInterval(FRAME_INTERVAL_MS, () => {
     const {lights, colors} = getInput();
     scheduler.enqueueCommands(
       lights.map((light, index) =>
@@ -16,7 +16,7 @@ export function startPalettePlayer({scheduler, timers, getInput}) {
 
 /** Shows one light at its `brightnessCap`. */
 export function startBrightnessCapPlayer({scheduler, timers, getInput}) {
-  timers.repeat(FRAME_INTERVAL_MS, () => {
+  timers.scheduleInterval(FRAME_INTERVAL_MS, () => {
     const {lightId, brightnessCap} = getInput().program;
     scheduler.enqueueCommands([
       {lightId, type: 'ambient', brightness: brightnessCap},

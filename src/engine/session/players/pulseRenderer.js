@@ -80,7 +80,7 @@ export function createPulseRenderer({scheduler, timers, getInput}) {
     endCommands.set(endCommand.lightId, endCommand);
     scheduler.enqueueCommands([startCommand]);
     if (durationMs !== null) {
-      timers.schedule(durationMs, () => endPulse(endCommand.lightId));
+      timers.scheduleTimeout(durationMs, () => endPulse(endCommand.lightId));
     }
   }
 
@@ -96,7 +96,9 @@ export function createPulseRenderer({scheduler, timers, getInput}) {
     for (const step of planner.selectPulses(steps, beat)) {
       if (!raisedLightIds.includes(step.light.id)) {
         const pulse = createPulse(step, beat);
-        timers.schedule(delayMs + pulse.offsetMs, () => startPulse(pulse));
+        timers.scheduleTimeout(delayMs + pulse.offsetMs, () =>
+          startPulse(pulse),
+        );
       }
     }
     const colorCommands = planner
@@ -104,7 +106,7 @@ export function createPulseRenderer({scheduler, timers, getInput}) {
       .map(step =>
         createCommand(step.light, getBaseColor(step.colorIndex), 'colorStep'),
       );
-    timers.schedule(delayMs, () => {
+    timers.scheduleTimeout(delayMs, () => {
       raisedLightIds.forEach(endPulse);
       scheduler.enqueueCommands(colorCommands);
       const nextSendAt = sendAt + beat.periodMs - getMaxEarlyMs(lights);

@@ -64,9 +64,9 @@ export function startScenePlayer({
   // A light changes `latencyMs` after its command, so sound and screen wait.
   function playEvent({type, strength, sounds}) {
     const {latencyMs} = getInput().settings;
-    timers.schedule(latencyMs, () => emitBeat({type, strength}));
+    timers.scheduleTimeout(latencyMs, () => emitBeat({type, strength}));
     for (const sound of sounds) {
-      timers.schedule(latencyMs + sound.delayMs, () => playSound(sound));
+      timers.scheduleTimeout(latencyMs + sound.delayMs, () => playSound(sound));
     }
   }
 
@@ -124,18 +124,20 @@ export function startScenePlayer({
       return;
     }
     const audibleInMs = audibleAt - Date.now();
-    timers.schedule(audibleInMs, () => emitBeat({type: 'beat', strength: 1}));
+    timers.scheduleTimeout(audibleInMs, () =>
+      emitBeat({type: 'beat', strength: 1}),
+    );
 
     const isHalved = response === 'toggle' && periodMs !== null;
     isBeatSkipped = isHalved && !isBeatSkipped;
     if (!isBeatSkipped) {
-      timers.schedule(Math.round(audibleInMs - settings.latencyMs), () =>
+      timers.scheduleTimeout(Math.round(audibleInMs - settings.latencyMs), () =>
         renderBeat(isHalved ? 2 * periodMs : periodMs),
       );
     }
   }
 
-  timers.repeat(FRAME_INTERVAL_MS, renderFrame);
+  timers.scheduleInterval(FRAME_INTERVAL_MS, renderFrame);
 
   return {
     handleBeat,

@@ -42,7 +42,7 @@ export function startSleepFadePlayer({
     scheduler.enqueueCommands(commands);
   }
 
-  timers.repeat(FADE_STEP_MS, renderFrame);
-  timers.schedule(SOUND_FADE_MS + LIGHT_FADE_MS, onSleepFadeEnd);
+  timers.scheduleInterval(FADE_STEP_MS, renderFrame);
+  timers.scheduleTimeout(SOUND_FADE_MS + LIGHT_FADE_MS, onSleepFadeEnd);
   return {};
 }
