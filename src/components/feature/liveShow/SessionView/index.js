@@ -1,5 +1,6 @@
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {SPACING} from '../../../../constants/theme';
 import {useBeatPulse} from '../../../../hooks/useBeatPulse';
 import {useLightStates} from '../../../../hooks/useLightStates';
 import BeatRing from '../BeatRing';
@@ -24,7 +25,10 @@ const SessionView = ({mode, header, footer, onPressPalette}) => {
     <View
       style={[
         styles.container,
-        {paddingTop: insets.top, paddingBottom: insets.bottom},
+        {
+          paddingTop: Math.max(insets.top, SPACING.gap),
+          paddingBottom: insets.bottom,
+        },
       ]}>
       {mode.kind === 'beat' ? (
         <ColorField
