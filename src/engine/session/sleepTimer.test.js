@@ -38,35 +38,84 @@ async function startFade(options) {
 const listPowerStates = ({getLightStates}) =>
   getLightStates().map(state => state.on);
 
-test('acceptance check 4: Campfire fades its sound, then its lights, then ends', async () => {
-  const context = await startWithTimer(5 * MINUTE_MS);
-  await advanceTime(5 * MINUTE_MS + 200);
-  expect(context.soundscape.getFade()).toEqual({
-    targetVolume: 0,
-    durationMs: 10000,
-  });
-  expect(context.engine.getStatus()).toMatchObject({
-    state: 'restoring',
-    isSleepFading: true,
-  });
-  const {brightness} = context.lights.getState('light-0');
+describe('acceptance check 4: a 5-minute timer during Campfire', () => {
+  const SOUND_FADE_MS = 10000;
+  const LIGHT_FADE_MS = 30000;
+  const FADE_END_MS = SOUND_FADE_MS + LIGHT_FADE_MS;
+  // Long enough for the last effect command to reach the lights.
+  const COMMAND_DELAY_MS = 200;
 
-  await advanceTime(9800);
-  expect(context.lights.getState('light-0').brightness).toBe(brightness);
-  await advanceTime(15000);
-  expect(
-    Math.abs(context.lights.getState('light-0').brightness - brightness / 2),
-  ).toBeLessThan(1);
-  await advanceTime(15000);
+  async function advancePastDeadline(elapsedMs) {
+    const context = await startWithTimer(5 * MINUTE_MS);
+    await advanceTime(5 * MINUTE_MS + elapsedMs);
+    return context;
+  }
 
-  expect(listPowerStates(context)).toEqual([false, false]);
-  expect(context.engine.getStatus()).toMatchObject({
-    state: 'ended',
-    endReason: 'sleep',
-    keepScreenDark: true,
+  test('fades the sound at the deadline', async () => {
+    const {soundscape} = await advancePastDeadline(COMMAND_DELAY_MS);
+
+    expect(soundscape.getFade()).toEqual({
+      targetVolume: 0,
+      durationMs: SOUND_FADE_MS,
+    });
   });
-  expect(getStoredLightIds(context)).toEqual([]);
-  expect(getHeldResources(context)).toEqual(NO_RESOURCES);
+
+  test('reports the fade in the status', async () => {
+    const {engine} = await advancePastDeadline(COMMAND_DELAY_MS);
+
+    expect(engine.getStatus()).toMatchObject({
+      state: 'restoring',
+      isSleepFading: true,
+    });
+  });
+
+  test('holds the brightness while the sound fades', async () => {
+    const {lights} = await advancePastDeadline(COMMAND_DELAY_MS);
+    const {brightness} = lights.getState('light-0');
+
+    await advanceTime(SOUND_FADE_MS - COMMAND_DELAY_MS);
+
+    expect(lights.getState('light-0').brightness).toBe(brightness);
+  });
+
+  test('halves the brightness halfway through the light fade', async () => {
+    const {lights} = await advancePastDeadline(SOUND_FADE_MS);
+    const {brightness} = lights.getState('light-0');
+
+    await advanceTime(LIGHT_FADE_MS / 2);
+
+    expect(
+      Math.abs(lights.getState('light-0').brightness - brightness / 2),
+    ).toBeLessThan(1);
+  });
+
+  test('turns the lights off', async () => {
+    const context = await advancePastDeadline(FADE_END_MS);
+
+    expect(listPowerStates(context)).toEqual([false, false]);
+  });
+
+  test('ends the session', async () => {
+    const {engine} = await advancePastDeadline(FADE_END_MS);
+
+    expect(engine.getStatus()).toMatchObject({
+      state: 'ended',
+      endReason: 'sleep',
+      keepScreenDark: true,
+    });
+  });
+
+  test('deletes the snapshots', async () => {
+    const context = await advancePastDeadline(FADE_END_MS);
+
+    expect(getStoredLightIds(context)).toEqual([]);
+  });
+
+  test('releases every resource', async () => {
+    const context = await advancePastDeadline(FADE_END_MS);
+
+    expect(getHeldResources(context)).toEqual(NO_RESOURCES);
+  });
 });
 
 describe('deadline', () => {
