@@ -1,7 +1,7 @@
 import {NativeModules} from 'react-native';
 
 // Swift decodes the list strictly: one missing field would invalidate all of it.
-const toNativeShortcut = ({id, name, url, isPinned = false}) => ({
+const convertToNativeShortcut = ({id, name, url, isPinned = false}) => ({
   id,
   name,
   url,
@@ -17,6 +17,6 @@ export function createShortcutsService() {
 
   return {
     setShortcuts: shortcuts =>
-      EmberbeatShortcuts.setShortcuts(shortcuts.map(toNativeShortcut)),
+      EmberbeatShortcuts.setShortcuts(shortcuts.map(convertToNativeShortcut)),
   };
 }
