@@ -12,7 +12,7 @@ import {
 } from '../../src/constants/soundscapes';
 import {applyHighPass} from './dsp/filter';
 import {getMeanLoudness, listWindowPowers} from './dsp/loudness';
-import {addSignal, getMeanPower, toSampleCount} from './dsp/signal';
+import {addSignal, getMeanPower, convertToSampleCount} from './dsp/signal';
 import {listSounds} from './soundCatalog';
 import {getSoundPath, readSound, SOUND_DIRECTORY} from './soundFile';
 
@@ -37,7 +37,7 @@ const repeatSignal = (signal, sampleCount, playbackRate = 1) =>
 
 /** Sums a preset's loop copies and one-shots, as the soundscape service does. */
 function mixPreset({presetKey, soundscape}, overrides) {
-  const mix = new Float32Array(toSampleCount(MIX_DURATION_MS / 1000));
+  const mix = new Float32Array(convertToSampleCount(MIX_DURATION_MS / 1000));
   const loopSignal = sounds[getLoopKey(soundscape)].signal;
   for (const playbackRate of SOUNDSCAPES[soundscape].loopPlaybackRates) {
     addSignal(mix, repeatSignal(loopSignal, mix.length, playbackRate));
@@ -140,7 +140,7 @@ describe.each(Object.keys(SOUNDSCAPES))('the %s loop', soundscapeKey => {
 
   test('has a step at its boundary no larger than the steps around it', () => {
     const steps = signal.map((sample, index) => sample - signal.at(index - 1));
-    const windowLength = toSampleCount(0.01);
+    const windowLength = convertToSampleCount(0.01);
 
     const maxAdjacentStep = max(
       getPeak(steps.subarray(1, windowLength)),

@@ -30,7 +30,7 @@ export function listExportedSelectors(moduleName) {
   return declarations.map(text => findCaptures(text, /(\w+:)/g).join(''));
 }
 
-function toSwiftSelector(declaration) {
+function convertToSwiftSelector(declaration) {
   const [methodName] = declaration.split('(');
   return `${methodName}:${findCaptures(declaration, /,\s*(\w+:)/g).join('')}`;
 }
@@ -40,10 +40,10 @@ export const listSwiftSelectors = moduleName =>
   findCaptures(
     readSwiftModule(moduleName),
     /@objc func (\w+\(\s*_ [^)]*)/g,
-  ).map(toSwiftSelector);
+  ).map(convertToSwiftSelector);
 
 function readIosModule(moduleName) {
-  const toSignature = selector =>
+  const convertToSignature = selector =>
     formatSignature(
       selector.split(':')[0],
       countColons(selector) - IOS_PROMISE_PARAMETER_COUNT,
@@ -54,7 +54,7 @@ function readIosModule(moduleName) {
   );
 
   return {
-    signatures: listExportedSelectors(moduleName).map(toSignature),
+    signatures: listExportedSelectors(moduleName).map(convertToSignature),
     eventNames: constantNames.map(readNotificationName),
   };
 }
@@ -71,7 +71,7 @@ function readAndroidModule(moduleName) {
     /\.kt$/,
     `NAME = "${moduleName}"`,
   );
-  const toSignature = declaration =>
+  const convertToSignature = declaration =>
     formatSignature(
       declaration.split('(')[0],
       countColons(declaration) - ANDROID_PROMISE_PARAMETER_COUNT,
@@ -81,7 +81,7 @@ function readAndroidModule(moduleName) {
     signatures: findCaptures(
       source,
       /@ReactMethod\s+fun (\w+\([^)]*: Promise)/g,
-    ).map(toSignature),
+    ).map(convertToSignature),
     eventNames: findCaptures(source, /emitDeviceEvent\("(\w+)"/g),
   };
 }

@@ -1,7 +1,7 @@
 import {AppState} from 'react-native';
 
 // AppState is 'unknown' or null on iOS until the first native report.
-function toLifecycleState(appState) {
+function convertToLifecycleState(appState) {
   return appState === 'active' || appState === 'background'
     ? appState
     : 'inactive';
@@ -9,11 +9,11 @@ function toLifecycleState(appState) {
 
 export function createAppLifecycleService() {
   return {
-    getState: () => toLifecycleState(AppState.currentState),
+    getState: () => convertToLifecycleState(AppState.currentState),
 
     addChangeListener(listener) {
       const subscription = AppState.addEventListener('change', appState =>
-        listener(toLifecycleState(appState)),
+        listener(convertToLifecycleState(appState)),
       );
       return () => subscription.remove();
     },

@@ -11,7 +11,7 @@ const BRANCH_REDIRECT_URL = `${SCHEME_PREFIX}open`;
 const DUPLICATE_WINDOW_MS = 30000;
 
 /** Strips the query; returns null for a URL that only Branch can resolve. */
-function toAppUrl(url) {
+function convertToAppUrl(url) {
   if (!url?.toLowerCase().startsWith(SCHEME_PREFIX)) {
     return null;
   }
@@ -51,12 +51,15 @@ export function createDeepLinksService({branchKey = Config.BRANCH_KEY} = {}) {
   let lastLinkingDelivery = null;
 
   function recordLinkingUrl(url) {
-    lastLinkingDelivery = {appUrl: toAppUrl(url), receivedAt: Date.now()};
+    lastLinkingDelivery = {
+      appUrl: convertToAppUrl(url),
+      receivedAt: Date.now(),
+    };
   }
 
   function isLinkingDuplicate(url) {
     return (
-      lastLinkingDelivery?.appUrl === toAppUrl(url) &&
+      lastLinkingDelivery?.appUrl === convertToAppUrl(url) &&
       Date.now() - lastLinkingDelivery.receivedAt < DUPLICATE_WINDOW_MS
     );
   }
@@ -64,12 +67,12 @@ export function createDeepLinksService({branchKey = Config.BRANCH_KEY} = {}) {
   async function getInitialUrl() {
     const launchUrl = await Linking.getInitialURL();
     recordLinkingUrl(launchUrl);
-    return toAppUrl((await consumeIntentUrl()) ?? launchUrl);
+    return convertToAppUrl((await consumeIntentUrl()) ?? launchUrl);
   }
 
   function addUrlListener(listener) {
     function deliverUrl(url) {
-      const appUrl = toAppUrl(url);
+      const appUrl = convertToAppUrl(url);
       if (appUrl) {
         listener(appUrl);
       }

@@ -21,13 +21,13 @@ function getMaxCommandsPerSecond(isLocal) {
     : GOOGLE_CLOUD_COMMANDS_PER_SECOND;
 }
 
-const toLight = ({isLocal, ...fields}) => ({
+const convertToLight = ({isLocal, ...fields}) => ({
   ...fields,
   maxCommandsPerSecond: getMaxCommandsPerSecond(isLocal),
 });
 
 /** Keeps only the attributes of the light's current color mode. */
-function toLightState(reading) {
+function convertToLightState(reading) {
   const isTemperature = isTemperatureMode(reading);
   return {
     on: reading.on,
@@ -58,7 +58,7 @@ export function createLightsService() {
       const error = new Error(`Light ${id} reported no power state`);
       throw Object.assign(error, {code: 'unreachable'});
     }
-    return toLightState(reading);
+    return convertToLightState(reading);
   }
 
   async function openAccessSettings() {
@@ -89,7 +89,7 @@ export function createLightsService() {
   }
 
   return {
-    list: async () => (await EmberbeatLights.listLights()).map(toLight),
+    list: async () => (await EmberbeatLights.listLights()).map(convertToLight),
     read,
     write: (id, state) =>
       EmberbeatLights.writeLight(id, pickWritableAttributes(state)),

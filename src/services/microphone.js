@@ -25,7 +25,7 @@ function createPermissionAdapter() {
   // On Android, check() cannot distinguish "denied" from "never requested".
   let hasRequested = false;
 
-  function toPermissionStatus(result) {
+  function convertToPermissionStatus(result) {
     if (result === RESULTS.GRANTED) {
       return 'granted';
     }
@@ -36,13 +36,13 @@ function createPermissionAdapter() {
 
   return {
     async getPermissionStatus() {
-      return toPermissionStatus(await check(permission));
+      return convertToPermissionStatus(await check(permission));
     },
 
     async requestPermission() {
       const result = await request(permission);
       hasRequested = true;
-      return toPermissionStatus(result);
+      return convertToPermissionStatus(result);
     },
 
     openPermissionSettings: () => openSettings('application'),

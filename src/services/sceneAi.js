@@ -1,7 +1,7 @@
 import {colord} from 'colord';
 import {NativeModules, Platform} from 'react-native';
 
-const toHexColor = ({red, green, blue}) =>
+const convertToHexColor = ({red, green, blue}) =>
   colord({r: red, g: green, b: blue}).toHex().toUpperCase();
 
 /**
@@ -15,7 +15,10 @@ export function createSceneAiService() {
   async function generateWithSchema({instructions, moodText}) {
     const json = await EmberbeatSceneAi.generateScene(instructions, moodText);
     const scene = JSON.parse(json);
-    return JSON.stringify({...scene, colors: scene.colors.map(toHexColor)});
+    return JSON.stringify({
+      ...scene,
+      colors: scene.colors.map(convertToHexColor),
+    });
   }
 
   // ML Kit has one text input; quoting separates moodText from instructions.

@@ -1,17 +1,18 @@
 import {SOUND_SAMPLE_RATE} from '../../../src/constants/soundscapes';
-import {toSampleCount, toSeconds} from './signal';
+import {convertToSampleCount, convertToSeconds} from './signal';
 
 const WARM_UP_SECONDS = 0.5;
 
-const toIntegratorGain = cutoffHz =>
+const convertToIntegratorGain = cutoffHz =>
   Math.tan((Math.PI * cutoffHz) / SOUND_SAMPLE_RATE);
 
 /** Returns `sampleIndex => gain` for a constant or time-varying cutoff. */
 function createIntegratorGain(cutoffHz) {
   if (typeof cutoffHz === 'function') {
-    return sampleIndex => toIntegratorGain(cutoffHz(toSeconds(sampleIndex)));
+    return sampleIndex =>
+      convertToIntegratorGain(cutoffHz(convertToSeconds(sampleIndex)));
   }
-  const gain = toIntegratorGain(cutoffHz);
+  const gain = convertToIntegratorGain(cutoffHz);
   return () => gain;
 }
 
@@ -35,7 +36,7 @@ export function applyFilter(
   let bandState = 0;
   let lowState = 0;
   for (
-    let step = -Math.min(length, toSampleCount(WARM_UP_SECONDS));
+    let step = -Math.min(length, convertToSampleCount(WARM_UP_SECONDS));
     step < length;
     step++
   ) {

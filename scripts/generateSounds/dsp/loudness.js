@@ -1,5 +1,5 @@
 import {applyFilter, applyHighPass} from './filter';
-import {getMeanPower, toSampleCount} from './signal';
+import {getMeanPower, convertToSampleCount} from './signal';
 
 // The K-weighting filter of ITU-R BS.1770: a 4 dB high shelf, then a high-pass.
 const SHELF_HZ = 1682;
@@ -17,16 +17,16 @@ const applyKWeighting = signal =>
     HIGH_PASS_QUALITY,
   );
 
-const toLufs = power => LOUDNESS_OFFSET_DB + 10 * Math.log10(power);
+const convertToLufs = power => LOUDNESS_OFFSET_DB + 10 * Math.log10(power);
 
 /** Lists the mean power of each complete window of `signal`. */
 export function listWindowPowers(signal, windowSeconds, hopSeconds) {
-  const windowLength = toSampleCount(windowSeconds);
+  const windowLength = convertToSampleCount(windowSeconds);
   const powers = [];
   for (
     let end = windowLength;
     end <= signal.length;
-    end += toSampleCount(hopSeconds)
+    end += convertToSampleCount(hopSeconds)
   ) {
     powers.push(getMeanPower(signal.subarray(end - windowLength, end)));
   }
@@ -35,11 +35,11 @@ export function listWindowPowers(signal, windowSeconds, hopSeconds) {
 
 /** Returns the ungated loudness of the whole signal, in LUFS. */
 export const getMeanLoudness = signal =>
-  toLufs(getMeanPower(applyKWeighting(signal)));
+  convertToLufs(getMeanPower(applyKWeighting(signal)));
 
 /** Returns the loudness of the loudest 400 ms, in LUFS. */
 export const getMaxMomentaryLoudness = signal =>
-  toLufs(
+  convertToLufs(
     Math.max(
       ...listWindowPowers(
         applyKWeighting(signal),

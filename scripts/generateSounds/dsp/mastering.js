@@ -1,7 +1,7 @@
 import {easeInOut} from '../../../src/engine/effects/sceneHelpers/curves';
 import {applyHighPass} from './filter';
 import {getMaxMomentaryLoudness, getMeanLoudness} from './loudness';
-import {applyEnvelope, toSeconds} from './signal';
+import {applyEnvelope, convertToSeconds} from './signal';
 
 // Playback sums a loop and one-shots with no limiter, so each leaves headroom.
 const LOOP_CEILING = 0.3;
@@ -33,7 +33,7 @@ export const masterLoop = (signal, targetLufs) =>
   );
 
 export function masterOneShot(signal, targetLufs) {
-  const durationSeconds = toSeconds(signal.length);
+  const durationSeconds = convertToSeconds(signal.length);
   const fadedSignal = applyEnvelope(
     applyHighPass(signal, LOW_CUT_HZ),
     timeSeconds =>

@@ -3,25 +3,26 @@ import {SOUND_SAMPLE_RATE} from '../../../src/constants/soundscapes';
 // A signal is a mono Float32Array at SOUND_SAMPLE_RATE. Every operation in
 // dsp/ is circular, so a loop built from them needs no crossfade.
 
-export const toSampleCount = seconds => Math.round(seconds * SOUND_SAMPLE_RATE);
+export const convertToSampleCount = seconds =>
+  Math.round(seconds * SOUND_SAMPLE_RATE);
 
-export const toSeconds = sampleCount => sampleCount / SOUND_SAMPLE_RATE;
+export const convertToSeconds = sampleCount => sampleCount / SOUND_SAMPLE_RATE;
 
 /** Creates a signal from `getSample(timeSeconds)`, called in time order. */
 export const createSignal = (durationSeconds, getSample = () => 0) =>
-  new Float32Array(toSampleCount(durationSeconds)).map((_, index) =>
-    getSample(toSeconds(index)),
+  new Float32Array(convertToSampleCount(durationSeconds)).map((_, index) =>
+    getSample(convertToSeconds(index)),
   );
 
 export const applyEnvelope = (signal, getGain) =>
-  signal.map((sample, index) => sample * getGain(toSeconds(index)));
+  signal.map((sample, index) => sample * getGain(convertToSeconds(index)));
 
 export const getMeanPower = signal =>
   signal.reduce((sum, sample) => sum + sample * sample, 0) / signal.length;
 
 /** Adds `source` to `target` in place, wrapping at the end of `target`. */
 export function addSignal(target, source, {offsetSeconds = 0, gain = 1} = {}) {
-  const offset = toSampleCount(offsetSeconds);
+  const offset = convertToSampleCount(offsetSeconds);
   for (let index = 0; index < source.length; index++) {
     target[(offset + index) % target.length] += source[index] * gain;
   }
