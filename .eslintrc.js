@@ -16,7 +16,8 @@ const FRAMEWORK_IMPORTS = {
   message: 'The engine must run in Node without React or Redux.',
 };
 
-// Import direction: screens -> components and hooks -> stores -> engine.
+// Import direction: navigator -> screens -> components and hooks -> stores ->
+// engine -> constants and utils.
 const forbidLayers = directories =>
   forbidDirectories(directories, 'A layer must not import a layer above it.');
 const UI_LAYERS = ['screens', 'navigator', 'components', 'hooks', 'context'];
@@ -44,16 +45,28 @@ module.exports = {
       [DEV_IMPORTS],
     ),
     restrictImports(
-      ['src/*.js', 'src/{navigator,screens}/**'],
+      ['src/*.js', 'src/navigator/**'],
       [DEV_IMPORTS, SERVICE_IMPORTS],
     ),
     restrictImports(
-      ['src/{components,context,hooks}/**'],
-      [DEV_IMPORTS, SERVICE_IMPORTS, forbidLayers(['screens'])],
+      ['src/screens/**'],
+      [DEV_IMPORTS, SERVICE_IMPORTS, forbidLayers(['navigator'])],
     ),
     restrictImports(
-      ['src/{api,constants,stores,utils}/**'],
+      ['src/{components,context,hooks}/**'],
+      [DEV_IMPORTS, SERVICE_IMPORTS, forbidLayers(['navigator', 'screens'])],
+    ),
+    restrictImports(
+      ['src/{api,sceneAi,stores}/**'],
       [DEV_IMPORTS, SERVICE_IMPORTS, forbidLayers(UI_LAYERS)],
+    ),
+    restrictImports(
+      ['src/{constants,utils}/**'],
+      [
+        DEV_IMPORTS,
+        SERVICE_IMPORTS,
+        forbidLayers([...UI_LAYERS, 'stores', 'engine']),
+      ],
     ),
     restrictImports(
       ['src/engine/**'],

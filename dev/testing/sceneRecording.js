@@ -6,8 +6,8 @@ import {
 } from '../../src/constants/palettes';
 import {PRESETS} from '../../src/constants/presets';
 import {createNoiseSource} from '../../src/engine/effects/noiseSource';
-import {parsePalette} from '../../src/engine/effects/palette';
 import {getSceneEffect} from '../../src/engine/effects/sceneEffects';
+import {parsePalette} from '../../src/utils/palette';
 import {getSum} from '../../src/utils/statistics';
 
 export const FRAME_MS = 50;

@@ -13,8 +13,8 @@ import {
 } from '../../dev/testing/sceneRecording';
 import {INTENSITY, SPEED} from '../constants/limits';
 import {MOTIONS} from '../constants/modes';
+import {getHueDifference} from '../utils/palette';
 import {getMean} from '../utils/statistics';
-import {getHueDifference} from './effects/palette';
 
 const SAMPLE_INTERVAL_MS = 200;
 

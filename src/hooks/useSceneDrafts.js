@@ -2,7 +2,7 @@ import {useMutation} from '@tanstack/react-query';
 import {useState} from 'react';
 import {AccessibilityInfo} from 'react-native';
 import {useServices} from '../context/RuntimeContext';
-import {generateDraft} from '../utils/sceneGeneration';
+import {generateDraft} from '../sceneAi/sceneGeneration';
 
 const FAILURE_MESSAGE = "Couldn't create that scene — try again";
 

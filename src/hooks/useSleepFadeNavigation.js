@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {useSelector} from 'react-redux';
-import {openLiveShow} from '../navigator/config/routes';
+import {openLiveShow} from '../constants/routes';
 import {selectSessionStatus} from '../stores/selectors/session';
 
 /** Opens a minimized Live Show when the sleep fade starts, so that the screen turns black. */

@@ -1,12 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import {useCallback} from 'react';
 import {useStore} from 'react-redux';
-import {openHome, openLiveShow, ROUTES} from '../navigator/config/routes';
+import {openHome, openLiveShow, ROUTES} from '../constants/routes';
 import {selectMicrophoneStatus} from '../stores/selectors/device';
 import {selectEnabledLightCount} from '../stores/selectors/lights';
 import {selectModeById} from '../stores/selectors/modes';
-import {startSession} from '../stores/thunks/session';
 import {requestMicrophoneAccess} from '../stores/thunks/permissions';
+import {startSession} from '../stores/thunks/session';
 import {showToast} from '../utils/toast';
 import {getModeUnlockReason, useUnlockGate} from './useUnlockGate';
 

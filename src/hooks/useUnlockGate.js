@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useCallback, useContext, useEffect} from 'react';
+import {ROUTES} from '../constants/routes';
 import {UnlockContext} from '../context/UnlockContext';
-import {ROUTES} from '../navigator/config/routes';
 
 export const getModeUnlockReason = mode =>
   `${mode.name} comes with the unlock.`;

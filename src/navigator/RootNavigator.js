@@ -3,6 +3,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useRef} from 'react';
 import {useSelector} from 'react-redux';
 import SheetHost from '../components/common/SheetHost';
+import {ROUTES} from '../constants/routes';
 import {COLORS} from '../constants/theme';
 import {UnlockContext} from '../context/UnlockContext';
 import {useHideSplashScreen} from '../hooks/useHideSplashScreen';
@@ -21,7 +22,6 @@ import ShortcutsScreen from '../screens/Shortcuts/Shortcuts.screen';
 import UnlockScreen from '../screens/Unlock/Unlock.screen';
 import {selectIsHomeAccessBlocked} from '../stores/selectors/device';
 import {selectSettings} from '../stores/selectors/settings';
-import {ROUTES} from './config/routes';
 import TabNavigator from './TabNavigator';
 
 const Stack = createNativeStackNavigator();

@@ -1,13 +1,13 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import TabBar from '../components/common/TabBar';
 import ActiveSessionBar from '../components/feature/session/ActiveSessionBar';
+import {ROUTES} from '../constants/routes';
 import {useDeepLinkStart} from '../hooks/useDeepLinkStart';
 import {useSleepFadeNavigation} from '../hooks/useSleepFadeNavigation';
 import HomeScreen from '../screens/Home/Home.screen';
 import MyScenesScreen from '../screens/MyScenes/MyScenes.screen';
 import ScenesScreen from '../screens/Scenes/Scenes.screen';
 import SettingsScreen from '../screens/Settings/Settings.screen';
-import {ROUTES} from './config/routes';
 
 const Tabs = createBottomTabNavigator();
 

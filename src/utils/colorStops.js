@@ -4,9 +4,9 @@
  * a color that the user never edited.
  */
 import {colord} from 'colord';
-import {parsePalette} from '../engine/effects/palette';
 import {wrapHue} from './colorWheel';
 import {createId} from './ids';
+import {parsePalette} from './palette';
 
 const NEW_STOP_COLOR = {saturation: 80, brightness: 100};
 

@@ -1,6 +1,6 @@
 import {SENSITIVITY} from '../../constants/limits';
 import {clamp, interpolateLinear} from '../../utils/math';
-import {samplePalette} from './palette';
+import {samplePalette} from '../../utils/palette';
 
 // Levels are fractions of a palette color's brightness.
 const MIN_SENSITIVITY_BASE_LEVEL = 0.55;

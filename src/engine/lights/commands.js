@@ -1,5 +1,5 @@
 import {clamp} from '../../utils/math';
-import {getHueDifference} from '../effects/palette';
+import {getHueDifference} from '../../utils/palette';
 
 const MAX_COMMANDS_PER_SECOND = 10;
 

@@ -8,7 +8,7 @@ import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
 import SectionHeader from '../../components/common/SectionHeader';
 import {HOME_PLATFORM_TEXT} from '../../constants/homePlatform';
-import {ROUTES} from '../../navigator/config/routes';
+import {ROUTES} from '../../constants/routes';
 import styles from './About.style';
 
 const AboutScreen = ({navigation}) => (

@@ -12,10 +12,10 @@ import GenerationPreview from '../../components/feature/aiCreate/GenerationPrevi
 import MoodField from '../../components/feature/aiCreate/MoodField';
 import MoodSuggestions from '../../components/feature/aiCreate/MoodSuggestions';
 import DiscardGuard from '../../components/feature/form/DiscardGuard';
+import {ROUTES} from '../../constants/routes';
 import {MOOD_SUGGESTIONS} from '../../constants/sceneAi';
 import {useAiAvailability} from '../../hooks/useAiAvailability';
 import {useSceneDrafts} from '../../hooks/useSceneDrafts';
-import {ROUTES} from '../../navigator/config/routes';
 import {selectIsOnline} from '../../stores/selectors/device';
 import {selectSavedSceneById} from '../../stores/selectors/scenes';
 import {normalizeText} from '../../utils/text';

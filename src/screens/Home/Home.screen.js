@@ -17,8 +17,8 @@ import SceneTile from '../../components/feature/scene/SceneTile';
 import MicrophonePrompt from '../../components/feature/session/MicrophonePrompt';
 import SensitivityRow from '../../components/feature/session/SensitivityRow';
 import SleepTimerRow from '../../components/feature/sleep/SleepTimerRow';
+import {ROUTES} from '../../constants/routes';
 import {useIsLargeText} from '../../hooks/useIsLargeText';
-import {ROUTES} from '../../navigator/config/routes';
 import {
   selectEnabledLightCount,
   selectLightListStatus,

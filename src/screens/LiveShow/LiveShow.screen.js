@@ -8,8 +8,8 @@ import LiveShowFooter from '../../components/feature/liveShow/LiveShowFooter';
 import LiveShowHeader from '../../components/feature/liveShow/LiveShowHeader';
 import SessionView from '../../components/feature/liveShow/SessionView';
 import SleepTimerSheet from '../../components/feature/sleep/SleepTimerSheet';
+import {openHome} from '../../constants/routes';
 import {useDarkScreen} from '../../hooks/useDarkScreen';
-import {openHome} from '../../navigator/config/routes';
 import {selectIsSessionAdjustable} from '../../stores/selectors/liveShow';
 import {
   selectIsSessionActive,

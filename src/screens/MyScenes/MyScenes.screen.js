@@ -6,7 +6,7 @@ import CreateButton from '../../components/feature/form/CreateButton';
 import EmptySceneList from '../../components/feature/myScenes/EmptySceneList';
 import RenameSheet from '../../components/feature/myScenes/RenameSheet';
 import SceneList from '../../components/feature/myScenes/SceneList';
-import {ROUTES} from '../../navigator/config/routes';
+import {ROUTES} from '../../constants/routes';
 import {selectSavedSceneCount} from '../../stores/selectors/scenes';
 
 /** A new `route.params.savedSceneId` resets the list to the top, where that scene is. */

@@ -14,9 +14,9 @@ import {
   BRAND_PALETTE_COLORS,
   BUILT_IN_PALETTES,
 } from '../../constants/palettes';
+import {ROUTES} from '../../constants/routes';
 import {useScreenContentStyle} from '../../hooks/useScreenContentStyle';
 import {useUnlockGate} from '../../hooks/useUnlockGate';
-import {ROUTES} from '../../navigator/config/routes';
 import {selectIsPaletteEditingLocked} from '../../stores/selectors/freeTier';
 import {selectBeatMode} from '../../stores/selectors/modes';
 import {selectUserPalettes} from '../../stores/selectors/palettes';

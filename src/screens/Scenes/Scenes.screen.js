@@ -6,7 +6,7 @@ import ListRow from '../../components/common/ListRow';
 import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
 import SceneTile from '../../components/feature/scene/SceneTile';
-import {ROUTES} from '../../navigator/config/routes';
+import {ROUTES} from '../../constants/routes';
 import {selectPresetModes} from '../../stores/selectors/modes';
 import styles from './Scenes.style';
 

@@ -6,7 +6,7 @@ import ScreenHeader from '../../components/common/ScreenHeader';
 import SectionHeader from '../../components/common/SectionHeader';
 import SwitchRow from '../../components/common/SwitchRow';
 import PurchaseStatusCard from '../../components/feature/unlock/PurchaseStatusCard';
-import {ROUTES} from '../../navigator/config/routes';
+import {ROUTES} from '../../constants/routes';
 import {
   selectEnabledLightCount,
   selectLights,

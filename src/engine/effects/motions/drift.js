@@ -1,4 +1,4 @@
-import {scaleBrightness} from '../palette';
+import {scaleBrightness} from '../../../utils/palette';
 import {getBeatEnvelope} from '../sceneHelpers/beatEnvelope';
 import {scaleByIntensity} from '../sceneHelpers/curves';
 import {mapLights} from '../sceneHelpers/lightLayout';

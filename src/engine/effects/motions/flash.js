@@ -1,5 +1,5 @@
 import {interpolateLinear} from '../../../utils/math';
-import {scaleBrightness} from '../palette';
+import {scaleBrightness} from '../../../utils/palette';
 import {getBeatEnvelope} from '../sceneHelpers/beatEnvelope';
 import {
   getFlashEnvelope,

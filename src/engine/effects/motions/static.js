@@ -1,5 +1,5 @@
 import {SPEED} from '../../../constants/limits';
-import {scaleBrightness} from '../palette';
+import {scaleBrightness} from '../../../utils/palette';
 import {getBeatEnvelope} from '../sceneHelpers/beatEnvelope';
 import {getCosineWave, scaleByIntensity} from '../sceneHelpers/curves';
 import {getLightPosition, mapLights} from '../sceneHelpers/lightLayout';

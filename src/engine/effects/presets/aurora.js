@@ -1,5 +1,5 @@
 import {interpolateLinear} from '../../../utils/math';
-import {scaleBrightness} from '../palette';
+import {scaleBrightness} from '../../../utils/palette';
 import {getCosineWave, scaleByIntensity} from '../sceneHelpers/curves';
 import {getLightPosition, mapLights} from '../sceneHelpers/lightLayout';
 import {sampleSteppedGradient} from '../sceneHelpers/steppedGradient';

@@ -3,7 +3,7 @@ import {
   sampleGradient,
   scaleBrightness,
   sortByLightness,
-} from '../palette';
+} from '../../../utils/palette';
 import {
   getSlowSwellEnvelope,
   getSwellEnvelope,

@@ -1,4 +1,4 @@
-import {sampleGradient, scaleBrightness} from '../palette';
+import {sampleGradient, scaleBrightness} from '../../../utils/palette';
 import {easeInOut, scaleByIntensity} from '../sceneHelpers/curves';
 import {createFlickerSampler} from '../sceneHelpers/flickerNoise';
 import {mapLights} from '../sceneHelpers/lightLayout';

@@ -1,5 +1,5 @@
 import {WHISTLE_DURATION_MS} from '../../../constants/soundscapes';
-import {mixColors, scaleBrightness} from '../palette';
+import {mixColors, scaleBrightness} from '../../../utils/palette';
 import {
   easeInOut,
   getCosineWave,

@@ -1,5 +1,5 @@
 import {interpolateLinear} from '../../../utils/math';
-import {samplePalette, scaleBrightness} from '../palette';
+import {samplePalette, scaleBrightness} from '../../../utils/palette';
 import {getBeatEnvelope} from '../sceneHelpers/beatEnvelope';
 import {easeInOut, scaleByIntensity} from '../sceneHelpers/curves';
 import {listScheduledEvents} from '../sceneHelpers/eventSchedule';

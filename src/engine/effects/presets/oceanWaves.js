@@ -1,6 +1,6 @@
 import {SURF_ATTACK_MS} from '../../../constants/soundscapes';
 import {interpolateLinear} from '../../../utils/math';
-import {mixColors, scaleBrightness} from '../palette';
+import {mixColors, scaleBrightness} from '../../../utils/palette';
 import {getSwellEnvelope, scaleByIntensity} from '../sceneHelpers/curves';
 import {listScheduledEvents} from '../sceneHelpers/eventSchedule';
 import {createSound} from '../sceneHelpers/eventSounds';

@@ -1,4 +1,4 @@
-import {sampleGradient, scaleBrightness} from '../palette';
+import {sampleGradient, scaleBrightness} from '../../../utils/palette';
 import {scaleByIntensity} from '../sceneHelpers/curves';
 import {mapLights} from '../sceneHelpers/lightLayout';
 

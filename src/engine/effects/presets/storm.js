@@ -4,7 +4,7 @@ import {
   sampleGradient,
   scaleBrightness,
   sortByLightness,
-} from '../palette';
+} from '../../../utils/palette';
 import {
   getFlashEnvelope,
   getSlowSwellEnvelope,

@@ -1,4 +1,4 @@
-import {sampleGradient, samplePalette} from '../palette';
+import {sampleGradient, samplePalette} from '../../../utils/palette';
 import {easeInOut} from './curves';
 
 // Outside its transition a light shows an exact palette color and needs no

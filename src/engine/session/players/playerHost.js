@@ -1,5 +1,5 @@
+import {parsePalette} from '../../../utils/palette';
 import {createTimerGroup} from '../../../utils/timers';
-import {parsePalette} from '../../effects/palette';
 import {startBeatPlayer} from './beatPlayer';
 import {startLatencyTestPlayer} from './latencyTestPlayer';
 import {startBrightnessCapPlayer, startPalettePlayer} from './previewPlayers';

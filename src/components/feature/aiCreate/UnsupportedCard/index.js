@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {BRAND_PALETTE_COLORS} from '../../../../constants/palettes';
-import {ROUTES} from '../../../../navigator/config/routes';
+import {ROUTES} from '../../../../constants/routes';
 import AppText from '../../../common/AppText';
 import Button from '../../../common/Button';
 import PreviewCard from '../PreviewCard';

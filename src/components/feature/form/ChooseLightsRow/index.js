@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {ROUTES} from '../../../../navigator/config/routes';
+import {ROUTES} from '../../../../constants/routes';
 import ListRow from '../../../common/ListRow';
 
 /** Replaces a control that needs a light, and opens the Light Picker. */

@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
+import {openLiveShow} from '../../../../constants/routes';
 import {GRADIENTS} from '../../../../constants/theme';
 import {useStartMode} from '../../../../hooks/useStartMode';
-import {openLiveShow} from '../../../../navigator/config/routes';
 import {selectMicrophoneStatus} from '../../../../stores/selectors/device';
 import {
   selectEnabledLightCount,

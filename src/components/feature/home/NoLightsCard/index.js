@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useSelector} from 'react-redux';
-import {ROUTES} from '../../../../navigator/config/routes';
+import {ROUTES} from '../../../../constants/routes';
 import {selectLights} from '../../../../stores/selectors/lights';
 import Button from '../../../common/Button';
 import Card from '../../../common/Card';

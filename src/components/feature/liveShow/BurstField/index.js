@@ -8,10 +8,10 @@ import Animated, {
 import Svg, {Path} from 'react-native-svg';
 import {useSelector} from 'react-redux';
 import {useEngine} from '../../../../context/RuntimeContext';
-import {parsePalette} from '../../../../engine/effects/palette';
 import {useEngineEvent} from '../../../../hooks/useEngineEvent';
 import {selectReduceFlashing} from '../../../../stores/selectors/settings';
 import {getColorLevel} from '../../../../utils/colorLevel';
+import {parsePalette} from '../../../../utils/palette';
 import RadialFade from '../../../common/RadialFade';
 import styles, {BURST_SIZE} from './style';
 

@@ -4,10 +4,10 @@ import Animated, {
   useDerivedValue,
 } from 'react-native-reanimated';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
-import {parsePalette} from '../../../../engine/effects/palette';
 import {useLoopProgress} from '../../../../hooks/useLoopProgress';
 import {withFade} from '../../../../utils/animation';
 import {getColorLevel} from '../../../../utils/colorLevel';
+import {parsePalette} from '../../../../utils/palette';
 import RadialFade from '../../../common/RadialFade';
 import styles from './style';
 

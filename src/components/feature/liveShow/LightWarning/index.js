@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useSelector} from 'react-redux';
-import {ROUTES} from '../../../../navigator/config/routes';
+import {ROUTES} from '../../../../constants/routes';
 import {selectSessionLights} from '../../../../stores/selectors/liveShow';
 import Banner from '../../../common/Banner';
 import Chip from '../../../common/Chip';

@@ -1,7 +1,7 @@
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import {COLORS} from '../../../../constants/theme';
-import {parsePalette} from '../../../../engine/effects/palette';
 import {withFade} from '../../../../utils/animation';
+import {parsePalette} from '../../../../utils/palette';
 import RadialFade from '../../../common/RadialFade';
 import styles from './style';
 

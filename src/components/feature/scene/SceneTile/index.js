@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {View} from 'react-native';
+import {ROUTES} from '../../../../constants/routes';
 import {GRADIENTS} from '../../../../constants/theme';
 import {
   getModeUnlockReason,
   useUnlockGate,
 } from '../../../../hooks/useUnlockGate';
-import {ROUTES} from '../../../../navigator/config/routes';
 import AppText from '../../../common/AppText';
 import Gradient from '../../../common/Gradient';
 import Icon from '../../../common/Icon';

@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
+import {openLiveShow} from '../../../../constants/routes';
 import {GRADIENTS} from '../../../../constants/theme';
 import {useEngine} from '../../../../context/RuntimeContext';
 import {useSleepCountdown} from '../../../../hooks/useSleepCountdown';
-import {openLiveShow} from '../../../../navigator/config/routes';
 import {selectEnabledLightCount} from '../../../../stores/selectors/lights';
 import {
   selectActiveMode,

@@ -1,5 +1,5 @@
 import {colord} from 'colord';
-import {clamp, interpolateLinear} from '../../utils/math';
+import {clamp, interpolateLinear} from './math';
 
 const FULL_CIRCLE_DEGREES = 360;
 const HALF_CIRCLE_DEGREES = 180;

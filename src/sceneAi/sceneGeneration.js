@@ -1,5 +1,5 @@
 import {GENERATION_TIMEOUT_MS} from '../constants/sceneAi';
-import {createId} from './ids';
+import {createId} from '../utils/ids';
 import {createScenePrompt} from './scenePrompt';
 import {parseSceneReply} from './sceneReply';
 

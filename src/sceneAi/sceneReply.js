@@ -8,8 +8,8 @@ import {
 import {MOTIONS} from '../constants/modes';
 import {DEFAULT_MOTION, DEFAULT_SCENE_NAME} from '../constants/sceneAi';
 import {SOUNDSCAPES} from '../constants/soundscapes';
-import {clamp, roundToHundredths} from './math';
-import {normalizeText, truncateText} from './text';
+import {clamp, roundToHundredths} from '../utils/math';
+import {normalizeText, truncateText} from '../utils/text';
 
 const FENCED_OBJECT = /```(?:json)?\s*(\{[\s\S]*?\})\s*```/i;
 const UNPREFIXED_HEX_COLOR = /^[0-9a-f]{6}$/i;
