@@ -6,6 +6,7 @@ import {createFakeDeepLinks} from './deeplinks.fake';
 import {createFakeEntitlementApi} from './entitlementapi.fake';
 import {createFakeKeepAwake} from './keepawake.fake';
 import {createFakeLights} from './lights.fake';
+import {createFakeLogger} from './logger.fake';
 import {createFakeMicrophone} from './microphone.fake';
 import {createFakeNetwork} from './network.fake';
 import {createFakeNotifications} from './notifications.fake';
@@ -27,6 +28,7 @@ export function createFakeServices(options = {}) {
     entitlementApi: createFakeEntitlementApi(options.entitlementApi),
     keepAwake: createFakeKeepAwake(),
     lights: createFakeLights({lights: DEMO_LIGHTS, ...options.lights}),
+    logger: createFakeLogger(),
     microphone: createFakeMicrophone(options.microphone),
     network: createFakeNetwork(options.network),
     notifications: createFakeNotifications(options.notifications),

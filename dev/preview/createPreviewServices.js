@@ -1,5 +1,6 @@
 import {createEntitlementApi} from '../../src/api/entitlement';
 import {SOUND_ASSETS} from '../../src/constants/soundAssets';
+import {createLoggerService} from '../../src/services/logger';
 import {createSoundscapeService} from '../../src/services/soundscape';
 import {createFakeServices} from '../createFakeServices';
 import CssLinearGradient from './CssLinearGradient';
@@ -21,10 +22,12 @@ async function loadAudioBuffer(soundKey, audioContext) {
 export function createPreviewServices() {
   const fakes = createFakeServices(loadFakeOptions());
   window.addEventListener('pagehide', () => saveFakeOptions(fakes));
+  const logger = createLoggerService(browserStorage);
 
   return {
     ...fakes,
     entitlementApi: createEntitlementApi({baseUrl: '/api'}),
+    logger,
     microphone: createPreviewMicrophone(fakes.microphone),
     soundscape: createSoundscapeService({
       createAudioContext: options => new AudioContext(options),

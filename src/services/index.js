@@ -9,6 +9,7 @@ import {createDeepLinksService} from './deepLinks';
 import {createEntitlementApiService} from './entitlementApi';
 import {createKeepAwakeService} from './keepAwake';
 import {createLightsService} from './lights';
+import {createLoggerService} from './logger';
 import {createMicrophoneService} from './microphone';
 import {createNetworkService} from './network';
 import {createNotificationsService} from './notifications';
@@ -20,6 +21,8 @@ import {createStorageService} from './storage';
 
 /** Creates the phone's services. None prompts the user or opens audio until called. */
 export function createServices() {
+  const storage = createStorageService();
+  const logger = createLoggerService(storage);
   return {
     appLifecycle: createAppLifecycleService(),
     audioSession: createAudioSessionService(),
@@ -29,6 +32,7 @@ export function createServices() {
     entitlementApi: createEntitlementApiService(),
     keepAwake: createKeepAwakeService(),
     lights: createLightsService(),
+    logger,
     microphone: createMicrophoneService(),
     network: createNetworkService(),
     notifications: createNotificationsService(),
@@ -40,7 +44,7 @@ export function createServices() {
         audioContext.decodeAudioData(SOUND_ASSETS[soundKey]),
     }),
     splashScreen: createSplashScreenService(),
-    storage: createStorageService(),
+    storage,
     LinearGradient,
   };
 }
