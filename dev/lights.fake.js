@@ -113,9 +113,9 @@ export function createFakeLights({
     // Jitter never reorders the changes of one bulb.
     bulb.visibleAt = Math.max(
       bulb.visibleAt,
-      Date.now() + Math.round(latencyMs),
+      performance.now() + Math.round(latencyMs),
     );
-    runAfter(bulb.visibleAt - Date.now(), () => {
+    runAfter(bulb.visibleAt - performance.now(), () => {
       bulb.visibleState = state;
       emitter.emit('state', bulb.light.id, state);
     });

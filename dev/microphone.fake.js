@@ -37,12 +37,13 @@ export function createFakeMicrophone({
     const playedSignal = signal;
     const {sampleRate, burstSize = 1} = playedSignal;
     const frameMs = (FRAME_SAMPLE_COUNT / sampleRate) * 1000;
-    const startedAt = Date.now();
+    const startedAt = performance.now();
     const clockOffsetMs = startedAt - capture.startedAt;
 
     // A burst is delivered once the last sample of its last frame exists.
     function scheduleBurst(nextIndex) {
-      const oldestIndex = (Date.now() - MAX_BACKLOG_MS - startedAt) / frameMs;
+      const oldestIndex =
+        (performance.now() - MAX_BACKLOG_MS - startedAt) / frameMs;
       const startIndex = Math.max(nextIndex, Math.floor(oldestIndex));
       const endIndex = startIndex + burstSize;
       const dueAt = startedAt + Math.ceil(endIndex * frameMs);
@@ -57,7 +58,7 @@ export function createFakeMicrophone({
             });
           }
         },
-        Math.max(0, dueAt - Date.now()),
+        Math.max(0, dueAt - performance.now()),
       );
     }
 
@@ -81,7 +82,7 @@ export function createFakeMicrophone({
           `Capture needs permission, status is ${permissionStatus}`,
         );
       }
-      capture = {onFrame, startedAt: Date.now()};
+      capture = {onFrame, startedAt: performance.now()};
       restartPlayback();
     },
     async stopCapture() {

@@ -20,7 +20,7 @@ export function createFakeSoundscape() {
     },
     async playOneShot(soundKey, {volume = 1} = {}) {
       loadSound(soundKey);
-      oneShots.push({soundKey, volume, playedAt: Date.now()});
+      oneShots.push({soundKey, volume, playedAt: performance.now()});
       oneShots = oneShots.slice(-MAX_RECORDED_ONE_SHOT_COUNT);
     },
     fadeVolume(targetVolume, durationMs) {

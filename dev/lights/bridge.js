@@ -9,13 +9,13 @@ export function createFakeBridge() {
 
     /** Queues one attribute write and returns its queueing delay in ms. */
     enqueueAttribute() {
-      const slotAt = Math.max(Date.now(), nextSlotAt);
+      const slotAt = Math.max(performance.now(), nextSlotAt);
       nextSlotAt = slotAt + ATTRIBUTE_INTERVAL_MS;
-      return slotAt - Date.now();
+      return slotAt - performance.now();
     },
 
     /** Returns the time in ms until the last queued attribute is delivered. */
     getBacklogMs: () =>
-      Math.max(0, nextSlotAt - ATTRIBUTE_INTERVAL_MS - Date.now()),
+      Math.max(0, nextSlotAt - ATTRIBUTE_INTERVAL_MS - performance.now()),
   };
 }

@@ -31,10 +31,10 @@ export function useBeatPulse() {
 
   useEngineEvent('beat', ({type, strength}) => {
     const envelope = selectEnvelope(type, reduceFlashing);
-    if (Math.abs(Date.now() - startedAtRef.current) < envelope.minIntervalMs) {
+    if (performance.now() - startedAtRef.current < envelope.minIntervalMs) {
       return;
     }
-    startedAtRef.current = Date.now();
+    startedAtRef.current = performance.now();
     pulse.set(
       withSequence(
         ReduceMotion.Never,

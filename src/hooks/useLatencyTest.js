@@ -27,12 +27,12 @@ export function useLatencyTest(onMeasure) {
   function startTest() {
     const hasJustCompleted =
       taps.length === REQUIRED_TAP_COUNT &&
-      Date.now() - lastInputAtRef.current < RESTART_COOLDOWN_MS;
+      performance.now() - lastInputAtRef.current < RESTART_COOLDOWN_MS;
     if (hasJustCompleted) {
       return;
     }
     latestPulseRef.current = null;
-    lastInputAtRef.current = Date.now();
+    lastInputAtRef.current = performance.now();
     setTaps([]);
     setOutcome('idle');
     togglePreview();

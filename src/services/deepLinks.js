@@ -53,14 +53,14 @@ export function createDeepLinksService({branchKey = Config.BRANCH_KEY} = {}) {
   function recordLinkingUrl(url) {
     lastLinkingDelivery = {
       appUrl: convertToAppUrl(url),
-      receivedAt: Date.now(),
+      receivedAt: performance.now(),
     };
   }
 
   function isLinkingDuplicate(url) {
     return (
       lastLinkingDelivery?.appUrl === convertToAppUrl(url) &&
-      Date.now() - lastLinkingDelivery.receivedAt < DUPLICATE_WINDOW_MS
+      performance.now() - lastLinkingDelivery.receivedAt < DUPLICATE_WINDOW_MS
     );
   }
 

@@ -11,7 +11,7 @@ export function startTestSource({burstSize = 1, ...settings} = {}) {
     onBeat: ({timeMs, periodMs}) =>
       beats.push({
         timeSeconds: (timeMs - startedAt) / 1000,
-        leadMs: timeMs - Date.now(),
+        leadMs: timeMs - performance.now(),
         periodMs,
       }),
   });
@@ -20,12 +20,12 @@ export function startTestSource({burstSize = 1, ...settings} = {}) {
   /** Returns each frame's analysis and the beats, timed from the signal's start. */
   function playNextSignal(signal) {
     beats = [];
-    startedAt = Date.now();
+    startedAt = performance.now();
     const burstMs = (1000 * burstSize * FRAME_SAMPLE_COUNT) / signal.sampleRate;
     const analyses = splitIntoFrames(signal).map((frame, index) => {
       const burstCount = Math.ceil((index + 1) / burstSize);
       const arrivalMs = Math.ceil(burstCount * burstMs);
-      jest.advanceTimersByTime(startedAt + arrivalMs - Date.now());
+      jest.advanceTimersByTime(startedAt + arrivalMs - performance.now());
       return source.processFrame(frame);
     });
     return {

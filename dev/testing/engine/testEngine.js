@@ -5,6 +5,7 @@ import {createFakeAudioSession} from '../../audiosession.fake';
 import {createDemoTrack} from '../../demoTrack';
 import {createFakeKeepAwake} from '../../keepawake.fake';
 import {createFakeLights, createLight} from '../../lights.fake';
+import {createFakeLogger} from '../../logger.fake';
 import {createFakeMicrophone} from '../../microphone.fake';
 import {createFakeNotifications} from '../../notifications.fake';
 import {createFakeSnapshotStore} from '../../snapshotstore.fake';
@@ -41,6 +42,7 @@ export function createTestEngine({
     appLifecycle: lightOptions.appLifecycle ?? createFakeAppLifecycle(),
     audioSession: createFakeAudioSession(),
     keepAwake: createFakeKeepAwake(),
+    logger: createFakeLogger(),
     microphone: createFakeMicrophone(),
     notifications: createFakeNotifications(),
     soundscape: createFakeSoundscape(),
@@ -71,7 +73,7 @@ export function createTestEngine({
 export function recordWrites(lights) {
   const writes = [];
   lights.addWriteListener((lightId, attributes) =>
-    writes.push({timeMs: Date.now(), lightId, attributes}),
+    writes.push({timeMs: performance.now(), lightId, attributes}),
   );
   return writes;
 }
@@ -86,7 +88,7 @@ export function recordEvents(engine, eventName) {
 /** Returns an array that receives the time of each later `beat` event. */
 export function recordBeatTimes(engine) {
   const timesMs = [];
-  engine.addListener('beat', () => timesMs.push(Date.now()));
+  engine.addListener('beat', () => timesMs.push(performance.now()));
   return timesMs;
 }
 
@@ -98,7 +100,7 @@ export function recordRises(lights, minRise = 10) {
   );
   lights.addStateListener((lightId, {brightness}) => {
     if (brightness - brightnesses.get(lightId) >= minRise) {
-      rises.push({timeMs: Date.now(), lightId});
+      rises.push({timeMs: performance.now(), lightId});
     }
     brightnesses.set(lightId, brightness);
   });

@@ -90,12 +90,14 @@ export async function startTestPlayer({
   async function playBeats(beatCount, {tempoBpm = 120, loudness = 0.5} = {}) {
     const periodMs = 60000 / tempoBpm;
     const leadMs = settings.latencyMs + getMaxEarlyMs(context.enabledLights);
-    const startedAt = Date.now();
+    const startedAt = performance.now();
     const beatTimesMs = [];
     for (let count = 1; count <= beatCount; count += 1) {
-      beatTimesMs.push(Date.now() + leadMs);
-      host.handleBeat({timeMs: Date.now() + leadMs, periodMs, loudness});
-      await advanceTime(startedAt + Math.round(count * periodMs) - Date.now());
+      beatTimesMs.push(performance.now() + leadMs);
+      host.handleBeat({timeMs: performance.now() + leadMs, periodMs, loudness});
+      await advanceTime(
+        startedAt + Math.round(count * periodMs) - performance.now(),
+      );
     }
     return beatTimesMs;
   }

@@ -24,14 +24,14 @@ export function createBeatScheduler(onBeat) {
   /** Returns the time after which the next predicted beat must fall. */
   const getSearchStartMs = leadMs =>
     Math.max(
-      Date.now() + leadMs - SEARCH_MARGIN_MS,
+      performance.now() + leadMs - SEARCH_MARGIN_MS,
       lastPredictedBeatMs + MIN_BEAT_INTERVAL_MS,
     );
 
   /** Replaces the pending beat, so the newest prediction is the one emitted. */
   function schedulePredictedBeat({timeMs, periodMs}, leadMs) {
     pendingBeat = {timeMs: Math.round(timeMs), periodMs};
-    timer.startTimeout(pendingBeat.timeMs - leadMs - Date.now());
+    timer.startTimeout(pendingBeat.timeMs - leadMs - performance.now());
   }
 
   function handleDetectedBeat(timeMs) {

@@ -3,7 +3,7 @@ import {createRollingWindow} from './rollingWindow';
 const OFFSET_WINDOW_MS = 2000;
 
 /**
- * Maps the audio clock to `Date.now()` with a sliding minimum filter: delivery
+ * Maps the audio clock to `performance.now()` with a sliding minimum filter: delivery
  * only ever delays a frame, so the smallest recent offset is the most accurate.
  */
 export function createFrameClock(frameDurationMs) {
@@ -11,10 +11,10 @@ export function createFrameClock(frameDurationMs) {
     Math.round(OFFSET_WINDOW_MS / frameDurationMs),
   );
 
-  /** Call once per frame, on arrival. Returns the epoch time of its end. */
+  /** Call once per frame, on arrival. Returns the time of its end. */
   function timestampFrame({timeSeconds}) {
     const audioEndMs = timeSeconds * 1000 + frameDurationMs;
-    offsetsMs.addValue(Date.now() - audioEndMs);
+    offsetsMs.addValue(performance.now() - audioEndMs);
     return audioEndMs + offsetsMs.getMin();
   }
 

@@ -3,11 +3,13 @@ import {createFrameClock} from './frameClock';
 const FRAME_DURATION_MS = 20;
 
 function timestampArrivals(arrivalTimesMs) {
+  const startedAt = performance.now();
   const {timestampFrame} = createFrameClock(FRAME_DURATION_MS);
   return arrivalTimesMs.map((arrivalMs, index) => {
-    jest.setSystemTime(arrivalMs);
+    jest.advanceTimersByTime(startedAt + arrivalMs - performance.now());
     return Math.round(
-      timestampFrame({timeSeconds: (index * FRAME_DURATION_MS) / 1000}),
+      timestampFrame({timeSeconds: (index * FRAME_DURATION_MS) / 1000}) -
+        startedAt,
     );
   });
 }

@@ -40,14 +40,14 @@ export function createCommandQueue({
       await requestLimiter.runRequest(light, () =>
         lightsService.write(light.id, attributes),
       );
-      recordWriteSuccess(channel, Date.now());
+      recordWriteSuccess(channel, performance.now());
       backoffMs = 0;
     } catch (error) {
       writeError = error;
-      recordWriteFailure(channel, attributes, Date.now());
+      recordWriteFailure(channel, attributes, performance.now());
       if (isBackoffError(error)) {
         backoffMs = getNextBackoffMs(backoffMs);
-        availableAt = Date.now() + backoffMs;
+        availableAt = performance.now() + backoffMs;
       }
     }
     if (channels.has(channel)) {
@@ -110,7 +110,7 @@ export function createCommandQueue({
 
   /** Starts the most important write that the limits allow. */
   function dispatchCommand() {
-    const now = Date.now();
+    const now = performance.now();
     dispatchTimer.cancelTimeout();
     if (now < availableAt && channels.size > 0) {
       dispatchTimer.startTimeout(availableAt - now);

@@ -42,7 +42,7 @@ export function createCommandScheduler({
     const route = routes.get(light.id);
     if (route) {
       route.channel.light = light;
-      updateChanges(route.channel, Date.now());
+      updateChanges(route.channel, performance.now());
       route.queue.dispatchCommand();
     }
   }
@@ -56,7 +56,7 @@ export function createCommandScheduler({
   }
 
   function enqueueCommands(commands) {
-    const now = Date.now();
+    const now = performance.now();
     const changedQueues = new Set();
     for (const command of commands) {
       const route = routes.get(command.lightId);
@@ -74,7 +74,7 @@ export function createCommandScheduler({
   }
 
   function cancelCommands() {
-    routes.forEach(({channel}) => setCommand(channel, null, Date.now()));
+    routes.forEach(({channel}) => setCommand(channel, null, performance.now()));
     setReservation(null);
   }
 

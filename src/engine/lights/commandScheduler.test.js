@@ -190,7 +190,9 @@ describe('12 lights on one bridge', () => {
   test('sends an event at its reserved time, ahead of the backlog', async () => {
     const context = await connectBridge();
     context.enqueueForAll({...BLUE, brightness: 10});
-    context.controller.scheduler.setReservation({timeMs: Date.now() + 430});
+    context.controller.scheduler.setReservation({
+      timeMs: performance.now() + 430,
+    });
     await advanceTime(430);
 
     context.controller.scheduler.enqueueCommands([

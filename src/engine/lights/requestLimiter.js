@@ -29,7 +29,7 @@ export function createRequestLimiter() {
   }
 
   async function startRequest({id, bridgeId}, task) {
-    startTimesByLightId.set(id, Date.now());
+    startTimesByLightId.set(id, performance.now());
     bridgeRequestCounts.set(bridgeId, getRequestCount(bridgeId) + 1);
     try {
       return await task();
@@ -50,7 +50,8 @@ export function createRequestLimiter() {
 
   /** Returns the age in ms of the light's request in flight, or 0 without one. */
   const getRequestAgeMs = light =>
-    Date.now() - (startTimesByLightId.get(light.id) ?? Date.now());
+    performance.now() -
+    (startTimesByLightId.get(light.id) ?? performance.now());
 
   return {hasCapacity, runRequest, getRequestAgeMs};
 }

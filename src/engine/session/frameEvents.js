@@ -13,8 +13,8 @@ export function createFrameEvents(emitter) {
   let lightsEmittedAt = -Infinity;
 
   function emitBeat(beat) {
-    if (beatLimit.getWaitMs(Date.now()) === 0) {
-      beatLimit.recordEvent(Date.now());
+    if (beatLimit.getWaitMs(performance.now()) === 0) {
+      beatLimit.recordEvent(performance.now());
       emitter.emit('beat', beat);
     }
   }
@@ -23,7 +23,7 @@ export function createFrameEvents(emitter) {
     const lights = changedLights;
     changedLights = {};
     lightStates = {...lightStates, ...lights};
-    lightsEmittedAt = Date.now();
+    lightsEmittedAt = performance.now();
     emitter.emit('lights', lights);
   }
 
@@ -36,7 +36,7 @@ export function createFrameEvents(emitter) {
     };
     if (!lightsTimer.isPending()) {
       lightsTimer.startTimeout(
-        lightsEmittedAt + MIN_LIGHTS_EVENT_INTERVAL_MS - Date.now(),
+        lightsEmittedAt + MIN_LIGHTS_EVENT_INTERVAL_MS - performance.now(),
       );
     }
   }

@@ -42,7 +42,7 @@ export function createAudioAnalyzer({
   }
 
   function processFrame(frame) {
-    const now = Date.now();
+    const now = performance.now();
     const analysis = beatSource.processFrame(frame);
     loudness = analysis.loudness;
     if (analysis.hasSignal) {
@@ -58,7 +58,7 @@ export function createAudioAnalyzer({
   function reset() {
     beatSource.reset();
     tempoSmoother = createTempoSmoother();
-    lastSoundAt = Date.now();
+    lastSoundAt = performance.now();
     publishChanges(null, false);
     onLevel(0);
   }

@@ -35,7 +35,7 @@ export function createMicrophoneCapture({
   }
 
   function checkForStall() {
-    const remainingMs = lastActivityAt + STALL_TIMEOUT_MS - Date.now();
+    const remainingMs = lastActivityAt + STALL_TIMEOUT_MS - performance.now();
     watchdogTimer.startTimeout(
       remainingMs > 0 ? remainingMs : STALL_TIMEOUT_MS,
     );
@@ -50,7 +50,7 @@ export function createMicrophoneCapture({
   }
 
   function handleFrame(frame) {
-    lastActivityAt = Date.now();
+    lastActivityAt = performance.now();
     hasReportedError = false;
     setState('receiving');
     onFrame(frame);
@@ -63,7 +63,7 @@ export function createMicrophoneCapture({
     }
     if (state === 'stopped') {
       state = 'starting';
-      lastActivityAt = Date.now();
+      lastActivityAt = performance.now();
       watchdogTimer.startTimeout(STALL_TIMEOUT_MS);
     }
     captureId += 1;

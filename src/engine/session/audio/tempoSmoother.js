@@ -7,7 +7,7 @@ const MIN_CHANGE_BPM = 1.5;
 export function createTempoSmoother() {
   let tempoBpm = null;
   let estimates = [];
-  let updatedAt = Date.now();
+  let updatedAt = performance.now();
 
   function updateTempo() {
     const knownEstimates = estimates.filter(estimate => estimate !== null);

@@ -8,7 +8,7 @@ test.each([
   const smoother = createTempoSmoother();
 
   const tempos = estimates.map((estimate, index) =>
-    smoother.addEstimate(estimate, Date.now() + 1000 * (index + 1)),
+    smoother.addEstimate(estimate, performance.now() + 1000 * (index + 1)),
   );
 
   expect(tempos).toEqual(expectedTempos);

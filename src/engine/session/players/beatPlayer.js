@@ -11,7 +11,7 @@ import {createPulseRenderer} from './pulseRenderer';
  */
 export function startBeatPlayer({scheduler, timers, getInput, emitBeat}) {
   const pulseRenderer = createPulseRenderer({scheduler, timers, getInput});
-  const startedAt = Date.now();
+  const startedAt = performance.now();
   let lastBeat = {index: -1, timeMs: -Infinity};
   let swell = {startedAt: -Infinity, durationMs: 1};
 
@@ -22,7 +22,7 @@ export function startBeatPlayer({scheduler, timers, getInput, emitBeat}) {
 
   function renderDrift() {
     const {lights, colors, settings} = getInput();
-    const now = Date.now();
+    const now = performance.now();
     const isPulsing =
       !settings.reduceFlashing && now - lastBeat.timeMs < BEAT_TIMEOUT_MS;
     if (!isPulsing) {
@@ -49,9 +49,12 @@ export function startBeatPlayer({scheduler, timers, getInput, emitBeat}) {
   }
 
   function startSwellIfDue(periodMs) {
-    const remainingMs = swell.startedAt + swell.durationMs - Date.now();
+    const remainingMs = swell.startedAt + swell.durationMs - performance.now();
     if (remainingMs < periodMs / 2) {
-      swell = {startedAt: Date.now(), durationMs: SWELL_BEAT_COUNT * periodMs};
+      swell = {
+        startedAt: performance.now(),
+        durationMs: SWELL_BEAT_COUNT * periodMs,
+      };
     }
   }
 
@@ -67,7 +70,7 @@ export function startBeatPlayer({scheduler, timers, getInput, emitBeat}) {
     if (!getInput().settings.reduceFlashing) {
       pulseRenderer.renderBeat(lastBeat);
     }
-    timers.scheduleTimeout(timeMs - Date.now(), () =>
+    timers.scheduleTimeout(timeMs - performance.now(), () =>
       emitBeat({type: 'beat', strength: 1}),
     );
   }

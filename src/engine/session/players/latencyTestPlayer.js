@@ -42,7 +42,7 @@ export function startLatencyTestPlayer({
       );
 
   function scheduleNextPulse(pulsedLights) {
-    scheduler.setReservation({timeMs: Date.now() + periodMs});
+    scheduler.setReservation({timeMs: performance.now() + periodMs});
     timers.scheduleTimeout(periodMs, startPulse);
     timers.scheduleTimeout(periodMs * DUTY_CYCLE, () => {
       const otherLights = getInput().lights.filter(
@@ -62,7 +62,7 @@ export function startLatencyTestPlayer({
       'pulseStart',
     );
     scheduleNextPulse(lights);
-    emitTestPulse({sentAt: Date.now(), periodMs});
+    emitTestPulse({sentAt: performance.now(), periodMs});
   }
 
   scheduleNextPulse([]);

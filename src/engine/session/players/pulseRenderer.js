@@ -88,7 +88,7 @@ export function createPulseRenderer({scheduler, timers, getInput}) {
   function renderBeat(beat) {
     const {lights, settings} = getInput();
     const sendAt = beat.timeMs - settings.latencyMs;
-    const delayMs = Math.round(sendAt - Date.now());
+    const delayMs = Math.round(sendAt - performance.now());
     // A toggling light that the previous beat raised is lowered by this one.
     const raisedLightIds = [...endCommands.keys()];
     const steps = listPatternSteps(beat);

@@ -36,7 +36,7 @@ export function startScenePlayer({
 }) {
   const noise = createNoiseSource(Date.now());
   let timeMs = 0;
-  let renderedAt = Date.now();
+  let renderedAt = performance.now();
   let lastEventAt = -Infinity;
   let lastBeat = {index: -1, startedAt: -Infinity};
   let isBeatSkipped = false;
@@ -88,7 +88,7 @@ export function startScenePlayer({
 
   function renderFrame() {
     const {program, lights} = getInput();
-    const now = Date.now();
+    const now = performance.now();
     const previousTimeMs = timeMs;
     timeMs += clamp(now - renderedAt, 0, MAX_FRAME_STEP_MS) * program.speed;
     renderedAt = now;
@@ -108,7 +108,11 @@ export function startScenePlayer({
   }
 
   function renderBeat(periodMs) {
-    lastBeat = {index: lastBeat.index + 1, startedAt: Date.now(), periodMs};
+    lastBeat = {
+      index: lastBeat.index + 1,
+      startedAt: performance.now(),
+      periodMs,
+    };
     renderFrame();
   }
 
@@ -123,7 +127,7 @@ export function startScenePlayer({
     if (!program.beatReactive || response === 'drift') {
       return;
     }
-    const audibleInMs = audibleAt - Date.now();
+    const audibleInMs = audibleAt - performance.now();
     timers.scheduleTimeout(audibleInMs, () =>
       emitBeat({type: 'beat', strength: 1}),
     );
@@ -142,6 +146,8 @@ export function startScenePlayer({
   return {
     handleBeat,
     listPauseCommands: () =>
-      Date.now() - lastEventAt < EVENT_DURATION_MS ? commandsBeforeEvent : [],
+      performance.now() - lastEventAt < EVENT_DURATION_MS
+        ? commandsBeforeEvent
+        : [],
   };
 }

@@ -13,7 +13,7 @@ export function startSleepFadePlayer({
   pauseCommands,
   onSleepFadeEnd,
 }) {
-  const lightFadeStartsAt = Date.now() + SOUND_FADE_MS;
+  const lightFadeStartsAt = performance.now() + SOUND_FADE_MS;
   const holdBrightnesses = new Map();
 
   // A pulse or a lightning strike in progress at the deadline is not held.
@@ -28,7 +28,7 @@ export function startSleepFadePlayer({
 
   function renderFrame() {
     const level =
-      1 - clamp((Date.now() - lightFadeStartsAt) / LIGHT_FADE_MS, 0, 1);
+      1 - clamp((performance.now() - lightFadeStartsAt) / LIGHT_FADE_MS, 0, 1);
     const commands = [];
     for (const {id: lightId} of getInput().lights) {
       const state = scheduler.getSentState(lightId);

@@ -25,12 +25,12 @@ const TapPad = ({label, isRunning, onTap}) => {
   }));
 
   const handlePressIn = () => {
-    pressedAtRef.current = Date.now();
+    pressedAtRef.current = performance.now();
   };
 
   const handlePress = () => {
     // A screen reader can activate the button without a touch.
-    onTap(pressedAtRef.current ?? Date.now());
+    onTap(pressedAtRef.current ?? performance.now());
     pressedAtRef.current = null;
   };
 

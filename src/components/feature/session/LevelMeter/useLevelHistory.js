@@ -21,9 +21,9 @@ export function useLevelHistory() {
   useEngineEvent('level', level => {
     const history = historyRef.current;
     history.peak = Math.max(history.peak, level);
-    if (Math.abs(Date.now() - history.updatedAt) >= intervalMs) {
+    if (performance.now() - history.updatedAt >= intervalMs) {
       const levels = [...history.levels.slice(1), history.peak];
-      historyRef.current = {levels, peak: 0, updatedAt: Date.now()};
+      historyRef.current = {levels, peak: 0, updatedAt: performance.now()};
       sharedLevels.set(levels);
     }
   });
