@@ -12,6 +12,7 @@ import {createFakeNetwork} from './network.fake';
 import {createFakeNotifications} from './notifications.fake';
 import {createFakeSceneAi} from './sceneai.fake';
 import {DEMO_LIGHTS} from './seeds/lights';
+import {createFakeShareSheet} from './sharesheet.fake';
 import {createFakeShortcuts} from './shortcuts.fake';
 import {createFakeSoundscape} from './soundscape.fake';
 import {createFakeSplashScreen} from './splashscreen.fake';
@@ -33,6 +34,7 @@ export function createFakeServices(options = {}) {
     network: createFakeNetwork(options.network),
     notifications: createFakeNotifications(options.notifications),
     sceneAi: createFakeSceneAi(options.sceneAi),
+    shareSheet: createFakeShareSheet(),
     shortcuts: createFakeShortcuts(),
     soundscape: createFakeSoundscape(),
     splashScreen: createFakeSplashScreen(),

@@ -30,6 +30,7 @@ export function createPreviewServices() {
     logger,
     microphone: createPreviewMicrophone(fakes.microphone),
     soundscape: createSoundscapeService({
+      logger,
       createAudioContext: options => new AudioContext(options),
       loadAudioBuffer,
     }),

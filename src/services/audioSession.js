@@ -25,17 +25,19 @@ const IOS_SESSION_OPTIONS = {
   },
 };
 
-async function applyIosCategory(category) {
+async function applyIosCategory(category, logger) {
   if (category === 'none') {
     // iOS reports "busy" if audio I/O is still stopping, but deactivates anyway.
-    await AudioManager.setAudioSessionActivity(false).catch(() => {});
+    await AudioManager.setAudioSessionActivity(false).catch(error =>
+      logger.logError('audioSession.deactivate', error),
+    );
     return;
   }
   AudioManager.setAudioSessionOptions(IOS_SESSION_OPTIONS[category]);
   await AudioManager.setAudioSessionActivity(true);
 }
 
-function createIosAudioSession() {
+function createIosAudioSession(logger) {
   const emitter = createNanoEvents();
   const enqueueTask = createTaskQueue();
   let currentCategory = 'none';
@@ -51,7 +53,7 @@ function createIosAudioSession() {
 
   async function changeCategory(category) {
     currentCategory = category;
-    await applyIosCategory(category);
+    await applyIosCategory(category, logger);
     if (category !== 'none') {
       lastActiveCategory = category;
       setInterrupted(false);
@@ -62,9 +64,10 @@ function createIosAudioSession() {
   // a successful one shows that the interruption is over.
   async function probeInterruption() {
     try {
-      await applyIosCategory(lastActiveCategory);
-      await applyIosCategory(currentCategory);
-    } catch {
+      await applyIosCategory(lastActiveCategory, logger);
+      await applyIosCategory(currentCategory, logger);
+    } catch (error) {
+      logger.logError('audioSession.probeInterruption', error);
       return;
     }
     setInterrupted(false);
@@ -108,8 +111,8 @@ function createAndroidAudioSession() {
  * Creates the audio session service. `setAudioCategory` takes 'record',
  * 'playback' or 'none', and rejects if the session cannot be activated.
  */
-export function createAudioSessionService() {
+export function createAudioSessionService(logger) {
   return Platform.OS === 'ios'
-    ? createIosAudioSession()
+    ? createIosAudioSession(logger)
     : createAndroidAudioSession();
 }

@@ -1,6 +1,7 @@
 import {AppState, DeviceEventEmitter} from 'react-native';
 import {AudioManager} from 'react-native-audio-api';
 
+import {createFakeLogger} from '../../dev/logger.fake';
 import {installNativeModule} from '../../dev/testing/nativeModules';
 import {createAudioSessionService} from './audioSession';
 
@@ -22,7 +23,7 @@ function createTestContext(os) {
       }
     }),
   });
-  const audioSession = createAudioSessionService();
+  const audioSession = createAudioSessionService(createFakeLogger());
   const listener = jest.fn();
   const unsubscribe = audioSession.addInterruptionListener(listener);
   return {audioSession, nativeSession, listener, unsubscribe};

@@ -53,7 +53,7 @@ async function callStore(operation) {
 }
 
 /** Every call rejects with a `code` from BILLING_ERROR_CODES. */
-export function createBillingService() {
+export function createBillingService(logger) {
   const emitter = createNanoEvents();
   const purchasesByReceiptId = new Map();
   // Unsettled buy() calls. There are two if Unlock is reopened during one.
@@ -153,7 +153,9 @@ export function createBillingService() {
    */
   function addPurchaseListener(listener) {
     // After a failure the store keeps the purchase for the next launch.
-    callStore(emitUnacknowledgedPurchase).catch(() => {});
+    callStore(emitUnacknowledgedPurchase).catch(error =>
+      logger.logError('billing.queryPurchases', error),
+    );
     return emitter.on('purchase', listener);
   }
 

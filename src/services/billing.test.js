@@ -1,6 +1,7 @@
 import {Platform} from 'react-native';
 import * as iap from 'react-native-iap';
 
+import {createFakeLogger} from '../../dev/logger.fake';
 import {UNLOCK_PRODUCT_ID} from '../constants/billing';
 import {createBillingService} from './billing';
 
@@ -48,7 +49,7 @@ beforeEach(() => {
   jest.resetAllMocks();
   Platform.OS = 'ios';
   iap.getAvailablePurchases.mockResolvedValue([]);
-  billing = createBillingService();
+  billing = createBillingService(createFakeLogger());
 });
 
 describe('getPrice', () => {

@@ -14,6 +14,7 @@ import {createMicrophoneService} from './microphone';
 import {createNetworkService} from './network';
 import {createNotificationsService} from './notifications';
 import {createSceneAiService} from './sceneAi';
+import {createShareSheetService} from './shareSheet';
 import {createShortcutsService} from './shortcuts';
 import {createSoundscapeService} from './soundscape';
 import {createSplashScreenService} from './splashScreen';
@@ -25,8 +26,8 @@ export function createServices() {
   const logger = createLoggerService(storage);
   return {
     appLifecycle: createAppLifecycleService(),
-    audioSession: createAudioSessionService(),
-    billing: createBillingService(),
+    audioSession: createAudioSessionService(logger),
+    billing: createBillingService(logger),
     clock: createClockService(),
     deepLinks: createDeepLinksService(),
     entitlementApi: createEntitlementApiService(),
@@ -37,8 +38,10 @@ export function createServices() {
     network: createNetworkService(),
     notifications: createNotificationsService(),
     sceneAi: createSceneAiService(),
+    shareSheet: createShareSheetService(),
     shortcuts: createShortcutsService(),
     soundscape: createSoundscapeService({
+      logger,
       createAudioContext: options => new AudioContext(options),
       loadAudioBuffer: (soundKey, audioContext) =>
         audioContext.decodeAudioData(SOUND_ASSETS[soundKey]),

@@ -15,22 +15,18 @@ function listStackFrames({stack = '', message = ''}) {
     .slice(0, MAX_STACK_FRAME_COUNT);
 }
 
-const formatEntry = (operation, error) =>
-  [
-    new Date().toISOString(),
-    operation,
-    error.name,
-    error.code,
-    error.status,
-    ...listStackFrames(error),
-  ]
+const formatError = (operation, error) =>
+  [operation, error.name, error.code, error.status, ...listStackFrames(error)]
     .filter(Boolean)
     .join(' ');
+
+const addTimestamp = text => `${new Date().toISOString()} ${text}`;
 
 /** Creates a logger that keeps the latest MAX_ENTRY_COUNT errors in `storage`. */
 export function createLoggerService(storage) {
   const enqueueTask = createTaskQueue();
   let unsavedEntries = [];
+  let lastErrorText = null;
 
   async function readEntries() {
     const storedLog = await storage.getItem(STORAGE_KEY);
@@ -45,15 +41,22 @@ export function createLoggerService(storage) {
       await storage.setItem(STORAGE_KEY, entries.join(ENTRY_SEPARATOR));
       unsavedEntries = [];
     } catch (error) {
-      unsavedEntries.push(formatEntry('logger.appendEntry', error));
+      unsavedEntries.push(
+        addTimestamp(formatError('logger.appendEntry', error)),
+      );
     }
   }
 
   return {
     /** @param {string} operation A constant, such as `billing.buy`. */
     logError(operation, error) {
-      const entry = formatEntry(operation, Object(error));
-      enqueueTask(() => appendEntry(entry));
+      const errorText = formatError(operation, Object(error));
+      // A failing light or disk repeats one error many times a second.
+      if (errorText !== lastErrorText) {
+        lastErrorText = errorText;
+        const entry = addTimestamp(errorText);
+        enqueueTask(() => appendEntry(entry));
+      }
     },
     /** Resolves to the entries, oldest first: only the unsaved ones if storage fails. */
     readLog: () => enqueueTask(readEntries).catch(() => unsavedEntries),

@@ -58,7 +58,11 @@ function waitForStopFade(loopSource) {
  *   Must decode at `audioContext.sampleRate`: react-native-audio-api does not
  *   resample a buffer during playback.
  */
-export function createSoundscapeService({createAudioContext, loadAudioBuffer}) {
+export function createSoundscapeService({
+  createAudioContext,
+  loadAudioBuffer,
+  logger,
+}) {
   let output = null;
   let track = null;
   let masterVolume = FULL_VOLUME;
@@ -115,7 +119,9 @@ export function createSoundscapeService({createAudioContext, loadAudioBuffer}) {
     stopTrack(STOP_FADE_MS);
     await waitForStopFade(loopSource);
     // The context is already silent, so a failed close needs no recovery.
-    await audioContext.close().catch(() => {});
+    await audioContext
+      .close()
+      .catch(error => logger.logError('soundscape.closeOutput', error));
   }
 
   /**

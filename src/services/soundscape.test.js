@@ -1,3 +1,4 @@
+import {createFakeLogger} from '../../dev/logger.fake';
 import {createAudioContextStub} from '../../dev/testing/audioContext';
 import {ONE_SHOT_KEYS, SOUND_SAMPLE_RATE} from '../constants/soundscapes';
 import {createSoundscapeService} from './soundscape';
@@ -10,6 +11,7 @@ function createTestService() {
     return audioContexts.at(-1);
   };
   const service = createSoundscapeService({
+    logger: createFakeLogger(),
     createAudioContext,
     loadAudioBuffer,
   });

@@ -7,6 +7,7 @@ import RowGroup from '../../components/common/RowGroup';
 import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
 import SectionHeader from '../../components/common/SectionHeader';
+import ShareDiagnosticsRow from '../../components/feature/support/ShareDiagnosticsRow';
 import {HOME_PLATFORM_TEXT} from '../../constants/homePlatform';
 import {ROUTES} from '../../constants/routes';
 import styles from './About.style';
@@ -49,6 +50,7 @@ const AboutScreen = ({navigation}) => (
         title="Open-source licences"
         onPress={() => navigation.navigate(ROUTES.licenses)}
       />
+      <ShareDiagnosticsRow />
     </RowGroup>
   </Screen>
 );

@@ -11,7 +11,8 @@ export function startShortcutSync({store, services}) {
     if (json !== publishedJson) {
       publishedJson = json;
       // After a failure, the next change publishes again.
-      services.shortcuts.setShortcuts(shortcuts).catch(() => {
+      services.shortcuts.setShortcuts(shortcuts).catch(error => {
+        services.logger.logError('shortcuts.setShortcuts', error);
         publishedJson = null;
       });
     }

@@ -1,0 +1,10 @@
+/** Records each shared text in `sharedTexts`. */
+export function createFakeShareSheet() {
+  const sharedTexts = [];
+  return {
+    sharedTexts,
+    async shareText(text) {
+      sharedTexts.push(text);
+    },
+  };
+}

@@ -1,0 +1,35 @@
+import {useMutation} from '@tanstack/react-query';
+import {Platform} from 'react-native';
+import {version} from '../../../../../package.json';
+import {useRuntime} from '../../../../context/RuntimeContext';
+import {showToast} from '../../../../utils/toast';
+import ListRow from '../../../common/ListRow';
+
+const formatReport = logEntries =>
+  [
+    `Emberbeat ${version} on ${Platform.OS} ${Platform.Version}`,
+    `Recent errors: ${logEntries.length}`,
+    ...logEntries,
+  ].join('\n');
+
+const ShareDiagnosticsRow = () => {
+  const {logger, shareSheet} = useRuntime().services;
+  const {mutate: shareReport, isPending} = useMutation({
+    mutationFn: async () =>
+      shareSheet.shareText(formatReport(await logger.readLog())),
+    onError: () => showToast("Couldn't share the diagnostics. Try again."),
+  });
+
+  return (
+    <ListRow
+      icon="share-variant"
+      title="Share diagnostics"
+      subtitle="A list of recent errors, with no sound, moods or receipts."
+      aria-label="Share diagnostics"
+      disabled={isPending}
+      onPress={() => shareReport()}
+    />
+  );
+};
+
+export default ShareDiagnosticsRow;
