@@ -10,8 +10,6 @@ export function createSavedScene({
 } = {}) {
   return {
     id,
-    kind: 'ai',
-    presetKey: null,
     name: 'Dusk Tide',
     palette: {id: `${id}-palette`, colors},
     motion: 'drift',

@@ -6,6 +6,7 @@ import {createSessionOutputs} from './session/sessionOutputs';
 import {selectStatus} from './session/sessionSelectors';
 import * as transitions from './session/sessionState';
 import {createStateStore} from './session/stateStore';
+import {createWallClock} from './session/wallClock';
 
 export const INITIAL_STATUS = selectStatus(transitions.INITIAL_STATE);
 
@@ -23,13 +24,21 @@ export function createSessionEngine({services, snapshotStore}) {
     outputs.applyState(state);
     publishStatus(selectStatus(state));
   });
+  const wallClock = createWallClock(jumpMs =>
+    dispatch(transitions.applyClockJump, jumpMs),
+  );
   const outputs = createSessionOutputs({
     services,
     snapshotStore,
     emitter,
+    wallClock,
     dispatch,
   });
-  const lifecycleMonitor = createLifecycleMonitor({...services, dispatch});
+  const lifecycleMonitor = createLifecycleMonitor({
+    services,
+    wallClock,
+    dispatch,
+  });
   const setFields = fields => dispatch(transitions.assignFields, fields);
 
   function publishStatus(nextStatus) {
@@ -43,7 +52,7 @@ export function createSessionEngine({services, snapshotStore}) {
     dispatch(transitions.startSession, {
       id: createId(),
       program,
-      now: Date.now(),
+      now: wallClock.readTime(),
     });
     lifecycleMonitor.refreshInterruption();
   }
@@ -59,7 +68,10 @@ export function createSessionEngine({services, snapshotStore}) {
   }
 
   function setSleepTimer(durationMs) {
-    dispatch(transitions.setSleepTimer, {durationMs, now: Date.now()});
+    dispatch(transitions.setSleepTimer, {
+      durationMs,
+      now: wallClock.readTime(),
+    });
     if (durationMs !== null) {
       lifecycleMonitor.runSystemDialog(outputs.requestNotificationPermission);
     }
@@ -80,7 +92,7 @@ export function createSessionEngine({services, snapshotStore}) {
     updateProgram: changes => dispatch(transitions.updateProgram, changes),
     stopSession,
     setSleepTimer,
-    setKeepScreenDark: keepScreenDark => setFields({keepScreenDark}),
+    dismissResume: () => dispatch(transitions.dismissResume),
     startPreview: preview => dispatch(transitions.startPreview, preview),
     stopPreview,
     startLevelMeter: () => setFields({isLevelMeterEnabled: true}),

@@ -25,7 +25,7 @@ export function useStartMode() {
         navigation.navigate(ROUTES.lightPicker, {modeId: mode.id});
         return;
       }
-      const usesMicrophone = mode.kind === 'beat' || mode.beatReactive;
+      const usesMicrophone = mode.type === 'beat' || mode.beatReactive;
       if (
         usesMicrophone &&
         selectMicrophoneStatus(getState()) === 'undetermined'
@@ -33,7 +33,7 @@ export function useStartMode() {
         await dispatch(requestMicrophoneAccess());
       }
       if (
-        mode.kind === 'beat' &&
+        mode.type === 'beat' &&
         selectMicrophoneStatus(getState()) !== 'granted'
       ) {
         openHome(navigation);

@@ -30,8 +30,6 @@ export async function generateDraft(sceneAi, moodText) {
   return {
     ...sceneFields,
     id: createId(),
-    kind: 'ai',
-    presetKey: null,
     palette: {id: createId(), colors},
     promptText: moodText,
   };

@@ -1,15 +1,20 @@
-/** Converts a mode to the `program` that the session engine plays. */
+/**
+ * @param {Mode} mode
+ * @returns {Program}
+ */
 export function createProgram(mode, microphoneStatus) {
-  const {colors} = mode.palette;
-  if (mode.kind === 'beat') {
-    return {mode: 'beat', sceneId: null, colors, pattern: mode.pattern};
+  const program = {
+    modeId: mode.id,
+    type: mode.type,
+    colors: mode.palette.colors,
+  };
+  if (mode.type === 'beat') {
+    return {...program, pattern: mode.pattern};
   }
   return {
-    mode: 'scene',
-    sceneId: mode.id,
+    ...program,
     presetKey: mode.presetKey,
     motion: mode.motion,
-    colors,
     intensity: mode.intensity,
     speed: mode.speed,
     soundscape: mode.isSoundEnabled ? mode.soundscape : null,

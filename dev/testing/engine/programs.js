@@ -1,3 +1,4 @@
+import {BEAT_SYNC_MODE_ID} from '../../../src/constants/modes';
 import {
   BUILT_IN_PALETTES,
   DEFAULT_BEAT_PALETTE_ID,
@@ -8,8 +9,8 @@ const getPaletteColors = paletteId =>
   BUILT_IN_PALETTES.find(palette => palette.id === paletteId).colors;
 
 export const createBeatProgram = overrides => ({
-  mode: 'beat',
-  sceneId: null,
+  modeId: BEAT_SYNC_MODE_ID,
+  type: 'beat',
   colors: getPaletteColors(DEFAULT_BEAT_PALETTE_ID),
   pattern: 'pulse',
   ...overrides,
@@ -18,8 +19,8 @@ export const createBeatProgram = overrides => ({
 export function createPresetProgram(presetKey, overrides) {
   const preset = PRESETS.find(entry => entry.presetKey === presetKey);
   return {
-    mode: 'scene',
-    sceneId: presetKey,
+    modeId: presetKey,
+    type: 'preset',
     presetKey,
     motion: preset.motion,
     colors: getPaletteColors(preset.paletteId),

@@ -11,7 +11,8 @@ import {
 const DIALOG_CLOSE_TIMEOUT_MS = 1000;
 
 /** Turns app state changes and audio interruptions into state transitions. */
-export function createLifecycleMonitor({appLifecycle, audioSession, dispatch}) {
+export function createLifecycleMonitor({services, wallClock, dispatch}) {
+  const {appLifecycle, audioSession, logger} = services;
   const dialogCloseTimer = createRestartableTimer(() =>
     handleAppState(appLifecycle.getState()),
   );
@@ -24,7 +25,10 @@ export function createLifecycleMonitor({appLifecycle, audioSession, dispatch}) {
   /** Queries the call state, since its event can be late or never delivered. */
   async function refreshInterruption() {
     const previousEventCount = interruptionEventCount;
-    const isInterrupted = await audioSession.isInterrupted().catch(() => false);
+    const isInterrupted = await audioSession.isInterrupted().catch(error => {
+      logger.logError('audioSession.isInterrupted', error);
+      return false;
+    });
     // An event that arrived during the query is newer than its result.
     if (interruptionEventCount === previousEventCount) {
       dispatch(assignFields, {isInterrupted});
@@ -36,7 +40,7 @@ export function createLifecycleMonitor({appLifecycle, audioSession, dispatch}) {
     dispatch(leaveForeground);
     await refreshInterruption();
     if (appState === 'background') {
-      dispatch(enterBackground, {now: Date.now()});
+      dispatch(enterBackground, {now: wallClock.readTime()});
     }
   }
 
@@ -52,11 +56,13 @@ export function createLifecycleMonitor({appLifecycle, audioSession, dispatch}) {
       return;
     }
     appState = nextAppState;
+    // Read first, so that a clock jump is attributed to the previous app state.
+    const now = wallClock.readTime();
     if (appState === 'active') {
-      dispatch(enterForeground, {now: Date.now()});
+      dispatch(enterForeground, {now});
       refreshInterruption();
     } else if (appState === 'inactive') {
-      dispatch(suspendSession, {now: Date.now()});
+      dispatch(suspendSession, {now});
     } else {
       handleBackground();
     }

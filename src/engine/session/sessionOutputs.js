@@ -9,6 +9,7 @@ import {
   selectControlledLights,
   selectIsKeepAwakeEnabled,
   selectPlayback,
+  selectSleepEndsAt,
 } from './sessionSelectors';
 import {
   assignFields,
@@ -26,6 +27,7 @@ export function createSessionOutputs({
   services,
   snapshotStore,
   emitter,
+  wallClock,
   dispatch,
 }) {
   const frameEvents = createFrameEvents(emitter);
@@ -63,7 +65,8 @@ export function createSessionOutputs({
     onSleepFadeEnd: () => dispatch(stopSession),
   });
   const sleepTimer = createSleepTimer({
-    notifications: services.notifications,
+    services,
+    wallClock,
     onExpire: () => dispatch(expireSleepTimer),
   });
   let isKeepAwakeEnabled = false;
@@ -111,7 +114,7 @@ export function createSessionOutputs({
     playerHost.updatePlayback(selectPlayback(state));
     audioAnalyzer.updateSettings(selectBeatSettings(state));
     audioController.updateTarget(selectAudioTarget(state));
-    sleepTimer.setDeadline(state.sleepEndsAt);
+    sleepTimer.setDeadline(selectSleepEndsAt(state));
     applyKeepAwake(state);
   }
 

@@ -1,9 +1,10 @@
 import {getMaxEarlyMs} from '../lights/pulsePlanner';
 
-const hasSession = ({phase}) => phase === 'active' || phase === 'sleepFade';
+const isActiveOrFading = ({phase}) =>
+  phase === 'active' || phase === 'sleepFade';
 
 const isBeatSession = state =>
-  state.phase === 'active' && state.program.mode === 'beat';
+  state.phase === 'active' && state.program.type === 'beat';
 
 function selectPauseReason(state) {
   if (state.phase !== 'active') {
@@ -28,19 +29,22 @@ function selectSessionState(state) {
   return state.phase === 'sleepFade' ? 'restoring' : state.phase;
 }
 
-/** Returns the status that the engine publishes. */
+export const selectSleepEndsAt = state =>
+  state.phase === 'active' ? state.sleepEndsAt : null;
+
+/** @returns {Status} */
 export const selectStatus = state => ({
   id: state.id,
-  sceneId: state.program?.sceneId ?? null,
-  mode: state.program?.mode ?? null,
+  modeId: state.program?.modeId ?? null,
   state: selectSessionState(state),
   startedAt: state.startedAt,
-  sleepEndsAt: state.sleepEndsAt,
-  keepScreenDark: state.keepScreenDark,
+  sleepEndsAt: selectSleepEndsAt(state),
   pendingSleepDurationMs: state.pendingSleepDurationMs,
   pauseReason: selectPauseReason(state),
   endReason: state.endReason,
   isSleepFading: state.phase === 'sleepFade',
+  isResumable: state.isResumable && state.phase === 'ended',
+  resumeSleepEndsAt: state.isResumable ? state.sleepEndsAt : null,
   audioState:
     isBeatSession(state) && !selectPauseReason(state) ? state.audioState : null,
   unresponsiveLightIds: state.unresponsiveLightIds,
@@ -52,11 +56,11 @@ export const selectStatus = state => ({
 export function selectControlledLights(state) {
   const {preview, lights} = state;
   if (preview?.type !== 'brightnessCap') {
-    return preview || hasSession(state) ? lights : null;
+    return preview || isActiveOrFading(state) ? lights : null;
   }
   const {lightId, brightnessCap} = preview;
   return lights
-    .filter(light => light.id === lightId || hasSession(state))
+    .filter(light => light.id === lightId || isActiveOrFading(state))
     .map(light => (light.id === lightId ? {...light, brightnessCap} : light));
 }
 
@@ -81,14 +85,19 @@ export function selectPlayback(state) {
     return {...input, key: 'sleepFade', type: 'sleepFade', program};
   }
   return selectSessionState(state) === 'running'
-    ? {...input, key: state.id, type: program.mode, program}
+    ? {
+        ...input,
+        key: state.id,
+        type: isBeatSession(state) ? 'beat' : 'scene',
+        program,
+      }
     : null;
 }
 
 /** Returns the target of the audio controller. */
 export function selectAudioTarget(state) {
   const program =
-    state.preview?.program ?? (hasSession(state) ? state.program : null);
+    state.preview?.program ?? (isActiveOrFading(state) ? state.program : null);
   const isFading = state.phase === 'sleepFade';
   let captureMode = null;
   if (
@@ -109,7 +118,7 @@ export function selectAudioTarget(state) {
 
 // Auto-lock would end the session, or cut its restore short.
 export const selectIsKeepAwakeEnabled = state =>
-  hasSession(state) || state.phase === 'restoring';
+  isActiveOrFading(state) || state.phase === 'restoring';
 
 export function selectBeatSettings({settings, lights}) {
   const {sensitivity, micGain, latencyMs} = settings;

@@ -10,12 +10,14 @@ export const INITIAL_STATE = {
   /** @type {'idle'|'active'|'sleepFade'|'restoring'|'ended'} */
   phase: 'idle',
   id: null,
+  /** @type {?Program} */
   program: null,
   startedAt: null,
   endReason: null,
+  isResumable: false,
+  /** The sleep deadline of an active or resumable session. */
   sleepEndsAt: null,
   pendingSleepDurationMs: null,
-  keepScreenDark: false,
   /** The ExitAction for the lights, set by each transition that releases them. */
   exitAction: 'restore',
   /** True from the start of a session or preview until its lights are released. */
@@ -36,7 +38,6 @@ export const INITIAL_STATE = {
     sensitivity: SENSITIVITY.default,
     restoreOnExit: true,
     reduceFlashing: false,
-    keepScreenDark: false,
   },
 };
 
@@ -59,17 +60,32 @@ const getExitAction = state =>
 /** Sets the deadline of an active session, or the duration for the next one. */
 export function setSleepTimer(state, {durationMs, now}) {
   if (state.phase !== 'active') {
-    return {...state, pendingSleepDurationMs: durationMs};
+    return {...state, sleepEndsAt: null, pendingSleepDurationMs: durationMs};
   }
-  if (durationMs === null) {
-    return {...state, sleepEndsAt: null};
-  }
-  return {...state, sleepEndsAt: now + durationMs, keepScreenDark: true};
+  return {...state, sleepEndsAt: durationMs === null ? null : now + durationMs};
 }
 
-/** Starts a session. An active one is replaced, and its sleep timer carries over. */
+/**
+ * Keeps the remaining durations when the wall clock is set. A forward jump
+ * outside the foreground is time that the phone slept, so it counts as elapsed.
+ */
+export function applyClockJump(state, jumpMs) {
+  if (jumpMs > 0 && !state.isForeground) {
+    return state;
+  }
+  const shiftTime = time => (time === null ? null : time + jumpMs);
+  return {
+    ...state,
+    sleepEndsAt: shiftTime(state.sleepEndsAt),
+    suspendedAt: shiftTime(state.suspendedAt),
+  };
+}
+
+const isSleepTimerExpired = ({sleepEndsAt}, now) =>
+  sleepEndsAt !== null && now >= sleepEndsAt;
+
+/** Starts a session. It replaces an active or resumable one, whose sleep timer carries over. */
 export function startSession(state, {id, program, now}) {
-  const isSwitch = state.phase === 'active';
   const nextState = {
     ...state,
     phase: 'active',
@@ -78,10 +94,9 @@ export function startSession(state, {id, program, now}) {
     startedAt: now,
     areLightsHeld: true,
     endReason: null,
+    isResumable: false,
+    sleepEndsAt: isSleepTimerExpired(state, now) ? null : state.sleepEndsAt,
     pendingSleepDurationMs: null,
-    keepScreenDark: isSwitch
-      ? state.keepScreenDark
-      : state.settings.keepScreenDark,
     preview: null,
     suspendedAt: state.isForeground ? null : now,
   };
@@ -96,7 +111,8 @@ const endSession = (state, endReason, exitAction) => ({
   phase: 'restoring',
   endReason,
   exitAction,
-  sleepEndsAt: null,
+  isResumable: endReason === 'background',
+  sleepEndsAt: endReason === 'background' ? state.sleepEndsAt : null,
   preview: null,
 });
 
@@ -116,6 +132,9 @@ export function stopSession(
   }
   return stopPreview(state);
 }
+
+export const dismissResume = state =>
+  state.isResumable ? {...state, isResumable: false, sleepEndsAt: null} : state;
 
 export const finishRestore = state => ({
   ...state,
@@ -172,7 +191,7 @@ export const enterBackground = (state, {now}) =>
 export function enterForeground(state, {now}) {
   let nextState = state;
   if (state.phase === 'active' && state.suspendedAt !== null) {
-    if (state.sleepEndsAt !== null && now >= state.sleepEndsAt) {
+    if (isSleepTimerExpired(state, now)) {
       nextState = expireSleepTimer(state);
     } else if (now - state.suspendedAt > MAX_SUSPENSION_MS) {
       nextState = stopSession(state, {endReason: 'background'});

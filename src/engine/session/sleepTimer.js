@@ -7,7 +7,8 @@ const POLL_INTERVAL_MS = 1000;
  * Calls `onExpire` at an absolute deadline, and shows the countdown
  * notification until then. The timer works when notifications fail.
  */
-export function createSleepTimer({notifications, onExpire}) {
+export function createSleepTimer({services, wallClock, onExpire}) {
+  const {notifications, logger} = services;
   const pollTimer = createRestartableTimer(checkDeadline);
   let endsAt = null;
 
@@ -15,7 +16,9 @@ export function createSleepTimer({notifications, onExpire}) {
     pollTimer.startTimeout(Math.min(endsAt - Date.now(), POLL_INTERVAL_MS));
 
   function checkDeadline() {
-    if (Date.now() >= endsAt) {
+    // Reading the clock moves `endsAt` after a jump.
+    const now = wallClock.readTime();
+    if (now >= endsAt) {
       onExpire();
     } else {
       schedulePoll();
@@ -27,7 +30,9 @@ export function createSleepTimer({notifications, onExpire}) {
       endsAt === null
         ? notifications.cancelCountdown()
         : notifications.showCountdown({endsAt});
-    update.catch(() => {});
+    update.catch(error =>
+      logger.logError('notifications.updateCountdown', error),
+    );
   }
 
   /** @param {?number} nextEndsAt Epoch milliseconds, or null to cancel. */
@@ -45,7 +50,11 @@ export function createSleepTimer({notifications, onExpire}) {
   }
 
   async function requestNotificationPermission() {
-    await notifications.requestPermission().catch(() => {});
+    await notifications
+      .requestPermission()
+      .catch(error =>
+        logger.logError('notifications.requestPermission', error),
+      );
     updateNotification();
   }
 

@@ -91,3 +91,44 @@ test('closes when the session ends in the background', async () => {
 
   expect(queryButton('Beat Sync')).toBeOnTheScreen();
 });
+
+describe('with a sleep timer', () => {
+  const getSwitch = () =>
+    screen.getByRole('switch', {name: 'Keep Screen Dark'});
+
+  async function submitTimerSheet(buttonName) {
+    await pressButton('Sleep Timer');
+    await pressButton(buttonName);
+  }
+
+  test('turns Keep Screen Dark off again when the timer is canceled', async () => {
+    await renderLiveShow('movie-night');
+    await submitTimerSheet('Start timer');
+    expect(getSwitch()).toBeChecked();
+
+    await submitTimerSheet('Cancel timer');
+
+    expect(getSwitch()).not.toBeChecked();
+  });
+
+  test('keeps the controls once Keep Screen Dark is turned off', async () => {
+    await renderLiveShow('movie-night');
+    await submitTimerSheet('Start timer');
+
+    await pressControl('switch', 'Keep Screen Dark');
+    await advanceTime(6000);
+
+    expect(queryButton('Stop')).toBeOnTheScreen();
+  });
+
+  test('keeps the setting when the switch is turned off for the timer', async () => {
+    await renderDarkScreen();
+    await showControls();
+    await submitTimerSheet('Start timer');
+    await pressControl('switch', 'Keep Screen Dark');
+
+    await submitTimerSheet('Cancel timer');
+
+    expect(getSwitch()).toBeChecked();
+  });
+});

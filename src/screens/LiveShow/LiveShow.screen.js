@@ -10,19 +10,19 @@ import SessionView from '../../components/feature/liveShow/SessionView';
 import SleepTimerSheet from '../../components/feature/sleep/SleepTimerSheet';
 import {openHome} from '../../constants/routes';
 import {useDarkScreen} from '../../hooks/useDarkScreen';
-import {selectIsSessionAdjustable} from '../../stores/selectors/liveShow';
 import {
+  selectHasSession,
   selectIsSessionActive,
+  selectLatestMode,
   selectResumableMode,
-  selectSessionMode,
 } from '../../stores/selectors/session';
 import styles from './LiveShow.style';
 
 const LiveShowScreen = ({navigation}) => {
   const isFocused = useIsFocused();
-  const mode = useSelector(selectSessionMode);
+  const mode = useSelector(selectLatestMode);
+  const hasSession = useSelector(selectHasSession);
   const isSessionActive = useSelector(selectIsSessionActive);
-  const isAdjustable = useSelector(selectIsSessionAdjustable);
   const isResumable = useSelector(selectResumableMode) !== undefined;
   /** @type {'controls'|'sleepTimer'|null} */
   const [sheetName, setSheetName] = useState(null);
@@ -33,20 +33,20 @@ const LiveShowScreen = ({navigation}) => {
   );
 
   useEffect(() => {
-    if (!isAdjustable) {
+    if (!isSessionActive) {
       closeSheet();
     }
-  }, [closeSheet, isAdjustable]);
+  }, [closeSheet, isSessionActive]);
 
   // After a sleep fade the screen is still dark, so it closes on the next tap.
   useEffect(() => {
-    if (isFocused && !isSessionActive && !isDark) {
+    if (isFocused && !hasSession && !isDark) {
       navigation.goBack();
       if (isResumable) {
         openHome(navigation);
       }
     }
-  }, [isDark, isFocused, isResumable, isSessionActive, navigation]);
+  }, [isDark, isFocused, isResumable, hasSession, navigation]);
 
   // SessionView is mounted only while it is visible, which stops its animations.
   if (!isFocused || !mode) {

@@ -12,6 +12,7 @@ import {
 
 const TIMER_MS = 5 * 60 * 1000;
 const FADE_MS = 40000;
+const HOUR_MS = 60 * 60 * 1000;
 
 const renderCampfire = () =>
   renderLiveShow('campfire', {stored: {enabledLights: [{id: 'sofa'}]}});
@@ -25,13 +26,12 @@ async function submitCustomTimer(minutesText) {
 }
 
 // In two steps, so that the screen is dark and has no animation to simulate.
-async function advanceToDeadline() {
+async function advanceToDeadline(remainingMs = 0) {
   await advanceTime(5000);
-  await advanceTime(TIMER_MS - 5000);
+  await advanceTime(TIMER_MS - 5000 - remainingMs);
 }
 
-// The deadline is absolute, so no timer has to run before it.
-const skipTime = durationMs => jest.setSystemTime(Date.now() + durationMs);
+const moveWallClock = jumpMs => jest.setSystemTime(Date.now() + jumpMs);
 
 test('acceptance check 4: a 5-minute timer fades the session out', async () => {
   const {keepAwake, lights, soundscape} = await submitCustomTimer('5');
@@ -58,8 +58,7 @@ test.each([
   'ends on a black screen with %s at the deadline',
   async (_title, buttonName) => {
     await submitCustomTimer('5');
-    await advanceTime(5000);
-    skipTime(TIMER_MS - 6000);
+    await advanceToDeadline(1000);
     await showControls();
     await pressButton(buttonName);
 
@@ -72,9 +71,7 @@ test.each([
 
 test('turns the lights off at once on Stop during the fade', async () => {
   const {lights} = await submitCustomTimer('5');
-  await advanceTime(5000);
-  skipTime(TIMER_MS - 6000);
-  await advanceTime(1000);
+  await advanceToDeadline();
 
   await showControls();
   await pressButton('Stop');
@@ -90,6 +87,18 @@ test('counts down on the dark screen', async () => {
 
   expect(queryButton('Show controls')).toHaveTextContent(/Off in 44:55/);
 });
+
+test.each([HOUR_MS, -HOUR_MS])(
+  'keeps counting down after the clock moves by %i ms',
+  async jumpMs => {
+    await submitCustomTimer('45');
+
+    moveWallClock(jumpMs);
+    await advanceTime(1000);
+
+    expect(screen.getByText('Off in 44:59')).toBeOnTheScreen();
+  },
+);
 
 test('rejects a duration outside the range', async () => {
   const {notifications} = await submitCustomTimer('241');
@@ -186,7 +195,7 @@ describe('a session that ended in the background', () => {
   async function leaveApp(durationMs) {
     const services = await submitCustomTimer('5');
     await applyEvent(() => services.appLifecycle.setState('background'));
-    skipTime(durationMs);
+    moveWallClock(durationMs);
     await applyEvent(() => services.appLifecycle.setState('active'));
     return services;
   }
@@ -197,6 +206,15 @@ describe('a session that ended in the background', () => {
     await pressButton('Resume');
 
     expect(queryButton('Show controls')).toHaveTextContent(/Off in 4:00/);
+  });
+
+  test('drops its deadline on Not now', async () => {
+    await leaveApp(60000);
+
+    await pressButton('Not now');
+    await pressButton('Beat Sync');
+
+    expect(queryButton('Sleep Timer')).toHaveAccessibilityValue({text: 'Off'});
   });
 
   test('reports an expired deadline in the prompt', async () => {

@@ -20,7 +20,7 @@ import {useUnlockGate} from '../../hooks/useUnlockGate';
 import {selectIsPaletteEditingLocked} from '../../stores/selectors/freeTier';
 import {selectBeatMode} from '../../stores/selectors/modes';
 import {selectUserPalettes} from '../../stores/selectors/palettes';
-import {setModePalette} from '../../stores/thunks/modes';
+import {updateModeSettings} from '../../stores/slices/modeSettings';
 import {createDuplicateName} from '../../utils/paletteNames';
 import styles from './Palettes.style';
 
@@ -83,7 +83,14 @@ const PalettesScreen = ({navigation}) => {
       palette={palette}
       isSelected={palette.id === beatMode.palette.id}
       isEditingLocked={isLocked}
-      onSelect={() => dispatch(setModePalette(beatMode, palette.id))}
+      onSelect={() =>
+        dispatch(
+          updateModeSettings({
+            modeId: beatMode.id,
+            changes: {paletteId: palette.id},
+          }),
+        )
+      }
       onEdit={() => openEditor(palette)}
       onDuplicate={() => openDuplicate(palette)}
       onDelete={() => setPaletteToDelete(palette)}

@@ -1,62 +1,64 @@
-/**
- * A mode is anything that can be started: Beat Sync (`kind: 'beat'`), a preset
- * (`'preset'`) or a saved scene (`'ai'`), with the user's settings applied.
- * Every mode has `id`, `kind`, `name`, `icon`, `locked` and `palette`.
- */
 import {createSelector} from '@reduxjs/toolkit';
 import {SPEED} from '../../constants/limits';
 import {BEAT_SYNC_MODE_ID, SOUNDSCAPE_BY_MOTION} from '../../constants/modes';
-import {DEFAULT_BEAT_PALETTE_ID} from '../../constants/palettes';
+import {
+  BUILT_IN_PALETTES,
+  DEFAULT_BEAT_PALETTE_ID,
+} from '../../constants/palettes';
 import {PRESETS} from '../../constants/presets';
 import {isPresetLocked, selectIsUnlocked} from './freeTier';
 import {selectPalettes} from './palettes';
 import {selectSavedScenes} from './scenes';
 
-const selectModeSettings = state => state.modeSettings.byModeId;
+/**
+ * Anything that can be started: Beat Sync, a preset or a saved scene. Its
+ * entry in the `modeSettings` slice overrides its defaults, field by field.
+ * @typedef {object} Mode
+ * @property {string} id Named `modeId` everywhere else.
+ * @property {'beat'|'preset'|'saved'} type
+ * @property {string} name
+ * @property {string} icon
+ * @property {boolean} locked
+ * @property {{id: string, name: string, colors: string[]}} palette
+ * @property {object} [originalPalette] Only for 'saved': the scene's own palette.
+ * @property {string} [presetKey] Only for 'preset': equal to `id`.
+ * @property {string} [pattern] One of BEAT_PATTERNS. Only for 'beat'; the
+ *   fields below are only for the other types.
+ * @property {string} [motion] One of MOTIONS.
+ * @property {number} [intensity]
+ * @property {number} [speed]
+ * @property {string} [soundscape] The loop that plays if `isSoundEnabled`.
+ * @property {boolean} [isSoundEnabled]
+ * @property {boolean} [beatReactive]
+ */
 
 const findById = (items, id) => items.find(item => item.id === id);
 
-// A deleted palette reverts to the mode's default.
-const resolvePalette = (palettes, paletteId, defaultPaletteId) =>
-  findById(palettes, paletteId) ?? findById(palettes, defaultPaletteId);
+const DEFAULT_BEAT_MODE = {
+  id: BEAT_SYNC_MODE_ID,
+  type: 'beat',
+  name: 'Beat Sync',
+  icon: 'waveform',
+  locked: false,
+  palette: findById(BUILT_IN_PALETTES, DEFAULT_BEAT_PALETTE_ID),
+  pattern: 'auto',
+};
 
-export const selectBeatMode = createSelector(
-  [selectModeSettings, selectPalettes],
-  (modeSettings, palettes) => {
-    const {paletteId, pattern = 'auto'} = modeSettings[BEAT_SYNC_MODE_ID] ?? {};
-    return {
-      id: BEAT_SYNC_MODE_ID,
-      kind: 'beat',
-      name: 'Beat Sync',
-      icon: 'waveform',
-      locked: false,
-      palette: resolvePalette(palettes, paletteId, DEFAULT_BEAT_PALETTE_ID),
-      pattern,
-    };
-  },
-);
+const convertPresetToMode = (preset, isUnlocked) => ({
+  ...preset,
+  id: preset.presetKey,
+  type: 'preset',
+  locked: isPresetLocked(preset, isUnlocked),
+  palette: findById(BUILT_IN_PALETTES, preset.paletteId),
+  speed: SPEED.default,
+});
 
-export const selectPresetModes = createSelector(
-  [selectModeSettings, selectPalettes, selectIsUnlocked],
-  (modeSettings, palettes, isUnlocked) =>
-    PRESETS.map(preset => {
-      const settings = modeSettings[preset.presetKey] ?? {};
-      return {
-        ...preset,
-        speed: SPEED.default,
-        ...settings,
-        id: preset.presetKey,
-        kind: 'preset',
-        locked: isPresetLocked(preset, isUnlocked),
-        palette: resolvePalette(palettes, settings.paletteId, preset.paletteId),
-      };
-    }),
-);
-
-function convertSceneToMode(scene) {
+/** Returns the default Mode of a saved scene or a draft. */
+export function convertSceneToMode(scene) {
   const originalPalette = {...scene.palette, name: 'Original'};
   return {
     ...scene,
+    type: 'saved',
     icon: 'creation',
     locked: false,
     palette: originalPalette,
@@ -66,24 +68,51 @@ function convertSceneToMode(scene) {
   };
 }
 
-const selectSavedModes = createSelector([selectSavedScenes], scenes =>
-  scenes.map(convertSceneToMode),
-);
-
-export const selectModes = createSelector(
-  [selectBeatMode, selectPresetModes, selectSavedModes],
-  (beatMode, presetModes, savedModes) => [
-    beatMode,
-    ...presetModes,
-    ...savedModes,
+/** Every mode without its settings, so a slider drag does not recompute it. */
+export const selectDefaultModes = createSelector(
+  [selectIsUnlocked, selectSavedScenes],
+  (isUnlocked, scenes) => [
+    DEFAULT_BEAT_MODE,
+    ...PRESETS.map(preset => convertPresetToMode(preset, isUnlocked)),
+    ...scenes.map(convertSceneToMode),
   ],
 );
 
-const selectModesById = createSelector(
-  [selectModes],
+const selectDefaultModesById = createSelector(
+  [selectDefaultModes],
   modes => new Map(modes.map(mode => [mode.id, mode])),
 );
 
-/** Returns undefined for an unknown or deleted `modeId`. */
-export const selectModeById = (state, modeId) =>
-  selectModesById(state).get(modeId);
+export const selectModeSettings = state => state.modeSettings.byModeId;
+
+function applySettings(defaultMode, settings, palettes) {
+  if (!defaultMode || !settings) {
+    return defaultMode;
+  }
+  // A deleted palette reverts to the mode's default.
+  const palette = findById(palettes, settings.paletteId) ?? defaultMode.palette;
+  return {...defaultMode, ...settings, palette};
+}
+
+/** @returns {Mode|undefined} Undefined for an unknown or deleted `modeId`. */
+export const selectModeById = createSelector(
+  [
+    (state, modeId) => selectDefaultModesById(state).get(modeId),
+    (state, modeId) => selectModeSettings(state)[modeId],
+    state => selectPalettes(state),
+  ],
+  applySettings,
+);
+
+export const selectBeatMode = state => selectModeById(state, BEAT_SYNC_MODE_ID);
+
+export const selectPresetModes = createSelector(
+  PRESETS.map(preset => state => selectModeById(state, preset.presetKey)),
+  (...presetModes) => presetModes,
+);
+
+export const selectModes = createSelector(
+  [selectDefaultModes, selectModeSettings, selectPalettes],
+  (modes, modeSettings, palettes) =>
+    modes.map(mode => applySettings(mode, modeSettings[mode.id], palettes)),
+);

@@ -1,12 +1,12 @@
 import {createUserPalette} from '../../../dev/seeds/palettes';
 import {createSavedScene} from '../../../dev/seeds/scenes';
 import {loadRuntime} from '../../../dev/testing/loadRuntime';
+import {updateModeSettings} from '../slices/modeSettings';
 import {deletePalette} from '../slices/palettes';
 import {deleteScene} from '../slices/scenes';
-import {setModePalette} from '../thunks/modes';
 import {startSession} from '../thunks/session';
 import {selectModeById, selectModes} from './modes';
-import {selectActiveMode} from './session';
+import {selectCurrentMode} from './session';
 
 const USER_PALETTE = createUserPalette();
 const SCENE = createSavedScene();
@@ -15,7 +15,7 @@ const STORED = {palettes: [USER_PALETTE], scenes: [SCENE]};
 
 function chooseUserPalette(store, modeId) {
   store.dispatch(
-    setModePalette(selectModeById(store.getState(), modeId), USER_PALETTE.id),
+    updateModeSettings({modeId, changes: {paletteId: USER_PALETTE.id}}),
   );
 }
 
@@ -43,6 +43,7 @@ test('locks no mode after the purchase', async () => {
 test.each([
   ['beat-sync', 'Ember'],
   ['campfire', 'Flame'],
+  [SCENE.id, 'Original'],
 ])(
   '%s reverts to %s when its palette is deleted',
   async (modeId, expectedName) => {
@@ -58,18 +59,18 @@ test.each([
 );
 
 describe('a playing saved scene', () => {
-  test('applies a palette override', async () => {
+  test('applies a chosen palette', async () => {
     const {store} = await loadRuntime(STORED);
     store.dispatch(startSession(SCENE.id));
 
     chooseUserPalette(store, SCENE.id);
 
-    expect(selectActiveMode(store.getState()).palette.colors).toEqual(
+    expect(selectCurrentMode(store.getState()).palette.colors).toEqual(
       USER_PALETTE.colors,
     );
   });
 
-  test('restarts without the palette override', async () => {
+  test('restarts with the chosen palette', async () => {
     const {store, engine} = await loadRuntime(STORED);
     store.dispatch(startSession(SCENE.id));
     chooseUserPalette(store, SCENE.id);
@@ -77,8 +78,8 @@ describe('a playing saved scene', () => {
 
     store.dispatch(startSession(SCENE.id));
 
-    expect(selectActiveMode(store.getState()).palette.colors).toEqual(
-      SCENE.palette.colors,
+    expect(selectCurrentMode(store.getState()).palette.colors).toEqual(
+      USER_PALETTE.colors,
     );
   });
 

@@ -1,7 +1,7 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {formatCount} from '../../utils/text';
 import {selectEnabledLightCount} from './lights';
-import {selectSessionMode, selectSessionStatus} from './session';
+import {selectLatestMode, selectSessionStatus} from './session';
 import {selectSettings} from './settings';
 
 const SUMMARY_BY_AUDIO_STATE = {
@@ -55,7 +55,7 @@ const STOPPING_SUMMARY = {icon: 'stop', label: 'Stopping…'};
 export const selectSessionSummary = createSelector(
   [
     selectSessionStatus,
-    selectSessionMode,
+    selectLatestMode,
     selectEnabledLightCount,
     selectSettings,
   ],

@@ -1,17 +1,17 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {createStartUrl} from '../../utils/deepLinks';
-import {selectModes} from './modes';
+import {selectDefaultModes} from './modes';
 
 /** The pinned mode ids in pinning order, without those of deleted scenes. */
 export const selectPinnedModeIds = createSelector(
-  [state => state.settings.pinnedModeIds, selectModes],
+  [state => state.settings.pinnedModeIds, selectDefaultModes],
   (pinnedModeIds, modes) =>
     pinnedModeIds.filter(id => modes.some(mode => mode.id === id)),
 );
 
 /** Every mode as the `shortcuts` service takes it, pinned ones first. */
 export const selectShortcuts = createSelector(
-  [selectModes, selectPinnedModeIds],
+  [selectDefaultModes, selectPinnedModeIds],
   (modes, pinnedModeIds) => {
     const shortcuts = modes.map(({id, name}) => ({
       id,

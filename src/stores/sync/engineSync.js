@@ -6,7 +6,7 @@ import {
   selectMicrophoneStatus,
 } from '../selectors/device';
 import {selectEnabledLights} from '../selectors/lights';
-import {selectActiveMode, selectIsSessionActive} from '../selectors/session';
+import {selectCurrentMode, selectHasSession} from '../selectors/session';
 import {
   selectCalibration,
   selectReduceFlashing,
@@ -18,6 +18,8 @@ import {observeStore} from './observeStore';
 const ERROR_MESSAGES = {
   sound_failed: "Couldn't play the sound. Your lights will carry on.",
   microphone_failed: "Couldn't start the microphone. Is another app using it?",
+  snapshot_failed:
+    "Couldn't save how your lights look now, so the show can't play. Free up some storage on your phone.",
 };
 
 const selectEngineSettings = createSelector(
@@ -32,15 +34,15 @@ const selectEngineSettings = createSelector(
   }),
 );
 
-const selectActiveProgram = createSelector(
-  [selectActiveMode, selectMicrophoneStatus],
+const selectCurrentProgram = createSelector(
+  [selectCurrentMode, selectMicrophoneStatus],
   (mode, microphoneStatus) => mode && createProgram(mode, microphoneStatus),
 );
 
 // True when the playing scene was deleted or home access was revoked.
 const selectMustStopSession = state =>
-  selectIsSessionActive(state) &&
-  (!selectActiveMode(state) || selectIsHomeAccessBlocked(state));
+  selectHasSession(state) &&
+  (!selectCurrentMode(state) || selectIsHomeAccessBlocked(state));
 
 /**
  * Sends settings and lights to the engine, and copies its status into the
@@ -54,7 +56,7 @@ export function startEngineSync({store, engine}) {
     engine.addListener('error', ({code}) => showToast(ERROR_MESSAGES[code])),
     observeStore(store, selectEngineSettings, engine.updateSettings),
     observeStore(store, selectEnabledLights, engine.updateLights),
-    observeStore(store, selectActiveProgram, program => {
+    observeStore(store, selectCurrentProgram, program => {
       if (program) {
         engine.updateProgram(program);
       }

@@ -1,7 +1,8 @@
 import {createProgram} from '../program';
 import {selectMicrophoneStatus} from '../selectors/device';
 import {selectModeById} from '../selectors/modes';
-import {selectIsSessionActive} from '../selectors/session';
+import {selectHasSleepDeadline} from '../selectors/session';
+import {setDarkDuringTimer} from '../slices/session';
 import {updateSettings} from '../slices/settings';
 
 export const startSession =
@@ -13,12 +14,10 @@ export const startSession =
     );
   };
 
-/** Stores the preference and applies it to the active session. */
-export const setKeepScreenDark =
-  keepScreenDark =>
-  (dispatch, getState, {engine}) => {
-    dispatch(updateSettings({keepScreenDark}));
-    if (selectIsSessionActive(getState())) {
-      engine.setKeepScreenDark(keepScreenDark);
-    }
-  };
+/** Changes the setting, or during a sleep timer only its override. */
+export const setKeepScreenDark = keepScreenDark => (dispatch, getState) =>
+  dispatch(
+    selectHasSleepDeadline(getState())
+      ? setDarkDuringTimer(keepScreenDark)
+      : updateSettings({keepScreenDark}),
+  );

@@ -9,8 +9,8 @@ import styles from './style';
 const ADJUST_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
 
 /**
- * A labeled slider over `range` (`{min, max}`). `onDrag` receives every move,
- * for live feedback; `onCommit` receives only the final value, for the store.
+ * A labeled slider over `range` (`{min, max}`). `onChange` receives every
+ * value, and `onCommit` only the final one.
  * Values are rounded, because the native sliders report 32-bit floats.
  */
 const SliderRow = ({
@@ -19,33 +19,42 @@ const SliderRow = ({
   range,
   step = 1,
   formatValue = String,
-  onDrag,
+  onChange,
   onCommit,
   children,
 }) => {
-  const isDraggingRef = useRef(false);
+  // The native slider keeps this value during a drag; a newer one would move its thumb.
+  const dragStartValueRef = useRef(null);
   const [dragValue, setDragValue] = useState(null);
   const valueText = formatValue(dragValue ?? value);
 
-  const startDrag = () => {
-    isDraggingRef.current = true;
+  const commitValue = sliderValue => {
+    const nextValue = roundToHundredths(sliderValue);
+    onChange?.(nextValue);
+    onCommit?.(nextValue);
   };
 
-  const commitValue = sliderValue => {
-    isDraggingRef.current = false;
-    setDragValue(null);
-    onCommit(roundToHundredths(sliderValue));
+  const startDrag = () => {
+    dragStartValueRef.current = value;
+  };
+
+  const finishDrag = sliderValue => {
+    if (dragStartValueRef.current !== null) {
+      dragStartValueRef.current = null;
+      setDragValue(null);
+      commitValue(sliderValue);
+    }
   };
 
   const handleValueChange = sliderValue => {
     // A hardware keyboard changes the value without a drag.
-    if (!isDraggingRef.current) {
+    if (dragStartValueRef.current === null) {
       commitValue(sliderValue);
       return;
     }
     const nextValue = roundToHundredths(sliderValue);
     setDragValue(nextValue);
-    onDrag?.(nextValue);
+    onChange?.(nextValue);
   };
 
   const adjustValue = ({nativeEvent: {actionName}}) => {
@@ -73,7 +82,7 @@ const SliderRow = ({
         </View>
         <View aria-hidden>
           <Slider
-            value={value}
+            value={dragStartValueRef.current ?? value}
             minimumValue={range.min}
             maximumValue={range.max}
             step={step}
@@ -83,7 +92,7 @@ const SliderRow = ({
             thumbTintColor={COLORS.heading}
             onSlidingStart={startDrag}
             onValueChange={handleValueChange}
-            onSlidingComplete={commitValue}
+            onSlidingComplete={finishDrag}
             style={styles.slider}
           />
         </View>

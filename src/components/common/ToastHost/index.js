@@ -3,13 +3,13 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import {useSelector} from 'react-redux';
 import {SIZES, SPACING} from '../../../constants/theme';
-import {selectIsSessionActive} from '../../../stores/selectors/session';
+import {selectHasSession} from '../../../stores/selectors/session';
 import AppText from '../AppText';
 import Button from '../Button';
 import styles from './style';
 
 const ToastMessage = ({text1, props: {action}, position, isVisible, hide}) => {
-  const isSessionActive = useSelector(selectIsSessionActive);
+  const hasSession = useSelector(selectHasSession);
   // The library keeps a hidden toast mounted.
   const isInteractive = isVisible && action;
 
@@ -23,7 +23,7 @@ const ToastMessage = ({text1, props: {action}, position, isVisible, hide}) => {
       aria-hidden={!isVisible}
       style={[
         styles.toast,
-        position === 'bottom' && isSessionActive && styles.aboveSessionBar,
+        position === 'bottom' && hasSession && styles.aboveSessionBar,
         !isInteractive && styles.passThrough,
       ]}>
       <AppText color="text" style={styles.message}>

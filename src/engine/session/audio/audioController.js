@@ -24,14 +24,16 @@ export function createAudioController({
   onStallChange,
   onError,
 }) {
-  const {audioSession, microphone, soundscape} = services;
+  const {audioSession, logger, microphone, soundscape} = services;
   const enqueueTask = createTaskQueue();
   const playback = createSoundPlayback({
     soundscape,
+    logger,
     onError: () => onError('sound_failed'),
   });
   const capture = createMicrophoneCapture({
     microphone,
+    logger,
     onFrame,
     onReset: onCaptureReset,
     onStallChange,
@@ -50,9 +52,10 @@ export function createAudioController({
     if (captureMode !== 'optional') {
       return captureMode === 'required';
     }
-    return (
-      (await microphone.getPermissionStatus().catch(() => null)) === 'granted'
-    );
+    const status = await microphone
+      .getPermissionStatus()
+      .catch(error => logger.logError('microphone.getPermissionStatus', error));
+    return status === 'granted';
   }
 
   async function activateCategory(category) {
@@ -62,7 +65,8 @@ export function createAudioController({
     activeCategory = category;
     try {
       await audioSession.setAudioCategory(category);
-    } catch {
+    } catch (error) {
+      logger.logError('audioSession.setAudioCategory', error);
       // Capture and playback fail next, and report it.
       activeCategory = null;
     }

@@ -11,6 +11,7 @@ const STALL_TIMEOUT_MS = 2000;
  */
 export function createMicrophoneCapture({
   microphone,
+  logger,
   onFrame,
   onReset,
   onStallChange,
@@ -76,9 +77,10 @@ export function createMicrophoneCapture({
           handleFrame(frame);
         }
       });
-    } catch {
+    } catch (error) {
       if (captureId === ownCaptureId && !hasReportedError) {
         hasReportedError = true;
+        logger.logError('microphone.startCapture', error);
         onError();
       }
     }
@@ -95,7 +97,9 @@ export function createMicrophoneCapture({
     setState('stopped');
     onReset();
     // A recorder that fails to stop has already been stopped by the system.
-    await microphone.stopCapture().catch(() => {});
+    await microphone
+      .stopCapture()
+      .catch(error => logger.logError('microphone.stopCapture', error));
   }
 
   return {

@@ -1,12 +1,13 @@
 export const SOUND_FADE_MS = 10000;
 
 /** Plays a soundscape. `onError` runs at most once per loop. */
-export function createSoundPlayback({soundscape, onError}) {
+export function createSoundPlayback({soundscape, logger, onError}) {
   let currentLoop = null;
 
-  function reportFailure(loop) {
+  function reportFailure(loop, error) {
     if (loop === currentLoop && !loop.hasFailed) {
       loop.hasFailed = true;
+      logger.logError('soundscape.play', error);
       onError();
     }
   }
@@ -15,7 +16,7 @@ export function createSoundPlayback({soundscape, onError}) {
     if (currentLoop?.key !== key) {
       const loop = {key, hasFailed: false};
       currentLoop = loop;
-      soundscape.playLoop(key).catch(() => reportFailure(loop));
+      soundscape.playLoop(key).catch(error => reportFailure(loop, error));
     }
   }
 
@@ -25,7 +26,7 @@ export function createSoundPlayback({soundscape, onError}) {
     if (loop) {
       soundscape
         .playOneShot(soundKey, {volume})
-        .catch(() => reportFailure(loop));
+        .catch(error => reportFailure(loop, error));
     }
   }
 

@@ -10,6 +10,7 @@ import {createProgram} from '../../../../stores/program';
 import {selectMicrophoneStatus} from '../../../../stores/selectors/device';
 import {selectIsSceneSavingLocked} from '../../../../stores/selectors/freeTier';
 import {selectEnabledLightCount} from '../../../../stores/selectors/lights';
+import {convertSceneToMode} from '../../../../stores/selectors/modes';
 import Button from '../../../common/Button';
 import styles from './style';
 
@@ -26,7 +27,7 @@ const DraftActions = ({draft, generateProps, isCollapsed}) => {
   const microphoneStatus = useSelector(selectMicrophoneStatus);
 
   const preview = useMemo(() => {
-    const mode = {...draft, isSoundEnabled: true};
+    const mode = convertSceneToMode(draft);
     return {type: 'scene', program: createProgram(mode, microphoneStatus)};
   }, [draft, microphoneStatus]);
   const {isPreviewing, togglePreview} = usePreviewToggle(preview);

@@ -40,7 +40,7 @@ const BrightnessCapRow = ({preview, ...light}) => {
       step={BRIGHTNESS_CAP_STEP}
       value={light.brightnessCap}
       formatValue={brightnessCap => `${brightnessCap}%`}
-      onDrag={brightnessCap => preview.showCap(light.id, brightnessCap)}
+      onChange={brightnessCap => preview.showCap(light.id, brightnessCap)}
       onCommit={commitCap}>
       {!light.reachable && (
         <AppText variant="caption" color="warning" style={styles.warning}>

@@ -39,7 +39,6 @@ const MicrophoneMeter = () => {
 
 const MicrophoneGainCard = () => {
   const dispatch = useDispatch();
-  const engine = useEngine();
   const calibration = useSelector(selectCalibration);
   const microphoneStatus = useSelector(selectMicrophoneStatus);
 
@@ -51,8 +50,7 @@ const MicrophoneGainCard = () => {
         step={MIC_GAIN_STEP}
         value={calibration.micGain}
         formatValue={micGain => `${micGain.toFixed(1)}×`}
-        onDrag={micGain => engine.updateSettings({micGain})}
-        onCommit={micGain => dispatch(updateCalibration({micGain}))}>
+        onChange={micGain => dispatch(updateCalibration({micGain}))}>
         {microphoneStatus === 'granted' && <MicrophoneMeter />}
       </SliderRow>
       {microphoneStatus === 'undetermined' && (

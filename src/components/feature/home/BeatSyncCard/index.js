@@ -10,10 +10,10 @@ import {
   selectEnabledRooms,
   selectUnreachableLightCount,
 } from '../../../../stores/selectors/lights';
-import {selectIsSessionAdjustable} from '../../../../stores/selectors/liveShow';
 import {selectBeatMode} from '../../../../stores/selectors/modes';
 import {
-  selectActiveMode,
+  selectCurrentMode,
+  selectIsSessionActive,
   selectSessionStatus,
 } from '../../../../stores/selectors/session';
 import {formatCount} from '../../../../utils/text';
@@ -40,9 +40,9 @@ const BeatSyncCard = () => {
   const navigation = useNavigation();
   const startMode = useStartMode();
   const beatMode = useSelector(selectBeatMode);
-  const activeMode = useSelector(selectActiveMode);
+  const currentMode = useSelector(selectCurrentMode);
   const sessionState = useSelector(state => selectSessionStatus(state).state);
-  const isPlaying = useSelector(selectIsSessionAdjustable);
+  const isPlaying = useSelector(selectIsSessionActive);
   const lightCount = useSelector(selectEnabledLightCount);
   const unreachableCount = useSelector(selectUnreachableLightCount);
   const rooms = useSelector(selectEnabledRooms);
@@ -56,8 +56,8 @@ const BeatSyncCard = () => {
       <View style={styles.lights}>
         <LightIndicatorGroup
           positions={getLightPositions(lightCount)}
-          colors={(activeMode ?? beatMode).palette.colors}
-          motion={activeMode?.motion}
+          colors={(currentMode ?? beatMode).palette.colors}
+          motion={currentMode?.motion}
         />
       </View>
       <Gradient
@@ -66,7 +66,7 @@ const BeatSyncCard = () => {
       />
       <View>
         <AppText variant="heading" numberOfLines={2} style={styles.title}>
-          {activeMode?.name ?? 'Ready when the music is'}
+          {currentMode?.name ?? 'Ready when the music is'}
         </AppText>
         <AppText numberOfLines={2}>
           {LABELS_BY_SESSION_STATE[sessionState]} · {roomSummary}
@@ -77,7 +77,7 @@ const BeatSyncCard = () => {
           </AppText>
         )}
       </View>
-      {isPlaying && activeMode?.kind === 'beat' ? (
+      {isPlaying && currentMode?.type === 'beat' ? (
         <Button
           icon="waveform"
           label="Back to the show"

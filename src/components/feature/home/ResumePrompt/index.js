@@ -1,12 +1,11 @@
-import {useDispatch, useSelector} from 'react-redux';
+import {useSelector} from 'react-redux';
 import {useEngine} from '../../../../context/RuntimeContext';
 import {useStartMode} from '../../../../hooks/useStartMode';
 import {selectIsAppActive} from '../../../../stores/selectors/device';
 import {
   selectResumableMode,
-  selectResumeSleepEndsAt,
+  selectSessionStatus,
 } from '../../../../stores/selectors/session';
-import {dismissResume} from '../../../../stores/slices/session';
 import Banner from '../../../common/Banner';
 import Chip from '../../../common/Chip';
 
@@ -22,19 +21,11 @@ function describeStop(sleepEndsAt) {
 
 /** Offers to restart a session that ended in the background, with its sleep deadline. */
 const ResumePrompt = () => {
-  const dispatch = useDispatch();
   const engine = useEngine();
   const startMode = useStartMode();
   const mode = useSelector(selectResumableMode);
-  const sleepEndsAt = useSelector(selectResumeSleepEndsAt);
+  const {resumeSleepEndsAt} = useSelector(selectSessionStatus);
   const isAppActive = useSelector(selectIsAppActive);
-
-  const resumeSession = () => {
-    if (sleepEndsAt !== null && sleepEndsAt > Date.now()) {
-      engine.setSleepTimer(sleepEndsAt - Date.now());
-    }
-    startMode(mode.id);
-  };
 
   // The description depends on the time of the user's return.
   if (!mode || !isAppActive) {
@@ -45,9 +36,14 @@ const ResumePrompt = () => {
       variant="info"
       icon={mode.icon}
       title={`Resume ${mode.name}?`}
-      description={describeStop(sleepEndsAt)}>
-      <Chip label="Not now" onPress={() => dispatch(dismissResume())} />
-      <Chip label="Resume" icon="play" isSelected onPress={resumeSession} />
+      description={describeStop(resumeSleepEndsAt)}>
+      <Chip label="Not now" onPress={engine.dismissResume} />
+      <Chip
+        label="Resume"
+        icon="play"
+        isSelected
+        onPress={() => startMode(mode.id)}
+      />
     </Banner>
   );
 };

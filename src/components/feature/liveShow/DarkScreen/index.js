@@ -5,7 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useSelector} from 'react-redux';
 import {useEngine} from '../../../../context/RuntimeContext';
 import {useSleepCountdown} from '../../../../hooks/useSleepCountdown';
-import {selectIsSessionActive} from '../../../../stores/selectors/session';
+import {selectHasSession} from '../../../../stores/selectors/session';
 import AppText from '../../../common/AppText';
 import Icon from '../../../common/Icon';
 import Touchable from '../../../common/Touchable';
@@ -31,7 +31,7 @@ function useHiddenSystemNavigation() {
 const DarkScreen = ({onShowControls}) => {
   const engine = useEngine();
   const insets = useSafeAreaInsets();
-  const isSessionActive = useSelector(selectIsSessionActive);
+  const hasSession = useSelector(selectHasSession);
   const countdown = useSleepCountdown();
   const countdownText = countdown === null ? undefined : `Off in ${countdown}`;
   useHiddenSystemNavigation();
@@ -48,15 +48,15 @@ const DarkScreen = ({onShowControls}) => {
 
   return (
     <Touchable
-      aria-label={isSessionActive ? 'Show controls' : 'Wake the screen'}
+      aria-label={hasSession ? 'Show controls' : 'Wake the screen'}
       aria-valuetext={countdownText}
-      accessibilityActions={isSessionActive ? SESSION_ACTIONS : []}
+      accessibilityActions={hasSession ? SESSION_ACTIONS : []}
       onAccessibilityAction={handleAccessibilityAction}
       onAccessibilityTap={showControlsForScreenReader}
       onPress={() => onShowControls({isScreenReader: false})}
       style={[styles.screen, {paddingBottom: insets.bottom}]}>
       <StatusBar hidden />
-      {isSessionActive && (
+      {hasSession && (
         <View style={styles.hint}>
           <Icon name="stop-circle-outline" size={30} color="dim" />
           <AppText color="dim">Tap to show Stop</AppText>

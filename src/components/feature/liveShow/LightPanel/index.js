@@ -11,7 +11,7 @@ import styles from './style';
 
 /** The lights, the level meter and the palette. A preset has no BeatRing, so its beat indicator is here. */
 const LightPanel = ({
-  mode: {kind, palette},
+  mode: {type, palette},
   pulse,
   lightStates,
   onPressPalette,
@@ -20,7 +20,7 @@ const LightPanel = ({
     <LiveLightList lightStates={lightStates} />
     <View style={styles.meterRow}>
       <LevelMeter />
-      {kind === 'preset' && (
+      {type === 'preset' && (
         <PulseView
           testID="beat-indicator"
           accessible

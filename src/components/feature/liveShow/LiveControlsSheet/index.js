@@ -10,7 +10,7 @@ const LiveControlsSheet = ({mode, onClose}) => (
     title="Adjust the show"
     description="Your lights change straight away."
     onClose={onClose}>
-    {mode.kind === 'beat' ? (
+    {mode.type === 'beat' ? (
       <RowGroup isInset>
         <SensitivityRow />
       </RowGroup>

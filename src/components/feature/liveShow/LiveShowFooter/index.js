@@ -3,8 +3,11 @@ import {useDispatch, useSelector} from 'react-redux';
 import {SIZES} from '../../../../constants/theme';
 import {useEngine} from '../../../../context/RuntimeContext';
 import {useHasElapsed} from '../../../../hooks/useHasElapsed';
-import {selectIsSessionAdjustable} from '../../../../stores/selectors/liveShow';
-import {selectSessionStatus} from '../../../../stores/selectors/session';
+import {
+  selectIsSessionActive,
+  selectKeepScreenDark,
+  selectSessionStatus,
+} from '../../../../stores/selectors/session';
 import {setKeepScreenDark} from '../../../../stores/thunks/session';
 import Button from '../../../common/Button';
 import IconButton from '../../../common/IconButton';
@@ -15,9 +18,9 @@ const DOUBLE_TAP_INTERVAL_MS = 350;
 const LiveShowFooter = ({onDarkenScreen, onOpenSleepTimer}) => {
   const dispatch = useDispatch();
   const engine = useEngine();
-  const isAdjustable = useSelector(selectIsSessionAdjustable);
-  const {keepScreenDark, sleepEndsAt, isSleepFading} =
-    useSelector(selectSessionStatus);
+  const isSessionActive = useSelector(selectIsSessionActive);
+  const keepScreenDark = useSelector(selectKeepScreenDark);
+  const {sleepEndsAt, isSleepFading} = useSelector(selectSessionStatus);
   // Stop appears where Start was, so a double tap would otherwise press both.
   const isTouchable = useHasElapsed(DOUBLE_TAP_INTERVAL_MS);
 
@@ -37,13 +40,13 @@ const LiveShowFooter = ({onDarkenScreen, onOpenSleepTimer}) => {
         aria-checked={keepScreenDark}
         variant={keepScreenDark ? 'selected' : 'filled'}
         size={SIZES.button}
-        disabled={!isAdjustable}
+        disabled={!isSessionActive}
         onPress={toggleKeepScreenDark}
       />
       <Button
         icon="stop"
         label="Stop"
-        isBusy={!isAdjustable && !isSleepFading}
+        isBusy={!isSessionActive && !isSleepFading}
         onPress={() => engine.stopSession()}
         style={styles.stopButton}
       />
@@ -53,7 +56,7 @@ const LiveShowFooter = ({onDarkenScreen, onOpenSleepTimer}) => {
         aria-valuetext={sleepEndsAt === null ? 'Off' : 'On'}
         variant={sleepEndsAt === null ? 'filled' : 'selected'}
         size={SIZES.button}
-        disabled={!isAdjustable}
+        disabled={!isSessionActive}
         onPress={onOpenSleepTimer}
       />
     </View>

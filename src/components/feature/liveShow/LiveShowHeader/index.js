@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {useSleepCountdown} from '../../../../hooks/useSleepCountdown';
-import {selectIsSessionAdjustable} from '../../../../stores/selectors/liveShow';
+import {selectIsSessionActive} from '../../../../stores/selectors/session';
 import {selectSessionSummary} from '../../../../stores/selectors/sessionSummary';
 import AppText from '../../../common/AppText';
 import IconButton from '../../../common/IconButton';
@@ -28,7 +28,7 @@ const StatusLabel = () => {
 
 const LiveShowHeader = ({title, onOpenControls}) => {
   const navigation = useNavigation();
-  const isAdjustable = useSelector(selectIsSessionAdjustable);
+  const isSessionActive = useSelector(selectIsSessionActive);
   return (
     <View style={styles.header}>
       <IconButton
@@ -49,7 +49,7 @@ const LiveShowHeader = ({title, onOpenControls}) => {
       <IconButton
         icon="tune-variant"
         label="Adjust the show"
-        disabled={!isAdjustable}
+        disabled={!isSessionActive}
         onPress={onOpenControls}
       />
     </View>

@@ -1,7 +1,7 @@
 import {View} from 'react-native';
 import {useDispatch} from 'react-redux';
 import {BEAT_PATTERNS} from '../../../../constants/modes';
-import {updateMode} from '../../../../stores/thunks/modes';
+import {updateModeSettings} from '../../../../stores/slices/modeSettings';
 import Chip from '../../../common/Chip';
 import styles from './style';
 
@@ -23,7 +23,9 @@ const PatternPicker = ({mode}) => {
           label={PATTERN_LABELS[pattern]}
           aria-checked={pattern === mode.pattern}
           isSelected={pattern === mode.pattern}
-          onPress={() => dispatch(updateMode(mode, {pattern}))}
+          onPress={() =>
+            dispatch(updateModeSettings({modeId: mode.id, changes: {pattern}}))
+          }
         />
       ))}
     </View>

@@ -49,7 +49,7 @@ const Highlight = ({mode, pulse}) => {
  * depicts the flash, so it is dimmed between events instead.
  */
 const EventLayer = ({mode, pulse}) =>
-  mode.kind === 'preset' && mode.motion === 'flash' ? (
+  mode.type === 'preset' && mode.motion === 'flash' ? (
     <IdleDimmer pulse={pulse} />
   ) : (
     <Highlight mode={mode} pulse={pulse} />

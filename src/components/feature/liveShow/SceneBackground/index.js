@@ -14,9 +14,9 @@ import styles, {BOTTOM_OFFSET} from './style';
 const DIMMER_OPACITY = 0.55;
 const DIMMER_FADE_MS = 600;
 // Artwork drawn from a palette can be white, so its scrims cover more.
-const SCRIM_LOCATIONS_BY_KIND = {
+const SCRIM_LOCATIONS_BY_TYPE = {
   preset: {top: [0.25, 0.72, 1], bottom: [0.78, 0.9, 0.99]},
-  ai: {top: [0, 0.52, 1], bottom: [0.5, 0.82, 0.99]},
+  saved: {top: [0, 0.52, 1], bottom: [0.5, 0.82, 0.99]},
 };
 
 /**
@@ -40,13 +40,13 @@ const SceneBackground = ({mode, pulse, lightStates}) => {
       <Animated.View style={[styles.dimmer, dimmerStyle]} />
       <Gradient
         colors={GRADIENTS.fadeToBackground}
-        locations={SCRIM_LOCATIONS_BY_KIND[mode.kind].top}
+        locations={SCRIM_LOCATIONS_BY_TYPE[mode.type].top}
         direction="up"
         style={styles.headerScrim}
       />
       <Gradient
         colors={GRADIENTS.fadeToBackground}
-        locations={SCRIM_LOCATIONS_BY_KIND[mode.kind].bottom}
+        locations={SCRIM_LOCATIONS_BY_TYPE[mode.type].bottom}
       />
     </View>
   );

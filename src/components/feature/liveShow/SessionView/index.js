@@ -30,7 +30,7 @@ const SessionView = ({mode, header, footer, onPressPalette}) => {
           paddingBottom: insets.bottom,
         },
       ]}>
-      {mode.kind === 'beat' ? (
+      {mode.type === 'beat' ? (
         <ColorField
           colors={colors}
           lightStates={lightStates}
@@ -45,12 +45,12 @@ const SessionView = ({mode, header, footer, onPressPalette}) => {
         contentContainerStyle={styles.content}>
         <LightWarning />
         <SessionNotice />
-        {mode.kind === 'preset' ? (
+        {mode.type === 'preset' ? (
           <View style={styles.spacer} />
         ) : (
           <BeatRing colors={colors} pulse={pulse} />
         )}
-        {mode.kind === 'beat' && <PatternPicker mode={mode} />}
+        {mode.type === 'beat' && <PatternPicker mode={mode} />}
         <LightPanel
           mode={mode}
           pulse={pulse}

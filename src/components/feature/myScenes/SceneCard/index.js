@@ -1,5 +1,7 @@
 import {View} from 'react-native';
+import {useSelector} from 'react-redux';
 import {useIsLargeText} from '../../../../hooks/useIsLargeText';
+import {selectModeById} from '../../../../stores/selectors/modes';
 import AppText from '../../../common/AppText';
 import Card from '../../../common/Card';
 import IconBadge from '../../../common/IconBadge';
@@ -11,6 +13,7 @@ import styles from './style';
 /** A button with a saved scene's artwork, name, palette and date. */
 const SceneCard = ({scene, dateLabel, isPlaying, ...touchableProps}) => {
   const isLargeText = useIsLargeText();
+  const mode = useSelector(state => selectModeById(state, scene.id));
   const caption = isPlaying ? 'Playing' : dateLabel;
   return (
     <Card style={isPlaying && styles.playing}>
@@ -18,13 +21,13 @@ const SceneCard = ({scene, dateLabel, isPlaying, ...touchableProps}) => {
         aria-label={`${scene.name}, ${caption}`}
         style={styles.content}
         {...touchableProps}>
-        <ModeThumbnail mode={scene} size={60} />
+        <ModeThumbnail mode={mode} size={60} />
         <View style={styles.summary}>
           <AppText variant="row" numberOfLines={isLargeText ? undefined : 2}>
             {scene.name}
           </AppText>
           <View style={styles.metadata}>
-            <PaletteSwatches colors={scene.palette.colors} />
+            <PaletteSwatches colors={mode.palette.colors} />
             <AppText variant="caption" color={isPlaying ? 'accent' : 'muted'}>
               {caption}
             </AppText>

@@ -7,7 +7,7 @@ import {useDeleteScene} from '../../../../hooks/useDeleteScene';
 import {useStartMode} from '../../../../hooks/useStartMode';
 import {useStartOfToday} from '../../../../hooks/useStartOfToday';
 import {selectSavedScenes} from '../../../../stores/selectors/scenes';
-import {selectActiveMode} from '../../../../stores/selectors/session';
+import {selectCurrentMode} from '../../../../stores/selectors/session';
 import SceneListFooter from '../SceneListFooter';
 import SceneRow from '../SceneRow';
 import styles from './style';
@@ -21,7 +21,7 @@ const SceneList = ({onRename}) => {
   const listRef = useRef(null);
   const [swipedSceneId, setSwipedSceneId] = useState(null);
   const scenes = useSelector(selectSavedScenes);
-  const activeModeId = useSelector(state => selectActiveMode(state)?.id);
+  const currentModeId = useSelector(state => selectCurrentMode(state)?.id);
   const todayMs = useStartOfToday();
   const startMode = useStartMode();
   const deleteScene = useDeleteScene();
@@ -37,10 +37,10 @@ const SceneList = ({onRename}) => {
     <SceneRow
       scene={scene}
       todayMs={todayMs}
-      isPlaying={scene.id === activeModeId}
+      isPlaying={scene.id === currentModeId}
       isSwiped={scene.id === swipedSceneId}
       setSwipedSceneId={setSwipedSceneId}
-      onPress={scene.id === activeModeId ? openSession : startMode}
+      onPress={scene.id === currentModeId ? openSession : startMode}
       onRename={onRename}
       onDelete={deleteScene}
     />

@@ -68,8 +68,7 @@ const ColorStopsCard = ({
         step={BRIGHTNESS_STEP}
         value={selectedStop.brightness}
         formatValue={brightness => `${brightness}%`}
-        onDrag={setBrightness}
-        onCommit={setBrightness}
+        onChange={setBrightness}
       />
     </Card>
   );

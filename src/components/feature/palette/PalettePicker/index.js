@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import {useIsLargeText} from '../../../../hooks/useIsLargeText';
 import {selectPalettes} from '../../../../stores/selectors/palettes';
-import {setModePalette} from '../../../../stores/thunks/modes';
+import {updateModeSettings} from '../../../../stores/slices/modeSettings';
 import AppText from '../../../common/AppText';
 import Carousel from '../../../common/Carousel';
 import Touchable from '../../../common/Touchable';
@@ -23,6 +23,9 @@ const PalettePicker = ({mode, isInset}) => {
     ...palettes.filter(palette => palette.id !== firstPaletteId),
   ];
 
+  const choosePalette = paletteId =>
+    dispatch(updateModeSettings({modeId: mode.id, changes: {paletteId}}));
+
   const renderPalette = ({item: palette}) => {
     const isSelected = palette.id === mode.palette.id;
     return (
@@ -30,7 +33,7 @@ const PalettePicker = ({mode, isInset}) => {
         role="radio"
         aria-label={palette.name}
         aria-checked={isSelected}
-        onPress={() => dispatch(setModePalette(mode, palette.id))}
+        onPress={() => choosePalette(palette.id)}
         style={[
           styles.option,
           isLargeText && styles.wide,

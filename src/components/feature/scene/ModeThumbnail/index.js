@@ -5,7 +5,7 @@ import styles from './style';
 
 const ModeThumbnail = ({mode, size = 40}) => (
   <View style={[styles.thumbnail, {width: size, height: size}]}>
-    {mode.kind === 'beat' ? (
+    {mode.type === 'beat' ? (
       <Icon name={mode.icon} />
     ) : (
       <ModeArtwork mode={mode} />

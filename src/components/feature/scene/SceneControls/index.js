@@ -1,9 +1,7 @@
-import {useDispatch, useSelector} from 'react-redux';
+import {useDispatch} from 'react-redux';
 import {INTENSITY} from '../../../../constants/limits';
 import {SOUNDSCAPES} from '../../../../constants/soundscapes';
-import {useEngine} from '../../../../context/RuntimeContext';
-import {selectActiveMode} from '../../../../stores/selectors/session';
-import {updateMode} from '../../../../stores/thunks/modes';
+import {updateModeSettings} from '../../../../stores/slices/modeSettings';
 import RowGroup from '../../../common/RowGroup';
 import SliderRow from '../../../common/SliderRow';
 import SwitchRow from '../../../common/SwitchRow';
@@ -16,36 +14,24 @@ import {
 /** A scene's intensity, speed and soundscape. Changes apply live while it plays. */
 const SceneControls = ({mode, isInset}) => {
   const dispatch = useDispatch();
-  const engine = useEngine();
-  const isPlaying = useSelector(
-    state => selectActiveMode(state)?.id === mode.id,
-  );
-
-  const previewChanges = changes => {
-    if (isPlaying) {
-      engine.updateProgram(changes);
-    }
-  };
-  const saveChanges = changes => dispatch(updateMode(mode, changes));
+  const saveChanges = changes =>
+    dispatch(updateModeSettings({modeId: mode.id, changes}));
 
   return (
-    <RowGroup isInset={isInset}>
+    // The key ends a drag when a deep link switches the mode.
+    <RowGroup key={mode.id} isInset={isInset}>
       <SliderRow
         label="Intensity"
         range={INTENSITY}
         value={mode.intensity}
-        onDrag={intensity => previewChanges({intensity})}
-        onCommit={intensity => saveChanges({intensity})}
+        onChange={intensity => saveChanges({intensity})}
       />
       <SliderRow
         label="Speed"
         range={SPEED_POSITION_RANGE}
         value={convertSpeedToPosition(mode.speed)}
         formatValue={position => `${convertPositionToSpeed(position)}×`}
-        onDrag={position =>
-          previewChanges({speed: convertPositionToSpeed(position)})
-        }
-        onCommit={position =>
+        onChange={position =>
           saveChanges({speed: convertPositionToSpeed(position)})
         }
       />

@@ -7,7 +7,7 @@ import {useEngine} from '../../../../context/RuntimeContext';
 import {useSleepCountdown} from '../../../../hooks/useSleepCountdown';
 import {selectEnabledLightCount} from '../../../../stores/selectors/lights';
 import {
-  selectActiveMode,
+  selectCurrentMode,
   selectSessionStatus,
 } from '../../../../stores/selectors/session';
 import {selectSessionSummary} from '../../../../stores/selectors/sessionSummary';
@@ -34,7 +34,7 @@ function describeRunningSession(status, lightCount, countdown) {
 const ActiveSessionBar = () => {
   const navigation = useNavigation();
   const engine = useEngine();
-  const mode = useSelector(selectActiveMode);
+  const mode = useSelector(selectCurrentMode);
   const status = useSelector(selectSessionStatus);
   const lightCount = useSelector(selectEnabledLightCount);
   const {label: stateLabel} = useSelector(selectSessionSummary);

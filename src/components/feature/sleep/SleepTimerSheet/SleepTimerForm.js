@@ -1,8 +1,10 @@
 import {useController, useForm} from 'react-hook-form';
 import {useSelector} from 'react-redux';
 import {SLEEP_MINUTES} from '../../../../constants/limits';
-import {selectIsSessionAdjustable} from '../../../../stores/selectors/liveShow';
-import {selectSessionStatus} from '../../../../stores/selectors/session';
+import {
+  selectIsSessionActive,
+  selectSessionStatus,
+} from '../../../../stores/selectors/session';
 import {
   convertToSleepMinutes,
   MINUTE_MS,
@@ -24,7 +26,7 @@ const getRemainingMs = ({sleepEndsAt, pendingSleepDurationMs}) =>
 
 /** Calls `onSubmit` with the chosen duration in ms, or with null to cancel the timer. */
 const SleepTimerForm = ({onSubmit}) => {
-  const startsNow = useSelector(selectIsSessionAdjustable);
+  const startsNow = useSelector(selectIsSessionActive);
   const remainingMs = getRemainingMs(useSelector(selectSessionStatus));
   const hasTimer = remainingMs !== null;
   const initialMinutes = hasTimer

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useSelector} from 'react-redux';
 import {openLiveShow} from '../../../../constants/routes';
 import {useEngine} from '../../../../context/RuntimeContext';
-import {selectIsSessionAdjustable} from '../../../../stores/selectors/liveShow';
+import {selectIsSessionActive} from '../../../../stores/selectors/session';
 import Sheet from '../../../common/Sheet';
 import SleepTimerForm from './SleepTimerForm';
 
@@ -10,7 +10,7 @@ import SleepTimerForm from './SleepTimerForm';
 const SleepTimerSheet = ({onClose}) => {
   const navigation = useNavigation();
   const engine = useEngine();
-  const startsNow = useSelector(selectIsSessionAdjustable);
+  const startsNow = useSelector(selectIsSessionActive);
 
   const applyTimer = durationMs => {
     engine.setSleepTimer(durationMs);

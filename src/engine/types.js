@@ -1,0 +1,36 @@
+/**
+ * What the engine plays: the fields of a Mode that affect lights and sound.
+ * @typedef {object} Program
+ * @property {string} modeId
+ * @property {'beat'|'preset'|'saved'} type The type of its Mode.
+ * @property {string[]} colors Hex colors.
+ * @property {string} [pattern] One of BEAT_PATTERNS. Only for 'beat'; the
+ *   fields below are only for the other types.
+ * @property {string} [presetKey] Selects a preset's effect in place of `motion`.
+ * @property {string} [motion] One of MOTIONS.
+ * @property {number} [intensity] From 0 to 100.
+ * @property {number} [speed] From 0.25 to 4.
+ * @property {?string} [soundscape] A key of SOUNDSCAPES, or null for silence.
+ * @property {boolean} [beatReactive]
+ */
+
+/**
+ * What the engine publishes about its current or most recent session. A session
+ * is "active" while it is running or paused. Times are epoch milliseconds.
+ * @typedef {object} Status
+ * @property {?string} id The session's id.
+ * @property {?string} modeId
+ * @property {'idle'|'running'|'paused'|'restoring'|'ended'} state
+ * @property {?number} startedAt
+ * @property {?('interruption'|'inactive'|'microphone')} pauseReason
+ * @property {?('stop'|'background'|'sleep'|'error')} endReason
+ * @property {?number} sleepEndsAt The active session's sleep deadline.
+ * @property {?number} pendingSleepDurationMs The next session's sleep timer.
+ * @property {boolean} isSleepFading
+ * @property {boolean} isResumable Ended in the background, and not dismissed.
+ * @property {?number} resumeSleepEndsAt The resumable session's sleep deadline.
+ * @property {?('listening'|'tracking'|'silent')} audioState Only in Beat Sync.
+ * @property {string[]} unresponsiveLightIds
+ * @property {boolean} areLightsHeld A session or preview has not released them.
+ * @property {?string} previewType
+ */
