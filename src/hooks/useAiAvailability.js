@@ -36,6 +36,7 @@ export function useAiAvailability() {
   });
   const refreshStatus = () => query.refetch();
   const download = useMutation({
+mutationKey: ['downloadModel'],
     mutationFn: () => sceneAi.downloadModel(),
     onSettled: refreshStatus,
   });

@@ -40,7 +40,8 @@ const HomeAccessScreen = () => {
   const status = useSelector(selectHomeAccessStatus);
   const {buttonLabel, createAction, ...message} =
     CONTENT_BY_STATUS[status] ?? CONTENT_BY_STATUS.denied;
-  const request = useMutation({mutationFn: () => dispatch(createAction())});
+  const request = useMutation({
+mutationKey: ['requestHomeAccess'],mutationFn: () => dispatch(createAction())});
 
   return (
     <MessageScreen {...message}>

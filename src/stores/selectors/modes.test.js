@@ -5,8 +5,9 @@ import {updateModeSettings} from '../slices/modeSettings';
 import {deletePalette} from '../slices/palettes';
 import {deleteScene} from '../slices/scenes';
 import {startSession} from '../thunks/session';
-import {selectModeById, selectModes} from './modes';
+import {selectModeById, selectModes, selectPresetModes} from './modes';
 import {selectCurrentMode} from './session';
+import {selectShortcuts} from './shortcuts';
 
 const USER_PALETTE = createUserPalette();
 const SCENE = createSavedScene();
@@ -58,7 +59,31 @@ test.each([
   },
 );
 
+test.each([
+  ['the shortcuts', selectShortcuts],
+  ['the presets', selectPresetModes],
+])("does not recompute %s when a saved scene's setting changes", async (name, selector) => {
+  const {store} = await loadRuntime(STORED);
+  chooseUserPalette(store, 'campfire');
+  const expectedValue = selector(store.getState());
+
+  chooseUserPalette(store, SCENE.id);
+
+  expect(selector(store.getState())).toBe(expectedValue);
+});
+
 describe('a playing saved scene', () => {
+  test('receives a changed setting', async () => {
+    const {store, services} = await loadRuntime(STORED);
+    store.dispatch(startSession(SCENE.id));
+    await jest.advanceTimersByTimeAsync(100);
+    expect(services.soundscape.getLoopKey()).toBe('waves');
+
+    store.dispatch(updateModeSettings({modeId: SCENE.id, changes: {isSoundEnabled: false}}));
+
+    expect(services.soundscape.getLoopKey()).toBeNull();
+  });
+
   test('applies a chosen palette', async () => {
     const {store} = await loadRuntime(STORED);
     store.dispatch(startSession(SCENE.id));

@@ -17,7 +17,8 @@ const PermissionStep = ({
   notice,
   onContinue,
 }) => {
-  const request = useMutation({mutationFn: onContinue});
+  const request = useMutation({
+mutationKey: ['requestPermission'],mutationFn: onContinue});
   // Large text overflows the screen, so a fixed button would skip the notice.
   const isFooterFixed = !useIsLargeText();
   const footer = (
