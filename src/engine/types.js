@@ -22,7 +22,7 @@
  * @property {?string} modeId
  * @property {'idle'|'running'|'paused'|'restoring'|'ended'} state
  * @property {?number} startedAt
- * @property {?('interruption'|'inactive'|'microphone')} pauseReason
+ * @property {?('interruption'|'inactive'|'microphone'|'storage')} pauseReason
  * @property {?('stop'|'background'|'sleep'|'error')} endReason
  * @property {?number} sleepEndsAt The active session's sleep deadline.
  * @property {?number} pendingSleepDurationMs The next session's sleep timer.

@@ -36,7 +36,7 @@ export function useAiAvailability() {
   });
   const refreshStatus = () => query.refetch();
   const download = useMutation({
-mutationKey: ['downloadModel'],
+    mutationKey: ['downloadModel'],
     mutationFn: () => sceneAi.downloadModel(),
     onSettled: refreshStatus,
   });

@@ -15,7 +15,7 @@ export function useSceneDrafts({onError}) {
   const [drafts, setDrafts] = useState([]);
   const [draftIndex, setDraftIndex] = useState(0);
   const generation = useMutation({
-mutationKey: ['generateDraft'],
+    mutationKey: ['generateDraft'],
     mutationFn: moodText => generateDraft(sceneAi, moodText),
   });
 

@@ -41,7 +41,9 @@ const HomeAccessScreen = () => {
   const {buttonLabel, createAction, ...message} =
     CONTENT_BY_STATUS[status] ?? CONTENT_BY_STATUS.denied;
   const request = useMutation({
-mutationKey: ['requestHomeAccess'],mutationFn: () => dispatch(createAction())});
+    mutationKey: ['requestHomeAccess'],
+    mutationFn: () => dispatch(createAction()),
+  });
 
   return (
     <MessageScreen {...message}>

@@ -1,15 +1,22 @@
 import {screen} from '@testing-library/react-native';
 import {createSavedScene} from '../../../dev/seeds/scenes';
 import {renderLiveShow} from '../../../dev/testing/liveShow';
-import {applyEvent, dragSlider, pressButton} from '../../../dev/testing/renderApp';
+import {
+  applyEvent,
+  dragSlider,
+  pressButton,
+} from '../../../dev/testing/renderApp';
 import {createStartUrl} from '../../utils/deepLinks';
 
 const SCENE = createSavedScene({intensity: 33});
 
 describe('a deep link during a drag', () => {
   async function switchModeDuringDrag() {
-    const {deepLinks} = await renderLiveShow('campfire', {stored: {scenes: [SCENE]}});
-    const openLink = modeId => applyEvent(() => deepLinks.openUrl(createStartUrl(modeId)));
+    const {deepLinks} = await renderLiveShow('campfire', {
+      stored: {scenes: [SCENE]},
+    });
+    const openLink = modeId =>
+      applyEvent(() => deepLinks.openUrl(createStartUrl(modeId)));
     await pressButton('Adjust the show');
     await dragSlider('Intensity', [90, 95]);
     await openLink(SCENE.id);
@@ -19,7 +26,9 @@ describe('a deep link during a drag', () => {
   test('leaves the value of the new mode', async () => {
     await switchModeDuringDrag();
 
-    expect(screen.getByLabelText('Intensity')).toHaveAccessibilityValue({text: '33'});
+    expect(screen.getByLabelText('Intensity')).toHaveAccessibilityValue({
+      text: '33',
+    });
   });
 
   test('saves the dragged value to its own mode', async () => {
@@ -27,6 +36,8 @@ describe('a deep link during a drag', () => {
 
     await openLink('campfire');
 
-    expect(screen.getByLabelText('Intensity')).toHaveAccessibilityValue({text: '95'});
+    expect(screen.getByLabelText('Intensity')).toHaveAccessibilityValue({
+      text: '95',
+    });
   });
 });

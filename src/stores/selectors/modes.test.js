@@ -62,15 +62,18 @@ test.each([
 test.each([
   ['the shortcuts', selectShortcuts],
   ['the presets', selectPresetModes],
-])("does not recompute %s when a saved scene's setting changes", async (name, selector) => {
-  const {store} = await loadRuntime(STORED);
-  chooseUserPalette(store, 'campfire');
-  const expectedValue = selector(store.getState());
+])(
+  "does not recompute %s when a saved scene's setting changes",
+  async (name, selector) => {
+    const {store} = await loadRuntime(STORED);
+    chooseUserPalette(store, 'campfire');
+    const expectedValue = selector(store.getState());
 
-  chooseUserPalette(store, SCENE.id);
+    chooseUserPalette(store, SCENE.id);
 
-  expect(selector(store.getState())).toBe(expectedValue);
-});
+    expect(selector(store.getState())).toBe(expectedValue);
+  },
+);
 
 describe('a playing saved scene', () => {
   test('receives a changed setting', async () => {
@@ -79,7 +82,9 @@ describe('a playing saved scene', () => {
     await jest.advanceTimersByTimeAsync(100);
     expect(services.soundscape.getLoopKey()).toBe('waves');
 
-    store.dispatch(updateModeSettings({modeId: SCENE.id, changes: {isSoundEnabled: false}}));
+    store.dispatch(
+      updateModeSettings({modeId: SCENE.id, changes: {isSoundEnabled: false}}),
+    );
 
     expect(services.soundscape.getLoopKey()).toBeNull();
   });

@@ -19,6 +19,7 @@ const SUMMARY_BY_AUDIO_STATE = {
 
 const SUMMARY_BY_PAUSE_REASON = {
   inactive: {icon: 'pause', label: 'Paused'},
+  storage: {icon: 'pause', label: 'Waiting for storage space'},
   interruption: {
     icon: 'phone-paused',
     label: 'Paused',

@@ -18,8 +18,6 @@ import {observeStore} from './observeStore';
 const ERROR_MESSAGES = {
   sound_failed: "Couldn't play the sound. Your lights will carry on.",
   microphone_failed: "Couldn't start the microphone. Is another app using it?",
-  snapshot_failed:
-    "Couldn't save how your lights look now, so the show can't play. Free up some storage on your phone.",
 };
 
 const selectEngineSettings = createSelector(

@@ -40,7 +40,7 @@ const RestorePrompt = () => {
   const lightIds = useSelector(selectUnrestoredLightIds);
   const lights = useSelector(selectLights);
   const restore = useMutation({
-mutationKey: ['restoreSnapshots'],
+    mutationKey: ['restoreSnapshots'],
     mutationFn: () => engine.restoreStoredSnapshots(),
     onSuccess: showRestoreResult,
   });

@@ -18,7 +18,9 @@ const PermissionStep = ({
   onContinue,
 }) => {
   const request = useMutation({
-mutationKey: ['requestPermission'],mutationFn: onContinue});
+    mutationKey: ['requestPermission'],
+    mutationFn: onContinue,
+  });
   // Large text overflows the screen, so a fixed button would skip the notice.
   const isFooterFixed = !useIsLargeText();
   const footer = (
