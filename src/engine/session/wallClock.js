@@ -1,3 +1,4 @@
+/* global performance */
 // Smaller differences are rounding or drift.
 const MIN_JUMP_MS = 500;
 

@@ -1,3 +1,4 @@
+/* global performance */
 import {createRestartableTimer} from '../../../utils/timers';
 
 const STALL_TIMEOUT_MS = 2000;
