@@ -1,5 +1,6 @@
 import alea from 'alea';
 import {createNanoEvents} from 'nanoevents';
+import {addLightLimits} from '../src/services/lightLimits';
 import {createFakeBridge} from './lights/bridge';
 import {applyCommand, splitCommand} from './lights/bulb';
 
@@ -150,7 +151,8 @@ export function createFakeLights({
     });
   }
 
-  const getLights = () => [...bulbs.values()].map(bulb => ({...bulb.light}));
+  const getLights = () =>
+    [...bulbs.values()].map(bulb => addLightLimits(bulb.light));
 
   setLights(lights);
 

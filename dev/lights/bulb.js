@@ -7,8 +7,8 @@ const ATTRIBUTE_ORDER = [
 ];
 
 /**
- * Returns a Light plus its `state`. The default is a reachable color bulb that
- * shows warm white at 40%.
+ * Returns a light for `createFakeLights`, with its initial `state`. The default
+ * is a reachable color bulb that shows warm white at 40%.
  */
 export function createLight({state, ...overrides}) {
   const light = {
@@ -20,6 +20,7 @@ export function createLight({state, ...overrides}) {
     reachable: true,
     bridgeId: null,
     maxCommandsPerSecond: 10,
+    fadeMs: 0,
     ...overrides,
   };
   return {

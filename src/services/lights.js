@@ -1,30 +1,32 @@
 import {Linking, NativeModules, Platform} from 'react-native';
 
 import {isTemperatureMode} from './colorMode';
+import {addLightLimits} from './lightLimits';
 import {addNativeListener} from './nativeEvents';
 
-const HOMEKIT_COMMANDS_PER_SECOND = 10;
+// Hue's default fade, assumed wherever the platform cannot set a transition.
+const DEFAULT_FADE_MS = 400;
+// Equals TRANSITION_TIME in MatterUnits.kt.
+const MATTER_FADE_MS = 100;
+
+const HOMEKIT_TIMING = {maxCommandsPerSecond: 10, fadeMs: DEFAULT_FADE_MS};
 // All users of the app share one Google Home quota of 30,000 queries a minute.
-const GOOGLE_LOCAL_COMMANDS_PER_SECOND = 4;
-const GOOGLE_CLOUD_COMMANDS_PER_SECOND = 1;
+const GOOGLE_LOCAL_TIMING = {maxCommandsPerSecond: 4, fadeMs: MATTER_FADE_MS};
+const GOOGLE_CLOUD_TIMING = {maxCommandsPerSecond: 1, fadeMs: DEFAULT_FADE_MS};
 
 const NON_DIMMABLE_BRIGHTNESS = 100;
 // A bridge that goes offline emits one change event for each of its lights.
 const CHANGE_BATCH_INTERVAL_MS = 100;
 
-function getMaxCommandsPerSecond(isLocal) {
+function getTiming(isLocal) {
   if (Platform.OS === 'ios') {
-    return HOMEKIT_COMMANDS_PER_SECOND;
+    return HOMEKIT_TIMING;
   }
-  return isLocal
-    ? GOOGLE_LOCAL_COMMANDS_PER_SECOND
-    : GOOGLE_CLOUD_COMMANDS_PER_SECOND;
+  return isLocal ? GOOGLE_LOCAL_TIMING : GOOGLE_CLOUD_TIMING;
 }
 
-const convertToLight = ({isLocal, ...fields}) => ({
-  ...fields,
-  maxCommandsPerSecond: getMaxCommandsPerSecond(isLocal),
-});
+const convertToLight = ({isLocal, ...fields}) =>
+  addLightLimits({...fields, ...getTiming(isLocal)});
 
 /** Keeps only the attributes of the light's current color mode. */
 function convertToLightState(reading) {

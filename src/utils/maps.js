@@ -5,3 +5,12 @@ export function getOrCreateValue(map, key, createValue) {
   }
   return map.get(key);
 }
+
+/** Returns one array of `values` for each distinct result of `getKey(value)`. */
+export function groupValues(values, getKey) {
+  const groups = new Map();
+  for (const value of values) {
+    getOrCreateValue(groups, getKey(value), () => []).push(value);
+  }
+  return [...groups.values()];
+}

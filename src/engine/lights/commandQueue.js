@@ -1,5 +1,4 @@
 import {createRestartableTimer} from '../../utils/timers';
-import {BRIDGE_INTERVAL_MS} from './commands';
 import {
   dropPulse,
   getRateLimitWaitMs,
@@ -9,19 +8,16 @@ import {
 } from './lightChannel';
 import {getNextBackoffMs, isBackoffError} from './lightErrors';
 import {getDeferralMs} from './reservation';
-import {rankBridgeWrites} from './writePriority';
+import {rankWrites} from './writePriority';
 
+const CAPACITY_POLL_INTERVAL_MS = 100;
 const MAX_PULSE_DELAY_MS = 250;
 // Near 180 BPM, a pulse that waits for the flash limit would make every third
 // pulse after it just as late.
 const MAX_PULSE_FLASH_WAIT_MS = 40;
 
-/**
- * Sends the commands of lights that share capacity: all the lights of one
- * bridge, or one light that has no bridge.
- */
+/** Sends the commands of the lights that have one `queueId`. */
 export function createCommandQueue({
-  isBridge,
   lightsService,
   requestLimiter,
   flashLimiter,
@@ -59,7 +55,7 @@ export function createCommandQueue({
   /** Starts a write and returns 0, or returns the time in ms until a retry. */
   function attemptWrite({channel, attributes}, now) {
     if (!requestLimiter.hasCapacity(channel.light)) {
-      return BRIDGE_INTERVAL_MS;
+      return CAPACITY_POLL_INTERVAL_MS;
     }
     const rateLimitWaitMs = getRateLimitWaitMs(channel, now);
     if (rateLimitWaitMs > 0) {
@@ -72,7 +68,7 @@ export function createCommandQueue({
       now,
     );
     if (flashWaitMs === 0) {
-      availableAt = isBridge ? now + BRIDGE_INTERVAL_MS : now;
+      availableAt = now + channel.light.attributeIntervalMs;
       recordWrite(channel, nextState, now);
       onStateSent(channel.light, nextState);
       writeAttributes(channel, attributes);
@@ -99,16 +95,10 @@ export function createCommandQueue({
         pendingChannels.push(channel);
       }
     });
-    const writes = isBridge
-      ? rankBridgeWrites(pendingChannels, now)
-      : pendingChannels.map(channel => ({
-          channel,
-          attributes: channel.changes,
-        }));
-    return {writes, minDeferralMs};
+    return {writes: rankWrites(pendingChannels, now), minDeferralMs};
   }
 
-  /** Starts the most important write that the limits allow. */
+  /** Starts the writes that the limits allow, most important first. */
   function dispatchCommand() {
     const now = performance.now();
     dispatchTimer.cancelTimeout();
@@ -121,8 +111,8 @@ export function createCommandQueue({
     for (const write of writes) {
       const waitMs = attemptWrite(write, now);
       if (waitMs === 0) {
-        retryMs = isBridge ? BRIDGE_INTERVAL_MS : Infinity;
-        break;
+        dispatchCommand();
+        return;
       }
       retryMs = Math.min(retryMs, waitMs);
     }

@@ -1,7 +1,6 @@
 import {getOrCreateValue} from '../../utils/maps';
 import {createFlashLimiter} from '../effects/flashLimiter';
 import {createCommandQueue} from './commandQueue';
-import {getCommandIntervalMs, getQueueKey} from './commands';
 import {createChannel, setCommand, updateChanges} from './lightChannel';
 
 /**
@@ -19,9 +18,8 @@ export function createCommandScheduler({
   const routes = new Map();
 
   const getQueue = light =>
-    getOrCreateValue(queues, getQueueKey(light), () =>
+    getOrCreateValue(queues, light.queueId, () =>
       createCommandQueue({
-        isBridge: Boolean(light.bridgeId),
         lightsService,
         requestLimiter,
         flashLimiter,
@@ -81,7 +79,7 @@ export function createCommandScheduler({
   /** Returns the shortest time between two commands that `light` can follow. */
   function getMinIntervalMs(light) {
     const responseMs = routes.get(light.id)?.channel.responseMs ?? 0;
-    return Math.max(getCommandIntervalMs(light), responseMs);
+    return Math.max(light.writeIntervalMs, responseMs);
   }
 
   return {

@@ -1,11 +1,6 @@
 import {clamp} from '../../utils/math';
 import {getHueDifference} from '../../utils/palette';
 
-const MAX_COMMANDS_PER_SECOND = 10;
-
-/** A Hue bridge drops attribute writes above 10 a second, for all its lights. */
-export const BRIDGE_INTERVAL_MS = 100;
-
 // Under 100, so a light that powers on far too bright dims before it changes color.
 const UNKNOWN_CHANGE_SIZE = 50;
 
@@ -33,10 +28,8 @@ export function createCommand(light, color, type = 'ambient') {
   };
 }
 
-export function getCommandIntervalMs(light) {
-  const rate = Math.min(light.maxCommandsPerSecond, MAX_COMMANDS_PER_SECOND);
-  return Math.ceil(1000 / rate);
-}
+/** Whether each attribute of a write to `light` takes its own slot in the queue. */
+export const hasAttributeSlots = light => light.attributeIntervalMs > 0;
 
 /**
  * Returns the attributes to write to bring `light` from `state` to `command`,
@@ -88,7 +81,3 @@ export function getChangeSize({light, state, changes}, name) {
   const range = name === 'brightness' ? light.brightnessCap : 100;
   return (Math.abs(changes[name] - state[name]) * 100) / range;
 }
-
-/** Lights with the same key share their capacity. */
-export const getQueueKey = light =>
-  light.bridgeId ? `bridge:${light.bridgeId}` : `light:${light.id}`;

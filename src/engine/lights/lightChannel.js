@@ -1,12 +1,12 @@
 import {interpolateLinear} from '../../utils/math';
-import {getChangedAttributes, getCommandIntervalMs} from './commands';
+import {getChangedAttributes} from './commands';
 
 const RESPONSE_SMOOTHING = 0.3;
 
 /**
  * Creates the scheduler's record of one light: the `state` last sent to it,
  * its newest `command`, and the `changes` between the two (null if none).
- * @param {object} initialState The result of `lights.read`.
+ * @param {LightState} initialState
  * @param {(error: ?Error) => void} onWriteSettled
  */
 export function createChannel(light, initialState, onWriteSettled) {
@@ -56,7 +56,7 @@ export function dropPulse(channel, now) {
 
 /** Returns the time in ms until the light's own rate limit allows a write. */
 export const getRateLimitWaitMs = (channel, now) =>
-  Math.max(0, channel.sentAt + getCommandIntervalMs(channel.light) - now);
+  Math.max(0, channel.sentAt + channel.light.writeIntervalMs - now);
 
 export function recordWrite(channel, nextState, now) {
   channel.state = nextState;

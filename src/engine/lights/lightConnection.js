@@ -9,7 +9,7 @@ const PROBE_INTERVAL_MS = 10000;
  * Keeps one light in the scheduler for as long as it responds. The light is
  * added only once its snapshot is persisted, so it gets no write before then.
  * A light that stops responding is removed, probed, and added again.
- * @param {(task) => Promise} options.enqueueProbe Serializes a bridge's probes.
+ * @param {(task) => Promise} options.enqueueProbe Serializes a queue's probes.
  * @param {() => void} options.onResponsivenessChange
  */
 export function openLightConnection({

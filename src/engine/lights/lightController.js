@@ -1,7 +1,6 @@
 import {isShallowEqual} from '../../utils/equality';
 import {getOrCreateValue} from '../../utils/maps';
 import {createTaskQueue} from '../../utils/taskQueue';
-import {getQueueKey} from './commands';
 import {createCommandScheduler} from './commandScheduler';
 import {openLightConnection} from './lightConnection';
 import {createRequestLimiter} from './requestLimiter';
@@ -34,7 +33,7 @@ export function createLightController({
   const connections = new Map();
   // Closed connections whose snapshots are kept for a resume.
   const suspendedConnections = new Map();
-  // Concurrent probes that time out would take all of a bridge's capacity.
+  // Concurrent probes that time out would take all of a queue's capacity.
   const probeQueues = new Map();
   const pendingReleases = new Set();
   let unresponsiveLightIds = [];
@@ -90,7 +89,7 @@ export function createLightController({
         requestLimiter,
         enqueueProbe: getOrCreateValue(
           probeQueues,
-          getQueueKey(light),
+          light.queueId,
           createTaskQueue,
         ),
         onResponsivenessChange: reportUnresponsiveLights,

@@ -1,21 +1,17 @@
-import {getOrCreateValue} from '../../utils/maps';
-import {BRIDGE_INTERVAL_MS} from './commands';
-
-/** Two writes to a bridge straddle the beat: one this early, one this late. */
-export const EARLY_PULSE_MS = BRIDGE_INTERVAL_MS / 2;
+import {groupValues} from '../../utils/maps';
+import {hasAttributeSlots} from './commands';
 
 // React Native fires timers on display frames, so each wait can be this much
 // longer. A plan with no slack for that falls further behind on every beat.
 const TIMER_SLACK_MS = 17;
-const BRIDGE_SLOT_MS = BRIDGE_INTERVAL_MS + TIMER_SLACK_MS;
 
 // A pulse takes two writes, and each cycle ends with one write for color.
-const MIN_TWO_LIGHT_PERIOD_MS = 5 * BRIDGE_SLOT_MS;
-const MIN_TWO_THEN_ONE_PERIOD_MS = 3.5 * BRIDGE_SLOT_MS;
+const TWO_PULSE_SLOTS_PER_BEAT = 5;
+const TWO_THEN_ONE_SLOTS_PER_BEAT = 3.5;
 // The tracker's period jitters, and each change of plan delays some lights.
 const PERIOD_HYSTERESIS_MS = 25;
 
-// A bridged light that has had no pulse for this many beats changes color.
+// A light that has had no slot for a pulse for this many beats changes color.
 const COLOR_STEP_BEAT_COUNT = 6;
 
 /**
@@ -30,35 +26,47 @@ export function getBeatResponse(minIntervalMs, periodMs) {
   return commandMs <= periodMs ? 'toggle' : 'drift';
 }
 
-/** Returns how early a pulse may start: 0 unless dimmable lights share a bridge. */
+// Two pulses in one queue straddle the beat: one this early, one this late.
+const getEarlyMs = light => light.attributeIntervalMs / 2;
+
+/** Returns how early a pulse may start: 0 unless dimmable lights share a queue. */
 export function getMaxEarlyMs(lights) {
-  const bridgeIds = lights
-    .filter(light => light.bridgeId && light.supportsBrightness)
-    .map(light => light.bridgeId);
-  return new Set(bridgeIds).size < bridgeIds.length ? EARLY_PULSE_MS : 0;
+  const dimmableLights = lights.filter(light => light.supportsBrightness);
+  const sharedQueues = groupValues(
+    dimmableLights,
+    light => light.queueId,
+  ).filter(queueLights => queueLights.length > 1);
+  return Math.max(0, ...sharedQueues.map(([light]) => getEarlyMs(light)));
 }
 
-/** Chooses the lights that pulse on each beat, within their bridges' capacity. */
+/** Chooses the lights that pulse on each beat, within their queues' capacity. */
 export function createPulsePlanner() {
-  // Each bridged light's last `{beatIndex, colorIndex}`, by light id. A color
-  // step adds the `nextColorIndex` that its next pulse keeps.
+  // Each light's last `{beatIndex, colorIndex}`, by light id. A color step adds
+  // the `nextColorIndex` that its next pulse keeps.
   const lastPulses = new Map();
-  let isOnePulsePerBeat = false;
+  const singlePulseQueueIds = new Set();
 
-  function planBridgePulseCount(periodMs, beatIndex) {
-    const hysteresisMs = isOnePulsePerBeat ? PERIOD_HYSTERESIS_MS : 0;
-    isOnePulsePerBeat = periodMs < MIN_TWO_THEN_ONE_PERIOD_MS + hysteresisMs;
-    if (isOnePulsePerBeat) {
+  function planPulseCount({queueId, attributeIntervalMs}, {index, periodMs}) {
+    const slotMs = attributeIntervalMs + TIMER_SLACK_MS;
+    const hysteresisMs = singlePulseQueueIds.has(queueId)
+      ? PERIOD_HYSTERESIS_MS
+      : 0;
+    if (periodMs < TWO_THEN_ONE_SLOTS_PER_BEAT * slotMs + hysteresisMs) {
+      singlePulseQueueIds.add(queueId);
       return 1;
     }
-    return periodMs >= MIN_TWO_LIGHT_PERIOD_MS || beatIndex % 2 === 0 ? 2 : 1;
+    singlePulseQueueIds.delete(queueId);
+    return periodMs >= TWO_PULSE_SLOTS_PER_BEAT * slotMs || index % 2 === 0
+      ? 2
+      : 1;
   }
 
   const getLastPulseIndex = step =>
     lastPulses.get(step.light.id)?.beatIndex ?? -1;
 
-  // A saturated bridge ignores the pattern and rotates through its lights.
-  function selectBridgeSteps(steps, maxCount) {
+  // A saturated queue ignores the pattern and rotates through its lights.
+  function selectQueueSteps(steps, beat) {
+    const maxCount = planPulseCount(steps[0].light, beat);
     const pulsedSteps = steps.filter(step => step.isPulsed);
     if (pulsedSteps.length <= maxCount) {
       return pulsedSteps;
@@ -71,32 +79,23 @@ export function createPulsePlanner() {
   }
 
   /**
-   * @param {{light: object, isPulsed: boolean}[]} steps The pattern's choice.
-   * @returns The steps to pulse. One with `isEarly` starts EARLY_PULSE_MS early.
+   * @param {{light: Light, isPulsed: boolean}[]} steps The pattern's choice.
+   * @returns The steps to pulse. Each starts its `earlyMs` before the beat.
    */
-  function selectPulses(steps, {index: beatIndex, periodMs}) {
+  function selectPulses(steps, beat) {
     const pulses = [];
-    const stepsByBridgeId = new Map();
-    for (const step of steps) {
-      if (step.light.bridgeId) {
-        getOrCreateValue(stepsByBridgeId, step.light.bridgeId, () => []).push(
-          step,
-        );
-      } else if (step.isPulsed) {
-        pulses.push(step);
-      }
-    }
-    const pulseCount = planBridgePulseCount(periodMs, beatIndex);
-    for (const bridgeSteps of stepsByBridgeId.values()) {
-      const selectedSteps = selectBridgeSteps(bridgeSteps, pulseCount);
+    for (const queueSteps of groupValues(steps, step => step.light.queueId)) {
+      const selectedSteps = selectQueueSteps(queueSteps, beat);
       selectedSteps.forEach((step, index) => {
+        const {light} = step;
         const colorIndex =
-          lastPulses.get(step.light.id)?.nextColorIndex ?? step.colorIndex;
-        lastPulses.set(step.light.id, {beatIndex, colorIndex});
+          lastPulses.get(light.id)?.nextColorIndex ?? step.colorIndex;
+        const isEarly = index === 0 && selectedSteps.length > 1;
+        lastPulses.set(light.id, {beatIndex: beat.index, colorIndex});
         pulses.push({
-          ...step,
+          light,
           colorIndex,
-          isEarly: index === 0 && selectedSteps.length > 1,
+          earlyMs: isEarly ? getEarlyMs(light) : 0,
         });
       });
     }
@@ -111,7 +110,10 @@ export function createPulsePlanner() {
     const colorSteps = [];
     for (const {light} of steps) {
       const lastPulse = lastPulses.get(light.id);
-      if (lastPulse?.beatIndex === beatIndex - COLOR_STEP_BEAT_COUNT) {
+      if (
+        hasAttributeSlots(light) &&
+        lastPulse?.beatIndex === beatIndex - COLOR_STEP_BEAT_COUNT
+      ) {
         lastPulse.nextColorIndex = lastPulse.colorIndex + 1;
         colorSteps.push({light, colorIndex: lastPulse.nextColorIndex});
       }

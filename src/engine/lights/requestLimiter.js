@@ -1,20 +1,18 @@
-const MAX_BRIDGE_REQUEST_COUNT = 4;
-
 /**
- * Limits concurrent calls to the `lights` service: one per light and four per
- * bridge. It is driven by completions, so it works while timers are suspended.
+ * Limits concurrent calls to the `lights` service: one per light and
+ * `maxRequestCount` per queue. It is driven by completions, so it works while
+ * timers are suspended.
  */
 export function createRequestLimiter() {
   const startTimesByLightId = new Map();
-  const bridgeRequestCounts = new Map();
+  const requestCountsByQueueId = new Map();
   let waitingRequests = [];
 
-  const getRequestCount = bridgeId => bridgeRequestCounts.get(bridgeId) ?? 0;
+  const getRequestCount = queueId => requestCountsByQueueId.get(queueId) ?? 0;
 
   const hasCapacity = light =>
     !startTimesByLightId.has(light.id) &&
-    (!light.bridgeId ||
-      getRequestCount(light.bridgeId) < MAX_BRIDGE_REQUEST_COUNT);
+    getRequestCount(light.queueId) < light.maxRequestCount;
 
   function startWaitingRequests() {
     const requests = waitingRequests;
@@ -28,14 +26,14 @@ export function createRequestLimiter() {
     }
   }
 
-  async function startRequest({id, bridgeId}, task) {
+  async function startRequest({id, queueId}, task) {
     startTimesByLightId.set(id, performance.now());
-    bridgeRequestCounts.set(bridgeId, getRequestCount(bridgeId) + 1);
+    requestCountsByQueueId.set(queueId, getRequestCount(queueId) + 1);
     try {
       return await task();
     } finally {
       startTimesByLightId.delete(id);
-      bridgeRequestCounts.set(bridgeId, getRequestCount(bridgeId) - 1);
+      requestCountsByQueueId.set(queueId, getRequestCount(queueId) - 1);
       startWaitingRequests();
     }
   }

@@ -1,8 +1,9 @@
-import {BRIDGE_INTERVAL_MS, getCommandIntervalMs} from './commands';
 import {isTimeCritical} from './writePriority';
 
 // A reservation expires if its command is this late.
 const RESERVATION_TIMEOUT_MS = 100;
+// Every light defers its other writes for at least this long.
+const MIN_LEAD_MS = 100;
 
 /**
  * @typedef {object} Reservation Announces a time-critical command.
@@ -12,15 +13,13 @@ const RESERVATION_TIMEOUT_MS = 100;
  */
 
 function getLeadMs({light, state, changes}, maxLeadMs) {
-  const intervalMs = getCommandIntervalMs(light);
+  const intervalMs = Math.max(light.writeIntervalMs, light.attributeIntervalMs);
   if (intervalMs <= maxLeadMs) {
     return intervalMs;
   }
   // A light with no time for both writes falls, or it would stay at its peak.
   const isFalling = changes.brightness < state.brightness;
-  return isFalling
-    ? BRIDGE_INTERVAL_MS
-    : Math.max(maxLeadMs, BRIDGE_INTERVAL_MS);
+  return isFalling ? MIN_LEAD_MS : Math.max(maxLeadMs, MIN_LEAD_MS);
 }
 
 /**
@@ -32,7 +31,7 @@ export function getDeferralMs(channel, reservation, now) {
   if (!reservation || isTimeCritical(channel)) {
     return 0;
   }
-  const {timeMs, maxLeadMs = BRIDGE_INTERVAL_MS} = reservation;
+  const {timeMs, maxLeadMs = MIN_LEAD_MS} = reservation;
   if (now <= timeMs - getLeadMs(channel, maxLeadMs)) {
     return 0;
   }

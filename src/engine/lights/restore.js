@@ -1,3 +1,5 @@
+import {hasAttributeSlots} from './commands';
+
 const MAX_ATTEMPT_COUNT = 3;
 
 // Bulbs quantize what they are sent, so a read-back is never exact.
@@ -43,7 +45,7 @@ function listMismatches(attributes, state) {
   );
 }
 
-// A session leaves a light on, and each attribute occupies a bridge for 100 ms.
+// A session leaves a light on, so `on: true` would waste a slot.
 function omitPowerOn(attributes) {
   const {on, ...otherAttributes} = attributes;
   return on && Object.keys(otherAttributes).length > 0
@@ -91,7 +93,7 @@ export async function writeFinalState({
 
   const maxAttemptCount = canRetry ? MAX_ATTEMPT_COUNT : 1;
   let mismatches = await attemptWrite(
-    light.bridgeId ? omitPowerOn(attributes) : attributes,
+    hasAttributeSlots(light) ? omitPowerOn(attributes) : attributes,
   );
   for (
     let count = 1;

@@ -1,4 +1,4 @@
-import {getChangeSize} from './commands';
+import {getChangeSize, hasAttributeSlots} from './commands';
 
 const LARGE_CHANGE_SIZE = 15;
 const STARVATION_MS = 1400;
@@ -75,20 +75,18 @@ function getPriority(channel, attributeName, now) {
 }
 
 function rankWrite(channel, now) {
+  const {light, changes} = channel;
   const name = selectAttribute(channel);
   return {
     channel,
-    attributes: {[name]: channel.changes[name]},
+    // One attribute takes one slot, so no backlog builds up on the platform.
+    attributes: hasAttributeSlots(light) ? {[name]: changes[name]} : changes,
     ...getPriority(channel, name, now),
   };
 }
 
-/**
- * Returns the next write of each channel on a bridge, as `{channel,
- * attributes}`, most important first. A write holds one attribute, so it
- * occupies the bridge for one interval and no backlog builds up there.
- */
-export function rankBridgeWrites(channels, now) {
+/** Returns each channel's next `{channel, attributes}`, most important first. */
+export function rankWrites(channels, now) {
   return channels
     .map(channel => rankWrite(channel, now))
     .sort(

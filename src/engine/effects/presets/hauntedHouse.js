@@ -48,7 +48,7 @@ const isFalter = index => index % 2 === 0;
 
 /**
  * Returns scene time less the holds so far. While the background holds, the
- * faltering light has all of a bridge's write capacity.
+ * faltering light has all of its queue's write capacity.
  */
 function getBackgroundTimeMs(context) {
   const leadTimeMs = context.timeMs + HOLD_LEAD_MS;

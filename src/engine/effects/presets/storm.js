@@ -21,7 +21,7 @@ import {mapLights, selectLightIndices} from '../sceneHelpers/lightLayout';
 const STRIKE_SCHEDULE = {intervalMs: 7500, jitter: 0.7};
 const CLOUD_PERIOD_MS = 9000;
 const MAX_STRIKE_LIGHT_COUNT = 3;
-// One bridge write apart, so that a stroke reaches each of its lights.
+// One frame apart, so that a stroke reaches each of its lights in a shared queue.
 const STROKE_TRAVEL_MS_PER_LIGHT = 100;
 const MAX_STRIKE_MS =
   SLOW_SWELL_MS + MAX_STRIKE_LIGHT_COUNT * STROKE_TRAVEL_MS_PER_LIGHT;

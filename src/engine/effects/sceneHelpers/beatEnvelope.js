@@ -4,7 +4,7 @@ import {easeInOut, getCosineWave, getFlashEnvelope} from './curves';
 const DECAY_PERIOD_FRACTION = 0.5;
 const SWELL_FADE_IN_BEAT_COUNT = 4;
 
-// A bridge's 10 writes per second fit two pulses per beat at dance tempos.
+// A queue of 10 writes per second fits two pulses per beat at dance tempos.
 const GROUP_LIGHT_COUNT = 2;
 const MAX_GROUP_COUNT = 6;
 

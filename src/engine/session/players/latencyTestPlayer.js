@@ -1,4 +1,5 @@
-import {createCommand, getCommandIntervalMs} from '../../lights/commands';
+import {groupValues} from '../../../utils/maps';
+import {createCommand} from '../../lights/commands';
 
 // Twice the highest latencyMs, so that each tap belongs to exactly one pulse.
 const MIN_PERIOD_MS = 1000;
@@ -16,12 +17,12 @@ export function startLatencyTestPlayer({
   getInput,
   emitTestPulse,
 }) {
-  const commandIntervalMs = Math.max(
-    ...getInput().lights.map(getCommandIntervalMs),
+  const writeIntervalMs = Math.max(
+    ...getInput().lights.map(light => light.writeIntervalMs),
   );
   const periodMs = Math.max(
     MIN_PERIOD_MS,
-    Math.ceil(commandIntervalMs / DUTY_CYCLE),
+    Math.ceil(writeIntervalMs / DUTY_CYCLE),
   );
 
   const sendColor = (lights, color, type) =>
@@ -29,17 +30,13 @@ export function startLatencyTestPlayer({
       lights.map(light => createCommand(light, color, type)),
     );
 
-  // A bridge serves its lights in turn, so only its first light can be on time.
-  const listPulsedLights = () =>
-    getInput()
-      .lights.filter(
-        light => light.supportsBrightness && scheduler.getSentState(light.id),
-      )
-      .filter(
-        ({bridgeId}, index, lights) =>
-          !bridgeId ||
-          index === lights.findIndex(light => light.bridgeId === bridgeId),
-      );
+  // A queue serves its lights in turn, so only its first light can be on time.
+  function listPulsedLights() {
+    const lights = getInput().lights.filter(
+      light => light.supportsBrightness && scheduler.getSentState(light.id),
+    );
+    return groupValues(lights, light => light.queueId).map(([light]) => light);
+  }
 
   function scheduleNextPulse(pulsedLights) {
     scheduler.setReservation({timeMs: performance.now() + periodMs});

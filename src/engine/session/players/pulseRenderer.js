@@ -1,9 +1,8 @@
 import {getBaseBrightness, getPeakBrightness} from '../../effects/beatLevels';
 import {getAutoPattern, getPatternStep} from '../../effects/beatPatterns';
-import {createCommand} from '../../lights/commands';
+import {createCommand, hasAttributeSlots} from '../../lights/commands';
 import {
   createPulsePlanner,
-  EARLY_PULSE_MS,
   getBeatResponse,
   getMaxEarlyMs,
 } from '../../lights/pulsePlanner';
@@ -45,7 +44,7 @@ export function createPulseRenderer({scheduler, timers, getInput}) {
     };
   }
 
-  function createPulse({light, colorIndex, isEarly}, {periodMs, loudness}) {
+  function createPulse({light, colorIndex}, {periodMs, loudness}) {
     const {colors} = getInput();
     const color = colors[colorIndex % colors.length];
     const peakColor = {
@@ -55,14 +54,15 @@ export function createPulseRenderer({scheduler, timers, getInput}) {
     const pulseMs = Math.min(periodMs * PULSE_DUTY_CYCLE, MAX_PULSE_MS);
     const isToggle = getResponse(light, periodMs) === 'toggle';
     return {
-      offsetMs: isEarly ? -EARLY_PULSE_MS : 0,
       durationMs: isToggle
         ? null
         : Math.max(pulseMs, scheduler.getMinIntervalMs(light)),
-      // On a bridge, color writes during the pulse would delay its end.
+      // Slots spent on color during the pulse would delay its end.
       startCommand: createCommand(
         light,
-        light.bridgeId ? {brightness: peakColor.brightness} : peakColor,
+        hasAttributeSlots(light)
+          ? {brightness: peakColor.brightness}
+          : peakColor,
         'pulseStart',
       ),
       endCommand: createCommand(light, getBaseColor(colorIndex), 'pulseEnd'),
@@ -96,9 +96,7 @@ export function createPulseRenderer({scheduler, timers, getInput}) {
     for (const step of planner.selectPulses(steps, beat)) {
       if (!raisedLightIds.includes(step.light.id)) {
         const pulse = createPulse(step, beat);
-        timers.scheduleTimeout(delayMs + pulse.offsetMs, () =>
-          startPulse(pulse),
-        );
+        timers.scheduleTimeout(delayMs - step.earlyMs, () => startPulse(pulse));
       }
     }
     const colorCommands = planner

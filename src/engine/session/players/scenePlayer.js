@@ -13,7 +13,7 @@ const MAX_FRAME_STEP_MS = 500;
 
 // For this long after an event, its brightness changes outrank other writes.
 const EVENT_PRIORITY_MS = 250;
-// Beats are frequent, so a longer priority would leave a bridge no time for color.
+// Beats are frequent, so a longer priority would leave a queue no time for color.
 const BEAT_PRIORITY_MS = 100;
 // A pause this soon after an event returns to the frame before the event.
 const EVENT_DURATION_MS = 1000;

@@ -1,4 +1,3 @@
-import {getCommandIntervalMs} from '../../lights/commands';
 import {FRAME_INTERVAL_MS} from './timing';
 
 // Effects are pure functions of time, so the events of later frames are known.
@@ -27,7 +26,10 @@ export function findSceneReservation({
   lastEventAt,
   now,
 }) {
-  const lookaheadMs = Math.max(0, ...lights.map(getCommandIntervalMs));
+  const lookaheadMs = Math.max(
+    0,
+    ...lights.map(light => light.writeIntervalMs),
+  );
   const eventDelayMs = findEventDelayMs(effect, context, lookaheadMs);
   if (eventDelayMs !== null) {
     const eventAt = now + eventDelayMs;

@@ -1,0 +1,45 @@
+/**
+ * One entry of `lights.list()`, with the user's `brightnessCap`.
+ * @typedef {object} Light
+ * @property {string} id
+ * @property {string} name
+ * @property {?string} roomName
+ * @property {string} homeName
+ * @property {boolean} supportsBrightness
+ * @property {boolean} supportsColor
+ * @property {boolean} reachable As the platform reports it.
+ * @property {?string} bridgeId Read only by `addLightLimits`.
+ * @property {number} maxCommandsPerSecond Read only by `addLightLimits`.
+ * @property {string} queueId Lights with the same id share write capacity.
+ * @property {number} writeIntervalMs Minimum time between writes to this light.
+ * @property {number} attributeIntervalMs Time for which each written attribute
+ *   occupies the queue; 0 if the queue has no rate limit of its own.
+ * @property {number} maxRequestCount Maximum requests in flight in the queue.
+ * @property {number} fadeMs Time that the light takes to reach a written state.
+ * @property {number} brightnessCap Percent. Added by the store, not the service.
+ */
+
+/**
+ * What a light shows. The attributes of the inactive color mode are null.
+ * @typedef {object} LightState
+ * @property {boolean} on
+ * @property {number} brightness Percent.
+ * @property {?number} hue Degrees, from 0 to 360.
+ * @property {?number} saturation Percent.
+ * @property {?number} colorTemperatureMireds
+ */
+
+/**
+ * A light's state before the engine's first write. `takenAt` is in epoch ms.
+ * @typedef {LightState & {lightId: string, takenAt: number}} LightSnapshot
+ */
+
+/**
+ * Returns the state to leave a released light in, or null for no write.
+ * @callback GetFinalState
+ * @param {LightSnapshot} snapshot
+ * @param {Light} light
+ * @returns {?Partial<LightState>}
+ */
+
+export {};
