@@ -58,7 +58,7 @@ export function createSessionEngine({services, snapshotStore}) {
   }
 
   function stopSession({forceRestore = false} = {}) {
-    dispatch(transitions.stopSession, {forceRestore});
+    dispatch(transitions.stopSession, forceRestore ? 'error' : 'stop');
     return outputs.waitUntilReleased();
   }
 

@@ -63,7 +63,7 @@ const homeArbitrary = fc.record({
 });
 
 const sceneArbitrary = fc.record({
-  mode: fc.constant('scene'),
+  type: fc.constant('preset'),
   presetKey: fc.option(
     fc.constantFrom(...PRESETS.map(preset => preset.presetKey)),
     {freq: 3},
@@ -77,7 +77,7 @@ const sceneArbitrary = fc.record({
 });
 
 const beatSyncArbitrary = fc.record({
-  mode: fc.constant('beat'),
+  type: fc.constant('beat'),
   pattern: fc.constantFrom(...BEAT_PATTERNS),
   colors: colorsArbitrary,
 });

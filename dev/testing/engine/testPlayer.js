@@ -3,6 +3,7 @@ import {getMaxEarlyMs} from '../../../src/engine/lights/pulsePlanner';
 import {createPlayerHost} from '../../../src/engine/session/players/playerHost';
 import {INITIAL_STATE} from '../../../src/engine/session/sessionState';
 import {createFakeLights} from '../../lights.fake';
+import {createFakeLogger} from '../../logger.fake';
 import {createFakeSnapshotStore} from '../../snapshotstore.fake';
 import {createLights, recordRises, recordWrites} from './testEngine';
 import {advanceTime} from './testSession';
@@ -18,9 +19,10 @@ function createTestController({
   const controller = createLightController({
     lightsService,
     snapshotStore,
+    logger: createFakeLogger(),
     onStateSent: () => {},
-    onUnresponsiveLightsChange(lightIds) {
-      unresponsiveLightIds = lightIds;
+    onConnectionsChange(report) {
+      unresponsiveLightIds = report.unresponsiveLightIds;
     },
   });
   const enabledLights = lightsService
@@ -78,7 +80,7 @@ export async function startTestPlayer({
   });
   host.updatePlayback({
     key: 'test',
-    type: program.mode,
+    playerName: program.type === 'beat' ? 'beat' : 'scene',
     program,
     lights: context.enabledLights,
     unresponsiveLightIds: [],

@@ -16,11 +16,15 @@ const MAX_PULSE_DELAY_MS = 250;
 // pulse after it just as late.
 const MAX_PULSE_FLASH_WAIT_MS = 40;
 
-/** Sends the commands of the lights that have one `queueId`. */
+/**
+ * Sends the commands of the lights that have one `queueId`.
+ * @param {(light, state) => void} options.onStateSent Runs for each write.
+ */
 export function createCommandQueue({
   lightsService,
   requestLimiter,
   flashLimiter,
+  logger,
   onStateSent,
 }) {
   const channels = new Set();
@@ -39,6 +43,7 @@ export function createCommandQueue({
       recordWriteSuccess(channel, performance.now());
       backoffMs = 0;
     } catch (error) {
+      logger.logError('lights.write', error);
       writeError = error;
       recordWriteFailure(channel, attributes, performance.now());
       if (isBackoffError(error)) {

@@ -6,25 +6,16 @@ import {createChannel, setCommand, updateChanges} from './lightChannel';
 /**
  * Turns Commands into `lights.write` calls within the rate limits, brightness
  * caps and flash limit. It ignores commands for lights that were not added.
- * @param {(light, state) => void} options.onStateSent Runs for each write.
+ * @param {object} options Passed on to each `createCommandQueue`.
  */
-export function createCommandScheduler({
-  lightsService,
-  requestLimiter,
-  onStateSent,
-}) {
+export function createCommandScheduler(options) {
   const flashLimiter = createFlashLimiter();
   const queues = new Map();
   const routes = new Map();
 
   const getQueue = light =>
     getOrCreateValue(queues, light.queueId, () =>
-      createCommandQueue({
-        lightsService,
-        requestLimiter,
-        flashLimiter,
-        onStateSent,
-      }),
+      createCommandQueue({...options, flashLimiter}),
     );
 
   /** The parameters are those of `createChannel`. */

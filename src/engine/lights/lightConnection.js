@@ -6,28 +6,48 @@ const REQUEST_TIMEOUT_MS = 2000;
 const PROBE_INTERVAL_MS = 10000;
 
 /**
+ * - `connecting`: the light is being read and its snapshot persisted.
+ * - `unsaved`: it responds, but storage refused its snapshot. This is retried.
+ * - `connected`: it is in the scheduler.
+ * - `probing`: it is not responding, and is read every PROBE_INTERVAL_MS.
+ * - `verifying`: it answered a probe after a failed write. It is in the
+ *   scheduler, and counts as responding once a write succeeds.
+ * @typedef {'connecting'|'unsaved'|'connected'|'probing'|'verifying'} ConnectionState
+ */
+
+/**
  * Keeps one light in the scheduler for as long as it responds. The light is
  * added only once its snapshot is persisted, so it gets no write before then.
- * A light that stops responding is removed, probed, and added again.
  * @param {(task) => Promise} options.enqueueProbe Serializes a queue's probes.
- * @param {() => void} options.onResponsivenessChange
+ * @param {() => void} options.onStateChange
  */
 export function openLightConnection({
   light,
   scheduler,
   snapshotManager,
   requestLimiter,
+  logger,
   enqueueProbe,
-  onResponsivenessChange,
+  onStateChange,
 }) {
   const retryTimer = createRestartableTimer(connectLight);
   const timeoutTimer = createRestartableTimer(checkForTimeout);
-  let isResponding = true;
+  /** @type {ConnectionState} */
+  let state = 'connecting';
   let failureCount = 0;
   let hasLastWriteFailed = false;
   let backoffMs = 0;
   // Incremented to invalidate the attempt in flight.
   let attemptId = 0;
+
+  const isResponding = () => state !== 'probing' && state !== 'verifying';
+
+  function setState(nextState) {
+    if (state !== nextState) {
+      state = nextState;
+      onStateChange();
+    }
+  }
 
   function disconnectLight() {
     attemptId += 1;
@@ -36,22 +56,15 @@ export function openLightConnection({
     scheduler.removeLight(light.id);
   }
 
-  function setResponding(nextIsResponding) {
-    if (isResponding !== nextIsResponding) {
-      isResponding = nextIsResponding;
-      onResponsivenessChange();
-    }
-  }
-
-  function markNotResponding() {
+  function startProbing() {
     disconnectLight();
     retryTimer.startTimeout(PROBE_INTERVAL_MS);
-    setResponding(false);
+    setState('probing');
   }
 
   function recordSuccess() {
     failureCount = 0;
-    setResponding(true);
+    setState('connected');
   }
 
   function recordFailure(error) {
@@ -59,16 +72,15 @@ export function openLightConnection({
       failureCount += 1;
     }
     if (failureCount >= MAX_FAILURE_COUNT) {
-      markNotResponding();
+      startProbing();
     }
   }
 
   function handleWriteSettled(error) {
+    hasLastWriteFailed = error !== null;
     if (error) {
-      hasLastWriteFailed = true;
       recordFailure(error);
     } else {
-      hasLastWriteFailed = false;
       recordSuccess();
     }
   }
@@ -77,29 +89,43 @@ export function openLightConnection({
   function checkForTimeout() {
     timeoutTimer.startTimeout(REQUEST_TIMEOUT_MS);
     if (
-      isResponding &&
+      isResponding() &&
       requestLimiter.getRequestAgeMs(light) >= REQUEST_TIMEOUT_MS
     ) {
       recordFailure({code: 'timeout'});
     }
   }
 
-  function handleConnectSuccess(state) {
+  function handleConnectSuccess(lightState) {
     backoffMs = 0;
-    if (hasLastWriteFailed) {
-      // A platform can answer reads from a cache, so only a write shows that the
-      // light is back. An unknown power state forces one.
-      scheduler.addLight(light, {...state, on: null}, handleWriteSettled);
+    if (!isResponding() && hasLastWriteFailed) {
+      // A platform can answer reads from a cache, so an unknown power state
+      // forces a write.
+      scheduler.addLight(light, {...lightState, on: null}, handleWriteSettled);
+      setState('verifying');
     } else {
-      scheduler.addLight(light, state, handleWriteSettled);
+      scheduler.addLight(light, lightState, handleWriteSettled);
       recordSuccess();
     }
   }
 
-  function handleConnectFailure(error) {
+  function scheduleRetry() {
     backoffMs = getNextBackoffMs(backoffMs);
-    retryTimer.startTimeout(isResponding ? backoffMs : PROBE_INTERVAL_MS);
-    recordFailure(error);
+    retryTimer.startTimeout(backoffMs);
+  }
+
+  function handleConnectFailure(error) {
+    if (error.code === 'storage_failed') {
+      scheduleRetry();
+      setState('unsaved');
+    } else if (isResponding()) {
+      logger.logError('lights.read', error);
+      scheduleRetry();
+      recordFailure(error);
+    } else {
+      // Not logged: the probes of one unpowered light would fill the log.
+      startProbing();
+    }
   }
 
   async function connectLight() {
@@ -109,11 +135,11 @@ export function openLightConnection({
     const isCanceled = () => attemptId !== ownAttemptId;
     const takeSnapshot = () => snapshotManager.takeSnapshot(light, isCanceled);
     try {
-      const state = await (isResponding
+      const lightState = await (isResponding()
         ? takeSnapshot()
         : enqueueProbe(takeSnapshot));
       if (!isCanceled()) {
-        handleConnectSuccess(state);
+        handleConnectSuccess(lightState);
       }
     } catch (error) {
       if (!isCanceled()) {
@@ -125,25 +151,26 @@ export function openLightConnection({
   function updateLight(nextLight) {
     const wasReachable = light.reachable;
     light = nextLight;
-    if (light.reachable === wasReachable) {
-      scheduler.updateLight(light);
-    } else if (light.reachable) {
+    if (wasReachable && !light.reachable) {
+      startProbing();
+    } else if (!wasReachable && light.reachable && state === 'probing') {
       connectLight();
     } else {
-      markNotResponding();
+      scheduler.updateLight(light);
     }
   }
 
   if (light.reachable) {
     connectLight();
   } else {
-    markNotResponding();
+    startProbing();
   }
 
   return {
     updateLight,
     close: disconnectLight,
     getLight: () => light,
-    isResponding: () => isResponding,
+    getState: () => state,
+    isResponding,
   };
 }

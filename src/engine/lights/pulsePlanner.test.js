@@ -14,6 +14,7 @@ import {
   listBrightnesses,
   listTimesMs,
 } from '../../../dev/testing/engine/writeAnalysis';
+import {getSnapshotState} from './finalStates';
 
 resetClockBeforeEach();
 
@@ -62,7 +63,7 @@ test.each(['receipt', 'delivery'])(
     ).toBeLessThanOrEqual(50);
 
     const writes = recordWrites(lights);
-    controller.releaseLights('restore');
+    controller.releaseLights(getSnapshotState);
     await advanceTime(3000);
 
     expect(writes.map(write => write.attributes)).toEqual(

@@ -10,9 +10,9 @@ const TOLERANCES = {
   colorTemperatureMireds: 2,
 };
 
-/** Returns the write that restores `snapshot`, in its own color mode only. */
-export function getRestoreAttributes(light, snapshot) {
-  const {on, brightness, hue, saturation, colorTemperatureMireds} = snapshot;
+/** Returns the write that brings `light` to `state`, in its color mode only. */
+function getFinalAttributes(light, state) {
+  const {on, brightness, hue, saturation, colorTemperatureMireds} = state;
   const attributes = {on};
   if (light.supportsBrightness && brightness > 0) {
     attributes.brightness = brightness;
@@ -54,7 +54,7 @@ function omitPowerOn(attributes) {
 }
 
 /**
- * Writes `attributes` to `light`, reads them back, and retries at most twice.
+ * Writes `finalState` to `light`, reads it back, and retries at most twice.
  * It uses no timer, because Android stops timers in the background. The
  * limiter serves requests in order, so every light is written before any is
  * read back.
@@ -65,30 +65,32 @@ function omitPowerOn(attributes) {
 export async function writeFinalState({
   lightsService,
   requestLimiter,
+  logger,
   light,
-  attributes,
+  finalState,
   canRetry,
   isCanceled,
 }) {
-  const sendRequest = task =>
-    requestLimiter.runRequest(light, () => {
-      if (isCanceled()) {
-        throw new Error(`Final write to light ${light.id} was canceled`);
-      }
-      return task();
-    });
+  const attributes = getFinalAttributes(light, finalState);
 
+  const sendRequest = task =>
+    requestLimiter.runRequest(light, () => (isCanceled() ? null : task()));
+
+  /** Resolves to the names of the attributes that the light did not reach. */
   async function attemptWrite(writtenAttributes) {
     try {
       await sendRequest(() => lightsService.write(light.id, writtenAttributes));
-    } catch {
+    } catch (error) {
+      logger.logError('lights.writeFinalState', error);
       return Object.keys(attributes);
     }
     // An acknowledged write is trusted if the read-back is refused.
-    return sendRequest(() => lightsService.read(light.id)).then(
-      state => listMismatches(attributes, state),
-      () => [],
+    const state = await sendRequest(() => lightsService.read(light.id)).catch(
+      error => {
+        logger.logError('lights.readFinalState', error);
+      },
     );
+    return state ? listMismatches(attributes, state) : [];
   }
 
   const maxAttemptCount = canRetry ? MAX_ATTEMPT_COUNT : 1;

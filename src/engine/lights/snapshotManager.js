@@ -1,6 +1,6 @@
 import {getOrCreateValue} from '../../utils/maps';
 import {createTaskQueue} from '../../utils/taskQueue';
-import {getRestoreAttributes, writeFinalState} from './restore';
+import {writeFinalState} from './restore';
 
 /**
  * Takes, restores and deletes snapshots. The operations on one light run in
@@ -10,10 +10,11 @@ export function createSnapshotManager({
   lightsService,
   requestLimiter,
   snapshotStore,
+  logger,
 }) {
   const taskQueues = new Map();
-  // Lights known to be in the state of their snapshot. One that a crash left
-  // behind is not among them.
+  // Lights known to be in the state of their snapshot. Excludes snapshots from
+  // an earlier launch.
   const unmodifiedLightIds = new Set();
 
   const enqueueTask = (light, task) =>
@@ -24,8 +25,8 @@ export function createSnapshotManager({
   /**
    * Reads `light` and persists its snapshot. A stored snapshot is kept, since
    * the light may then be showing an effect.
-   * @returns {Promise<?object>} The light's current state, or null if canceled.
-   * @throws If the read or the storage write fails.
+   * @returns {Promise<?LightState>} The light's current state, or null if canceled.
+   * @throws The error of the read, or the store's with code `storage_failed`.
    */
   const takeSnapshot = (light, isCanceled) =>
     enqueueTask(light, async () => {
@@ -45,75 +46,53 @@ export function createSnapshotManager({
       return state;
     });
 
-  async function restoreSnapshot(light, options) {
-    if (unmodifiedLightIds.has(light.id)) {
-      return true;
-    }
-    const attributes = getRestoreAttributes(light, getSnapshot(light));
-    const isRestored = await writeFinalState({...options, attributes});
-    if (isRestored) {
-      unmodifiedLightIds.add(light.id);
-    }
-    return isRestored;
-  }
-
-  /** Returns whether the snapshot is no longer needed. */
-  function applyExitAction(light, {exitAction, canRetry, isCanceled}) {
-    const options = {
-      lightsService,
-      requestLimiter,
-      light,
-      canRetry,
-      isCanceled,
-    };
-    switch (exitAction) {
-      case 'restore':
-        return restoreSnapshot(light, options);
-      case 'powerOff':
-        return writeFinalState({...options, attributes: {on: false}});
-      case 'skipRestore':
-        return unmodifiedLightIds.has(light.id);
-      default:
+  /**
+   * Brings `light` to its final state. Never rejects.
+   * @param {GetFinalState} getFinalState
+   * @returns {Promise<boolean>} False if the light did not reach that state.
+   */
+  const releaseLight = (light, getFinalState, {canRetry, isCanceled}) =>
+    enqueueTask(light, async () => {
+      const snapshot = getSnapshot(light);
+      const finalState = snapshot && getFinalState(snapshot, light);
+      const isRestore = finalState === snapshot;
+      if (!finalState || (isRestore && unmodifiedLightIds.has(light.id))) {
         return true;
-    }
-  }
-
-  async function deleteSnapshot(light) {
-    unmodifiedLightIds.delete(light.id);
-    // After a storage failure the restore is merely offered once more.
-    await snapshotStore.deleteSnapshots([light.id]).catch(() => {});
-  }
+      }
+      unmodifiedLightIds.delete(light.id);
+      const isReleased = await writeFinalState({
+        lightsService,
+        requestLimiter,
+        logger,
+        light,
+        finalState,
+        canRetry,
+        isCanceled,
+      });
+      if (isReleased && isRestore) {
+        unmodifiedLightIds.add(light.id);
+      }
+      return isReleased;
+    });
 
   /**
-   * Brings `light` to its final state, then deletes its snapshot unless that
-   * failed or `keepSnapshot` is set. Never rejects.
-   * @param {ExitAction} options.exitAction
-   * @returns {Promise<boolean>} Whether the light reached its final state.
+   * Deletes the snapshot of `light` unless its release failed. Never rejects.
+   * @param {Promise<boolean>} release The result of `releaseLight`.
    */
-  const releaseLight = (light, options) =>
+  const deleteReleasedSnapshot = (light, release) =>
     enqueueTask(light, async () => {
-      if (!getSnapshot(light)) {
-        return true;
+      if ((await release) && getSnapshot(light)) {
+        unmodifiedLightIds.delete(light.id);
+        await snapshotStore
+          .deleteSnapshots([light.id])
+          .catch(error => logger.logError('snapshots.delete', error));
       }
-      const isComplete = await applyExitAction(light, options);
-      if (isComplete && !options.keepSnapshot) {
-        await deleteSnapshot(light);
-      }
-      return isComplete;
     });
 
   return {
     takeSnapshot,
     releaseLight,
+    deleteReleasedSnapshot,
     markModified: lightId => unmodifiedLightIds.delete(lightId),
   };
 }
-
-/**
- * What happens to a light when the engine stops controlling it.
- * - `restore`: its snapshot is written back.
- * - `powerOff`: it is switched off, after a sleep fade.
- * - `keepState`: it stays as it is, because restoring is disabled.
- * - `skipRestore`: it stays as it is, but an unrestored snapshot stays stored.
- * @typedef {'restore'|'powerOff'|'keepState'|'skipRestore'} ExitAction
- */

@@ -1,5 +1,6 @@
 /**
- * One entry of `lights.list()`, with the user's `brightnessCap`.
+ * One entry of `lights.list()`, with the user's `brightnessCap`. It also has
+ * the platform's inputs to `addLightLimits`, which the engine never reads.
  * @typedef {object} Light
  * @property {string} id
  * @property {string} name
@@ -8,8 +9,6 @@
  * @property {boolean} supportsBrightness
  * @property {boolean} supportsColor
  * @property {boolean} reachable As the platform reports it.
- * @property {?string} bridgeId Read only by `addLightLimits`.
- * @property {number} maxCommandsPerSecond Read only by `addLightLimits`.
  * @property {string} queueId Lights with the same id share write capacity.
  * @property {number} writeIntervalMs Minimum time between writes to this light.
  * @property {number} attributeIntervalMs Time for which each written attribute
@@ -41,5 +40,3 @@
  * @param {Light} light
  * @returns {?Partial<LightState>}
  */
-
-export {};

@@ -7,6 +7,7 @@ import {
   selectAudioTarget,
   selectBeatSettings,
   selectControlledLights,
+  selectFinalState,
   selectIsKeepAwakeEnabled,
   selectPlayback,
   selectSleepEndsAt,
@@ -34,9 +35,9 @@ export function createSessionOutputs({
   const lightController = createLightController({
     lightsService: services.lights,
     snapshotStore,
+    logger: services.logger,
     onStateSent: frameEvents.recordLightState,
-    onUnresponsiveLightsChange: unresponsiveLightIds =>
-      dispatch(assignFields, {unresponsiveLightIds}),
+    onConnectionsChange: fields => dispatch(assignFields, fields),
   });
   const audioAnalyzer = createAudioAnalyzer({
     onBeat: beat => playerHost.handleBeat(beat),
@@ -70,14 +71,15 @@ export function createSessionOutputs({
     onExpire: () => dispatch(expireSleepTimer),
   });
   let isKeepAwakeEnabled = false;
+  let wasPreviewing = false;
   let lightsReleased = Promise.resolve();
   // Incremented to ignore the late completion of a superseded release.
   let controlId = 0;
 
-  async function releaseLights(exitAction) {
+  async function releaseLights(getFinalState) {
     const ownControlId = controlId;
     frameEvents.discardLightStates();
-    await lightController.releaseLights(exitAction);
+    await lightController.releaseLights(getFinalState);
     if (controlId === ownControlId) {
       dispatch(finishRestore);
     }
@@ -85,8 +87,10 @@ export function createSessionOutputs({
 
   function applyLights(state) {
     const lights = selectControlledLights(state);
+    const getFinalState = selectFinalState(state, wasPreviewing);
+    wasPreviewing = state.preview !== null;
     if (!lights) {
-      lightsReleased = releaseLights(state.exitAction);
+      lightsReleased = releaseLights(getFinalState);
       return;
     }
     controlId += 1;
@@ -97,7 +101,7 @@ export function createSessionOutputs({
     if (state.isForeground) {
       lightController.controlLights(lights);
     } else {
-      lightController.suspendLights(state.exitAction);
+      lightController.suspendLights(getFinalState);
     }
   }
 

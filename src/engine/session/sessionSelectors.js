@@ -1,3 +1,4 @@
+import {getNoState, getOffState, getSnapshotState} from '../lights/finalStates';
 import {getMaxEarlyMs} from '../lights/pulsePlanner';
 
 const isActiveOrFading = ({phase}) =>
@@ -15,6 +16,9 @@ function selectPauseReason(state) {
   }
   if (state.suspendedAt !== null) {
     return 'inactive';
+  }
+  if (state.isBlockedByStorage) {
+    return 'storage';
   }
   // A beat-reactive scene falls back to timed motion instead.
   return state.isMicrophoneStalled && isBeatSession(state)
@@ -64,6 +68,20 @@ export function selectControlledLights(state) {
     .map(light => (light.id === lightId ? {...light, brightnessCap} : light));
 }
 
+/**
+ * Returns the GetFinalState for the lights that `state` releases or suspends.
+ * @param {boolean} wasPreviewing Whether they were showing a preview until now.
+ */
+export function selectFinalState({endReason, settings}, wasPreviewing) {
+  if (wasPreviewing || endReason === 'error') {
+    return getSnapshotState;
+  }
+  if (endReason === 'sleep') {
+    return getOffState;
+  }
+  return settings.restoreOnExit ? getSnapshotState : getNoState;
+}
+
 /** Returns what drives the lights now, for `updatePlayback`, or null. */
 export function selectPlayback(state) {
   const {preview, program, settings, unresponsiveLightIds} = state;
@@ -73,22 +91,21 @@ export function selectPlayback(state) {
     return null;
   }
   if (preview) {
-    const {type} = preview;
     return {
       ...input,
-      key: `preview:${type}`,
-      type,
+      key: `preview:${preview.type}`,
+      playerName: preview.type,
       program: preview.program ?? preview,
     };
   }
   if (state.phase === 'sleepFade') {
-    return {...input, key: 'sleepFade', type: 'sleepFade', program};
+    return {...input, key: 'sleepFade', playerName: 'sleepFade', program};
   }
   return selectSessionState(state) === 'running'
     ? {
         ...input,
         key: state.id,
-        type: isBeatSession(state) ? 'beat' : 'scene',
+        playerName: isBeatSession(state) ? 'beat' : 'scene',
         program,
       }
     : null;
@@ -112,7 +129,8 @@ export function selectAudioTarget(state) {
     captureMode,
     loopKey: program?.soundscape ?? null,
     isFading,
-    isPaused: state.isInterrupted || !state.isForeground,
+    isPaused:
+      state.isInterrupted || state.isBlockedByStorage || !state.isForeground,
   };
 }
 

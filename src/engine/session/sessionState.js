@@ -18,8 +18,6 @@ export const INITIAL_STATE = {
   /** The sleep deadline of an active or resumable session. */
   sleepEndsAt: null,
   pendingSleepDurationMs: null,
-  /** The ExitAction for the lights, set by each transition that releases them. */
-  exitAction: 'restore',
   /** True from the start of a session or preview until its lights are released. */
   areLightsHeld: false,
   preview: null,
@@ -32,6 +30,7 @@ export const INITIAL_STATE = {
   audioState: 'listening',
   lights: [],
   unresponsiveLightIds: [],
+  isBlockedByStorage: false,
   settings: {
     latencyMs: LATENCY_MS.default,
     micGain: MIC_GAIN.default,
@@ -52,10 +51,6 @@ export const updateProgram = (state, changes) =>
   state.phase === 'active'
     ? {...state, program: {...state.program, ...changes}}
     : state;
-
-// A preview always restores, whatever the setting.
-const getExitAction = state =>
-  state.settings.restoreOnExit || state.preview ? 'restore' : 'keepState';
 
 /** Sets the deadline of an active session, or the duration for the next one. */
 export function setSleepTimer(state, {durationMs, now}) {
@@ -106,31 +101,22 @@ export function startSession(state, {id, program, now}) {
     : setSleepTimer(nextState, {durationMs, now});
 }
 
-const endSession = (state, endReason, exitAction) => ({
+const endSession = (state, endReason) => ({
   ...state,
   phase: 'restoring',
   endReason,
-  exitAction,
   isResumable: endReason === 'background',
   sleepEndsAt: endReason === 'background' ? state.sleepEndsAt : null,
   preview: null,
 });
 
-export function stopSession(
-  state,
-  {endReason = 'stop', forceRestore = false} = {},
-) {
+export function stopSession(state, endReason = 'stop') {
   if (state.phase === 'sleepFade') {
-    return endSession(state, 'sleep', 'powerOff');
+    return endSession(state, 'sleep');
   }
-  if (state.phase === 'active') {
-    return endSession(
-      state,
-      endReason,
-      forceRestore ? 'restore' : getExitAction(state),
-    );
-  }
-  return stopPreview(state);
+  return state.phase === 'active'
+    ? endSession(state, endReason)
+    : stopPreview(state);
 }
 
 export const dismissResume = state =>
@@ -142,16 +128,10 @@ export const finishRestore = state => ({
   areLightsHeld: state.preview !== null,
 });
 
-export function expireSleepTimer(state) {
-  if (state.isForeground) {
-    return {...endSession(state, 'sleep', 'powerOff'), phase: 'sleepFade'};
-  }
-  return endSession(
-    state,
-    'sleep',
-    state.settings.restoreOnExit ? 'skipRestore' : 'keepState',
-  );
-}
+export const expireSleepTimer = state => ({
+  ...endSession(state, 'sleep'),
+  phase: state.isForeground ? 'sleepFade' : 'restoring',
+});
 
 export function startPreview(state, preview) {
   if (!state.isForeground) {
@@ -164,15 +144,11 @@ export function startPreview(state, preview) {
   };
 }
 
-export const stopPreview = state =>
-  state.preview ? {...state, preview: null, exitAction: 'restore'} : state;
+export const stopPreview = state => ({...state, preview: null});
 
 /** Releases the lights at once, because HomeKit may refuse writes a moment later. */
 export function leaveForeground(state) {
-  const nextState =
-    state.phase === 'sleepFade'
-      ? stopSession(state)
-      : {...state, exitAction: getExitAction(state)};
+  const nextState = state.phase === 'sleepFade' ? stopSession(state) : state;
   return {...nextState, isForeground: false, preview: null};
 }
 
@@ -186,7 +162,7 @@ export const suspendSession = (state, {now}) => ({
 export const enterBackground = (state, {now}) =>
   state.isInterrupted
     ? suspendSession(state, {now})
-    : stopSession(state, {endReason: 'background'});
+    : stopSession(state, 'background');
 
 export function enterForeground(state, {now}) {
   let nextState = state;
@@ -194,7 +170,7 @@ export function enterForeground(state, {now}) {
     if (isSleepTimerExpired(state, now)) {
       nextState = expireSleepTimer(state);
     } else if (now - state.suspendedAt > MAX_SUSPENSION_MS) {
-      nextState = stopSession(state, {endReason: 'background'});
+      nextState = stopSession(state, 'background');
     }
   }
   return {...nextState, isForeground: true, suspendedAt: null};

@@ -55,7 +55,7 @@ export function createPlayerHost(playerContext) {
     scheduler.cancelCommands();
     const pauseCommands = player.listPauseCommands?.() ?? [];
     if (playback) {
-      player = PLAYERS[playback.type]({
+      player = PLAYERS[playback.playerName]({
         ...playerContext,
         timers,
         pauseCommands,
