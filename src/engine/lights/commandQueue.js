@@ -1,3 +1,4 @@
+/* global performance */
 import {createRestartableTimer} from '../../utils/timers';
 import {
   dropPulse,

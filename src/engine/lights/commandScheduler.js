@@ -1,3 +1,4 @@
+/* global performance */
 import {getOrCreateValue} from '../../utils/maps';
 import {createFlashLimiter} from '../effects/flashLimiter';
 import {createCommandQueue} from './commandQueue';

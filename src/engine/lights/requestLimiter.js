@@ -1,3 +1,4 @@
+/* global performance */
 /**
  * Limits concurrent calls to the `lights` service: one per light and
  * `maxRequestCount` per queue. It is driven by completions, so it works while

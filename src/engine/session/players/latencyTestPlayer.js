@@ -1,3 +1,4 @@
+/* global performance */
 import {groupValues} from '../../../utils/maps';
 import {createCommand} from '../../lights/commands';
 

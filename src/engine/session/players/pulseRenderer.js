@@ -1,3 +1,4 @@
+/* global performance */
 import {getBaseBrightness, getPeakBrightness} from '../../effects/beatLevels';
 import {getAutoPattern, getPatternStep} from '../../effects/beatPatterns';
 import {createCommand, hasAttributeSlots} from '../../lights/commands';

@@ -1,3 +1,4 @@
+/* global performance */
 import {clamp} from '../../../utils/math';
 import {getMean} from '../../../utils/statistics';
 import {DEFAULT_PERIOD_MS} from '../../effects/beatTiming';
