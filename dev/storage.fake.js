@@ -1,24 +1,44 @@
+/**
+ * @typedef {object} StorageFaults
+ * @property {number} [readDelayMs]
+ * @property {number} [writeDelayMs]
+ * @property {boolean} [isReadFailing]
+ * @property {boolean} [isWriteFailing]
+ * @property {string} [keyPrefix] Limits the faults to the keys that start with it.
+ */
+
 /** In-memory storage that starts with `items` and can be made slow or failing. */
 export function createFakeStorage({items = {}, ...initialFaults} = {}) {
   const storedItems = new Map(Object.entries(items));
   let faults = initialFaults;
   let writeCount = 0;
+  let writtenCharacterCount = 0;
+
+  const getFaults = key =>
+    key.startsWith(faults.keyPrefix ?? '') ? faults : {};
+  const waitForDelay = delayMs =>
+    new Promise(resolve => setTimeout(resolve, delayMs));
 
   return {
+    getAllKeys: async () => [...storedItems.keys()],
     async getItem(key) {
-      if (faults.readDelayMs) {
-        await new Promise(resolve => setTimeout(resolve, faults.readDelayMs));
+      if (getFaults(key).readDelayMs) {
+        await waitForDelay(faults.readDelayMs);
       }
-      if (faults.isReadFailing) {
+      if (getFaults(key).isReadFailing) {
         throw new Error(`Cannot read key "${key}"`);
       }
       return storedItems.get(key) ?? null;
     },
     async setItem(key, value) {
-      if (faults.isWriteFailing) {
+      if (getFaults(key).writeDelayMs) {
+        await waitForDelay(faults.writeDelayMs);
+      }
+      if (getFaults(key).isWriteFailing) {
         throw new Error(`Cannot write key "${key}"`);
       }
       writeCount += 1;
+      writtenCharacterCount += key.length + value.length;
       storedItems.set(key, value);
     },
     async removeItem(key) {
@@ -27,7 +47,8 @@ export function createFakeStorage({items = {}, ...initialFaults} = {}) {
 
     getItems: () => Object.fromEntries(storedItems),
     getWriteCount: () => writeCount,
-    /** @param {{readDelayMs?: number, isReadFailing?: boolean, isWriteFailing?: boolean}} nextFaults */
+    getWrittenCharacterCount: () => writtenCharacterCount,
+    /** @param {StorageFaults} nextFaults */
     setFaults(nextFaults) {
       faults = nextFaults;
     },

@@ -1,4 +1,9 @@
-import {QueryClient, QueryClientProvider} from '@tanstack/react-query';
+import {
+  MutationCache,
+  QueryCache,
+  QueryClient,
+  QueryClientProvider,
+} from '@tanstack/react-query';
 import {useState} from 'react';
 import {StatusBar} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
@@ -13,32 +18,42 @@ import {RuntimeContext} from './context/RuntimeContext';
 import {useRuntimeLifecycle} from './hooks/useRuntimeLifecycle';
 import LaunchGate from './navigator/LaunchGate';
 import CrashScreen from './screens/Crash/Crash.screen';
-import {selectPendingUrl} from './stores/selectors/device';
-import {createId} from './utils/ids';
 
 // Screens read connectivity from the store, so queries never pause themselves.
 const QUERY_OPTIONS = {networkMode: 'always', retry: false};
-const createQueryClient = () =>
+
+// A failure is logged under the first element of its key, which is a constant.
+const createQueryClient = logger =>
   new QueryClient({
-    defaultOptions: {queries: QUERY_OPTIONS, mutations: QUERY_OPTIONS},
+    defaultOptions: {
+      queries: QUERY_OPTIONS,
+      mutations: {...QUERY_OPTIONS, mutationKey: ['unnamed']},
+    },
+    queryCache: new QueryCache({
+      onError: (error, {queryKey}) =>
+        logger.logError(`query.${queryKey[0]}`, error),
+    }),
+    mutationCache: new MutationCache({
+      onError: (error, _variables, _result, {options}) =>
+        logger.logError(`mutation.${options.mutationKey[0]}`, error),
+    }),
   });
 
-const AppInstance = ({services, restart, onRestart}) => {
-  const runtime = useRuntimeLifecycle(services, restart);
-  const [queryClient] = useState(createQueryClient);
-
-  const restartAfterStorageError = () =>
-    onRestart(selectPendingUrl(runtime.store.getState()));
-  // Replaying a link could repeat the crash.
-  const restartAfterCrash = () => onRestart(null);
+const AppInstance = ({services, isRestart, onRestart}) => {
+  const runtime = useRuntimeLifecycle(services, isRestart);
+  const [queryClient] = useState(() => createQueryClient(services.logger));
+  if (!runtime) {
+    return null;
+  }
 
   return (
     <RuntimeContext value={runtime}>
       <StoreProvider store={runtime.store}>
         <QueryClientProvider client={queryClient}>
           <CrashBoundary
-            fallback={<CrashScreen onRestart={restartAfterCrash} />}>
-            <LaunchGate onRestart={restartAfterStorageError} />
+            fallback={<CrashScreen onRestart={onRestart} />}
+            onError={error => services.logger.logError('app.render', error)}>
+            <LaunchGate />
           </CrashBoundary>
           <ToastHost />
         </QueryClientProvider>
@@ -49,16 +64,16 @@ const AppInstance = ({services, restart, onRestart}) => {
 
 /** The root component. The entry point supplies `services`, real or fake. */
 const App = ({services}) => {
-  const [restart, setRestart] = useState(null);
+  const [restartCount, setRestartCount] = useState(0);
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar barStyle="light-content" />
         <AppInstance
-          key={restart?.id}
-          restart={restart}
+          key={restartCount}
+          isRestart={restartCount > 0}
           services={services}
-          onRestart={pendingUrl => setRestart({id: createId(), pendingUrl})}
+          onRestart={() => setRestartCount(restartCount + 1)}
         />
       </SafeAreaProvider>
     </GestureHandlerRootView>

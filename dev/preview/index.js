@@ -12,6 +12,7 @@ TextInput.State.currentlyFocusedInput = () =>
   TextInput.State.currentlyFocusedField();
 
 const services = createPreviewServices();
+services.storage.getAllKeys = async () => Object.keys(localStorage);
 window.fakes = services;
 
 createRoot(document.getElementById('phone')).render(

@@ -1,15 +1,25 @@
-import {createRuntime} from '../../src/stores';
-import {startStoreSync} from '../../src/stores/sync';
+import {startRuntime} from '../../src/stores';
 import {createFakeServices} from '../createFakeServices';
 import {createStoredItems} from '../seeds/storedItems';
 
-/** Returns a connected runtime with no screens. `stored` is `createStoredItems`' options. */
-export async function loadRuntime(stored) {
-  const runtime = createRuntime(
-    createFakeServices({storage: {items: createStoredItems(stored)}}),
-  );
-  await jest.advanceTimersByTimeAsync(0);
-  startStoreSync(runtime);
+/**
+ * Returns a running Runtime with no screens.
+ * @param {object} [stored] `createStoredItems` options.
+ * @param {object} [fakes] `createFakeServices` options.
+ */
+export async function loadRuntime(stored, fakes = {}) {
+  const storage = {items: createStoredItems(stored), ...fakes.storage};
+  const runtime = startRuntime(createFakeServices({...fakes, storage}));
   await jest.advanceTimersByTimeAsync(0);
   return runtime;
+}
+
+/** Returns the root state that the next launch would load if the app were killed now. */
+export async function loadStoredState(storage) {
+  const {store, stopRuntime} = await loadRuntime(undefined, {
+    storage: {items: storage.getItems()},
+    network: {state: 'offline'},
+  });
+  stopRuntime();
+  return store.getState();
 }

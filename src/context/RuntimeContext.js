@@ -1,6 +1,6 @@
 import {createContext, useContext} from 'react';
 
-/** Provides `{services, store, persistor, engine}`; see `createRuntime`. */
+/** Provides the Runtime; see `startRuntime`. */
 export const RuntimeContext = createContext(null);
 
 export const useRuntime = () => useContext(RuntimeContext);

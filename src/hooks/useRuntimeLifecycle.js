@@ -1,30 +1,18 @@
-import {useEffect, useState, useSyncExternalStore} from 'react';
-import {createRuntime} from '../stores';
-import {selectIsStoreLoaded} from '../stores/selectors/storage';
-import {startStoreSync} from '../stores/sync';
-import {startDeepLinkSync} from '../stores/sync/deepLinkSync';
+import {useEffect, useState} from 'react';
+import {startRuntime} from '../stores';
 
-/** Creates the runtime, connects it once its store has loaded, and disposes of it on unmount. */
-export function useRuntimeLifecycle(services, restart) {
-  const [runtime] = useState(() => createRuntime(services));
-  const {store, engine} = runtime;
-  const isStoreLoaded = useSyncExternalStore(store.subscribe, () =>
-    selectIsStoreLoaded(store.getState()),
-  );
-
-  useEffect(() => startDeepLinkSync(runtime, restart), [restart, runtime]);
+/**
+ * Returns the running Runtime, or null on the first render. StrictMode and Fast
+ * Refresh run the effect again, which replaces the stopped runtime.
+ */
+export function useRuntimeLifecycle(services, isRestart) {
+  const [runtime, setRuntime] = useState(null);
 
   useEffect(() => {
-    if (isStoreLoaded) {
-      return startStoreSync(runtime);
-    }
-  }, [isStoreLoaded, runtime]);
-
-  useEffect(() => {
-    return () => {
-      engine.dispose();
-    };
-  }, [engine]);
+    const startedRuntime = startRuntime(services, {isRestart});
+    setRuntime(startedRuntime);
+    return startedRuntime.stopRuntime;
+  }, [isRestart, services]);
 
   return runtime;
 }

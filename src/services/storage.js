@@ -7,6 +7,7 @@ export function createStorageService() {
   const database = createAsyncStorage(DATABASE_NAME);
 
   return {
+    getAllKeys: () => database.getAllKeys(),
     getItem: key => database.getItem(key),
     setItem: (key, value) => database.setItem(key, value),
     removeItem: key => database.removeItem(key),

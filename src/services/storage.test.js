@@ -14,3 +14,11 @@ test('returns null for a removed key', async () => {
 
   expect(await storage.getItem('palettes')).toBeNull();
 });
+
+test('lists the stored keys', async () => {
+  const storage = createStorageService();
+
+  await storage.setItem('settings', '{}');
+
+  expect(await storage.getAllKeys()).toContain('settings');
+});

@@ -1,27 +1,39 @@
 import {configureStore} from '@reduxjs/toolkit';
 import {persistStore} from 'redux-persist';
 import {createSessionEngine} from '../engine';
-import {showToast} from '../utils/toast';
-import {createRootReducer} from './reducers';
+import {createPersistence} from './persistence';
+import {REDUCERS} from './reducers';
+import {reportReadError} from './slices/storage';
 import {createSnapshotStore} from './snapshotStore';
+import {startStoreSync} from './sync';
+import {startDeepLinkSync} from './sync/deepLinkSync';
 
 /**
- * Creates the runtime, `{services, store, persistor, engine}`, and starts
- * reading the stored state. Thunks receive the runtime as their extra argument.
+ * Everything that runs outside React. Thunks receive it as their extra argument.
+ * @typedef {object} Runtime
+ * @property {object} services
+ * @property {object} store
+ * @property {object} persistence
+ * @property {object} engine
+ * @property {Function} stopRuntime Ends the session and every subscription. A
+ *   stopped runtime is never started again.
  */
-export function createRuntime(services) {
-  const runtime = {services};
-  let writeErrorCount = 0;
 
-  const onWriteError = () => {
-    writeErrorCount += 1;
-    showToast(
-      "Couldn't save your changes. Check that your phone has free space.",
-    );
-  };
-
-  runtime.store = configureStore({
-    reducer: createRootReducer({storage: services.storage, onWriteError}),
+/**
+ * Creates a runtime, reads the stored state, and then connects the store to the
+ * engine and the services.
+ * @param {boolean} options.isRestart Whether it replaces one that crashed.
+ * @returns {Runtime}
+ */
+export function startRuntime(services, {isRestart = false} = {}) {
+  const persistence = createPersistence({
+    services,
+    getState: () => store.getState(),
+    onReadError: () => store.dispatch(reportReadError()),
+  });
+  const runtime = {services, persistence, stopRuntime};
+  const store = configureStore({
+    reducer: persistence.persistReducers(REDUCERS),
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         thunk: {extraArgument: runtime},
@@ -30,10 +42,27 @@ export function createRuntime(services) {
         serializableCheck: false,
       }),
   });
-  runtime.persistor = persistStore(runtime.store);
+  runtime.store = store;
   runtime.engine = createSessionEngine({
     services,
-    snapshotStore: createSnapshotStore(runtime, () => writeErrorCount),
+    snapshotStore: createSnapshotStore(runtime),
   });
+
+  const stopFunctions = [startDeepLinkSync(runtime, {isRestart})];
+  let isStopped = false;
+  persistStore(store, null, () => {
+    if (!isStopped) {
+      stopFunctions.push(startStoreSync(runtime));
+    }
+  });
+  persistence.loadSlices();
+
+  function stopRuntime() {
+    isStopped = true;
+    stopFunctions.forEach(stopSync => stopSync());
+    runtime.engine.dispose();
+    persistence.stopPersistence();
+  }
+
   return runtime;
 }

@@ -1,5 +1,3 @@
-import {combineReducers} from '@reduxjs/toolkit';
-import {persistSlice} from './persistence';
 import calibration from './slices/calibration';
 import device from './slices/device';
 import entitlement from './slices/entitlement';
@@ -12,23 +10,17 @@ import settings from './slices/settings';
 import snapshots from './slices/snapshots';
 import storage from './slices/storage';
 
-const PERSISTED_REDUCERS = {
+/** `persistence/slices.js` lists the ones that are stored. */
+export const REDUCERS = {
   calibration,
+  device,
   entitlement,
   lightSelection,
   modeSettings,
   palettes,
   scenes,
+  session,
   settings,
   snapshots,
+  storage,
 };
-
-export const PERSISTED_KEYS = Object.keys(PERSISTED_REDUCERS);
-
-export function createRootReducer(persistenceOptions) {
-  const reducers = {device, session, storage};
-  for (const [key, reducer] of Object.entries(PERSISTED_REDUCERS)) {
-    reducers[key] = persistSlice(key, reducer, persistenceOptions);
-  }
-  return combineReducers(reducers);
-}

@@ -1,21 +1,46 @@
+import {showToast} from '../utils/toast';
 import {selectSnapshots} from './selectors/session';
 import {deleteSnapshots, saveSnapshots} from './slices/snapshots';
 
-/** The engine's access to the snapshots slice. A change resolves once it is persisted. */
-export function createSnapshotStore({store, persistor}, getWriteErrorCount) {
+const SAVE_ERROR_MESSAGE =
+  "Couldn't save how your lights look now, so the show can't start. Free up some space on your phone.";
+
+/**
+ * The engine's access to the snapshots slice. A change resolves once it is
+ * stored, and otherwise rejects with `code: 'storage_failed'`.
+ */
+export function createSnapshotStore({store, persistence}) {
+  // The lights that wait for storage. Only the first of them shows the message.
+  const waitingLightIds = new Set();
+
   async function persistAction(action) {
-    const previousErrorCount = getWriteErrorCount();
     store.dispatch(action);
-    // `flush` resolves even when the write fails.
-    await persistor.flush();
-    if (getWriteErrorCount() > previousErrorCount) {
-      throw new Error(`Storage write failed after ${action.type}`);
+    const isStored = await persistence.persistSlice('snapshots');
+    if (!isStored) {
+      const error = new Error(`Storage write failed after ${action.type}`);
+      throw Object.assign(error, {code: 'storage_failed'});
     }
+    waitingLightIds.clear();
   }
 
   return {
     getSnapshots: () => selectSnapshots(store.getState()),
-    saveSnapshots: snapshots => persistAction(saveSnapshots(snapshots)),
-    deleteSnapshots: lightIds => persistAction(deleteSnapshots(lightIds)),
+
+    async saveSnapshots(snapshots) {
+      try {
+        await persistAction(saveSnapshots(snapshots));
+      } catch (error) {
+        if (waitingLightIds.size === 0) {
+          showToast(SAVE_ERROR_MESSAGE);
+        }
+        snapshots.forEach(({lightId}) => waitingLightIds.add(lightId));
+        throw error;
+      }
+    },
+
+    deleteSnapshots(lightIds) {
+      lightIds.forEach(lightId => waitingLightIds.delete(lightId));
+      return persistAction(deleteSnapshots(lightIds));
+    },
   };
 }

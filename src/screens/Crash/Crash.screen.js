@@ -6,16 +6,17 @@ import {useRuntime} from '../../context/RuntimeContext';
 import {useHideSplashScreen} from '../../hooks/useHideSplashScreen';
 
 const CrashScreen = ({onRestart}) => {
-  const {engine, persistor} = useRuntime();
+  const {engine, persistence} = useRuntime();
   useHideSplashScreen();
 
   const {mutate: shutDownRuntime, isPending} = useMutation({
+    mutationKey: ['shutDownRuntime'],
     mutationFn: async () => {
       await Promise.all([
         engine.stopSession({forceRestore: true}),
         engine.stopPreview(),
       ]);
-      await persistor.flush();
+      await persistence.persistAllSlices();
     },
   });
   useEffect(() => shutDownRuntime(), [shutDownRuntime]);

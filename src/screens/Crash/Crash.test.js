@@ -51,3 +51,12 @@ test('does not replay the launch link on restart', async () => {
 
   expect(soundscape.getLoopKey()).toBeNull();
 });
+
+test('logs the error', async () => {
+  const {logger} = await renderApp({fakes: {lights: {lights: INVALID_LIGHTS}}});
+
+  expect(logger.entries).toContainEqual({
+    operation: 'app.render',
+    error: expect.any(Error),
+  });
+});

@@ -1,45 +1,58 @@
 import {useMutation} from '@tanstack/react-query';
+import {useState} from 'react';
 import AppText from '../../components/common/AppText';
 import Button from '../../components/common/Button';
 import MessageScreen from '../../components/common/MessageScreen';
 import {useRuntime} from '../../context/RuntimeContext';
 import {useHideSplashScreen} from '../../hooks/useHideSplashScreen';
-import {moveSlicesToBackup} from '../../stores/persistence';
-import {selectUnloadedKeys} from '../../stores/selectors/storage';
-import {showToast} from '../../utils/toast';
+import {SLOW_READ_MS} from '../../stores/persistence';
+import {rejectAfterTimeout} from '../../utils/promises';
+import ResetConfirmation from './ResetConfirmation';
 
-const StorageErrorScreen = ({onRestart}) => {
-  const {services, store} = useRuntime();
+/** Both buttons read again. The app replaces this screen once every slice has loaded. */
+const StorageErrorScreen = () => {
+  const {persistence} = useRuntime();
+  const [isConfirmingReset, setIsConfirmingReset] = useState(false);
   useHideSplashScreen();
 
-  const reset = useMutation({
+  // A read that outlasts the timeout still loads its slice.
+  const loadOptions = {
+    mutationKey: ['loadSlices'],
     mutationFn: () =>
-      moveSlicesToBackup(
-        services.storage,
-        selectUnloadedKeys(store.getState()),
-      ),
-    onSuccess: onRestart,
-    onError: () =>
-      showToast(
-        "Couldn't make a backup, so nothing was changed. Free up some space or restart your phone.",
-      ),
+      rejectAfterTimeout(persistence.loadSlices(), SLOW_READ_MS),
+  };
+  const retry = useMutation(loadOptions);
+  const retryBeforeReset = useMutation({
+    ...loadOptions,
+    onSettled: () => setIsConfirmingReset(true),
   });
 
+  if (isConfirmingReset) {
+    return <ResetConfirmation onCancel={() => setIsConfirmingReset(false)} />;
+  }
+  const hasRetried = retry.isSuccess || retry.isError;
   return (
     <MessageScreen
       icon="folder-alert-outline"
       title="We can't open your saved data"
-      description="Nothing has been changed or deleted.">
-      <Button label="Try again" onPress={onRestart} />
+      description={
+        hasRetried
+          ? "That didn't work, but nothing has been deleted. Restarting your phone may help."
+          : 'Nothing has been changed or deleted.'
+      }>
+      <Button
+        label="Try again"
+        isBusy={retry.isPending}
+        onPress={() => retry.mutate()}
+      />
       <Button
         variant="secondary"
         label="Start fresh"
-        isBusy={reset.isPending}
-        onPress={() => reset.mutate()}
+        isBusy={retryBeforeReset.isPending}
+        onPress={() => retryBeforeReset.mutate()}
       />
       <AppText variant="caption" isCentered>
-        Starting fresh resets only what can't be opened, and keeps a backup copy
-        on this phone.
+        Starting fresh resets only what can't be opened, and asks you first.
       </AppText>
     </MessageScreen>
   );

@@ -1,9 +1,13 @@
-import {PERSISTED_KEYS} from '../reducers';
+import {createSelector} from '@reduxjs/toolkit';
+import {PERSISTED_SLICES} from '../persistence/slices';
 
-export const selectUnloadedKeys = state =>
-  PERSISTED_KEYS.filter(key => !state.storage.loadedKeys.includes(key));
+export const selectUnloadedSlices = createSelector(
+  [state => state.storage.loadedSliceNames],
+  loadedSliceNames =>
+    PERSISTED_SLICES.filter(slice => !loadedSliceNames.includes(slice.name)),
+);
 
 export const selectIsStoreLoaded = state =>
-  selectUnloadedKeys(state).length === 0;
+  selectUnloadedSlices(state).length === 0;
 
 export const selectHasReadError = state => state.storage.hasReadError;

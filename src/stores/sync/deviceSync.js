@@ -3,7 +3,7 @@ import {refreshHome, updateDevice} from '../slices/device';
 import {refreshMicrophoneStatus} from '../thunks/permissions';
 
 /** Copies the phone's state into the store. Returns unsubscribe functions. */
-export function startDeviceSync({store: {dispatch}, persistor, services}) {
+export function startDeviceSync({store: {dispatch}, persistence, services}) {
   const {appLifecycle, lights, network} = services;
 
   const refreshDevice = () => {
@@ -19,8 +19,8 @@ export function startDeviceSync({store: {dispatch}, persistor, services}) {
     if (appState === 'active') {
       refreshDevice();
     } else {
-      // redux-persist writes from a timer, and timers stop in the background.
-      persistor.flush();
+      // Coalesced writes and retries use timers, which stop in the background.
+      persistence.persistAllSlices();
     }
   };
 

@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {loadStoredState} from '../../../dev/testing/loadRuntime';
 import {
   advanceTime,
   applyEvent,
@@ -11,6 +12,7 @@ import {
   buyWithOutcome,
   countLockBadges,
   OFFLINE_MESSAGE,
+  openUnlock,
 } from '../../../dev/testing/unlock';
 import TEST_RECEIPTS from '../../../dev/testReceipts.json';
 import {REQUEST_TIMEOUT_MS} from '../../api/entitlement';
@@ -132,5 +134,70 @@ describe('a refused transaction', () => {
     await relaunchApp(await buyWithOutcome('refunded'));
 
     expect(screen.queryByText("Couldn't confirm that purchase.")).toBeNull();
+  });
+});
+
+describe('when storage writes fail during a purchase', () => {
+  async function buyWithFailingWrites() {
+    const services = await openUnlock();
+    services.storage.setFaults({isWriteFailing: true});
+    await pressButton(BUY_LABEL);
+    await advanceTime(VERIFICATION_RETRY_INTERVAL_MS);
+    return services;
+  }
+
+  test('the transaction stays unfinished', async () => {
+    const {billing} = await buyWithFailingWrites();
+
+    expect(billing.hasUnfinishedPurchase()).toBe(true);
+  });
+
+  test('the next launch is unlocked', async () => {
+    await relaunchApp(await buyWithFailingWrites());
+
+    expect(screen.getByLabelText('Storm')).toBeOnTheScreen();
+  });
+
+  test('the purchase completes once writes succeed', async () => {
+    const {billing, storage} = await buyWithFailingWrites();
+
+    storage.setFaults({});
+    await advanceTime(VERIFICATION_RETRY_INTERVAL_MS);
+
+    expect(billing.hasUnfinishedPurchase()).toBe(false);
+    expect((await loadStoredState(storage)).entitlement.unlocked).toBe(true);
+  });
+});
+
+test('stores the unlock before finishPurchase', async () => {
+  const {billing, storage} = await openUnlock();
+  storage.setFaults({writeDelayMs: 1000});
+  const finishPurchase = jest
+    .spyOn(billing, 'finishPurchase')
+    .mockImplementation(
+      () => JSON.parse(storage.getItems()['persist:entitlement']).unlocked,
+    );
+
+  await pressButton(BUY_LABEL);
+  await advanceTime(5000);
+
+  expect(finishPurchase).toHaveNthReturnedWith(1, 'true');
+});
+
+test.each([
+  ['billing', 'buy'],
+  ['billing', 'finishPurchase'],
+  ['entitlementApi', 'checkHealth'],
+  ['entitlementApi', 'verifyReceipt'],
+])('logs an error from %s.%s', async (serviceName, methodName) => {
+  const services = await openUnlock();
+  const error = new Error(`${methodName} failed`);
+  jest.spyOn(services[serviceName], methodName).mockRejectedValue(error);
+
+  await pressButton(BUY_LABEL);
+
+  expect(services.logger.entries).toContainEqual({
+    operation: `${serviceName}.${methodName}`,
+    error,
   });
 });

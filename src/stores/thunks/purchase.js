@@ -15,16 +15,28 @@ import {
 const COMPLETED = {isUnreachable: false};
 const UNREACHABLE = {isUnreachable: true};
 
+/**
+ * Unlocks, and finishes the store's transaction only once the unlock is stored.
+ * Until then the receipt stays pending, so that `purchaseSync` retries it.
+ */
 const applyUnlock =
   ({receiptId, verifiedAt}) =>
-  async (dispatch, getState, {persistor, services}) => {
+  async (dispatch, getState, {persistence, services}) => {
     if (!selectIsUnlocked(getState())) {
       showToast('Everything is unlocked. Thank you!');
     }
     dispatch(grantUnlock({receiptId, verifiedAt}));
-    await persistor.flush();
-    // If this fails, the store reports the purchase again at the next launch.
-    await Promise.allSettled([services.billing.finishPurchase(receiptId)]);
+    const isStored = await persistence.persistSlice('entitlement');
+    if (!isStored) {
+      return;
+    }
+    dispatch(deletePendingReceipt(receiptId));
+    try {
+      await services.billing.finishPurchase(receiptId);
+    } catch (error) {
+      // The store reports the purchase again at the next launch.
+      services.logger.logError('billing.finishPurchase', error);
+    }
   };
 
 /** Sends the pending receipt, if any, to the server. Concurrent calls are safe. */
@@ -46,7 +58,8 @@ export const verifyPendingReceipt =
         installId,
         receiptId,
       });
-    } catch {
+    } catch (error) {
+      services.logger.logError('entitlementApi.verifyReceipt', error);
       return UNREACHABLE;
     }
 
@@ -64,10 +77,11 @@ export const verifyPendingReceipt =
 /** Persists `receiptId` before verifying it, so that a crash cannot lose it. */
 export const submitReceipt =
   (receiptId, verificationOptions) =>
-  async (dispatch, _getState, {persistor}) => {
+  async (dispatch, _getState, {persistence}) => {
     dispatch(savePendingReceipt(receiptId));
     dispatch(updateDevice({isPurchaseAwaitingApproval: false}));
-    await persistor.flush();
+    // If this fails, the store still has the unfinished transaction.
+    await persistence.persistSlice('entitlement');
     return dispatch(verifyPendingReceipt(verificationOptions));
   };
 
@@ -90,6 +104,7 @@ const restoreFromStore =
     try {
       receiptId = await engine.runSystemDialog(services.billing.restore);
     } catch (error) {
+      services.logger.logError('billing.restore', error);
       return dispatch(
         handleBillingError(error, "Couldn't restore your purchase. Try again."),
       );
@@ -108,6 +123,7 @@ const buyFromStore =
     try {
       receiptId = await engine.runSystemDialog(services.billing.buy);
     } catch (error) {
+      services.logger.logError('billing.buy', error);
       if (error.code === BILLING_ERROR_CODES.alreadyOwned) {
         return dispatch(restoreFromStore());
       }
@@ -124,7 +140,8 @@ const runAfterHealthCheck =
   async (dispatch, _getState, {services}) => {
     try {
       await services.entitlementApi.checkHealth();
-    } catch {
+    } catch (error) {
+      services.logger.logError('entitlementApi.checkHealth', error);
       return UNREACHABLE;
     }
     return dispatch(thunk);

@@ -1,11 +1,15 @@
 import {Component} from 'react';
 
-/** Renders `fallback` after a descendant throws while rendering. */
+/** Renders `fallback` and calls `onError` after a descendant throws while rendering. */
 class CrashBoundary extends Component {
   state = {hasCrashed: false};
 
   static getDerivedStateFromError() {
     return {hasCrashed: true};
+  }
+
+  componentDidCatch(error) {
+    this.props.onError(error);
   }
 
   render() {

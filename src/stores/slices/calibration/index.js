@@ -1,13 +1,10 @@
 import {createSlice} from '@reduxjs/toolkit';
-import {LATENCY_MS, MIC_GAIN, SENSITIVITY} from '../../../constants/limits';
+import * as v from 'valibot';
+import {calibrationSchema} from './schema';
 
 const calibrationSlice = createSlice({
   name: 'calibration',
-  initialState: {
-    latencyMs: LATENCY_MS.default,
-    micGain: MIC_GAIN.default,
-    sensitivity: SENSITIVITY.default,
-  },
+  initialState: v.parse(calibrationSchema, {}),
   reducers: {
     updateCalibration(state, {payload: changes}) {
       Object.assign(state, changes);

@@ -1,17 +1,10 @@
 import {createSlice} from '@reduxjs/toolkit';
-import {createId} from '../../../utils/ids';
+import * as v from 'valibot';
+import {entitlementSchema} from './schema';
 
 const entitlementSlice = createSlice({
   name: 'entitlement',
-  initialState: () => ({
-    unlocked: false,
-    // The receiptId that the server verified.
-    paymentId: null,
-    verifiedAt: null,
-    installId: createId(),
-    // The receipt of a payment that the server has not yet verified or refused.
-    pendingReceiptId: null,
-  }),
+  initialState: () => v.parse(entitlementSchema, {}),
   reducers: {
     savePendingReceipt(state, {payload: receiptId}) {
       state.pendingReceiptId = receiptId;
@@ -25,7 +18,6 @@ const entitlementSlice = createSlice({
       state.unlocked = true;
       state.paymentId = receiptId;
       state.verifiedAt = verifiedAt;
-      state.pendingReceiptId = null;
     },
   },
 });

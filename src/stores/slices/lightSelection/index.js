@@ -1,10 +1,8 @@
 import {createSlice} from '@reduxjs/toolkit';
-import {BRIGHTNESS_CAP} from '../../../constants/limits';
+import * as v from 'valibot';
+import {lightSelectionSchema, selectionSchema} from './schema';
 
-export const DEFAULT_LIGHT_SELECTION = {
-  enabled: false,
-  brightnessCap: BRIGHTNESS_CAP.default,
-};
+export const DEFAULT_LIGHT_SELECTION = v.getDefaults(selectionSchema);
 
 function updateSelection(state, lightId, changes) {
   const selection = state.byLightId[lightId] ?? DEFAULT_LIGHT_SELECTION;
@@ -14,7 +12,7 @@ function updateSelection(state, lightId, changes) {
 // Entries are never deleted: the platform's list can be briefly incomplete.
 const lightSelectionSlice = createSlice({
   name: 'lightSelection',
-  initialState: {byLightId: {}},
+  initialState: v.parse(lightSelectionSchema, {}),
   reducers: {
     setLightsEnabled(state, {payload: {lightIds, enabled}}) {
       for (const lightId of lightIds) {

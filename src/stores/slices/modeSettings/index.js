@@ -1,12 +1,11 @@
 import {createSlice} from '@reduxjs/toolkit';
+import * as v from 'valibot';
+import {modeSettingsSchema} from './schema';
 
-/**
- * The user's overrides for Beat Sync and the presets, by mode id: any of
- * `paletteId`, `pattern`, `intensity`, `speed` and `isSoundEnabled`.
- */
+/** The user's overrides by mode id. An entry outlives its scene, so that Undo restores it. */
 const modeSettingsSlice = createSlice({
   name: 'modeSettings',
-  initialState: {byModeId: {}},
+  initialState: v.parse(modeSettingsSchema, {}),
   reducers: {
     updateModeSettings(state, {payload: {modeId, changes}}) {
       state.byModeId[modeId] = {...state.byModeId[modeId], ...changes};

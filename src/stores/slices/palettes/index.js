@@ -5,7 +5,7 @@ export const palettesAdapter = createEntityAdapter({
   sortComparer: compareNewestFirst,
 });
 
-/** The user's palettes: `{id, name, colors, builtIn: false, createdAt}`. */
+/** The user's own palettes. */
 const palettesSlice = createSlice({
   name: 'palettes',
   initialState: palettesAdapter.getInitialState(),

@@ -5,11 +5,7 @@ export const scenesAdapter = createEntityAdapter({
   sortComparer: compareNewestFirst,
 });
 
-/**
- * Saved AI scenes: `{id, kind: 'ai', presetKey: null, name, palette, motion,
- * intensity, speed, soundscape, beatReactive, promptText, createdAt}`.
- * A scene embeds its `palette` (`{id, colors}`), so both are deleted together.
- */
+/** The user's saved scenes. */
 const scenesSlice = createSlice({
   name: 'scenes',
   initialState: scenesAdapter.getInitialState(),

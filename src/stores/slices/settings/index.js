@@ -1,16 +1,10 @@
 import {createSlice} from '@reduxjs/toolkit';
-import {BEAT_SYNC_MODE_ID} from '../../../constants/modes';
+import * as v from 'valibot';
+import {settingsSchema} from './schema';
 
 const settingsSlice = createSlice({
   name: 'settings',
-  initialState: {
-    hasCompletedOnboarding: false,
-    keepScreenDark: false,
-    restoreOnExit: true,
-    // null follows the system's Reduce Motion setting.
-    reduceFlashing: null,
-    pinnedModeIds: [BEAT_SYNC_MODE_ID, 'campfire'],
-  },
+  initialState: v.parse(settingsSchema, {}),
   reducers: {
     updateSettings(state, {payload: changes}) {
       Object.assign(state, changes);

@@ -1,13 +1,14 @@
 import {createSlice} from '@reduxjs/toolkit';
+import * as v from 'valibot';
+import {snapshotsSchema} from './schema';
 
 const snapshotsSlice = createSlice({
   name: 'snapshots',
-  initialState: {byLightId: {}},
+  initialState: v.parse(snapshotsSchema, {}),
   reducers: {
     saveSnapshots(state, {payload: snapshots}) {
       for (const snapshot of snapshots) {
-        // A copy, so that saving again repeats a storage write that failed.
-        state.byLightId[snapshot.lightId] = {...snapshot};
+        state.byLightId[snapshot.lightId] = snapshot;
       }
     },
     deleteSnapshots(state, {payload: lightIds}) {

@@ -4,17 +4,18 @@ import {REHYDRATE} from 'redux-persist';
 /** The outcome of reading each persisted slice. */
 const storageSlice = createSlice({
   name: 'storage',
-  initialState: {loadedKeys: [], hasReadError: false},
-  reducers: {},
+  initialState: {loadedSliceNames: [], hasReadError: false},
+  reducers: {
+    reportReadError(state) {
+      state.hasReadError = true;
+    },
+  },
   extraReducers: builder => {
-    builder.addCase(REHYDRATE, (state, {key, err}) => {
-      if (err) {
-        state.hasReadError = true;
-      } else {
-        state.loadedKeys.push(key);
-      }
+    builder.addCase(REHYDRATE, (state, {key}) => {
+      state.loadedSliceNames.push(key);
     });
   },
 });
 
+export const {reportReadError} = storageSlice.actions;
 export default storageSlice.reducer;

@@ -1,0 +1,13 @@
+import * as v from 'valibot';
+import {createId} from '../../../utils/ids';
+import {textSchema} from '../../persistence/fields';
+
+export const entitlementSchema = v.object({
+  unlocked: v.optional(v.boolean(), false),
+  // The receiptId that the server verified.
+  paymentId: v.nullish(textSchema, null),
+  verifiedAt: v.nullish(textSchema, null),
+  installId: v.optional(textSchema, () => createId()),
+  // The receipt of a payment that is neither refused nor stored as an unlock.
+  pendingReceiptId: v.nullish(textSchema, null),
+});
