@@ -145,6 +145,28 @@ test('allows a status listener to stop the session', async () => {
   expect(getHeldResources(context)).toEqual(NO_RESOURCES);
 });
 
+test.each([
+  ['audioSession', 'isInterrupted'],
+  ['audioSession', 'setAudioCategory'],
+  ['microphone', 'getPermissionStatus'],
+  ['microphone', 'startCapture'],
+  ['microphone', 'stopCapture'],
+  ['notifications', 'requestPermission'],
+  ['notifications', 'showCountdown'],
+  ['soundscape', 'playLoop'],
+])('logs an error of %s.%s', async (serviceName, methodName) => {
+  const {engine, logger, ...services} = createTestEngine();
+  const error = new Error('Refused');
+  jest.spyOn(services[serviceName], methodName).mockRejectedValue(error);
+
+  engine.startSession(createPresetProgram('neon-city', {soundscape: 'city'}));
+  engine.setSleepTimer(60000);
+  await advanceTime(100);
+  await engine.stopSession();
+
+  expect(logger.entries.map(entry => entry.error)).toContain(error);
+});
+
 test('releases every resource on dispose', async () => {
   const context = await startTestSession({
     program: createPresetProgram('neon-city', {soundscape: 'city'}),

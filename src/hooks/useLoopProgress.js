@@ -11,8 +11,8 @@ import {useSelector} from 'react-redux';
 import {selectIsReduceMotionEnabled} from '../stores/selectors/device';
 
 /**
- * Returns a shared value that runs from 0 to 1 every `durationMs` on the UI
- * thread. It is paused off screen, with Reduce Motion, and unless `isEnabled`.
+ * Returns a shared value whose fractional part runs from 0 to 1 every
+ * `durationMs`. It is paused off screen, with Reduce Motion, and unless `isEnabled`.
  */
 export function useLoopProgress(durationMs, isEnabled = true) {
   const progress = useSharedValue(0);
@@ -22,10 +22,12 @@ export function useLoopProgress(durationMs, isEnabled = true) {
 
   useEffect(() => {
     if (isRunning) {
-      progress.set(0);
+      // A new duration continues from the current phase.
+      const phase = progress.get() % 1;
+      progress.set(phase);
       progress.set(
         withRepeat(
-          withTiming(1, {duration: durationMs, easing: Easing.linear}),
+          withTiming(phase + 1, {duration: durationMs, easing: Easing.linear}),
           -1,
         ),
       );

@@ -17,24 +17,25 @@ import SceneTile from '../../components/feature/scene/SceneTile';
 import MicrophonePrompt from '../../components/feature/session/MicrophonePrompt';
 import SensitivityRow from '../../components/feature/session/SensitivityRow';
 import SleepTimerRow from '../../components/feature/sleep/SleepTimerRow';
+import {PRESETS} from '../../constants/presets';
 import {ROUTES} from '../../constants/routes';
 import {useIsLargeText} from '../../hooks/useIsLargeText';
 import {
   selectEnabledLightCount,
   selectLightListStatus,
 } from '../../stores/selectors/lights';
-import {selectPresetModes} from '../../stores/selectors/modes';
 import {selectKeepScreenDark} from '../../stores/selectors/session';
 import {setKeepScreenDark} from '../../stores/thunks/session';
 import {formatCount} from '../../utils/text';
 
-const renderSceneTile = ({item: mode}) => <SceneTile mode={mode} isCompact />;
+const renderSceneTile = ({item: preset}) => (
+  <SceneTile modeId={preset.presetKey} isCompact />
+);
 
 const HomeScreen = ({navigation}) => {
   const dispatch = useDispatch();
   const lightCount = useSelector(selectEnabledLightCount);
   const isLoading = useSelector(selectLightListStatus) === 'loading';
-  const presetModes = useSelector(selectPresetModes);
   const keepScreenDark = useSelector(selectKeepScreenDark);
   const brandMark = useIsLargeText() ? <Logo /> : <Wordmark />;
 
@@ -75,7 +76,7 @@ const HomeScreen = ({navigation}) => {
           />
         }
       />
-      <Carousel data={presetModes} renderItem={renderSceneTile} />
+      <Carousel data={PRESETS} renderItem={renderSceneTile} />
     </Screen>
   );
 };

@@ -10,6 +10,7 @@ import SessionView from '../../components/feature/liveShow/SessionView';
 import SleepTimerSheet from '../../components/feature/sleep/SleepTimerSheet';
 import {openHome} from '../../constants/routes';
 import {useDarkScreen} from '../../hooks/useDarkScreen';
+import {useModeAppearance} from '../../hooks/useModeAppearance';
 import {
   selectHasSession,
   selectIsSessionActive,
@@ -20,7 +21,7 @@ import styles from './LiveShow.style';
 
 const LiveShowScreen = ({navigation}) => {
   const isFocused = useIsFocused();
-  const mode = useSelector(selectLatestMode);
+  const mode = useModeAppearance(selectLatestMode);
   const hasSession = useSelector(selectHasSession);
   const isSessionActive = useSelector(selectIsSessionActive);
   const isResumable = useSelector(selectResumableMode) !== undefined;

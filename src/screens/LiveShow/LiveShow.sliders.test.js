@@ -6,9 +6,23 @@ import {
   dragSlider,
   pressButton,
 } from '../../../dev/testing/renderApp';
+import SessionView from '../../components/feature/liveShow/SessionView';
 import {createStartUrl} from '../../utils/deepLinks';
 
 const SCENE = createSavedScene({intensity: 33});
+
+test.each(['Intensity', 'Speed'])(
+  'does not render SessionView during a drag of %s',
+  async label => {
+    await renderLiveShow('campfire');
+    await pressButton('Adjust the show');
+    const {props} = screen.UNSAFE_getByType(SessionView);
+
+    await dragSlider(label, [1, 2]);
+
+    expect(screen.UNSAFE_getByType(SessionView).props).toBe(props);
+  },
+);
 
 describe('a deep link during a drag', () => {
   async function switchModeDuringDrag() {

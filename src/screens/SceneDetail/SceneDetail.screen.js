@@ -1,5 +1,4 @@
 import {View} from 'react-native';
-import {useSelector} from 'react-redux';
 import AppText from '../../components/common/AppText';
 import Button from '../../components/common/Button';
 import Gradient from '../../components/common/Gradient';
@@ -10,6 +9,7 @@ import PalettePicker from '../../components/feature/palette/PalettePicker';
 import ModeArtwork from '../../components/feature/scene/ModeArtwork';
 import SceneControls from '../../components/feature/scene/SceneControls';
 import {GRADIENTS} from '../../constants/theme';
+import {useModeAppearance} from '../../hooks/useModeAppearance';
 import {useStartMode} from '../../hooks/useStartMode';
 import {selectModeById} from '../../stores/selectors/modes';
 import styles from './SceneDetail.style';
@@ -18,7 +18,9 @@ const SCRIM_LOCATIONS = [0, 0.45, 1];
 
 const SceneDetailScreen = ({navigation, route}) => {
   const startMode = useStartMode();
-  const mode = useSelector(state => selectModeById(state, route.params.modeId));
+  const mode = useModeAppearance(state =>
+    selectModeById(state, route.params.modeId),
+  );
 
   // Live Show replaces this screen, so it minimizes to the active-session bar.
   const startScene = () => {
@@ -42,7 +44,7 @@ const SceneDetailScreen = ({navigation, route}) => {
           <AppText>{mode.description}</AppText>
         </View>
       </View>
-      <SceneControls mode={mode} />
+      <SceneControls modeId={mode.id} />
       <SectionHeader title="Palette" />
       <PalettePicker mode={mode} />
     </Screen>

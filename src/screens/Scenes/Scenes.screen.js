@@ -1,20 +1,19 @@
 import {FlatList} from 'react-native';
-import {useSelector} from 'react-redux';
 import Card from '../../components/common/Card';
 import IconBadge from '../../components/common/IconBadge';
 import ListRow from '../../components/common/ListRow';
 import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
 import SceneTile from '../../components/feature/scene/SceneTile';
+import {PRESETS} from '../../constants/presets';
 import {ROUTES} from '../../constants/routes';
-import {selectPresetModes} from '../../stores/selectors/modes';
 import styles from './Scenes.style';
 
-const renderSceneTile = ({item: mode}) => <SceneTile mode={mode} />;
+const renderSceneTile = ({item: preset}) => (
+  <SceneTile modeId={preset.presetKey} />
+);
 
 const ScenesScreen = ({navigation}) => {
-  const presetModes = useSelector(selectPresetModes);
-
   const aiCreateLink = (
     <Card>
       <ListRow
@@ -29,7 +28,7 @@ const ScenesScreen = ({navigation}) => {
   return (
     <Screen header={<ScreenHeader title="Scenes" />} isScrollable={false}>
       <FlatList
-        data={presetModes}
+        data={PRESETS}
         renderItem={renderSceneTile}
         numColumns={2}
         ListHeaderComponent={aiCreateLink}

@@ -83,7 +83,7 @@ const selectDefaultModesById = createSelector(
   modes => new Map(modes.map(mode => [mode.id, mode])),
 );
 
-export const selectModeSettings = state => state.modeSettings.byModeId;
+const selectModeSettings = state => state.modeSettings.byModeId;
 
 function applySettings(defaultMode, settings, palettes) {
   if (!defaultMode || !settings) {
@@ -105,11 +105,6 @@ export const selectModeById = createSelector(
 );
 
 export const selectBeatMode = state => selectModeById(state, BEAT_SYNC_MODE_ID);
-
-export const selectPresetModes = createSelector(
-  PRESETS.map(preset => state => selectModeById(state, preset.presetKey)),
-  (...presetModes) => presetModes,
-);
 
 export const selectModes = createSelector(
   [selectDefaultModes, selectModeSettings, selectPalettes],

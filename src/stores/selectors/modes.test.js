@@ -5,7 +5,7 @@ import {updateModeSettings} from '../slices/modeSettings';
 import {deletePalette} from '../slices/palettes';
 import {deleteScene} from '../slices/scenes';
 import {startSession} from '../thunks/session';
-import {selectModeById, selectModes, selectPresetModes} from './modes';
+import {selectModeById, selectModes} from './modes';
 import {selectCurrentMode} from './session';
 import {selectShortcuts} from './shortcuts';
 
@@ -59,21 +59,14 @@ test.each([
   },
 );
 
-test.each([
-  ['the shortcuts', selectShortcuts],
-  ['the presets', selectPresetModes],
-])(
-  "does not recompute %s when a saved scene's setting changes",
-  async (name, selector) => {
-    const {store} = await loadRuntime(STORED);
-    chooseUserPalette(store, 'campfire');
-    const expectedValue = selector(store.getState());
+test('does not recompute the shortcuts when a setting changes', async () => {
+  const {store} = await loadRuntime(STORED);
+  const expectedShortcuts = selectShortcuts(store.getState());
 
-    chooseUserPalette(store, SCENE.id);
+  chooseUserPalette(store, SCENE.id);
 
-    expect(selector(store.getState())).toBe(expectedValue);
-  },
-);
+  expect(selectShortcuts(store.getState())).toBe(expectedShortcuts);
+});
 
 describe('a playing saved scene', () => {
   test('receives a changed setting', async () => {

@@ -3,6 +3,7 @@ import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {openLiveShow} from '../../../../constants/routes';
 import {GRADIENTS} from '../../../../constants/theme';
+import {useModeAppearance} from '../../../../hooks/useModeAppearance';
 import {useStartMode} from '../../../../hooks/useStartMode';
 import {selectMicrophoneStatus} from '../../../../stores/selectors/device';
 import {
@@ -40,7 +41,7 @@ const BeatSyncCard = () => {
   const navigation = useNavigation();
   const startMode = useStartMode();
   const beatMode = useSelector(selectBeatMode);
-  const currentMode = useSelector(selectCurrentMode);
+  const currentMode = useModeAppearance(selectCurrentMode);
   const sessionState = useSelector(state => selectSessionStatus(state).state);
   const isPlaying = useSelector(selectIsSessionActive);
   const lightCount = useSelector(selectEnabledLightCount);

@@ -15,7 +15,7 @@ const LiveControlsSheet = ({mode, onClose}) => (
         <SensitivityRow />
       </RowGroup>
     ) : (
-      <SceneControls mode={mode} isInset />
+      <SceneControls modeId={mode.id} isInset />
     )}
     <SectionHeader title="Palette" />
     <PalettePicker mode={mode} isInset />

@@ -1,7 +1,10 @@
 import alea from 'alea';
+import {memo} from 'react';
 import {View} from 'react-native';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
+import {useSelector} from 'react-redux';
 import {useLoopProgress} from '../../../../hooks/useLoopProgress';
+import {selectLatestMode} from '../../../../stores/selectors/session';
 import {interpolateLinear} from '../../../../utils/math';
 import styles from './style';
 
@@ -27,7 +30,7 @@ function createParticleStyles({particleCount, area, travel}, {phase, scale}) {
   }));
 }
 
-const ParticleLayer = ({effect, layer, progress}) => {
+const ParticleLayer = memo(({effect, layer, progress}) => {
   const {travel, swayDistance, particleStyle} = effect;
   const animatedStyle = useAnimatedStyle(() => {
     const position = (progress.get() + layer.phase) % 1;
@@ -49,13 +52,14 @@ const ParticleLayer = ({effect, layer, progress}) => {
       ))}
     </Animated.View>
   );
-};
+});
 
 /**
  * Rain or sparks; `effect` is one of PARTICLE_EFFECTS. Particles are static
  * children of four animated layers, so their number adds no animated node.
  */
-const ParticleField = ({effect, speed}) => {
+const ParticleField = ({effect}) => {
+  const speed = useSelector(state => selectLatestMode(state).speed);
   const progress = useLoopProgress(effect.durationMs / Math.sqrt(speed));
   return LAYERS.map(layer => (
     <ParticleLayer

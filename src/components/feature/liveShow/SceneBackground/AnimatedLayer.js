@@ -10,14 +10,14 @@ import styles from './style';
 const COLOR_FADE_MS = 900;
 
 /** The one animated layer over a scene's artwork: rain, sparks, bursts or drifting color. */
-const AnimatedLayer = ({mode: {presetKey, palette, speed}, lightStates}) => {
+const AnimatedLayer = ({mode: {presetKey, palette}, lightStates}) => {
   const isReduceMotionEnabled = useSelector(selectIsReduceMotionEnabled);
 
   if (isReduceMotionEnabled) {
     return null;
   }
   if (PARTICLE_EFFECTS[presetKey]) {
-    return <ParticleField effect={PARTICLE_EFFECTS[presetKey]} speed={speed} />;
+    return <ParticleField effect={PARTICLE_EFFECTS[presetKey]} />;
   }
   if (presetKey === 'fireworks') {
     return <BurstField colors={palette.colors} />;

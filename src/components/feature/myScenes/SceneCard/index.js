@@ -1,6 +1,6 @@
 import {View} from 'react-native';
-import {useSelector} from 'react-redux';
 import {useIsLargeText} from '../../../../hooks/useIsLargeText';
+import {useModeAppearance} from '../../../../hooks/useModeAppearance';
 import {selectModeById} from '../../../../stores/selectors/modes';
 import AppText from '../../../common/AppText';
 import Card from '../../../common/Card';
@@ -13,7 +13,7 @@ import styles from './style';
 /** A button with a saved scene's artwork, name, palette and date. */
 const SceneCard = ({scene, dateLabel, isPlaying, ...touchableProps}) => {
   const isLargeText = useIsLargeText();
-  const mode = useSelector(state => selectModeById(state, scene.id));
+  const mode = useModeAppearance(state => selectModeById(state, scene.id));
   const caption = isPlaying ? 'Playing' : dateLabel;
   return (
     <Card style={isPlaying && styles.playing}>

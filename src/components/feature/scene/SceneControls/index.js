@@ -1,6 +1,7 @@
-import {useDispatch} from 'react-redux';
+import {useDispatch, useSelector} from 'react-redux';
 import {INTENSITY} from '../../../../constants/limits';
 import {SOUNDSCAPES} from '../../../../constants/soundscapes';
+import {selectModeById} from '../../../../stores/selectors/modes';
 import {updateModeSettings} from '../../../../stores/slices/modeSettings';
 import RowGroup from '../../../common/RowGroup';
 import SliderRow from '../../../common/SliderRow';
@@ -12,14 +13,15 @@ import {
 } from './speedScale';
 
 /** A scene's intensity, speed and soundscape. Changes apply live while it plays. */
-const SceneControls = ({mode, isInset}) => {
+const SceneControls = ({modeId, isInset}) => {
   const dispatch = useDispatch();
+  const mode = useSelector(state => selectModeById(state, modeId));
   const saveChanges = changes =>
-    dispatch(updateModeSettings({modeId: mode.id, changes}));
+    dispatch(updateModeSettings({modeId, changes}));
 
   return (
     // The key ends a drag when a deep link switches the mode.
-    <RowGroup key={mode.id} isInset={isInset}>
+    <RowGroup key={modeId} isInset={isInset}>
       <SliderRow
         label="Intensity"
         range={INTENSITY}

@@ -2,10 +2,12 @@ import {useNavigation} from '@react-navigation/native';
 import {View} from 'react-native';
 import {ROUTES} from '../../../../constants/routes';
 import {GRADIENTS} from '../../../../constants/theme';
+import {useModeAppearance} from '../../../../hooks/useModeAppearance';
 import {
   getModeUnlockReason,
   useUnlockGate,
 } from '../../../../hooks/useUnlockGate';
+import {selectModeById} from '../../../../stores/selectors/modes';
 import AppText from '../../../common/AppText';
 import Gradient from '../../../common/Gradient';
 import Icon from '../../../common/Icon';
@@ -16,7 +18,8 @@ import styles from './style';
 const SCRIM_LOCATIONS = [0, 0.45, 1];
 
 /** A preset's artwork tile, which opens Scene Detail, through Unlock if locked. */
-const SceneTile = ({mode, isCompact}) => {
+const SceneTile = ({modeId, isCompact}) => {
+  const mode = useModeAppearance(state => selectModeById(state, modeId));
   const navigation = useNavigation();
   const runWhenUnlocked = useUnlockGate();
   const openSceneDetail = () =>

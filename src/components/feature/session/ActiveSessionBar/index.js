@@ -4,6 +4,7 @@ import {useSelector} from 'react-redux';
 import {openLiveShow} from '../../../../constants/routes';
 import {GRADIENTS} from '../../../../constants/theme';
 import {useEngine} from '../../../../context/RuntimeContext';
+import {useModeAppearance} from '../../../../hooks/useModeAppearance';
 import {useSleepCountdown} from '../../../../hooks/useSleepCountdown';
 import {selectEnabledLightCount} from '../../../../stores/selectors/lights';
 import {
@@ -34,7 +35,7 @@ function describeRunningSession(status, lightCount, countdown) {
 const ActiveSessionBar = () => {
   const navigation = useNavigation();
   const engine = useEngine();
-  const mode = useSelector(selectCurrentMode);
+  const mode = useModeAppearance(selectCurrentMode);
   const status = useSelector(selectSessionStatus);
   const lightCount = useSelector(selectEnabledLightCount);
   const {label: stateLabel} = useSelector(selectSessionSummary);

@@ -1,0 +1,14 @@
+import {shallowEqual, useSelector} from 'react-redux';
+
+const OMITTED_FIELDS = {intensity: undefined, speed: undefined};
+
+/**
+ * Returns `selectMode`'s Mode without the fields that sliders set, so that a
+ * drag does not render the caller on every move.
+ */
+export function useModeAppearance(selectMode) {
+  return useSelector(state => {
+    const mode = selectMode(state);
+    return mode && {...mode, ...OMITTED_FIELDS};
+  }, shallowEqual);
+}
