@@ -32,6 +32,7 @@ module.exports = {
   root: true,
   extends: ['eslint:recommended', '@react-native'],
   env: {es2022: true},
+  globals: {performance: 'readonly'},
   ignorePatterns: ['android/', 'coverage/', 'dist/', 'ios/', 'vendor/'],
   parserOptions: {ecmaVersion: 'latest', sourceType: 'module'},
   rules: {
