@@ -3,8 +3,10 @@ import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 import AppText from '../../components/common/AppText';
 import Button from '../../components/common/Button';
+import Card from '../../components/common/Card';
 import Icon from '../../components/common/Icon';
-import MessageScreen from '../../components/common/MessageScreen';
+import Message from '../../components/common/Message';
+import Screen from '../../components/common/Screen';
 import {useRuntime} from '../../context/RuntimeContext';
 import {useAndroidBack} from '../../hooks/useAndroidBack';
 import {useIosAnnouncement} from '../../hooks/useIosAnnouncement';
@@ -28,21 +30,9 @@ const ResetConfirmation = ({onCancel}) => {
     }
   });
 
-  return (
-    <MessageScreen
-      icon="delete-alert-outline"
-      title={TITLE}
-      description="You'll lose only what is listed here. This can't be undone.">
-      <View style={styles.list}>
-        {slices.map(({name, label}) => (
-          <View key={name} style={styles.row}>
-            <Icon name="close-circle-outline" color="muted" />
-            <AppText color="text" style={styles.label}>
-              {label}
-            </AppText>
-          </View>
-        ))}
-      </View>
+  // In the footer, a double tap on Start fresh cannot confirm the reset.
+  const footer = (
+    <>
       <Button
         variant="danger"
         label="Reset and continue"
@@ -55,7 +45,29 @@ const ResetConfirmation = ({onCancel}) => {
         disabled={reset.isPending}
         onPress={onCancel}
       />
-    </MessageScreen>
+    </>
+  );
+
+  return (
+    <Screen footer={footer}>
+      <Card style={styles.card}>
+        <Message
+          icon="delete-alert-outline"
+          title={TITLE}
+          description="You'll lose what is listed here, and keep everything else. This can't be undone.">
+          <View style={styles.list}>
+            {slices.map(({name, label}) => (
+              <View key={name} style={styles.row}>
+                <Icon name="close-circle-outline" color="muted" />
+                <AppText color="text" style={styles.label}>
+                  {label}
+                </AppText>
+              </View>
+            ))}
+          </View>
+        </Message>
+      </Card>
+    </Screen>
   );
 };
 

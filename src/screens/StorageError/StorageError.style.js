@@ -2,6 +2,7 @@ import {StyleSheet} from 'react-native';
 import {SPACING} from '../../constants/theme';
 
 export default StyleSheet.create({
+  card: {marginVertical: 'auto'},
   list: {
     alignSelf: 'center',
     maxWidth: '100%',
