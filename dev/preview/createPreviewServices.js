@@ -8,6 +8,7 @@ import {loadFakeOptions, saveFakeOptions} from './fakeOptions';
 import {createPreviewMicrophone} from './previewMicrophone';
 
 const browserStorage = {
+  getAllKeys: async () => Object.keys(localStorage),
   getItem: async key => localStorage.getItem(key),
   setItem: async (key, value) => localStorage.setItem(key, value),
   removeItem: async key => localStorage.removeItem(key),

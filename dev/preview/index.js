@@ -12,7 +12,6 @@ TextInput.State.currentlyFocusedInput = () =>
   TextInput.State.currentlyFocusedField();
 
 const services = createPreviewServices();
-services.storage.getAllKeys = async () => Object.keys(localStorage);
 window.fakes = services;
 
 createRoot(document.getElementById('phone')).render(
