@@ -4,6 +4,8 @@
  * @property {string} modeId
  * @property {'beat'|'preset'|'saved'} type The type of its Mode.
  * @property {string[]} colors Hex colors.
+ * @property {number} [brightness] Percent; scales the whole effect.
+ * @property {string} [pace] One of PACES. Only for 'beat'.
  * @property {string} [pattern] One of BEAT_PATTERNS. Only for 'beat'; the
  *   fields below are only for the other types.
  * @property {string} [presetKey] Selects a preset's effect in place of `motion`.
@@ -11,6 +13,7 @@
  * @property {number} [intensity] From 0 to 100.
  * @property {number} [speed] From 0.25 to 4.
  * @property {?string} [soundscape] A key of SOUNDSCAPES, or null for silence.
+ * @property {number} [volume] Percent.
  * @property {boolean} [beatReactive]
  */
 

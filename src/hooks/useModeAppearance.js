@@ -1,6 +1,11 @@
 import {shallowEqual, useSelector} from 'react-redux';
 
-const OMITTED_FIELDS = {intensity: undefined, speed: undefined};
+const OMITTED_FIELDS = {
+  brightness: undefined,
+  intensity: undefined,
+  speed: undefined,
+  volume: undefined,
+};
 
 /**
  * Returns `selectMode`'s Mode without the fields that sliders set, so that a

@@ -7,9 +7,10 @@ export function createProgram(mode, microphoneStatus) {
     modeId: mode.id,
     type: mode.type,
     colors: mode.palette.colors,
+    brightness: mode.brightness,
   };
   if (mode.type === 'beat') {
-    return {...program, pattern: mode.pattern};
+    return {...program, pattern: mode.pattern, pace: mode.pace};
   }
   return {
     ...program,
@@ -18,6 +19,7 @@ export function createProgram(mode, microphoneStatus) {
     intensity: mode.intensity,
     speed: mode.speed,
     soundscape: mode.isSoundEnabled ? mode.soundscape : null,
+    volume: mode.volume,
     beatReactive: mode.beatReactive && microphoneStatus === 'granted',
   };
 }

@@ -1,4 +1,3 @@
-/* global performance */
 import {createRestartableTimer} from '../../utils/timers';
 import {
   dropPulse,

@@ -1,4 +1,3 @@
-/* global performance */
 import {getOrCreateValue} from '../../utils/maps';
 import {createFlashLimiter} from '../effects/flashLimiter';
 import {createCommandQueue} from './commandQueue';

@@ -1,4 +1,3 @@
-/* global performance */
 /**
  * Limits concurrent calls to the `lights` service: one per light and
  * `maxRequestCount` per queue. It is driven by completions, so it works while

@@ -1,4 +1,3 @@
-/* global performance */
 // Smaller differences are rounding or drift.
 const MIN_JUMP_MS = 500;
 

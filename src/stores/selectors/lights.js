@@ -35,6 +35,16 @@ export const selectEnabledLights = createSelector([selectLights], lights =>
   lights.filter(light => light.enabled),
 );
 
+/** The lights that `modeId` plays on: its own, or else the enabled ones. */
+export const selectModeLights = createSelector(
+  [
+    state => selectLights(state),
+    (state, modeId) => state.modeSettings.byModeId[modeId]?.lightIds,
+  ],
+  (lights, lightIds) =>
+    lights.filter(light => lightIds?.includes(light.id) ?? light.enabled),
+);
+
 export const selectEnabledLightCount = state =>
   selectEnabledLights(state).length;
 

@@ -1,5 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {SPEED} from '../../constants/limits';
+import {BRIGHTNESS, SPEED, VOLUME} from '../../constants/limits';
 import {BEAT_SYNC_MODE_ID, SOUNDSCAPE_BY_MOTION} from '../../constants/modes';
 import {
   BUILT_IN_PALETTES,
@@ -20,8 +20,12 @@ import {selectSavedScenes} from './scenes';
  * @property {string} icon
  * @property {boolean} locked
  * @property {{id: string, name: string, colors: string[]}} palette
+ * @property {number} brightness Percent.
+ * @property {?string[]} lightIds Its own lights, or null for the usual ones.
+ * @property {?number} sleepMinutes The sleep timer that each start sets.
  * @property {object} [originalPalette] Only for 'saved': the scene's own palette.
  * @property {string} [presetKey] Only for 'preset': equal to `id`.
+ * @property {string} [pace] One of PACES. Only for 'beat'.
  * @property {string} [pattern] One of BEAT_PATTERNS. Only for 'beat'; the
  *   fields below are only for the other types.
  * @property {string} [motion] One of MOTIONS.
@@ -29,22 +33,33 @@ import {selectSavedScenes} from './scenes';
  * @property {number} [speed]
  * @property {string} [soundscape] The loop that plays if `isSoundEnabled`.
  * @property {boolean} [isSoundEnabled]
+ * @property {number} [volume] Percent.
  * @property {boolean} [beatReactive]
  */
 
 const findById = (items, id) => items.find(item => item.id === id);
 
+const MODE_DEFAULTS = {
+  locked: false,
+  brightness: BRIGHTNESS.default,
+  lightIds: null,
+  sleepMinutes: null,
+};
+const SCENE_DEFAULTS = {...MODE_DEFAULTS, volume: VOLUME.default};
+
 const DEFAULT_BEAT_MODE = {
+  ...MODE_DEFAULTS,
   id: BEAT_SYNC_MODE_ID,
   type: 'beat',
   name: 'Beat Sync',
   icon: 'waveform',
-  locked: false,
   palette: findById(BUILT_IN_PALETTES, DEFAULT_BEAT_PALETTE_ID),
   pattern: 'auto',
+  pace: 'normal',
 };
 
 const convertPresetToMode = (preset, isUnlocked) => ({
+  ...SCENE_DEFAULTS,
   ...preset,
   id: preset.presetKey,
   type: 'preset',
@@ -57,10 +72,10 @@ const convertPresetToMode = (preset, isUnlocked) => ({
 export function convertSceneToMode(scene) {
   const originalPalette = {...scene.palette, name: 'Original'};
   return {
+    ...SCENE_DEFAULTS,
     ...scene,
     type: 'saved',
     icon: 'creation',
-    locked: false,
     palette: originalPalette,
     originalPalette,
     soundscape: scene.soundscape ?? SOUNDSCAPE_BY_MOTION[scene.motion],

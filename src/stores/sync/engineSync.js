@@ -26,7 +26,6 @@ const selectEngineSettings = createSelector(
     latencyMs: calibration.latencyMs,
     micGain: calibration.micGain,
     sensitivity: calibration.sensitivity,
-    keepScreenDark: settings.keepScreenDark,
     restoreOnExit: settings.restoreOnExit,
     reduceFlashing,
   }),

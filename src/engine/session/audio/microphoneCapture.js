@@ -1,4 +1,3 @@
-/* global performance */
 import {createRestartableTimer} from '../../../utils/timers';
 
 const STALL_TIMEOUT_MS = 2000;

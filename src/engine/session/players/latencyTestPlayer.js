@@ -1,4 +1,3 @@
-/* global performance */
 import {groupValues} from '../../../utils/maps';
 import {createCommand} from '../../lights/commands';
 

@@ -1,4 +1,3 @@
-/* global performance */
 import {getBaseBrightness, getPeakBrightness} from '../../effects/beatLevels';
 import {getAutoPattern, getPatternStep} from '../../effects/beatPatterns';
 import {createCommand, hasAttributeSlots} from '../../lights/commands';

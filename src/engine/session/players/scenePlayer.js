@@ -1,4 +1,3 @@
-/* global performance */
 import {clamp} from '../../../utils/math';
 import {getMean} from '../../../utils/statistics';
 import {DEFAULT_PERIOD_MS} from '../../effects/beatTiming';
