@@ -1,8 +1,4 @@
-import {
-  BottomSheetBackdrop,
-  BottomSheetModal,
-  BottomSheetScrollView,
-} from '@gorhom/bottom-sheet';
+import {BottomSheetBackdrop, BottomSheetModal} from '@gorhom/bottom-sheet';
 import {useNavigation} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {View} from 'react-native';
@@ -10,7 +6,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {SPACING} from '../../../constants/theme';
 import {useAndroidBack} from '../../../hooks/useAndroidBack';
 import {hideBottomToast} from '../../../utils/toast';
-import AppText from '../AppText';
+import SheetContent from './SheetContent';
 import styles from './style';
 import {usePresentation} from './usePresentation';
 
@@ -33,9 +29,9 @@ const Handle = () => <View style={styles.handle} />;
  * A bottom sheet as tall as its content, open for as long as it is mounted.
  * It calls `onOpen` after its opening animation, and `onClose` on a swipe down,
  * a backdrop press, Android's back button or navigation. Its content renders in
- * a portal, outside the screen's context.
+ * a portal, outside the screen's context. Other props are SheetContent's.
  */
-const Sheet = ({title, description, onOpen, onClose, children}) => {
+const Sheet = ({onOpen, onClose, ...contentProps}) => {
   const presentationProps = usePresentation(onClose);
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
@@ -63,22 +59,7 @@ const Sheet = ({title, description, onOpen, onClose, children}) => {
       backgroundComponent={Background}
       handleComponent={Handle}
       onChange={index => index === 0 && onOpen?.()}>
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View
-          aria-modal
-          role="dialog"
-          onAccessibilityEscape={onClose}
-          style={[
-            styles.content,
-            {paddingBottom: insets.bottom + SPACING.gap},
-          ]}>
-          <View>
-            <AppText variant="heading">{title}</AppText>
-            {description && <AppText>{description}</AppText>}
-          </View>
-          {children}
-        </View>
-      </BottomSheetScrollView>
+      <SheetContent onClose={onClose} {...contentProps} />
     </BottomSheetModal>
   );
 };

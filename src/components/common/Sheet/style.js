@@ -16,6 +16,20 @@ export default StyleSheet.create({
     borderRadius: RADII.round,
     backgroundColor: COLORS.controlBorder,
   },
+  fill: {flex: 1},
+  header: {flexDirection: 'row', alignItems: 'center', gap: SPACING.gap},
+  footerOverlay: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    left: 0,
+    backgroundColor: COLORS.card,
+  },
+  footer: {
+    gap: SPACING.small,
+    paddingHorizontal: SPACING.margin,
+    paddingTop: SPACING.gap,
+  },
   content: {
     gap: SPACING.gap,
     paddingHorizontal: SPACING.margin,

@@ -1,0 +1,64 @@
+import {BottomSheetScrollView} from '@gorhom/bottom-sheet';
+import {useState} from 'react';
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {SIZES, SPACING} from '../../../constants/theme';
+import AppText from '../AppText';
+import styles from './style';
+
+// The height of a footer with one button, so that most sheets need no resize.
+const DEFAULT_FOOTER_HEIGHT = SIZES.button + SPACING.gap;
+
+/**
+ * A header between `headerIcon` and `headerAction`, then `children`. They
+ * scroll under `footer`, which stays in view.
+ */
+const SheetContent = ({
+  title,
+  description,
+  headerIcon,
+  headerAction,
+  footer,
+  onClose,
+  children,
+}) => {
+  const paddingBottom = useSafeAreaInsets().bottom + SPACING.gap;
+  const [footerHeight, setFooterHeight] = useState(DEFAULT_FOOTER_HEIGHT);
+
+  return (
+    <View
+      aria-modal
+      role="dialog"
+      onAccessibilityEscape={onClose}
+      style={styles.fill}>
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          style={[
+            styles.content,
+            {paddingBottom: paddingBottom + (footer ? footerHeight : 0)},
+          ]}>
+          <View style={styles.header}>
+            {headerIcon}
+            <View style={styles.fill}>
+              <AppText variant="heading">{title}</AppText>
+              {description && <AppText>{description}</AppText>}
+            </View>
+            {headerAction}
+          </View>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+      {footer && (
+        <View style={[styles.footerOverlay, {paddingBottom}]}>
+          <View
+            onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+            style={styles.footer}>
+            {footer}
+          </View>
+        </View>
+      )}
+    </View>
+  );
+};
+
+export default SheetContent;
