@@ -128,6 +128,8 @@ export function selectAudioTarget(state) {
   return {
     captureMode,
     loopKey: program?.soundscape ?? null,
+    volume: program?.volume,
+    sessionId: state.id,
     isFading,
     isPaused:
       state.isInterrupted || state.isBlockedByStorage || !state.isForeground,

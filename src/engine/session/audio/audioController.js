@@ -6,6 +6,8 @@ import {createSoundPlayback} from './soundPlayback';
 const NO_AUDIO = {
   captureMode: null,
   loopKey: null,
+  volume: undefined,
+  sessionId: null,
   isFading: false,
   isPaused: false,
 };
@@ -14,6 +16,8 @@ const NO_AUDIO = {
  * Brings the audio session, the microphone and the soundscape to a target:
  * - `captureMode`: 'required', 'optional' (only with permission) or null.
  * - `loopKey`: the soundscape, or null. `isFading` fades it out.
+ * - `volume`: the soundscape's, in percent.
+ * - `sessionId`: a change reloads a soundscape that has failed.
  * - `isPaused`: stops both, but keeps the audio session active, because iOS
  *   reports a call only to an active session.
  */
@@ -75,7 +79,7 @@ export function createAudioController({
   // Each change of the target enqueues this again, so a stale run just returns.
   async function applyTarget() {
     const ownTarget = target;
-    const {captureMode, loopKey, isFading, isPaused} = ownTarget;
+    const {captureMode, loopKey, volume, isFading, isPaused} = ownTarget;
     const shouldCapture = await isCaptureAllowed(captureMode);
     const playbackCategory = loopKey ? 'playback' : 'none';
     await activateCategory(shouldCapture ? 'record' : playbackCategory);
@@ -83,6 +87,7 @@ export function createAudioController({
       return;
     }
     if (loopKey && !isFading) {
+      playback.setVolume(volume);
       playback.playLoop(loopKey);
     }
     if (shouldCapture) {
@@ -110,7 +115,9 @@ export function createAudioController({
     }
     // Only a stop resets the volume after a fade.
     const hasFadeEnded = previousTarget.isFading && !target.isFading;
-    if (target.isPaused || !target.loopKey || hasFadeEnded) {
+    const shouldReload =
+      playback.hasFailed() && target.sessionId !== previousTarget.sessionId;
+    if (target.isPaused || !target.loopKey || hasFadeEnded || shouldReload) {
       blockQueueUntil(playback.stopSounds());
     } else if (target.isFading && !previousTarget.isFading) {
       playback.fadeOut();
