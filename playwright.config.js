@@ -18,11 +18,16 @@ const REGULAR_PHONE = {
   viewport: {width: 390, height: 844},
   safeAreaInsets: {top: 47, bottom: 34},
 };
+// In landscape, and narrower than the window in which the preview shows its tools.
+const TABLET = {
+  viewport: {width: 880, height: 600},
+  safeAreaInsets: {top: 24, bottom: 24},
+};
 
-const createScreenshotProject = (name, phone) => ({
+const createScreenshotProject = (name, device) => ({
   name,
   testDir: 'e2e/screenshots',
-  use: {...phone, deviceScaleFactor: 2},
+  use: {...device, deviceScaleFactor: 2},
 });
 
 module.exports = defineConfig({
@@ -49,6 +54,7 @@ module.exports = defineConfig({
     },
     createScreenshotProject('screenshots-small', SMALL_PHONE),
     createScreenshotProject('screenshots-regular', REGULAR_PHONE),
+    createScreenshotProject('screenshots-tablet', TABLET),
   ],
   webServer: [
     {

@@ -17,6 +17,7 @@ import {createFakeShortcuts} from './shortcuts.fake';
 import {createFakeSoundscape} from './soundscape.fake';
 import {createFakeSplashScreen} from './splashscreen.fake';
 import {createFakeStorage} from './storage.fake';
+import {createFakeSupport} from './support.fake';
 
 /** Creates a fake of every service. `options` holds each fake's options by service name. */
 export function createFakeServices(options = {}) {
@@ -39,5 +40,6 @@ export function createFakeServices(options = {}) {
     soundscape: createFakeSoundscape(),
     splashScreen: createFakeSplashScreen(),
     storage: createFakeStorage(options.storage),
+    support: createFakeSupport(options.support),
   };
 }

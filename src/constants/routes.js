@@ -14,6 +14,7 @@ export const ROUTES = {
   liveShow: 'LiveShow',
   paletteEditor: 'PaletteEditor',
   palettes: 'Palettes',
+  privacyPolicy: 'PrivacyPolicy',
   sceneDetail: 'SceneDetail',
   shortcuts: 'Shortcuts',
   unlock: 'Unlock',

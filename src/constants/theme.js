@@ -65,6 +65,7 @@ export const SIZES = {
   header: 66,
   tabBar: 70,
   sessionBar: 62,
+  maxContentWidth: 560,
 };
 
 export const OPACITY = {pressed: 0.65, disabled: 0.4};

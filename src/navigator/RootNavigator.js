@@ -17,6 +17,7 @@ import LiveShowScreen from '../screens/LiveShow/LiveShow.screen';
 import OnboardingScreen from '../screens/Onboarding/Onboarding.screen';
 import PaletteEditorScreen from '../screens/PaletteEditor/PaletteEditor.screen';
 import PalettesScreen from '../screens/Palettes/Palettes.screen';
+import PrivacyPolicyScreen from '../screens/PrivacyPolicy/PrivacyPolicy.screen';
 import SceneDetailScreen from '../screens/SceneDetail/SceneDetail.screen';
 import ShortcutsScreen from '../screens/Shortcuts/Shortcuts.screen';
 import UnlockScreen from '../screens/Unlock/Unlock.screen';
@@ -55,6 +56,7 @@ const MAIN_SCREENS = (
     <Stack.Screen name={ROUTES.lightPicker} component={LightPickerScreen} />
     <Stack.Screen name={ROUTES.paletteEditor} component={PaletteEditorScreen} />
     <Stack.Screen name={ROUTES.palettes} component={PalettesScreen} />
+    <Stack.Screen name={ROUTES.privacyPolicy} component={PrivacyPolicyScreen} />
     <Stack.Screen name={ROUTES.sceneDetail} component={SceneDetailScreen} />
     <Stack.Screen name={ROUTES.shortcuts} component={ShortcutsScreen} />
     <Stack.Group screenOptions={SLIDE_UP_OPTIONS}>

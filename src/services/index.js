@@ -19,6 +19,7 @@ import {createShortcutsService} from './shortcuts';
 import {createSoundscapeService} from './soundscape';
 import {createSplashScreenService} from './splashScreen';
 import {createStorageService} from './storage';
+import {createSupportService} from './support';
 
 /** Creates the phone's services. None prompts the user or opens audio until called. */
 export function createServices() {
@@ -48,6 +49,7 @@ export function createServices() {
     }),
     splashScreen: createSplashScreenService(),
     storage,
+    support: createSupportService(),
     LinearGradient,
   };
 }

@@ -7,6 +7,7 @@ import RowGroup from '../../components/common/RowGroup';
 import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
 import SectionHeader from '../../components/common/SectionHeader';
+import ContactRow from '../../components/feature/support/ContactRow';
 import ShareDiagnosticsRow from '../../components/feature/support/ShareDiagnosticsRow';
 import {HOME_PLATFORM_TEXT} from '../../constants/homePlatform';
 import {ROUTES} from '../../constants/routes';
@@ -37,6 +38,11 @@ const AboutScreen = ({navigation}) => (
         title="What leaves your phone"
         subtitle="To check an unlock, we send our server your receipt and a random code. Our web links open through a service called Branch, with tracking off."
       />
+      <ListRow
+        icon="shield-lock"
+        title="Privacy policy"
+        onPress={() => navigation.navigate(ROUTES.privacyPolicy)}
+      />
     </RowGroup>
     <SectionHeader title="Good to know" />
     <RowGroup>
@@ -52,6 +58,7 @@ const AboutScreen = ({navigation}) => (
       />
       <ShareDiagnosticsRow />
     </RowGroup>
+    <ContactRow />
   </Screen>
 );
 

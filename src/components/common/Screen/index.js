@@ -1,6 +1,7 @@
 import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {GRADIENTS, SCREEN_CONTENT, SPACING} from '../../../constants/theme';
+import {useContentFrame} from '../../../hooks/useContentFrame';
 import {useScreenContentStyle} from '../../../hooks/useScreenContentStyle';
 import Gradient from '../Gradient';
 import HeaderGradient from '../HeaderGradient';
@@ -8,7 +9,7 @@ import styles from './style';
 
 /**
  * The frame of a screen: a fixed `header`, scrolling content and a fixed
- * `footer`, clear of the safe areas and the keyboard.
+ * `footer`, in the content column and clear of the safe areas and the keyboard.
  * @param {boolean} props.isFullBleed The content starts with artwork that extends under the status bar and the header.
  * @param {boolean} props.isScrollable False when the content is its own list, styled with SCREEN_CONTENT or, without a footer, useScreenContentStyle.
  */
@@ -20,6 +21,7 @@ const Screen = ({
   children,
 }) => {
   const insets = useSafeAreaInsets();
+  const {sideInset} = useContentFrame();
   const insetContentStyle = useScreenContentStyle();
   const contentStyle = footer ? SCREEN_CONTENT : insetContentStyle;
   const paddingTop = Math.max(insets.top, SPACING.small);
@@ -27,7 +29,9 @@ const Screen = ({
   return (
     <View style={[styles.screen, footer && {paddingBottom: insets.bottom}]}>
       {!isFullBleed && <HeaderGradient />}
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.fill, {marginHorizontal: sideInset}]}>
         <View style={[{paddingTop}, isFullBleed && styles.floatingHeader]}>
           {isFullBleed && (
             <Gradient

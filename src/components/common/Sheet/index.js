@@ -5,6 +5,7 @@ import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {SPACING} from '../../../constants/theme';
 import {useAndroidBack} from '../../../hooks/useAndroidBack';
+import {useContentFrame} from '../../../hooks/useContentFrame';
 import {hideBottomToast} from '../../../utils/toast';
 import SheetContent from './SheetContent';
 import styles from './style';
@@ -34,6 +35,7 @@ const Handle = () => <View style={styles.handle} />;
 const Sheet = ({onOpen, onClose, ...contentProps}) => {
   const presentationProps = usePresentation(onClose);
   const insets = useSafeAreaInsets();
+  const {sideInset} = useContentFrame();
   const navigation = useNavigation();
 
   useEffect(hideBottomToast, []);
@@ -51,6 +53,7 @@ const Sheet = ({onOpen, onClose, ...contentProps}) => {
       accessibilityRole="none"
       accessibilityLabel={null}
       topInset={insets.top + SPACING.small}
+      style={{marginHorizontal: sideInset}}
       keyboardBlurBehavior="restore"
       // Leaves horizontal drags to sliders and lists.
       activeOffsetY={[-10, 10]}

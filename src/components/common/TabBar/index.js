@@ -1,5 +1,6 @@
 import {Platform, View} from 'react-native';
 import {SPACING} from '../../../constants/theme';
+import {useContentFrame} from '../../../hooks/useContentFrame';
 import AppText from '../AppText';
 import IconBadge from '../IconBadge';
 import Touchable from '../Touchable';
@@ -10,6 +11,7 @@ const BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
 
 /** React Navigation's `tabBar`. Each screen's options give its `title` and `icon`. */
 const TabBar = ({state, descriptors, navigation, insets}) => {
+  const {sideInset} = useContentFrame();
   const paddingBottom = Math.max(insets.bottom, SPACING.small);
 
   const openTab = route => {
@@ -22,7 +24,9 @@ const TabBar = ({state, descriptors, navigation, insets}) => {
   };
 
   return (
-    <View accessibilityRole={BAR_ROLE} style={[styles.bar, {paddingBottom}]}>
+    <View
+      accessibilityRole={BAR_ROLE}
+      style={[styles.bar, {paddingBottom, paddingHorizontal: sideInset}]}>
       {state.routes.map((route, index) => {
         const {title, icon} = descriptors[route.key].options;
         const isSelected = index === state.index;

@@ -3,6 +3,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import {useSelector} from 'react-redux';
 import {SIZES, SPACING} from '../../../constants/theme';
+import {useContentFrame} from '../../../hooks/useContentFrame';
 import {selectHasSession} from '../../../stores/selectors/session';
 import AppText from '../AppText';
 import Button from '../Button';
@@ -10,6 +11,7 @@ import styles from './style';
 
 const ToastMessage = ({text1, props: {action}, position, isVisible, hide}) => {
   const hasSession = useSelector(selectHasSession);
+  const {sideInset} = useContentFrame();
   // The library keeps a hidden toast mounted.
   const isInteractive = isVisible && action;
 
@@ -23,6 +25,7 @@ const ToastMessage = ({text1, props: {action}, position, isVisible, hide}) => {
       aria-hidden={!isVisible}
       style={[
         styles.toast,
+        {marginHorizontal: sideInset + SPACING.margin},
         position === 'bottom' && hasSession && styles.aboveSessionBar,
         !isInteractive && styles.passThrough,
       ]}>

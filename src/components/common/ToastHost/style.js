@@ -7,7 +7,6 @@ export default StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.gap,
-    marginHorizontal: SPACING.margin,
     paddingHorizontal: SPACING.margin,
     borderRadius: RADII.card,
     borderWidth: 1,

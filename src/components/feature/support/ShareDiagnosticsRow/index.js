@@ -1,16 +1,13 @@
 import {useMutation} from '@tanstack/react-query';
-import {Platform} from 'react-native';
-import {version} from '../../../../../package.json';
 import {useRuntime} from '../../../../context/RuntimeContext';
 import {showToast} from '../../../../utils/toast';
 import ListRow from '../../../common/ListRow';
+import {describeBuild} from '../buildDescription';
 
 const formatReport = logEntries =>
-  [
-    `Emberbeat ${version} on ${Platform.OS} ${Platform.Version}`,
-    `Recent errors: ${logEntries.length}`,
-    ...logEntries,
-  ].join('\n');
+  [describeBuild(), `Recent errors: ${logEntries.length}`, ...logEntries].join(
+    '\n',
+  );
 
 const ShareDiagnosticsRow = () => {
   const {logger, shareSheet} = useRuntime().services;

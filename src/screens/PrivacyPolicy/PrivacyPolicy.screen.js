@@ -1,0 +1,48 @@
+import {useMutation} from '@tanstack/react-query';
+import {Platform, View} from 'react-native';
+import AppText from '../../components/common/AppText';
+import Button from '../../components/common/Button';
+import Screen from '../../components/common/Screen';
+import ScreenHeader from '../../components/common/ScreenHeader';
+import ContactRow from '../../components/feature/support/ContactRow';
+import {PRIVACY_POLICY_SECTIONS} from '../../constants/privacyPolicy';
+import {useRuntime} from '../../context/RuntimeContext';
+import {showToast} from '../../utils/toast';
+import styles from './PrivacyPolicy.style';
+
+const listSections = () =>
+  PRIVACY_POLICY_SECTIONS.filter(
+    ({platform = Platform.OS}) => platform === Platform.OS,
+  );
+
+const PrivacyPolicyScreen = () => {
+  const {support} = useRuntime().services;
+  const {mutate: openWebPage} = useMutation({
+    mutationKey: ['openPrivacyPolicy'],
+    mutationFn: () => support.openUrl(support.privacyPolicyUrl),
+    onError: () => showToast(`Couldn't open ${support.privacyPolicyUrl}`),
+  });
+
+  return (
+    <Screen header={<ScreenHeader title="Privacy policy" hasBackButton />}>
+      {listSections().map(({title, paragraphs}) => (
+        <View key={title} style={styles.section}>
+          <AppText variant="section">{title}</AppText>
+          {paragraphs.map(paragraph => (
+            <AppText key={paragraph}>{paragraph}</AppText>
+          ))}
+        </View>
+      ))}
+      <ContactRow />
+      {support.privacyPolicyUrl && (
+        <Button
+          variant="link"
+          label="Read this on the web"
+          onPress={() => openWebPage()}
+        />
+      )}
+    </Screen>
+  );
+};
+
+export default PrivacyPolicyScreen;
