@@ -1,24 +1,17 @@
 import alea from 'alea';
 import {createNanoEvents} from 'nanoevents';
 import {addLightLimits} from '../src/services/lightLimits';
+import {DEFAULT_BEHAVIOR} from './lights/behaviors';
 import {createFakeBridge} from './lights/bridge';
-import {applyCommand, splitCommand} from './lights/bulb';
+import {createFakeBulb} from './lights/bulb';
+import {splitCommand} from './lights/commands';
+import {runAfter, waitMs} from './lights/timers';
 
+export {BULB_KINDS} from './lights/behaviors';
 export {createLight} from './lights/bulb';
 
 const createError = (code, id) =>
   Object.assign(new Error(`Call to light ${id} failed: ${code}`), {code});
-
-// A delay of 0 uses no timer, so the default fake works with timers suspended.
-function runAfter(delayMs, callback) {
-  if (delayMs > 0) {
-    setTimeout(callback, delayMs);
-  } else {
-    callback();
-  }
-}
-
-const waitMs = delayMs => new Promise(resolve => runAfter(delayMs, resolve));
 
 /**
  * The `lights` service, backed by simulated bulbs. Lights with the same
@@ -33,6 +26,9 @@ const waitMs = delayMs => new Promise(resolve => runAfter(delayMs, resolve));
  *   requests above this count as `busy`.
  * @param {object} options.appLifecycle When given, writes in the background are
  *   rejected as `app_in_background`, as HomeKit does.
+ * @param {number} options.backgroundGraceMs Time in the background until then.
+ * @param {object} options.behavior Overrides of DEFAULT_BEHAVIOR for every
+ *   bulb. A light's own `behavior` takes precedence, also over the latencies.
  */
 export function createFakeLights({
   lights = [],
@@ -46,24 +42,35 @@ export function createFakeLights({
   bridgeAck = 'delivery',
   maxBridgeRequestCount = Infinity,
   appLifecycle = null,
+  backgroundGraceMs = 0,
+  behavior: homeBehavior,
 } = {}) {
   const emitter = createNanoEvents();
   const getRandom = alea(seed);
   const bridges = new Map();
+  const getJitterMs = () => jitterMs * (2 * getRandom() - 1);
   let bulbs = new Map();
+  let appStateChangedAt = -Infinity;
+
+  appLifecycle?.addChangeListener(() => {
+    appStateChangedAt = performance.now();
+  });
 
   /** Replaces the list. A light whose id is already listed keeps its state. */
   function setLights(nextLights) {
     bulbs = new Map(
-      nextLights.map(({state, ...light}) => {
-        const bulb = bulbs.get(light.id) ?? {
-          reportedState: state,
-          visibleState: state,
-          visibleAt: 0,
-          errorCode: null,
-          lostWriteCount: 0,
+      nextLights.map(({state, behavior, ...light}) => {
+        const bulb =
+          bulbs.get(light.id) ?? createFakeBulb(state, {emitter, getJitterMs});
+        bulb.light = light;
+        bulb.behavior = {
+          ...DEFAULT_BEHAVIOR,
+          ackLatencyMs,
+          visibleLatencyMs,
+          ...homeBehavior,
+          ...behavior,
         };
-        return [light.id, Object.assign(bulb, {light})];
+        return [light.id, bulb];
       }),
     );
     emitter.emit('change');
@@ -91,7 +98,9 @@ export function createFakeLights({
     }
     const {errorCode} = bulb;
     if (errorCode) {
-      await waitMs(errorCode === 'timeout' ? timeoutMs : ackLatencyMs);
+      await waitMs(
+        errorCode === 'timeout' ? timeoutMs : bulb.behavior.ackLatencyMs,
+      );
       throw createError(errorCode, id);
     }
     const bridge = getBridge(bulb.light);
@@ -107,46 +116,40 @@ export function createFakeLights({
     return result;
   }
 
-  function deliverCommand(bulb, command) {
-    const state = applyCommand(bulb.light, bulb.reportedState, command);
-    const latencyMs = visibleLatencyMs + jitterMs * (2 * getRandom() - 1);
-    bulb.reportedState = state;
-    // Jitter never reorders the changes of one bulb.
-    bulb.visibleAt = Math.max(
-      bulb.visibleAt,
-      performance.now() + Math.round(latencyMs),
-    );
-    runAfter(bulb.visibleAt - performance.now(), () => {
-      bulb.visibleState = state;
-      emitter.emit('state', bulb.light.id, state);
-    });
-  }
-
   const read = id =>
     serveRequest(id, async (bulb, bridge) => {
-      await waitMs(ackLatencyMs + (bridge?.getBacklogMs() ?? 0));
-      return {...bulb.reportedState};
+      await waitMs(bulb.behavior.ackLatencyMs + (bridge?.getBacklogMs() ?? 0));
+      return bulb.getReading();
     });
 
-  async function write(id, command) {
-    if (appLifecycle?.getState() === 'background') {
+  /** Returns the time in ms until the last attribute reaches the bulb. */
+  function deliverWrite(bulb, bridge, attributes) {
+    if (bulb.lostWriteCount > 0) {
+      bulb.lostWriteCount -= 1;
+      return 0;
+    }
+    const {command, deliver} = bulb.acceptWrite(attributes);
+    let queueDelayMs = 0;
+    for (const part of bridge ? splitCommand(command) : [command]) {
+      queueDelayMs = bridge?.enqueueAttribute() ?? 0;
+      runAfter(queueDelayMs, () => deliver(part));
+    }
+    return queueDelayMs;
+  }
+
+  async function write(id, attributes) {
+    if (
+      appLifecycle?.getState() === 'background' &&
+      performance.now() - appStateChangedAt >= backgroundGraceMs
+    ) {
       throw createError('app_in_background', id);
     }
     await serveRequest(id, (bulb, bridge) => {
-      emitter.emit('write', id, command);
-      let queueDelayMs = 0;
-      if (bulb.lostWriteCount > 0) {
-        bulb.lostWriteCount -= 1;
-      } else if (bridge) {
-        for (const part of splitCommand(command)) {
-          queueDelayMs = bridge.enqueueAttribute();
-          runAfter(queueDelayMs, () => deliverCommand(bulb, part));
-        }
-      } else {
-        deliverCommand(bulb, command);
-      }
+      emitter.emit('write', id, attributes);
+      const queueDelayMs = deliverWrite(bulb, bridge, attributes);
       return waitMs(
-        ackLatencyMs + (bridgeAck === 'delivery' ? queueDelayMs : 0),
+        bulb.behavior.ackLatencyMs +
+          (bridgeAck === 'delivery' ? queueDelayMs : 0),
       );
     });
   }
@@ -172,6 +175,9 @@ export function createFakeLights({
     },
     openAccessSettings: async () => setAccessStatus(accessRequestResult),
     addChangeListener: listener => emitter.on('change', listener),
+    addReportListener: listener => emitter.on('report', listener),
+    // Every simulated bulb reports, whether or not it is observed.
+    setObservedLights() {},
 
     getLights,
     setLights,
@@ -179,9 +185,12 @@ export function createFakeLights({
     setAccessRequestResult(status) {
       accessRequestResult = status;
     },
-    getState: id => ({...bulbs.get(id).visibleState}),
+    /** Returns the state that a light shows, or has begun to fade to. */
+    getState: id => bulbs.get(id).getState(),
+    /** Returns what is visible now, also in mid-fade. Dark is `brightness` 0. */
+    sampleState: id => bulbs.get(id).sampleState(),
     /** Changes a light as another app or a wall switch does. */
-    setState: (id, command) => deliverCommand(bulbs.get(id), command),
+    setState: (id, command) => bulbs.get(id).deliverCommand(command),
     setReachable(id, reachable) {
       bulbs.get(id).light.reachable = reachable;
       emitter.emit('change');
@@ -194,7 +203,10 @@ export function createFakeLights({
     loseNextWrites(id, writeCount) {
       bulbs.get(id).lostWriteCount = writeCount;
     },
-    /** `listener(id, state)` runs when a change becomes visible. */
+    /**
+     * `listener(id, state, {fromState, fadeMs})` runs when a change to `state`
+     * begins to be visible. `fromState` is the sample at that time.
+     */
     addStateListener: listener => emitter.on('state', listener),
     /** `listener(id, command)` runs when a write is accepted. */
     addWriteListener: listener => emitter.on('write', listener),

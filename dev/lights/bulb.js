@@ -1,26 +1,34 @@
-// A bulb is powered on before its other attributes change, and off after.
-const ATTRIBUTE_ORDER = [
-  'colorTemperatureMireds',
-  'hue',
-  'saturation',
-  'brightness',
-];
+import {applyCommand} from './commands';
+import {createFade} from './fade';
+import {runAfter} from './timers';
+
+const COLOR_ATTRIBUTES = ['hue', 'saturation', 'colorTemperatureMireds'];
+const OFF_READING = {
+  on: false,
+  brightness: null,
+  hue: null,
+  saturation: null,
+  colorTemperatureMireds: null,
+};
 
 /**
  * Returns a light for `createFakeLights`, with its initial `state`. The default
  * is a reachable color bulb that shows warm white at 40%.
+ * @param {object} [options.behavior] Overrides of DEFAULT_BEHAVIOR.
  */
 export function createLight({state, ...overrides}) {
   const light = {
     name: overrides.id,
     roomName: 'Living room',
     homeName: 'My Home',
+    isPrimaryHome: true,
     supportsColor: overrides.supportsBrightness ?? true,
     supportsBrightness: true,
     reachable: true,
     bridgeId: null,
     maxCommandsPerSecond: 10,
     fadeMs: 0,
+    canWriteWhileOff: false,
     ...overrides,
   };
   return {
@@ -36,44 +44,98 @@ export function createLight({state, ...overrides}) {
   };
 }
 
-/** Splits a command into single-attribute commands, in delivery order. */
-export function splitCommand(command) {
-  const parts = ATTRIBUTE_ORDER.filter(name =>
-    Number.isFinite(command[name]),
-  ).map(name => ({[name]: command[name]}));
-  if (command.on === true) {
-    parts.unshift({on: true});
-  } else if (command.on === false) {
-    parts.push({on: false});
-  }
-  return parts;
-}
+/**
+ * Simulates one bulb. Its owner sets `light` and `behavior` before any call.
+ * @param {object} options.emitter Receives the `state` and `report` events.
+ * @param {() => number} options.getJitterMs Varies the visible latency.
+ */
+export function createFakeBulb(initialState, {emitter, getJitterMs}) {
+  const bulb = {errorCode: null, lostWriteCount: 0};
+  const fade = createFade(initialState);
+  let appliedState = initialState;
+  // Differs from `appliedState` after a write that the bulb ignored.
+  let claimedState = initialState;
+  let reportedState = initialState;
+  let visibleAt = 0;
+  let lockoutEndsAt = 0;
 
-function applyAttribute(light, state, part) {
-  if ('on' in part) {
-    return {...state, ...part};
+  function sampleMidFadeState() {
+    const {on, brightness, ...color} = fade.sampleState();
+    return on
+      ? {...color, on, brightness: Math.round(brightness)}
+      : fade.getTargetState();
   }
-  // A Zigbee bulb ignores state changes while it is off.
-  if (!state.on) {
-    return state;
-  }
-  if ('brightness' in part) {
-    return light.supportsBrightness
-      ? {...state, ...part, on: part.brightness > 0}
-      : state;
-  }
-  if ('colorTemperatureMireds' in part) {
-    return {...state, ...part, hue: null, saturation: null};
-  }
-  return light.supportsColor
-    ? {...state, ...part, colorTemperatureMireds: null}
-    : state;
-}
 
-/** Returns the state of `light` after it has received `command`. */
-export function applyCommand(light, state, command) {
-  return splitCommand(command).reduce(
-    (nextState, part) => applyAttribute(light, nextState, part),
-    state,
-  );
+  const toReading = state =>
+    state.on || bulb.behavior.reportsAttributesWhileOff
+      ? {...state}
+      : {...OFF_READING};
+
+  function reportState(state) {
+    runAfter(bulb.behavior.reportDelayMs, () => {
+      reportedState = state;
+      if (bulb.behavior.sendsReports && bulb.light.reachable) {
+        emitter.emit('report', bulb.light.id, toReading(state));
+      }
+    });
+  }
+
+  function showState(state) {
+    const fadeMs = bulb.behavior.fadeMs ?? bulb.light.fadeMs;
+    const fromState = fade.sampleState();
+    fade.startFade(state, fadeMs);
+    emitter.emit('state', bulb.light.id, state, {fromState, fadeMs});
+    if (bulb.behavior.reportsMidFade) {
+      [fadeMs / 2, fadeMs].forEach(delayMs =>
+        runAfter(delayMs, () => reportState(sampleMidFadeState())),
+      );
+    }
+  }
+
+  function claimCommand(command) {
+    claimedState = applyCommand(bulb, claimedState, command);
+    if (!bulb.behavior.reportsMidFade) {
+      reportState(claimedState);
+    }
+  }
+
+  function deliverCommand(command) {
+    const state = applyCommand(bulb, appliedState, command);
+    const latencyMs = bulb.behavior.visibleLatencyMs + getJitterMs();
+    appliedState = state;
+    // Jitter never reorders the changes of one bulb.
+    visibleAt = Math.max(visibleAt, performance.now() + Math.round(latencyMs));
+    runAfter(visibleAt - performance.now(), () => showState(state));
+    claimCommand(command);
+  }
+
+  /**
+   * Returns the part of a write that the bulb understands as `command`, and
+   * the `deliver` function for that command or its attributes.
+   */
+  function acceptWrite(attributes) {
+    const {requiresHueWithSaturation, colorLockoutMs} = bulb.behavior;
+    const {hue, saturation, ...otherAttributes} = attributes;
+    const isUnpaired = Number.isFinite(hue) !== Number.isFinite(saturation);
+    const command =
+      requiresHueWithSaturation && isUnpaired ? otherAttributes : attributes;
+    if (performance.now() < lockoutEndsAt) {
+      return {command, deliver: claimCommand};
+    }
+    if (COLOR_ATTRIBUTES.some(name => Number.isFinite(command[name]))) {
+      lockoutEndsAt = performance.now() + colorLockoutMs;
+    }
+    return {command, deliver: deliverCommand};
+  }
+
+  return Object.assign(bulb, {
+    acceptWrite,
+    deliverCommand,
+    getReading: () =>
+      toReading(
+        bulb.behavior.reportsMidFade ? sampleMidFadeState() : reportedState,
+      ),
+    getState: () => ({...fade.getTargetState()}),
+    sampleState: fade.sampleState,
+  });
 }
