@@ -4,6 +4,7 @@
  * @property {string} modeId
  * @property {'beat'|'preset'|'saved'} type The type of its Mode.
  * @property {string[]} colors Hex colors.
+ * @property {?string[]} [lightIds] Its lights; by default, the enabled ones.
  * @property {number} [brightness] Percent; scales the whole effect.
  * @property {string} [pace] One of PACES. Only for 'beat'.
  * @property {string} [pattern] One of BEAT_PATTERNS. Only for 'beat'; the
@@ -15,6 +16,17 @@
  * @property {?string} [soundscape] A key of SOUNDSCAPES, or null for silence.
  * @property {number} [volume] Percent.
  * @property {boolean} [beatReactive]
+ */
+
+/**
+ * Drives lights outside or over a session, whose other lights hold their state.
+ * @typedef {object} Preview
+ * @property {string} type The name of its player, which documents other fields.
+ * @property {string} [lightId] The light under test.
+ * @property {object} [calibration] Fields that override those of that Light.
+ * @property {string[]} [lightIds] Its lights; by default `lightId`, or else
+ *   those of `program`, or else the enabled ones.
+ * @property {Program} [program] Only for 'scene'.
  */
 
 /**

@@ -11,7 +11,11 @@ function createBrightnessCapPreview(engine) {
 
   function showCap(lightId, brightnessCap) {
     restoreTimer.cancelTimeout();
-    engine.startPreview({type: 'brightnessCap', lightId, brightnessCap});
+    engine.startPreview({
+      type: 'brightnessCap',
+      lightId,
+      calibration: {brightnessCap},
+    });
   }
 
   function restoreLight() {

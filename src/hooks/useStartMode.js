@@ -3,7 +3,7 @@ import {useCallback} from 'react';
 import {useStore} from 'react-redux';
 import {openHome, openLiveShow, ROUTES} from '../constants/routes';
 import {selectMicrophoneStatus} from '../stores/selectors/device';
-import {selectEnabledLightCount} from '../stores/selectors/lights';
+import {selectModeLights} from '../stores/selectors/lights';
 import {selectModeById} from '../stores/selectors/modes';
 import {requestMicrophoneAccess} from '../stores/thunks/permissions';
 import {startSession} from '../stores/thunks/session';
@@ -21,8 +21,11 @@ export function useStartMode() {
 
   const startUnlockedMode = useCallback(
     async mode => {
-      if (selectEnabledLightCount(getState()) === 0) {
-        navigation.navigate(ROUTES.lightPicker, {modeId: mode.id});
+      if (selectModeLights(getState(), mode.id).length === 0) {
+        navigation.navigate(ROUTES.lightPicker, {
+          modeId: mode.id,
+          shouldStart: true,
+        });
         return;
       }
       const usesMicrophone = mode.type === 'beat' || mode.beatReactive;

@@ -8,6 +8,7 @@ export function createProgram(mode, microphoneStatus) {
     type: mode.type,
     colors: mode.palette.colors,
     brightness: mode.brightness,
+    lightIds: mode.lightIds,
   };
   if (mode.type === 'beat') {
     return {...program, pattern: mode.pattern, pace: mode.pace};

@@ -1,5 +1,5 @@
 /**
- * One entry of `lights.list()`, with the user's `brightnessCap`. It also has
+ * One entry of `lights.list()`, with the user's settings for it. It also has
  * the platform's inputs to `addLightLimits`, which the engine never reads.
  * @typedef {object} Light
  * @property {string} id
@@ -15,7 +15,13 @@
  *   occupies the queue; 0 if the queue has no rate limit of its own.
  * @property {number} maxRequestCount Maximum requests in flight in the queue.
  * @property {number} fadeMs Time that the light takes to reach a written state.
- * @property {number} brightnessCap Percent. Added by the store, not the service.
+ * @property {number} brightnessCap Percent. The store adds this field and those
+ *   below, and can override `fadeMs`.
+ * @property {boolean} [enabled=true] Plays in a Program without `lightIds`.
+ * @property {number} [minBrightness=1] Percent.
+ * @property {number} [extraDelayMs=0] Its latency in excess of `latencyMs`.
+ * @property {number} [hueOffset=0] Degrees.
+ * @property {number} [saturationOffset=0] Percent.
  */
 
 /**

@@ -1,3 +1,4 @@
+import {filterLights} from '../../utils/lightFilter';
 import {getNoState, getOffState, getSnapshotState} from '../lights/finalStates';
 import {getMaxEarlyMs} from '../lights/pulsePlanner';
 
@@ -56,16 +57,30 @@ export const selectStatus = state => ({
   previewType: state.preview?.type ?? null,
 });
 
+const selectSessionLights = state =>
+  isActiveOrFading(state)
+    ? filterLights(state.lights, state.program.lightIds)
+    : [];
+
+function selectPreviewLights({preview, lights}) {
+  const {lightId, lightIds, program, calibration} = preview;
+  const defaultLightIds = lightId ? [lightId] : program?.lightIds;
+  return filterLights(lights, lightIds ?? defaultLightIds).map(light =>
+    light.id === lightId ? {...light, ...calibration} : light,
+  );
+}
+
+const selectPlaybackLights = state =>
+  state.preview ? selectPreviewLights(state) : selectSessionLights(state);
+
 /** Returns the lights that a session or a preview needs, or null if there is neither. */
 export function selectControlledLights(state) {
-  const {preview, lights} = state;
-  if (preview?.type !== 'brightnessCap') {
-    return preview || isActiveOrFading(state) ? lights : null;
+  const sessionLights = selectSessionLights(state);
+  if (!state.preview) {
+    return isActiveOrFading(state) ? sessionLights : null;
   }
-  const {lightId, brightnessCap} = preview;
-  return lights
-    .filter(light => light.id === lightId || isActiveOrFading(state))
-    .map(light => (light.id === lightId ? {...light, brightnessCap} : light));
+  const lights = [...sessionLights, ...selectPreviewLights(state)];
+  return [...new Map(lights.map(light => [light.id, light])).values()];
 }
 
 /**
@@ -85,7 +100,7 @@ export function selectFinalState({endReason, settings}, wasPreviewing) {
 /** Returns what drives the lights now, for `updatePlayback`, or null. */
 export function selectPlayback(state) {
   const {preview, program, settings, unresponsiveLightIds} = state;
-  const lights = selectControlledLights(state);
+  const lights = selectPlaybackLights(state);
   const input = {lights, unresponsiveLightIds, settings};
   if (!state.isForeground) {
     return null;
@@ -140,7 +155,8 @@ export function selectAudioTarget(state) {
 export const selectIsKeepAwakeEnabled = state =>
   isActiveOrFading(state) || state.phase === 'restoring';
 
-export function selectBeatSettings({settings, lights}) {
-  const {sensitivity, micGain, latencyMs} = settings;
+export function selectBeatSettings(state) {
+  const {sensitivity, micGain, latencyMs} = state.settings;
+  const lights = selectPlaybackLights(state);
   return {sensitivity, micGain, leadMs: latencyMs + getMaxEarlyMs(lights)};
 }

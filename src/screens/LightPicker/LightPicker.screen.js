@@ -16,8 +16,9 @@ const LightPickerScreen = ({navigation, route}) => {
   const startMode = useStartMode();
   const hasLights = useSelector(selectLights).length > 0;
   const enabledCount = useSelector(selectEnabledLightCount);
-  const pendingMode = useSelector(state =>
-    selectModeById(state, route.params?.modeId),
+  const pendingMode = useSelector(
+    state =>
+      route.params?.shouldStart && selectModeById(state, route.params.modeId),
   );
 
   const startPendingMode = () => {

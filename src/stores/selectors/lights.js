@@ -1,48 +1,68 @@
 import {createSelector} from '@reduxjs/toolkit';
+import {FADING_LIGHT_FADE_MS} from '../../constants/lightCalibration';
+import {filterLights} from '../../utils/lightFilter';
+import {groupValues} from '../../utils/maps';
 import {DEFAULT_LIGHT_SELECTION} from '../slices/lightSelection';
 
 export const selectLightListStatus = state => state.device.lightListStatus;
 
+function applySelection(light, selection = DEFAULT_LIGHT_SELECTION) {
+  const userFadeMs = selection.hasFade ? FADING_LIGHT_FADE_MS : 0;
+  return {
+    ...light,
+    ...selection,
+    fadeMs: selection.hasFade === null ? light.fadeMs : userFadeMs,
+  };
+}
+
 /**
- * The home's lights by room: `[{title, data: lights}]`, as SectionList takes
- * them. Each light carries its `enabled` flag and `brightnessCap`.
+ * The lights by room, those of the primary home first: `[{key, title, data:
+ * lights}]`, as SectionList takes them. Each light carries its stored selection.
  */
 export const selectRooms = createSelector(
   [state => state.device.lights, state => state.lightSelection.byLightId],
-  (lights, selections) => {
-    const homeCount = new Set(lights.map(light => light.homeName)).size;
-    const rooms = new Map();
-    for (const light of lights) {
-      const roomName = light.roomName || 'Other lights';
-      const title =
-        homeCount > 1 ? `${roomName} · ${light.homeName}` : roomName;
-      if (!rooms.has(title)) {
-        rooms.set(title, {title, data: []});
-      }
-      const {enabled, brightnessCap} =
-        selections[light.id] ?? DEFAULT_LIGHT_SELECTION;
-      rooms.get(title).data.push({...light, enabled, brightnessCap});
-    }
-    return Array.from(rooms.values());
+  (homeLights, selections) => {
+    const homeCount = new Set(homeLights.map(light => light.homeName)).size;
+    const getTitle = ({roomName, homeName}) => {
+      const title = roomName || 'Other lights';
+      return homeCount > 1 ? `${title} · ${homeName}` : title;
+    };
+    const lights = [
+      ...homeLights.filter(light => light.isPrimaryHome),
+      ...homeLights.filter(light => !light.isPrimaryHome),
+    ].map(light => applySelection(light, selections[light.id]));
+    return groupValues(lights, getTitle).map(data => {
+      const title = getTitle(data[0]);
+      return {key: title, title, data};
+    });
   },
 );
 
-export const selectLights = createSelector([selectRooms], rooms =>
-  rooms.flatMap(room => room.data),
+/** Every light, from left to right. */
+export const selectLights = createSelector(
+  [selectRooms, state => state.lightSelection.orderedLightIds],
+  (rooms, orderedLightIds) => {
+    const indexes = new Map(orderedLightIds.map((id, index) => [id, index]));
+    const getIndex = light => indexes.get(light.id) ?? orderedLightIds.length;
+    return rooms
+      .flatMap(room => room.data)
+      .sort((first, second) => getIndex(first) - getIndex(second));
+  },
 );
 
+/** The "usual lights": those of every mode that has no `lightIds`. */
 export const selectEnabledLights = createSelector([selectLights], lights =>
-  lights.filter(light => light.enabled),
+  filterLights(lights, null),
 );
+
+/** The ids of the lights that `modeId` has for itself, or null. */
+export const selectModeLightIds = (state, modeId) =>
+  state.modeSettings.byModeId[modeId]?.lightIds ?? null;
 
 /** The lights that `modeId` plays on: its own, or else the enabled ones. */
 export const selectModeLights = createSelector(
-  [
-    state => selectLights(state),
-    (state, modeId) => state.modeSettings.byModeId[modeId]?.lightIds,
-  ],
-  (lights, lightIds) =>
-    lights.filter(light => lightIds?.includes(light.id) ?? light.enabled),
+  [state => selectLights(state), selectModeLightIds],
+  filterLights,
 );
 
 export const selectEnabledLightCount = state =>

@@ -5,7 +5,7 @@ import {
   selectIsHomeAccessBlocked,
   selectMicrophoneStatus,
 } from '../selectors/device';
-import {selectEnabledLights} from '../selectors/lights';
+import {selectLights} from '../selectors/lights';
 import {selectCurrentMode, selectHasSession} from '../selectors/session';
 import {
   selectCalibration,
@@ -52,7 +52,7 @@ export function startEngineSync({store, engine}) {
     ),
     engine.addListener('error', ({code}) => showToast(ERROR_MESSAGES[code])),
     observeStore(store, selectEngineSettings, engine.updateSettings),
-    observeStore(store, selectEnabledLights, engine.updateLights),
+    observeStore(store, selectLights, engine.updateLights),
     observeStore(store, selectCurrentProgram, program => {
       if (program) {
         engine.updateProgram(program);

@@ -17,7 +17,7 @@ export function startPalettePlayer({scheduler, timers, getInput}) {
 /** Shows one light at its `brightnessCap`. */
 export function startBrightnessCapPlayer({scheduler, timers, getInput}) {
   timers.scheduleInterval(FRAME_INTERVAL_MS, () => {
-    const {lightId, brightnessCap} = getInput().program;
+    const [{id: lightId, brightnessCap}] = getInput().lights;
     scheduler.enqueueCommands([
       {lightId, type: 'ambient', brightness: brightnessCap},
     ]);

@@ -19,7 +19,7 @@ const PALETTE = {type: 'palette', colors: ['#00FF00', '#000080']};
 const BRIGHTNESS_CAP = {
   type: 'brightnessCap',
   lightId: 'light-1',
-  brightnessCap: 85,
+  calibration: {brightnessCap: 85},
 };
 const LATENCY_TEST = {type: 'latencyTest'};
 const SCENE = {type: 'scene', program: createPresetProgram('aurora')};

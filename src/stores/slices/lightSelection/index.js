@@ -1,8 +1,13 @@
 import {createSlice} from '@reduxjs/toolkit';
 import * as v from 'valibot';
-import {lightSelectionSchema, selectionSchema} from './schema';
+import {
+  lightCalibrationSchema,
+  lightSelectionSchema,
+  selectionSchema,
+} from './schema';
 
 export const DEFAULT_LIGHT_SELECTION = v.getDefaults(selectionSchema);
+export const DEFAULT_LIGHT_CALIBRATION = v.getDefaults(lightCalibrationSchema);
 
 function updateSelection(state, lightId, changes) {
   const selection = state.byLightId[lightId] ?? DEFAULT_LIGHT_SELECTION;
@@ -19,11 +24,20 @@ const lightSelectionSlice = createSlice({
         updateSelection(state, lightId, {enabled});
       }
     },
-    setBrightnessCap(state, {payload: {lightId, brightnessCap}}) {
-      updateSelection(state, lightId, {brightnessCap});
+    updateLightCalibration(state, {payload: {lightId, changes}}) {
+      updateSelection(state, lightId, changes);
+    },
+    /** Permutes `lightIds` among their own indexes, so no other light moves. */
+    reorderLights(state, {payload: lightIds}) {
+      const allLightIds = new Set([...state.orderedLightIds, ...lightIds]);
+      const remainingIds = [...lightIds];
+      state.orderedLightIds = Array.from(allLightIds, id =>
+        lightIds.includes(id) ? remainingIds.shift() : id,
+      );
     },
   },
 });
 
-export const {setLightsEnabled, setBrightnessCap} = lightSelectionSlice.actions;
+export const {setLightsEnabled, updateLightCalibration, reorderLights} =
+  lightSelectionSlice.actions;
 export default lightSelectionSlice.reducer;

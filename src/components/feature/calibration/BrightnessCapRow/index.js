@@ -2,7 +2,7 @@ import {memo} from 'react';
 import {View} from 'react-native';
 import {useDispatch} from 'react-redux';
 import {BRIGHTNESS_CAP} from '../../../../constants/limits';
-import {setBrightnessCap} from '../../../../stores/slices/lightSelection';
+import {updateLightCalibration} from '../../../../stores/slices/lightSelection';
 import AppText from '../../../common/AppText';
 import SliderRow from '../../../common/SliderRow';
 import styles from './style';
@@ -17,7 +17,9 @@ const BrightnessCapRow = ({preview, ...light}) => {
   const dispatch = useDispatch();
 
   const commitCap = brightnessCap => {
-    dispatch(setBrightnessCap({lightId: light.id, brightnessCap}));
+    dispatch(
+      updateLightCalibration({lightId: light.id, changes: {brightnessCap}}),
+    );
     // A screen reader commits without a drag, so no preview has started yet.
     preview.showCap(light.id, brightnessCap);
     preview.scheduleRestore();
