@@ -9,7 +9,7 @@ export const SPEED = {min: 0.25, max: 4, default: 1};
 export const SLEEP_MINUTES = {min: 5, max: 240, default: 30};
 export const PALETTE_COLOR_COUNT = {min: 2, max: 6};
 
-// Text lengths are counted in Unicode code points, after trimming.
+// Text lengths are counted in graphemes, after `normalizeText`.
 export const PALETTE_NAME_LENGTH = {min: 1, max: 30};
 export const SCENE_NAME_LENGTH = {min: 1, max: 40};
 export const PROMPT_LENGTH = {min: 3, max: 200};

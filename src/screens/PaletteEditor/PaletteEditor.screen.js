@@ -16,7 +16,7 @@ import {selectPalettes} from '../../stores/selectors/palettes';
 import {savePalette} from '../../stores/slices/palettes';
 import {isShallowEqual} from '../../utils/equality';
 import {createId} from '../../utils/ids';
-import {hasNameConflict} from '../../utils/paletteNames';
+import {hasNameConflict} from '../../utils/names';
 import {normalizeText} from '../../utils/text';
 import {showToast} from '../../utils/toast';
 

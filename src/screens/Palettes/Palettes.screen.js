@@ -10,6 +10,7 @@ import SectionHeader from '../../components/common/SectionHeader';
 import CreateButton from '../../components/feature/form/CreateButton';
 import DeletePaletteSheet from '../../components/feature/palette/DeletePaletteSheet';
 import PaletteCard from '../../components/feature/palette/PaletteCard';
+import {PALETTE_NAME_LENGTH} from '../../constants/limits';
 import {
   BRAND_PALETTE_COLORS,
   BUILT_IN_PALETTES,
@@ -21,7 +22,7 @@ import {selectIsPaletteEditingLocked} from '../../stores/selectors/freeTier';
 import {selectBeatMode} from '../../stores/selectors/modes';
 import {selectUserPalettes} from '../../stores/selectors/palettes';
 import {updateModeSettings} from '../../stores/slices/modeSettings';
-import {createDuplicateName} from '../../utils/paletteNames';
+import {createDuplicateName} from '../../utils/names';
 import styles from './Palettes.style';
 
 const NEW_PALETTE_DRAFT = {name: '', colors: BRAND_PALETTE_COLORS.slice(0, 3)};
@@ -73,10 +74,11 @@ const PalettesScreen = ({navigation}) => {
       'Editing comes with the unlock.',
     );
   const openNewPalette = () => openEditor(NEW_PALETTE_DRAFT);
-  const openDuplicate = ({name, colors}) => {
-    const existingNames = userPalettes.map(palette => palette.name);
-    openEditor({name: createDuplicateName(name, existingNames), colors});
-  };
+  const openDuplicate = ({name, colors}) =>
+    openEditor({
+      name: createDuplicateName(name, userPalettes, PALETTE_NAME_LENGTH),
+      colors,
+    });
 
   const renderPalette = ({item: palette}) => (
     <PaletteCard

@@ -3,16 +3,14 @@ import {useController} from 'react-hook-form';
 import {TextInput, View} from 'react-native';
 import {COLORS, MAX_TEXT_SCALE} from '../../../constants/theme';
 import {useIosAnnouncement} from '../../../hooks/useIosAnnouncement';
-import {countCodePoints, normalizeText} from '../../../utils/text';
+import {measureText} from '../../../utils/text';
 import AppText from '../AppText';
 import styles from './style';
-
-const measureLength = text => countCodePoints(normalizeText(text));
 
 /**
  * A react-hook-form text field with a length counter and an inline error.
  * Over-long text is reported, never truncated.
- * @param {{min: number, max: number}} props.lengthRange In code points, after `normalizeText`.
+ * @param {{min: number, max: number}} props.lengthRange In graphemes, after `normalizeText`.
  * @param props.Input BottomSheetTextInput inside a Sheet.
  * @param props.footer An element beside the counter of a multiline field.
  */
@@ -35,13 +33,13 @@ const TextField = ({
     rules: {
       validate: {
         minLength: text =>
-          measureLength(text) >= lengthRange.min || tooShortMessage,
+          measureText(text) >= lengthRange.min || tooShortMessage,
         maxLength: text =>
-          measureLength(text) <= lengthRange.max || tooLongMessage,
+          measureText(text) <= lengthRange.max || tooLongMessage,
       },
     },
   });
-  const length = measureLength(field.value);
+  const length = measureText(field.value);
   const isTooLong = length > lengthRange.max;
   const errorMessage = isTooLong ? tooLongMessage : fieldState.error?.message;
   useIosAnnouncement(errorMessage);
