@@ -33,6 +33,12 @@ export function getWheelColor(wheel, point) {
   };
 }
 
+/** Returns whether `point` is on the disc, which touches the edges of its square. */
+export function isPointOnWheel(wheel, {x, y}) {
+  'worklet';
+  return Math.hypot(x - wheel.center, y - wheel.center) <= wheel.center;
+}
+
 /** Returns the nearest stop within HIT_RADIUS of `point`, or null. The first wins a tie. */
 export function findStopAtPoint(wheel, stops, point) {
   'worklet';

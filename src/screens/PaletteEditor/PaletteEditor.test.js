@@ -19,6 +19,7 @@ import {
 const PALETTE = createUserPalette({colors: ['#FF0000', '#00FF00', '#0000FF']});
 // Points on the 210-point wheel of the mocked 320 x 640 frame.
 const RED_POINT = {x: 196, y: 105};
+const CORNER_POINT = {x: 4, y: 4};
 const WHITE_POINT = {x: 105, y: 105};
 const CYAN_POINT = {x: 14, y: 105};
 
@@ -112,6 +113,11 @@ describe('colors', () => {
       'a tap',
       '#FFFFFF',
       () => fireGesture('colorWheelTap', [WHITE_POINT, WHITE_POINT]),
+    ],
+    [
+      'a tap outside the disc',
+      '#FF0000',
+      () => fireGesture('colorWheelTap', [CORNER_POINT, CORNER_POINT]),
     ],
     ['the brightness slider', '#660000', () => setSlider('Brightness', 40)],
     ['the decrement action', '#FF002B', () => fireHandleAction('decrement')],

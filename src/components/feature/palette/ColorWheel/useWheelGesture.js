@@ -5,6 +5,7 @@ import {
   findStopAtPoint,
   getWheelColor,
   getWheelPoint,
+  isPointOnWheel,
 } from '../../../../utils/colorWheel';
 
 // Below a scroll view's threshold, so a drag on a stop activates first.
@@ -14,7 +15,7 @@ const MAX_TAP_DISTANCE = 10;
 /**
  * The wheel's gestures, which run on the UI thread. A drag that starts on a stop
  * moves it, and any other drag is left to the scroll view. A tap selects the
- * stop under it, or else moves the selected stop there.
+ * stop under it, or else moves the selected stop to that point of the disc.
  *
  * The returned shared value `lastMove` (`{stopId, color}` or null) is set before
  * `onUpdate` is called, so a handle follows the finger without waiting for React.
@@ -71,7 +72,7 @@ export function useWheelGesture({
     .withTestId('colorWheelTap')
     .maxDistance(MAX_TAP_DISTANCE)
     .onStart(event => {
-      if (!findStop(event)) {
+      if (isPointOnWheel(wheel, event) && !findStop(event)) {
         moveStop(selectedStop.id, getWheelColor(wheel, event));
       }
     });
