@@ -1,5 +1,6 @@
 import alea from 'alea';
 import {colord} from 'colord';
+import {LANDSCAPES} from '../src/constants/landscapes';
 import {MOTIONS} from '../src/constants/modes';
 import {BUILT_IN_PALETTES} from '../src/constants/palettes';
 
@@ -21,6 +22,19 @@ export const DOWNLOAD_DURATION_MS = 4000;
 const VARIANT_SUFFIXES = ['', ' Reverie', ' Afterglow', ' Haze'];
 const VARIANT_HUE_STEP_DEGREES = 14;
 
+const LANDSCAPE_BY_PALETTE_ID = {
+  dusk: 'sea',
+  ember: 'stage',
+  forest: 'forest',
+  neon: 'skyline',
+  thunder: 'mountains',
+  carnival: 'stage',
+  flame: 'mountains',
+  amber: 'dunes',
+  phantom: 'forest',
+  drizzle: 'skyline',
+};
+
 // Columns: keywords, name, palette id, motion, soundscape.
 const THEMES = [
   [/ocean|\bsea\b|beach|wave/i, 'Dusk Tide', 'dusk', 'drift', 'waves'],
@@ -39,6 +53,7 @@ const THEMES = [
   colors: BUILT_IN_PALETTES.find(({id}) => id === paletteId).colors,
   motion,
   soundscape,
+  landscape: LANDSCAPE_BY_PALETTE_ID[paletteId],
 }));
 
 const waitForDuration = durationMs =>
@@ -57,6 +72,7 @@ function createRandomTheme(moodText, random) {
     ),
     motion: MOTIONS[Math.floor(random() * MOTIONS.length)],
     soundscape: 'none',
+    landscape: LANDSCAPES[Math.floor(random() * LANDSCAPES.length)],
   };
 }
 
@@ -76,6 +92,7 @@ function createReply(moodText, repeatCount) {
     speed: 0.5 + random(),
     soundscape: theme.soundscape,
     beatReactive: theme.motion === 'pulse',
+    landscape: theme.landscape,
   });
 }
 

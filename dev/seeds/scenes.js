@@ -1,3 +1,4 @@
+import {LANDSCAPES} from '../../src/constants/landscapes';
 import {MOTIONS} from '../../src/constants/modes';
 import {BUILT_IN_PALETTES} from '../../src/constants/palettes';
 
@@ -12,6 +13,7 @@ export function createSavedScene({
     id,
     name: 'Dusk Tide',
     palette: {id: `${id}-palette`, colors},
+    landscape: 'sea',
     motion: 'drift',
     intensity: 50,
     speed: 1,
@@ -30,6 +32,7 @@ export const createNumberedScenes = sceneCount =>
       id: `scene-${index + 1}`,
       name: `Scene ${index + 1}`,
       colors: BUILT_IN_PALETTES[index % BUILT_IN_PALETTES.length].colors,
+      landscape: LANDSCAPES[index % LANDSCAPES.length],
       motion: MOTIONS[index % MOTIONS.length],
       createdAt: Date.now() - index * DAY_MS,
     }),

@@ -1,3 +1,4 @@
+import {LANDSCAPES} from '../constants/landscapes';
 import {INTENSITY, PALETTE_COLOR_COUNT, SPEED} from '../constants/limits';
 import {MOTION_DETAILS} from '../constants/sceneAi';
 import {SOUNDSCAPES} from '../constants/soundscapes';
@@ -20,6 +21,7 @@ const INSTRUCTIONS = [
   `"speed": a number from ${formatRange(SPEED)}, where ${SPEED.default} is normal.`,
   `"soundscape": one of ${formatOptions(SOUNDSCAPES)}, or "none" if no sound clearly fits.`,
   '"beatReactive": true if the mood involves music or dancing, otherwise false.',
+  `"landscape": the picture that best suits the mood, one of ${LANDSCAPES.map(key => `"${key}"`).join(', ')}.`,
 ].join('\n');
 
 /** Builds the argument of `sceneAi.generate`. User text never enters `instructions`. */

@@ -1,3 +1,4 @@
+import {LANDSCAPES} from '../constants/landscapes';
 import {MOTIONS} from '../constants/modes';
 import {SOUNDSCAPES} from '../constants/soundscapes';
 import {createScenePrompt} from './scenePrompt';
@@ -14,9 +15,11 @@ test('keeps user text out of the instructions', () => {
 test('lists every option that the parser accepts', () => {
   const {instructions} = createScenePrompt('calm ocean');
 
-  const missingOptions = [...MOTIONS, ...Object.keys(SOUNDSCAPES)].filter(
-    option => !instructions.includes(`"${option}"`),
-  );
+  const missingOptions = [
+    ...LANDSCAPES,
+    ...MOTIONS,
+    ...Object.keys(SOUNDSCAPES),
+  ].filter(option => !instructions.includes(`"${option}"`));
 
   expect(missingOptions).toEqual([]);
 });

@@ -1,4 +1,5 @@
 import {colord} from 'colord';
+import {getDefaultLandscape, LANDSCAPES} from '../constants/landscapes';
 import {
   INTENSITY,
   PALETTE_COLOR_COUNT,
@@ -13,8 +14,8 @@ import {normalizeText, truncateText} from '../utils/text';
 
 const FENCED_OBJECT = /```(?:json)?\s*(\{[\s\S]*?\})\s*```/i;
 const UNPREFIXED_HEX_COLOR = /^[0-9a-f]{6}$/i;
-// Control characters and unpaired surrogates.
-const UNPRINTABLE_CHARACTERS = /[\p{Cc}\p{Cs}]/gu;
+// The HSV value, in percent, below which a light looks off.
+const MIN_VISIBLE_VALUE = 15;
 
 const readString = value => (typeof value === 'string' ? value.trim() : '');
 
@@ -30,10 +31,10 @@ function extractObject(text) {
   }
 }
 
-function readName(value) {
-  const name = readString(value).replace(UNPRINTABLE_CHARACTERS, ' ');
-  return truncateText(normalizeText(name), SCENE_NAME_LENGTH.max);
-}
+const readName = value =>
+  truncateText(normalizeText(readString(value)), SCENE_NAME_LENGTH.max);
+
+const isVisibleColor = color => colord(color).toHsv().v >= MIN_VISIBLE_VALUE;
 
 function readColors(values) {
   if (!Array.isArray(values)) {
@@ -63,15 +64,16 @@ function readOption(value, options) {
 /**
  * Converts a model's reply to scene fields, each within its limits. It never throws.
  * @param {string} moodText The scene's name if the reply has none.
- * @returns {?object} null unless the reply has a JSON object with at least 2 valid colors.
+ * @returns {?object} null unless the reply has a JSON object with at least 2
+ *   valid colors, not all of them black.
  */
 export function parseSceneReply(replyText, moodText) {
   const reply = extractObject(readString(replyText));
   const colors = readColors(reply?.colors);
-  if (colors.length < PALETTE_COLOR_COUNT.min) {
+  if (colors.length < PALETTE_COLOR_COUNT.min || !colors.some(isVisibleColor)) {
     return null;
   }
-  return {
+  const fields = {
     name: readName(reply.name) || readName(moodText) || DEFAULT_SCENE_NAME,
     colors,
     motion: readOption(reply.motion, MOTIONS) ?? DEFAULT_MOTION,
@@ -80,4 +82,7 @@ export function parseSceneReply(replyText, moodText) {
     soundscape: readOption(reply.soundscape, Object.keys(SOUNDSCAPES)),
     beatReactive: [true, 'true'].includes(reply.beatReactive),
   };
+  const landscape =
+    readOption(reply.landscape, LANDSCAPES) ?? getDefaultLandscape(fields);
+  return {...fields, landscape};
 }

@@ -1,6 +1,8 @@
 import fc from 'fast-check';
+import {LANDSCAPES} from '../constants/landscapes';
 import {MOTIONS} from '../constants/modes';
 import {SOUNDSCAPES} from '../constants/soundscapes';
+import {measureText} from '../utils/text';
 import {parseSceneReply} from './sceneReply';
 
 const MOOD_TEXT = 'calm ocean';
@@ -14,6 +16,7 @@ const VALID_FIELDS = {
   speed: 0.5,
   soundscape: 'waves',
   beatReactive: true,
+  landscape: 'forest',
 };
 const VALID_REPLY = JSON.stringify(VALID_FIELDS);
 
@@ -37,6 +40,7 @@ test.each([
   ['a JSON null', 'null'],
   ['no colors', createReply({colors: undefined})],
   ['one valid color', createReply({colors: ['#FF0000', '#GG0000', 7]})],
+  ['only black', createReply({colors: ['#000000', '#000', '#0A0A0A']})],
 ])('rejects a reply with %s', (_title, replyText) => {
   expect(parseSceneReply(replyText, MOOD_TEXT)).toBeNull();
 });
@@ -54,6 +58,10 @@ test.each([
   ['motion', ' Flicker ', 'flicker'],
   ['soundscape', 'none', null],
   ['soundscape', 'constructor', null],
+  ['landscape', ' Stage', 'stage'],
+  ['landscape', 'volcano', 'sea'],
+  ['name', '\u200B', MOOD_TEXT],
+  ['name', `${'a'.repeat(39)}🇬🇧🇫🇷`, `${'a'.repeat(39)}🇬🇧`],
   ['beatReactive', 'false', false],
   ['beatReactive', 'true', true],
   ['name', '  Dusk\n\u0000Tide ', 'Dusk Tide'],
@@ -88,7 +96,9 @@ test('keeps the first 6 valid colors', () => {
 
 describe('for generated replies', () => {
   const isValidScene = scene =>
-    /^\S(.{0,38}\S)?$/u.test(scene.name) &&
+    /^\S(.*\S)?$/u.test(scene.name) &&
+    measureText(scene.name) <= 40 &&
+    LANDSCAPES.includes(scene.landscape) &&
     /^(#[0-9A-F]{6}){2,6}$/.test(scene.colors.join('')) &&
     MOTIONS.includes(scene.motion) &&
     Number.isInteger(scene.intensity) &&
@@ -113,6 +123,7 @@ describe('for generated replies', () => {
       speed: anyValue,
       soundscape: anyValue,
       beatReactive: anyValue,
+      landscape: anyValue,
     });
 
     const property = fc.property(anyFields, fields =>

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import {getDefaultLandscape, LANDSCAPES} from '../../../constants/landscapes';
 import {INTENSITY, SPEED} from '../../../constants/limits';
 import {MOTIONS} from '../../../constants/modes';
 import {DEFAULT_MOTION, DEFAULT_SCENE_NAME} from '../../../constants/sceneAi';
@@ -11,11 +12,12 @@ import {
   timestampSchema,
 } from '../../persistence/fields';
 
-const sceneSchema = v.object({
+const sceneFieldsSchema = v.object({
   id: textSchema,
   name: v.optional(textSchema, DEFAULT_SCENE_NAME),
   // A scene embeds its palette, so both are deleted together.
   palette: v.object({id: textSchema, colors: colorsSchema}),
+  landscape: v.optional(v.picklist(LANDSCAPES)),
   motion: v.optional(v.picklist(MOTIONS), DEFAULT_MOTION),
   intensity: createSettingSchema(INTENSITY),
   speed: createSettingSchema(SPEED),
@@ -26,5 +28,13 @@ const sceneSchema = v.object({
   promptText: v.optional(v.string(), ''),
   createdAt: v.optional(timestampSchema, () => Date.now()),
 });
+
+const sceneSchema = v.pipe(
+  sceneFieldsSchema,
+  v.transform(scene => ({
+    ...scene,
+    landscape: scene.landscape ?? getDefaultLandscape(scene),
+  })),
+);
 
 export const scenesSchema = createEntityStateSchema(sceneSchema);

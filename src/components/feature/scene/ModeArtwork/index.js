@@ -1,13 +1,13 @@
 import {Image, View} from 'react-native';
 import {PRESET_ARTWORK} from '../../../../constants/artwork';
-import PaletteArtwork from '../PaletteArtwork';
+import Landscape from '../Landscape';
 import styles from './style';
 
 /**
- * Fills its parent with a preset's image or, for any other mode or saved scene,
- * artwork drawn from its palette. `resolution` is 'tile' or 'full'.
+ * Fills its parent with a preset's image at `resolution` ('tile' or 'full'), or
+ * with a saved scene's Landscape, which takes `isWide`.
  */
-const ModeArtwork = ({mode, resolution = 'tile'}) => (
+const ModeArtwork = ({mode, resolution = 'tile', isWide}) => (
   <View aria-hidden style={styles.container}>
     {mode.presetKey ? (
       <Image
@@ -15,7 +15,11 @@ const ModeArtwork = ({mode, resolution = 'tile'}) => (
         style={styles.image}
       />
     ) : (
-      <PaletteArtwork colors={mode.palette.colors} />
+      <Landscape
+        landscape={mode.landscape}
+        colors={mode.palette.colors}
+        isWide={isWide}
+      />
     )}
   </View>
 );
