@@ -92,6 +92,11 @@ export function createSessionEngine({services, snapshotStore}) {
     updateProgram: changes => dispatch(transitions.updateProgram, changes),
     stopSession,
     setSleepTimer,
+    restorePendingTimer: pendingTimer =>
+      dispatch(transitions.restorePendingTimer, {
+        pendingTimer,
+        now: wallClock.readTime(),
+      }),
     dismissResume: () => dispatch(transitions.dismissResume),
     startPreview: preview => dispatch(transitions.startPreview, preview),
     stopPreview,

@@ -6,6 +6,7 @@
  * @property {string[]} colors Hex colors.
  * @property {?string[]} [lightIds] Its lights; by default, the enabled ones.
  * @property {number} [brightness] Percent; scales the whole effect.
+ * @property {?number} [sleepMinutes] The sleep timer that its start sets.
  * @property {string} [pace] One of PACES. Only for 'beat'.
  * @property {string} [pattern] One of BEAT_PATTERNS. Only for 'beat'; the
  *   fields below are only for the other types.
@@ -40,7 +41,7 @@
  * @property {?('interruption'|'inactive'|'microphone'|'storage')} pauseReason
  * @property {?('stop'|'background'|'sleep'|'error')} endReason
  * @property {?number} sleepEndsAt The active session's sleep deadline.
- * @property {?number} pendingSleepDurationMs The next session's sleep timer.
+ * @property {?PendingSleepTimer} pendingSleepTimer The next session's timer.
  * @property {boolean} isSleepFading
  * @property {boolean} isResumable Ended in the background, and not dismissed.
  * @property {?number} resumeSleepEndsAt The resumable session's sleep deadline.

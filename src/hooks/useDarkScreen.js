@@ -1,6 +1,8 @@
 import {useEffect, useRef, useState} from 'react';
-import {useSelector} from 'react-redux';
+import {useDispatch, useSelector} from 'react-redux';
 import {selectIsDarkScreenEnabled} from '../stores/selectors/liveShow';
+import {selectHasSession} from '../stores/selectors/session';
+import {wakeScreen} from '../stores/slices/session';
 import {createRestartableTimer} from '../utils/timers';
 
 const CONTROLS_TIMEOUT_MS = 5000;
@@ -10,8 +12,11 @@ const SCREEN_READER_TIMEOUT_MS = 60000;
 /**
  * Keep Screen Dark's state. While it is enabled, the controls hide after a
  * timeout that `restartTimeout` restarts and that `isSheetOpen` suspends.
+ * After the sleep fade it is dark until `showControls`.
  */
 export function useDarkScreen(isSheetOpen) {
+  const dispatch = useDispatch();
+  const hasSession = useSelector(selectHasSession);
   const isEnabled = useSelector(selectIsDarkScreenEnabled);
   const [hasTimedOut, setHasTimedOut] = useState(isEnabled);
   const [timer] = useState(() =>
@@ -28,7 +33,7 @@ export function useDarkScreen(isSheetOpen) {
   }, [canHideControls, hasTimedOut, timer]);
 
   return {
-    isDark: canHideControls && hasTimedOut,
+    isDark: canHideControls && (hasTimedOut || !hasSession),
     hideControls: () => setHasTimedOut(true),
 
     showControls({isScreenReader}) {
@@ -36,6 +41,7 @@ export function useDarkScreen(isSheetOpen) {
         ? SCREEN_READER_TIMEOUT_MS
         : CONTROLS_TIMEOUT_MS;
       setHasTimedOut(false);
+      dispatch(wakeScreen());
     },
 
     restartTimeout() {

@@ -8,6 +8,7 @@ export function createProgram(mode, microphoneStatus) {
     type: mode.type,
     colors: mode.palette.colors,
     brightness: mode.brightness,
+    sleepMinutes: mode.sleepMinutes,
     lightIds: mode.lightIds,
   };
   if (mode.type === 'beat') {

@@ -1,6 +1,7 @@
 import {filterLights} from '../../utils/lightFilter';
 import {getNoState, getOffState, getSnapshotState} from '../lights/finalStates';
 import {getMaxEarlyMs} from '../lights/pulsePlanner';
+import {shouldEndEarly} from './sleepDeadline';
 
 const isActiveOrFading = ({phase}) =>
   phase === 'active' || phase === 'sleepFade';
@@ -44,7 +45,7 @@ export const selectStatus = state => ({
   state: selectSessionState(state),
   startedAt: state.startedAt,
   sleepEndsAt: selectSleepEndsAt(state),
-  pendingSleepDurationMs: state.pendingSleepDurationMs,
+  pendingSleepTimer: state.pendingSleepTimer,
   pauseReason: selectPauseReason(state),
   endReason: state.endReason,
   isSleepFading: state.phase === 'sleepFade',
@@ -87,7 +88,12 @@ export function selectControlledLights(state) {
  * Returns the GetFinalState for the lights that `state` releases or suspends.
  * @param {boolean} wasPreviewing Whether they were showing a preview until now.
  */
-export function selectFinalState({endReason, settings}, wasPreviewing) {
+export function selectFinalState(state, wasPreviewing) {
+  const {endReason, settings} = state;
+  // Suspended, so the session has no `endReason` yet.
+  if (state.phase === 'active' && shouldEndEarly(state)) {
+    return getOffState;
+  }
   if (wasPreviewing || endReason === 'error') {
     return getSnapshotState;
   }
@@ -114,7 +120,13 @@ export function selectPlayback(state) {
     };
   }
   if (state.phase === 'sleepFade') {
-    return {...input, key: 'sleepFade', playerName: 'sleepFade', program};
+    return {
+      ...input,
+      key: 'sleepFade',
+      playerName: 'sleepFade',
+      program,
+      sleepEndsAt: state.sleepEndsAt,
+    };
   }
   return selectSessionState(state) === 'running'
     ? {

@@ -1,6 +1,15 @@
 import {LATENCY_MS, MIC_GAIN, SENSITIVITY} from '../../constants/limits';
+import {
+  createPendingTimer,
+  discardExpiredTimer,
+  getInitialDeadline,
+  isDeadlineExpired,
+  shouldEndEarly,
+} from './sleepDeadline';
 
 const MAX_SUSPENSION_MS = 30 * 60 * 1000;
+// A sleep deadline that is overdue by more than this starts no fade.
+const MAX_OVERDUE_MS = 10 * 60 * 1000;
 
 /**
  * The engine's whole state. The functions below are its pure transitions, and
@@ -15,9 +24,10 @@ export const INITIAL_STATE = {
   startedAt: null,
   endReason: null,
   isResumable: false,
-  /** The sleep deadline of an active or resumable session. */
+  /** The sleep deadline of an active, fading or resumable session. */
   sleepEndsAt: null,
-  pendingSleepDurationMs: null,
+  /** @type {?PendingSleepTimer} */
+  pendingSleepTimer: null,
   /** True from the start of a session or preview until its lights are released. */
   areLightsHeld: false,
   preview: null,
@@ -37,6 +47,8 @@ export const INITIAL_STATE = {
     sensitivity: SENSITIVITY.default,
     restoreOnExit: true,
     reduceFlashing: false,
+    endsWithNightLight: false,
+    endsEarlyOnLeave: false,
   },
 };
 
@@ -52,13 +64,23 @@ export const updateProgram = (state, changes) =>
     ? {...state, program: {...state.program, ...changes}}
     : state;
 
-/** Sets the deadline of an active session, or the duration for the next one. */
+/**
+ * Sets the deadline of an active session, or the duration for the next one.
+ * During the sleep fade it makes the session active again.
+ */
 export function setSleepTimer(state, {durationMs, now}) {
-  if (state.phase !== 'active') {
-    return {...state, sleepEndsAt: null, pendingSleepDurationMs: durationMs};
+  if (state.phase !== 'active' && state.phase !== 'sleepFade') {
+    const pendingSleepTimer = createPendingTimer(durationMs, now);
+    return {...state, sleepEndsAt: null, pendingSleepTimer};
   }
-  return {...state, sleepEndsAt: durationMs === null ? null : now + durationMs};
+  const sleepEndsAt = durationMs === null ? null : now + durationMs;
+  return {...state, phase: 'active', endReason: null, sleepEndsAt};
 }
+
+export const restorePendingTimer = (state, {pendingTimer, now}) => ({
+  ...state,
+  pendingSleepTimer: discardExpiredTimer(pendingTimer, now),
+});
 
 /**
  * Keeps the remaining durations when the wall clock is set. A forward jump
@@ -76,12 +98,9 @@ export function applyClockJump(state, jumpMs) {
   };
 }
 
-const isSleepTimerExpired = ({sleepEndsAt}, now) =>
-  sleepEndsAt !== null && now >= sleepEndsAt;
-
-/** Starts a session. It replaces an active or resumable one, whose sleep timer carries over. */
+/** Starts a session, which replaces an active or resumable one. */
 export function startSession(state, {id, program, now}) {
-  const nextState = {
+  return {
     ...state,
     phase: 'active',
     id,
@@ -90,25 +109,33 @@ export function startSession(state, {id, program, now}) {
     areLightsHeld: true,
     endReason: null,
     isResumable: false,
-    sleepEndsAt: isSleepTimerExpired(state, now) ? null : state.sleepEndsAt,
-    pendingSleepDurationMs: null,
+    sleepEndsAt: getInitialDeadline(state, program, now),
+    pendingSleepTimer: null,
     preview: null,
     suspendedAt: state.isForeground ? null : now,
   };
-  const durationMs = state.pendingSleepDurationMs;
-  return durationMs === null
-    ? nextState
-    : setSleepTimer(nextState, {durationMs, now});
 }
 
 const endSession = (state, endReason) => ({
   ...state,
   phase: 'restoring',
   endReason,
-  isResumable: endReason === 'background',
-  sleepEndsAt: endReason === 'background' ? state.sleepEndsAt : null,
+  sleepEndsAt: null,
   preview: null,
 });
+
+const endResumableSession = (state, endReason) => ({
+  ...endSession(state, endReason),
+  isResumable: true,
+  sleepEndsAt: state.sleepEndsAt,
+});
+
+function endInBackground(state) {
+  const endReason = shouldEndEarly(state) ? 'sleep' : 'background';
+  return state.phase === 'active'
+    ? endResumableSession(state, endReason)
+    : state;
+}
 
 export function stopSession(state, endReason = 'stop') {
   if (state.phase === 'sleepFade') {
@@ -128,10 +155,16 @@ export const finishRestore = state => ({
   areLightsHeld: state.preview !== null,
 });
 
-export const expireSleepTimer = state => ({
-  ...endSession(state, 'sleep'),
-  phase: state.isForeground ? 'sleepFade' : 'restoring',
+const startSleepFade = state => ({
+  ...state,
+  phase: 'sleepFade',
+  endReason: 'sleep',
+  preview: null,
 });
+
+/** Outside the foreground, the deadline is left for `enterForeground`. */
+export const expireSleepTimer = state =>
+  state.isForeground ? startSleepFade(state) : state;
 
 export function startPreview(state, preview) {
   if (!state.isForeground) {
@@ -160,18 +193,32 @@ export const suspendSession = (state, {now}) => ({
 
 /** Completes `background` once the call state is known. */
 export const enterBackground = (state, {now}) =>
-  state.isInterrupted
-    ? suspendSession(state, {now})
-    : stopSession(state, 'background');
+  state.isInterrupted ? suspendSession(state, {now}) : endInBackground(state);
+
+function applyOverdueDeadline(state, now) {
+  if (shouldEndEarly(state)) {
+    // The lights received their final state when the app left the foreground.
+    return dismissResume(stopSession(state, 'sleep'));
+  }
+  if (state.phase !== 'active') {
+    return state;
+  }
+  return now - state.sleepEndsAt <= MAX_OVERDUE_MS
+    ? startSleepFade(state)
+    : endResumableSession(state, 'sleep');
+}
 
 export function enterForeground(state, {now}) {
   let nextState = state;
-  if (state.phase === 'active' && state.suspendedAt !== null) {
-    if (isSleepTimerExpired(state, now)) {
-      nextState = expireSleepTimer(state);
-    } else if (now - state.suspendedAt > MAX_SUSPENSION_MS) {
-      nextState = stopSession(state, 'background');
-    }
+  if (!state.isForeground && isDeadlineExpired(state, now)) {
+    nextState = applyOverdueDeadline(state, now);
+  } else if (now - (state.suspendedAt ?? now) > MAX_SUSPENSION_MS) {
+    nextState = endInBackground(state);
   }
-  return {...nextState, isForeground: true, suspendedAt: null};
+  return {
+    ...nextState,
+    isForeground: true,
+    suspendedAt: null,
+    pendingSleepTimer: discardExpiredTimer(state.pendingSleepTimer, now),
+  };
 }

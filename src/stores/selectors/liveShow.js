@@ -15,10 +15,10 @@ export const selectSessionLights = createSelector(
     })),
 );
 
-/** True with Keep Screen Dark on, and always once the sleep timer has expired. */
+/** True with Keep Screen Dark on, and from the sleep fade until the screen is woken. */
 export function selectIsDarkScreenEnabled(state) {
   const {endReason} = selectSessionStatus(state);
   return endReason === null
     ? selectKeepScreenDark(state)
-    : endReason === 'sleep';
+    : state.session.isDarkAfterSleep;
 }

@@ -27,6 +27,8 @@ const selectEngineSettings = createSelector(
     micGain: calibration.micGain,
     sensitivity: calibration.sensitivity,
     restoreOnExit: settings.restoreOnExit,
+    endsWithNightLight: settings.endsWithNightLight,
+    endsEarlyOnLeave: settings.endsEarlyOnLeave,
     reduceFlashing,
   }),
 );

@@ -2,6 +2,7 @@ import {startDeviceSync} from './deviceSync';
 import {startEngineSync} from './engineSync';
 import {startPurchaseSync} from './purchaseSync';
 import {startShortcutSync} from './shortcutSync';
+import {startSleepTimerSync} from './sleepTimerSync';
 
 /**
  * Connects the loaded store to the engine and the services.
@@ -10,6 +11,7 @@ import {startShortcutSync} from './shortcutSync';
 export function startStoreSync(runtime) {
   const unsubscribeFunctions = [
     ...startEngineSync(runtime),
+    ...startSleepTimerSync(runtime),
     ...startDeviceSync(runtime),
     ...startPurchaseSync(runtime),
     ...startShortcutSync(runtime),

@@ -13,7 +13,13 @@ export function startSleepFadePlayer({
   pauseCommands,
   onSleepFadeEnd,
 }) {
-  const lightFadeStartsAt = performance.now() + SOUND_FADE_MS;
+  // Shorter if the deadline passed while the app was outside the foreground.
+  const holdMs = clamp(
+    getInput().sleepEndsAt + SOUND_FADE_MS - Date.now(),
+    0,
+    SOUND_FADE_MS,
+  );
+  const lightFadeStartsAt = performance.now() + holdMs;
   const holdBrightnesses = new Map();
 
   // A pulse or a lightning strike in progress at the deadline is not held.
@@ -43,6 +49,6 @@ export function startSleepFadePlayer({
   }
 
   timers.scheduleInterval(FADE_STEP_MS, renderFrame);
-  timers.scheduleTimeout(SOUND_FADE_MS + LIGHT_FADE_MS, onSleepFadeEnd);
+  timers.scheduleTimeout(holdMs + LIGHT_FADE_MS, onSleepFadeEnd);
   return {};
 }

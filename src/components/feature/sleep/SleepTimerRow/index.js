@@ -6,13 +6,13 @@ import {convertToSleepMinutes} from '../../../../utils/sleepMinutes';
 import ListRow from '../../../common/ListRow';
 import SleepTimerSheet from '../SleepTimerSheet';
 
-function describeTimer({pendingSleepDurationMs, isSleepFading}, countdown) {
+function describeTimer({pendingSleepTimer, isSleepFading}, countdown) {
   if (countdown !== null) {
     return {value: `Off in ${countdown}`};
   }
-  if (pendingSleepDurationMs !== null) {
+  if (pendingSleepTimer) {
     return {
-      value: `${convertToSleepMinutes(pendingSleepDurationMs)} min`,
+      value: `${convertToSleepMinutes(pendingSleepTimer.durationMs)} min`,
       subtitle: 'Starts with your next show',
     };
   }

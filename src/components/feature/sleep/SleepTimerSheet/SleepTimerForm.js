@@ -21,8 +21,10 @@ const MINUTES_RULES = {
     `Enter whole minutes, from ${SLEEP_MINUTES.min} to ${SLEEP_MINUTES.max}`,
 };
 
-const getRemainingMs = ({sleepEndsAt, pendingSleepDurationMs}) =>
-  sleepEndsAt === null ? pendingSleepDurationMs : sleepEndsAt - Date.now();
+const getRemainingMs = ({sleepEndsAt, pendingSleepTimer}) =>
+  sleepEndsAt === null
+    ? (pendingSleepTimer?.durationMs ?? null)
+    : sleepEndsAt - Date.now();
 
 /** Calls `onSubmit` with the chosen duration in ms, or with null to cancel the timer. */
 const SleepTimerForm = ({onSubmit}) => {
