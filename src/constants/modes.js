@@ -1,6 +1,14 @@
 export const BEAT_SYNC_MODE_ID = 'beat-sync';
 
-export const BEAT_PATTERNS = ['auto', 'pulse', 'chase', 'alternate'];
+export const BEAT_PATTERNS = [
+  'auto',
+  'pulse',
+  'chase',
+  'alternate',
+  'wave',
+  'sparkle',
+  'colorOnly',
+];
 
 export const PACES = ['half', 'normal', 'double'];
 

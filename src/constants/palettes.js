@@ -1,4 +1,5 @@
 export const DEFAULT_BEAT_PALETTE_ID = 'ember';
+export const SHUFFLE_PALETTE_ID = 'shuffle';
 
 export const BRAND_PALETTE_COLORS = [
   '#FF6F02',
@@ -38,3 +39,19 @@ export const BUILT_IN_PALETTES = [
   {id: 'polar', name: 'Polar', colors: ['#3CFFB0', '#2EC4D6', '#B05CFF']},
   {id: 'amber', name: 'Amber', colors: ['#FF8A1F', '#FFB43D']},
 ].map(palette => ({...palette, builtIn: true}));
+
+/** The colors of the bright palettes that Shuffle plays, warm and cool in turn. */
+export const SHUFFLED_PALETTES = [
+  'carnival',
+  'neon',
+  'flame',
+  'polar',
+  'ember',
+].map(id => BUILT_IN_PALETTES.find(palette => palette.id === id).colors);
+
+/** Beat Sync's palette while it shuffles. */
+export const SHUFFLE_PALETTE = {
+  id: SHUFFLE_PALETTE_ID,
+  name: 'Shuffle',
+  colors: SHUFFLED_PALETTES[0],
+};

@@ -7,6 +7,8 @@
  * @property {?string[]} [lightIds] Its lights; by default, the enabled ones.
  * @property {number} [brightness] Percent; scales the whole effect.
  * @property {?number} [sleepMinutes] The sleep timer that its start sets.
+ * @property {?string[][]} [shufflePalettes] Hex colors that replace `colors` in
+ *   turn. Only for 'beat'.
  * @property {string} [pace] One of PACES. Only for 'beat'.
  * @property {string} [pattern] One of BEAT_PATTERNS. Only for 'beat'; the
  *   fields below are only for the other types.
@@ -46,6 +48,9 @@
  * @property {boolean} isResumable Ended in the background, and not dismissed.
  * @property {?number} resumeSleepEndsAt The resumable session's sleep deadline.
  * @property {?('listening'|'tracking'|'silent')} audioState Only in Beat Sync.
+ * @property {?string[]} shuffleColors The entry of `shufflePalettes` in use.
+ * @property {boolean} canFollowBeats False in Beat Sync if no responding light
+ *   can show the pattern.
  * @property {string[]} unresponsiveLightIds
  * @property {boolean} areLightsHeld A session or preview has not released them.
  * @property {?string} previewType

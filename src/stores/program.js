@@ -1,3 +1,5 @@
+import {SHUFFLE_PALETTE_ID, SHUFFLED_PALETTES} from '../constants/palettes';
+
 /**
  * @param {Mode} mode
  * @returns {Program}
@@ -12,7 +14,13 @@ export function createProgram(mode, microphoneStatus) {
     lightIds: mode.lightIds,
   };
   if (mode.type === 'beat') {
-    return {...program, pattern: mode.pattern, pace: mode.pace};
+    return {
+      ...program,
+      pattern: mode.pattern,
+      pace: mode.pace,
+      shufflePalettes:
+        mode.palette.id === SHUFFLE_PALETTE_ID ? SHUFFLED_PALETTES : null,
+    };
   }
   return {
     ...program,

@@ -3,8 +3,9 @@ export function createSlidingWindowLimit(maxCount, windowMs) {
   const eventTimes = new Array(maxCount).fill(-Infinity);
 
   return {
-    /** Returns the time in ms until one more event fits, or 0 if it fits now. */
-    getWaitMs: now => Math.max(0, eventTimes[0] + windowMs - now),
+    /** Returns the time in ms until `count` more events fit, or 0 if they fit now. */
+    getWaitMs: (now, count = 1) =>
+      Math.max(0, eventTimes[count - 1] + windowMs - now),
 
     recordEvent(now) {
       eventTimes.shift();

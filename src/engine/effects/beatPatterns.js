@@ -34,9 +34,17 @@ const PATTERNS = {
   }),
 };
 
+/** Whether `light` has the attribute that `pattern` changes on a beat. */
+export const canShowPattern = (light, pattern) =>
+  pattern === 'colorOnly' ? light.supportsColor : light.supportsBrightness;
+
 /** @param {'pulse'|'chase'|'alternate'} pattern */
 export function getPatternStep(pattern, {beatIndex, lightIndex, lightCount}) {
-  return PATTERNS[pattern](beatIndex, lightIndex, lightCount);
+  return (PATTERNS[pattern] ?? PATTERNS.pulse)(
+    beatIndex,
+    lightIndex,
+    lightCount,
+  );
 }
 
 function getPatternForLoudness(loudness) {

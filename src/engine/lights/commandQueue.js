@@ -1,4 +1,6 @@
+import {createSlidingWindowLimit} from '../../utils/rateLimit';
 import {createRestartableTimer} from '../../utils/timers';
+import {getQueueTimeMs, hasAttributeSlots} from './commands';
 import {
   dropPulse,
   getRateLimitWaitMs,
@@ -8,19 +10,30 @@ import {
 } from './lightChannel';
 import {getNextBackoffMs, isBackoffError} from './lightErrors';
 import {getDeferralMs} from './reservation';
-import {rankWrites} from './writePriority';
+import {compareWrites, createWrite} from './writePriority';
 
 const CAPACITY_POLL_INTERVAL_MS = 100;
+const SLOT_WINDOW_MS = 1000;
 const MAX_PULSE_DELAY_MS = 250;
 // Near 180 BPM, a pulse that waits for the flash limit would make every third
 // pulse after it just as late.
 const MAX_PULSE_FLASH_WAIT_MS = 40;
 
+// A color takes two slots at once, which spacing alone does not account for.
+function createSlotLimit(light) {
+  const slotCount = Math.floor(SLOT_WINDOW_MS / light.attributeIntervalMs);
+  return hasAttributeSlots(light)
+    ? createSlidingWindowLimit(slotCount, SLOT_WINDOW_MS)
+    : null;
+}
+
 /**
  * Sends the commands of the lights that have one `queueId`.
+ * @param {Light} options.firstLight Supplies the queue's limits.
  * @param {(light, state) => void} options.onStateSent Runs for each write.
  */
 export function createCommandQueue({
+  firstLight,
   lightsService,
   requestLimiter,
   flashLimiter,
@@ -29,6 +42,7 @@ export function createCommandQueue({
 }) {
   const channels = new Set();
   const dispatchTimer = createRestartableTimer(dispatchCommand);
+  const slotLimit = createSlotLimit(firstLight);
   let availableAt = 0;
   let reservation = null;
   let backoffMs = 0;
@@ -62,7 +76,11 @@ export function createCommandQueue({
     if (!requestLimiter.hasCapacity(channel.light)) {
       return CAPACITY_POLL_INTERVAL_MS;
     }
-    const rateLimitWaitMs = getRateLimitWaitMs(channel, now);
+    const names = Object.keys(attributes);
+    const rateLimitWaitMs = Math.max(
+      getRateLimitWaitMs(channel, now),
+      slotLimit?.getWaitMs(now, names.length) ?? 0,
+    );
     if (rateLimitWaitMs > 0) {
       return rateLimitWaitMs;
     }
@@ -73,7 +91,8 @@ export function createCommandQueue({
       now,
     );
     if (flashWaitMs === 0) {
-      availableAt = now + channel.light.attributeIntervalMs;
+      availableAt = now + getQueueTimeMs(channel.light, attributes);
+      names.forEach(() => slotLimit?.recordEvent(now));
       recordWrite(channel, nextState, now);
       onStateSent(channel.light, nextState);
       writeAttributes(channel, attributes);
@@ -84,7 +103,7 @@ export function createCommandQueue({
   }
 
   function listPendingWrites(now) {
-    const pendingChannels = [];
+    const writes = [];
     let minDeferralMs = Infinity;
     channels.forEach(channel => {
       if (now - channel.enqueuedAt > MAX_PULSE_DELAY_MS) {
@@ -93,14 +112,15 @@ export function createCommandQueue({
       if (!channel.changes) {
         return;
       }
-      const deferralMs = getDeferralMs(channel, reservation, now);
+      const write = createWrite(channel, now);
+      const deferralMs = getDeferralMs(write, reservation, now);
       if (deferralMs > 0) {
         minDeferralMs = Math.min(minDeferralMs, deferralMs);
       } else {
-        pendingChannels.push(channel);
+        writes.push(write);
       }
     });
-    return {writes: rankWrites(pendingChannels, now), minDeferralMs};
+    return {writes: writes.sort(compareWrites), minDeferralMs};
   }
 
   /** Starts the writes that the limits allow, most important first. */

@@ -15,7 +15,7 @@ export function createCommandScheduler(options) {
 
   const getQueue = light =>
     getOrCreateValue(queues, light.queueId, () =>
-      createCommandQueue({...options, flashLimiter}),
+      createCommandQueue({...options, firstLight: light, flashLimiter}),
     );
 
   /** The parameters are those of `createChannel`. */
@@ -81,6 +81,7 @@ export function createCommandScheduler(options) {
     cancelCommands,
     setReservation,
     getMinIntervalMs,
+    getSentAt: lightId => routes.get(lightId)?.channel.sentAt ?? -Infinity,
     getSentState: lightId => routes.get(lightId)?.channel.state ?? null,
   };
 }

@@ -40,14 +40,18 @@ describe('attributes', () => {
     expect(listAttributes(context)).toEqual([{brightness: expectedBrightness}]);
   });
 
-  test('sends only changed attributes', async () => {
+  test.each([
+    ['only changed attributes', {brightness: 60}, {brightness: 60}],
+    ['the saturation with a hue', {hue: 200}, {hue: 200, saturation: 100}],
+    ['the hue with a saturation', {saturation: 50}, {hue: 240, saturation: 50}],
+  ])('sends %s', async (title, changes, expectedAttributes) => {
     const context = await connectTestLights();
     context.enqueueForAll(BLUE);
     await advanceTime(100);
 
-    context.enqueueForAll({...BLUE, hue: 200});
+    context.enqueueForAll({...BLUE, ...changes});
 
-    expect(listAttributes(context)).toEqual([BLUE, {hue: 200}]);
+    expect(listAttributes(context)).toEqual([BLUE, expectedAttributes]);
   });
 
   test.each([

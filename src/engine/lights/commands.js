@@ -1,4 +1,4 @@
-import {clamp} from '../../utils/math';
+import {clamp, interpolateLinear} from '../../utils/math';
 import {getHueDifference} from '../../utils/palette';
 
 // Under 100, so a light that powers on far too bright dims before it changes color.
@@ -12,52 +12,75 @@ const UNKNOWN_CHANGE_SIZE = 50;
  * @property {number} brightness
  * @property {number} [hue] With `saturation`; omit both to keep the color.
  * @property {number} [saturation]
+ * @property {number} [maxStep] The most that one write changes the brightness.
  */
 
 /**
- * Returns the Command that shows an effect's `color` on `light`. Brightness is
- * scaled to `brightnessCap`, because clipping would flatten the effect.
+ * Returns the Command that shows an effect's `color` on `light`, with the
+ * Program's brightness and the light's calibration. Brightness is scaled to the
+ * light's range, because clipping would flatten the effect.
+ * @param {Light} light From a player's `getInput()`, which adds
+ *   `brightnessScale` and `maxStep`.
  */
 export function createCommand(light, color, type = 'ambient') {
-  return {
+  const {minBrightness = 1, brightnessScale = 1, maxStep} = light;
+  const level = (brightnessScale * color.brightness) / 100;
+  const command = {
     lightId: light.id,
     type,
-    brightness: (color.brightness * light.brightnessCap) / 100,
-    hue: color.hue,
-    saturation: color.saturation,
+    brightness: Math.max(
+      minBrightness,
+      interpolateLinear(minBrightness - 1, light.brightnessCap, level),
+    ),
+    maxStep,
   };
+  if (color.hue !== undefined) {
+    const {hueOffset = 0, saturationOffset = 0} = light;
+    // The offset at most doubles the saturation, so white stays white.
+    const offset = Math.min(saturationOffset, color.saturation);
+    command.hue = (color.hue + hueOffset + 360) % 360;
+    command.saturation = clamp(color.saturation + offset, 0, 100);
+  }
+  return command;
 }
 
 /** Whether each attribute of a write to `light` takes its own slot in the queue. */
 export const hasAttributeSlots = light => light.attributeIntervalMs > 0;
+
+/** Returns the time for which a write of `attributes` occupies the light's queue. */
+export const getQueueTimeMs = (light, attributes) =>
+  light.attributeIntervalMs * Object.keys(attributes).length;
+
+function getNextBrightness(light, state, {brightness, maxStep = Infinity}) {
+  const current = state.on === false ? 0 : (state.brightness ?? brightness);
+  const next = clamp(brightness, current - maxStep, current + maxStep);
+  // Many bulbs power off when dim, so `minBrightness` overrides the cap.
+  return Math.max(
+    light.minBrightness ?? 1,
+    Math.min(Math.round(next), light.brightnessCap),
+  );
+}
 
 /**
  * Returns the attributes to write to bring `light` from `state` to `command`,
  * or null if there are none. A null attribute in `state` is unknown.
  */
 export function getChangedAttributes(light, state, command) {
-  const target = {on: true};
+  let changes = state.on ? null : {on: true};
   if (light.supportsBrightness) {
-    // Many bulbs power off at brightness 0.
-    target.brightness = clamp(
-      Math.round(command.brightness),
-      1,
-      light.brightnessCap,
-    );
+    const brightness = getNextBrightness(light, state, command);
+    if (brightness !== state.brightness) {
+      changes = {...changes, brightness};
+    }
   }
   if (light.supportsColor && command.hue !== undefined) {
-    const hue = Math.round(command.hue) % 360;
     const saturation = Math.round(command.saturation);
-    // White has no hue, so a known one is not written again.
-    target.hue = saturation === 0 ? (state.hue ?? hue) : hue;
-    target.saturation = saturation;
-  }
-
-  let changes = null;
-  for (const name in target) {
-    if (target[name] !== state[name]) {
-      changes ??= {};
-      changes[name] = target[name];
+    const commandHue = Math.round(command.hue) % 360;
+    // White has no hue, so a known one is kept.
+    const hue = saturation === 0 ? (state.hue ?? commandHue) : commandHue;
+    // Some bulbs ignore a hue without a saturation, and the reverse.
+    if (hue !== state.hue || saturation !== state.saturation) {
+      changes = {...changes, hue, saturation};
     }
   }
   return changes;

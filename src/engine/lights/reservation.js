@@ -1,3 +1,4 @@
+import {getQueueTimeMs} from './commands';
 import {isTimeCritical} from './writePriority';
 
 // A reservation expires if its command is this late.
@@ -12,8 +13,11 @@ const MIN_LEAD_MS = 100;
  *   light with a low rate limit defers its other writes.
  */
 
-function getLeadMs({light, state, changes}, maxLeadMs) {
-  const intervalMs = Math.max(light.writeIntervalMs, light.attributeIntervalMs);
+function getLeadMs({channel, attributes}, reservation) {
+  const {light, state, changes} = channel;
+  const queueTimeMs = getQueueTimeMs(light, attributes);
+  const {maxLeadMs = queueTimeMs} = reservation;
+  const intervalMs = Math.max(light.writeIntervalMs, queueTimeMs);
   if (intervalMs <= maxLeadMs) {
     return intervalMs;
   }
@@ -23,16 +27,17 @@ function getLeadMs({light, state, changes}, maxLeadMs) {
 }
 
 /**
- * Returns the time in ms for which the channel's pending write is deferred,
- * because it would delay the reserved command. Returns 0 if it can be sent.
+ * Returns the time in ms for which `write` is deferred, because it would delay
+ * the reserved command. Returns 0 if it can be sent.
+ * @param {{channel, attributes}} write
  * @param {?Reservation} reservation
  */
-export function getDeferralMs(channel, reservation, now) {
-  if (!reservation || isTimeCritical(channel)) {
+export function getDeferralMs(write, reservation, now) {
+  if (!reservation || isTimeCritical(write.channel)) {
     return 0;
   }
-  const {timeMs, maxLeadMs = MIN_LEAD_MS} = reservation;
-  if (now <= timeMs - getLeadMs(channel, maxLeadMs)) {
+  const {timeMs} = reservation;
+  if (now <= timeMs - getLeadMs(write, reservation)) {
     return 0;
   }
   return Math.max(0, timeMs + RESERVATION_TIMEOUT_MS - now);

@@ -24,22 +24,17 @@ function getLargestAttribute(channel) {
 const isLargeChange = (channel, name) =>
   getChangeSize(channel, name) >= LARGE_CHANGE_SIZE;
 
-function selectAttribute(channel) {
-  if (isTimeCritical(channel)) {
-    return 'brightness';
+const selectMainAttribute = channel =>
+  isTimeCritical(channel) ? 'brightness' : getLargestAttribute(channel);
+
+// A queue with slots gets short writes, so no backlog builds up on the platform.
+function selectAttributes({light, changes}, mainName) {
+  if (!hasAttributeSlots(light)) {
+    return changes;
   }
-  const name = getLargestAttribute(channel);
-  const isTwoStepChange =
-    (name === 'hue' || name === 'saturation') &&
-    isLargeChange(channel, 'hue') &&
-    isLargeChange(channel, 'saturation');
-  if (!isTwoStepChange) {
-    return name;
-  }
-  // The state between the two writes is visible. The hue changes at the lower
-  // saturation, so white to blue does not pass through red.
-  const {changes, state} = channel;
-  return changes.saturation < state.saturation ? 'saturation' : 'hue';
+  return mainName === 'hue' || mainName === 'saturation'
+    ? {hue: changes.hue, saturation: changes.saturation}
+    : {[mainName]: changes[mainName]};
 }
 
 /** Whether a channel's brightness has to meet a beat or a scene event. */
@@ -74,23 +69,16 @@ function getPriority(channel, attributeName, now) {
   };
 }
 
-function rankWrite(channel, now) {
-  const {light, changes} = channel;
-  const name = selectAttribute(channel);
+/** Returns the next write of a channel that has changes. */
+export function createWrite(channel, now) {
+  const mainName = selectMainAttribute(channel);
   return {
     channel,
-    // One attribute takes one slot, so no backlog builds up on the platform.
-    attributes: hasAttributeSlots(light) ? {[name]: changes[name]} : changes,
-    ...getPriority(channel, name, now),
+    attributes: selectAttributes(channel, mainName),
+    ...getPriority(channel, mainName, now),
   };
 }
 
-/** Returns each channel's next `{channel, attributes}`, most important first. */
-export function rankWrites(channels, now) {
-  return channels
-    .map(channel => rankWrite(channel, now))
-    .sort(
-      (first, second) =>
-        second.rank - first.rank || second.tieBreaker - first.tieBreaker,
-    );
-}
+/** Orders results of `createWrite`, most important first. */
+export const compareWrites = (first, second) =>
+  second.rank - first.rank || second.tieBreaker - first.tieBreaker;

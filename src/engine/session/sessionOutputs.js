@@ -13,6 +13,7 @@ import {
   selectSleepEndsAt,
 } from './sessionSelectors';
 import {
+  advanceShuffle,
   assignFields,
   expireSleepTimer,
   finishRestore,
@@ -41,7 +42,10 @@ export function createSessionOutputs({
   });
   const audioAnalyzer = createAudioAnalyzer({
     onBeat: beat => playerHost.handleBeat(beat),
-    onLevel: level => emitter.emit('level', level),
+    onLevel(level) {
+      playerHost.handleLevel(level);
+      emitter.emit('level', level);
+    },
     onTempoChange: tempoBpm => emitter.emit('tempo', tempoBpm),
     onAudioStateChange: audioState => dispatch(assignFields, {audioState}),
   });
@@ -63,6 +67,7 @@ export function createSessionOutputs({
         emitter.emit('level', level);
       }
     },
+    onShuffleDue: () => dispatch(advanceShuffle),
     onSleepFadeEnd: () => dispatch(stopSession),
   });
   const sleepTimer = createSleepTimer({

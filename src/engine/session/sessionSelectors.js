@@ -1,4 +1,5 @@
 import {filterLights} from '../../utils/lightFilter';
+import {canShowPattern} from '../effects/beatPatterns';
 import {getNoState, getOffState, getSnapshotState} from '../lights/finalStates';
 import {getMaxEarlyMs} from '../lights/pulsePlanner';
 import {shouldEndEarly} from './sleepDeadline';
@@ -38,6 +39,19 @@ function selectSessionState(state) {
 export const selectSleepEndsAt = state =>
   state.phase === 'active' ? state.sleepEndsAt : null;
 
+function selectShuffleColors(state) {
+  const palettes = isBeatSession(state) && state.program.shufflePalettes;
+  return palettes ? palettes[state.shuffleIndex % palettes.length] : null;
+}
+
+const selectCanFollowBeats = state =>
+  !isBeatSession(state) ||
+  selectSessionLights(state).some(
+    light =>
+      canShowPattern(light, state.program.pattern) &&
+      !state.unresponsiveLightIds.includes(light.id),
+  );
+
 /** @returns {Status} */
 export const selectStatus = state => ({
   id: state.id,
@@ -53,6 +67,8 @@ export const selectStatus = state => ({
   resumeSleepEndsAt: state.isResumable ? state.sleepEndsAt : null,
   audioState:
     isBeatSession(state) && !selectPauseReason(state) ? state.audioState : null,
+  shuffleColors: selectShuffleColors(state),
+  canFollowBeats: selectCanFollowBeats(state),
   unresponsiveLightIds: state.unresponsiveLightIds,
   areLightsHeld: state.areLightsHeld,
   previewType: state.preview?.type ?? null,
@@ -134,6 +150,8 @@ export function selectPlayback(state) {
         key: state.id,
         playerName: isBeatSession(state) ? 'beat' : 'scene',
         program,
+        shuffleColors: selectShuffleColors(state),
+        audioState: state.audioState,
       }
     : null;
 }

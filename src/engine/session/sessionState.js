@@ -38,6 +38,8 @@ export const INITIAL_STATE = {
   isInterrupted: false,
   isMicrophoneStalled: false,
   audioState: 'listening',
+  /** Selects one of the Program's `shufflePalettes`, and wraps around. */
+  shuffleIndex: 0,
   lights: [],
   unresponsiveLightIds: [],
   isBlockedByStorage: false,
@@ -53,6 +55,11 @@ export const INITIAL_STATE = {
 };
 
 export const assignFields = (state, fields) => ({...state, ...fields});
+
+export const advanceShuffle = state => ({
+  ...state,
+  shuffleIndex: state.shuffleIndex + 1,
+});
 
 export const updateSettings = (state, changes) => ({
   ...state,

@@ -4,6 +4,7 @@ import {BEAT_SYNC_MODE_ID, SOUNDSCAPE_BY_MOTION} from '../../constants/modes';
 import {
   BUILT_IN_PALETTES,
   DEFAULT_BEAT_PALETTE_ID,
+  SHUFFLE_PALETTE,
 } from '../../constants/palettes';
 import {PRESETS} from '../../constants/presets';
 import {isPresetLocked, selectIsUnlocked} from './freeTier';
@@ -104,8 +105,10 @@ function applySettings(defaultMode, settings, palettes) {
   if (!defaultMode || !settings) {
     return defaultMode;
   }
+  const choices =
+    defaultMode.type === 'beat' ? [SHUFFLE_PALETTE, ...palettes] : palettes;
   // A deleted palette reverts to the mode's default.
-  const palette = findById(palettes, settings.paletteId) ?? defaultMode.palette;
+  const palette = findById(choices, settings.paletteId) ?? defaultMode.palette;
   return {...defaultMode, ...settings, palette};
 }
 

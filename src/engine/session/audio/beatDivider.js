@@ -9,7 +9,8 @@ export function createBeatDivider() {
   let lastBeatTimeMs = -Infinity;
 
   /** Returns null for a skipped beat, or the beat with the period of its pulses. */
-  function filterBeat({timeMs, periodMs}) {
+  function filterBeat(beat) {
+    const {timeMs, periodMs} = beat;
     const isTooFast =
       periodMs !== null && periodMs < MIN_PERIOD_MS - PERIOD_TOLERANCE_MS;
     const elapsedMs = timeMs - lastBeatTimeMs;
@@ -21,7 +22,7 @@ export function createBeatDivider() {
       return null;
     }
     lastBeatTimeMs = timeMs;
-    return {timeMs, periodMs: isTooFast ? 2 * periodMs : periodMs};
+    return {...beat, periodMs: isTooFast ? 2 * periodMs : periodMs};
   }
 
   return {filterBeat};

@@ -1,7 +1,7 @@
-import {parsePalette} from '../../../utils/palette';
 import {createTimerGroup} from '../../../utils/timers';
 import {startBeatPlayer} from './beatPlayer';
 import {startLatencyTestPlayer} from './latencyTestPlayer';
+import {createPlayerInput} from './playerInput';
 import {startBrightnessCapPlayer, startPalettePlayer} from './previewPlayers';
 import {startScenePlayer} from './scenePlayer';
 import {startSleepFadePlayer} from './sleepFadePlayer';
@@ -9,9 +9,10 @@ import {startSleepFadePlayer} from './sleepFadePlayer';
 /**
  * A player produces light commands over time. It schedules only through
  * `timers`, and reads the current `{program, colors, lights,
- * unresponsiveLightIds, settings}` from `getInput()`. It returns two optional
- * methods:
+ * unresponsiveLightIds, audioState, settings}` from `getInput()`. It returns
+ * optional methods:
  * - `handleBeat(beat)`.
+ * - `handleLevel(level)`: the microphone level, from 0 to 1.
  * - `listPauseCommands()`: the commands that end a flash in progress. The next
  *   player receives them as `pauseCommands`.
  */
@@ -41,10 +42,7 @@ export function createPlayerHost(playerContext) {
    */
   function updatePlayback(playback) {
     if (playback) {
-      input = {
-        ...playback,
-        colors: parsePalette(playback.program.colors ?? []),
-      };
+      input = createPlayerInput(playback);
     }
     const nextKey = playback?.key ?? null;
     if (nextKey === playbackKey) {
@@ -67,5 +65,9 @@ export function createPlayerHost(playerContext) {
     }
   }
 
-  return {updatePlayback, handleBeat: beat => player.handleBeat?.(beat)};
+  return {
+    updatePlayback,
+    handleBeat: beat => player.handleBeat?.(beat),
+    handleLevel: level => player.handleLevel?.(level),
+  };
 }
