@@ -8,7 +8,7 @@ import styles from './style';
  * A screen's title bar. A tab has a large title; a pushed screen passes
  * `hasBackButton`. `leading` and `trailing` are elements at either end.
  */
-const ScreenHeader = ({title, hasBackButton, leading, trailing}) => {
+const ScreenHeader = ({title, subtitle, hasBackButton, leading, trailing}) => {
   const navigation = useNavigation();
   return (
     <View style={styles.header}>
@@ -27,6 +27,11 @@ const ScreenHeader = ({title, hasBackButton, leading, trailing}) => {
             numberOfLines={2}
             maxFontSizeMultiplier={1.2}>
             {title}
+          </AppText>
+        )}
+        {subtitle && (
+          <AppText variant="caption" color="text" maxFontSizeMultiplier={1.2}>
+            {subtitle}
           </AppText>
         )}
       </View>

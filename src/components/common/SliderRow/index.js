@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {COLORS} from '../../../constants/theme';
 import {clamp, roundToHundredths} from '../../../utils/math';
 import AppText from '../AppText';
+import Gradient from '../Gradient';
 import styles from './style';
 
 const ADJUST_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
@@ -11,6 +12,7 @@ const ADJUST_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
 /**
  * A labeled slider over `range` (`{min, max}`). `onChange` receives every
  * value, and `onCommit` only the final one.
+ * `trackColors` replace its track with a gradient.
  * Values are rounded, because the native sliders report 32-bit floats.
  */
 const SliderRow = ({
@@ -19,6 +21,7 @@ const SliderRow = ({
   range,
   step = 1,
   formatValue = String,
+  trackColors,
   onChange,
   onCommit,
   children,
@@ -81,14 +84,23 @@ const SliderRow = ({
           </AppText>
         </View>
         <View aria-hidden>
+          {trackColors && (
+            <View style={styles.gradientTrack}>
+              <Gradient colors={trackColors} direction="right" />
+            </View>
+          )}
           <Slider
             value={dragStartValueRef.current ?? value}
             minimumValue={range.min}
             maximumValue={range.max}
             step={step}
             tapToSeek
-            minimumTrackTintColor={COLORS.primary}
-            maximumTrackTintColor={COLORS.inputBorder}
+            minimumTrackTintColor={
+              trackColors ? COLORS.backgroundClear : COLORS.primary
+            }
+            maximumTrackTintColor={
+              trackColors ? COLORS.backgroundClear : COLORS.inputBorder
+            }
             thumbTintColor={COLORS.heading}
             onSlidingStart={startDrag}
             onValueChange={handleValueChange}
