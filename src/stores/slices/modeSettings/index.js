@@ -10,8 +10,15 @@ const modeSettingsSlice = createSlice({
     updateModeSettings(state, {payload: {modeId, changes}}) {
       state.byModeId[modeId] = {...state.byModeId[modeId], ...changes};
     },
+    /** Deletes the overrides in `names`, so that the mode's defaults apply. */
+    resetModeSettings(state, {payload: {modeId, names}}) {
+      for (const name of names) {
+        delete state.byModeId[modeId]?.[name];
+      }
+    },
   },
 });
 
-export const {updateModeSettings} = modeSettingsSlice.actions;
+export const {updateModeSettings, resetModeSettings} =
+  modeSettingsSlice.actions;
 export default modeSettingsSlice.reducer;
