@@ -1,8 +1,21 @@
+const NIGHT_LIGHT = {on: true, brightness: 5, hue: 30, saturation: 85};
+
+const getMinBrightness = light => light.minBrightness ?? 1;
+
 /** @type {GetFinalState} */
 export const getSnapshotState = snapshot => snapshot;
 
 /** @type {GetFinalState} */
 export const getOffState = () => ({on: false});
+
+/**
+ * Dim amber, whatever the snapshot. A light that cannot dim is powered off.
+ * @type {GetFinalState}
+ */
+export function getNightLightState(snapshot, light) {
+  const brightness = Math.max(NIGHT_LIGHT.brightness, getMinBrightness(light));
+  return light.supportsBrightness ? {...NIGHT_LIGHT, brightness} : {on: false};
+}
 
 /** @type {GetFinalState} */
 export const getNoState = () => null;
