@@ -1,26 +1,18 @@
 import {randomUUID} from 'node:crypto';
-import {existsSync} from 'node:fs';
-import {userInfo} from 'node:os';
 import pg from 'pg';
 
-const DEBIAN_SOCKET_DIRECTORY = '/var/run/postgresql';
+import {applyPsqlDefaults} from '../../server/src/databaseUrl.js';
+
+const DEFAULT_DATABASE_URL = 'postgresql:///emberbeat_dev';
 const CONNECT_TIMEOUT_MS = 5000;
 const UNKNOWN_DATABASE_CODE = '3D000';
 
 /** Returns DATABASE_URL, or the local server's address as the current user. */
-function getDevelopmentDatabaseUrl() {
-  if (process.env.DATABASE_URL) {
-    return process.env.DATABASE_URL;
-  }
-  const url = new URL('postgresql://localhost/emberbeat_dev');
-  url.username = userInfo().username;
-  // Debian requires a password over TCP but not on its socket. Homebrew
-  // requires none on either.
-  if (existsSync(`${DEBIAN_SOCKET_DIRECTORY}/.s.PGSQL.5432`)) {
-    url.searchParams.set('host', DEBIAN_SOCKET_DIRECTORY);
-  }
-  return url.href;
-}
+const getDevelopmentDatabaseUrl = () =>
+  applyPsqlDefaults(
+    process.env.DATABASE_URL || DEFAULT_DATABASE_URL,
+    process.env,
+  );
 
 export const getDatabaseName = databaseUrl =>
   new pg.Client(databaseUrl).database;

@@ -28,8 +28,8 @@ async function prepareDatabase(isTemporary) {
 }
 
 async function serveUntilShutdown(databaseUrl) {
-  const shutdownSignal = waitForShutdownSignal();
   const logger = pino({level: process.env.LOG_LEVEL || 'warn'});
+  const shutdownSignal = waitForShutdownSignal(logger);
   await runMigrations({databaseUrl, logger});
   const {port, stopServer} = await startServer({
     config: {
@@ -43,6 +43,7 @@ async function serveUntilShutdown(databaseUrl) {
       apple: createFakeVerifier('apple'),
       google: createFakeVerifier('google'),
     },
+    storeProbes: {apple: async () => {}, google: async () => {}},
     logger,
   });
   console.log(`Entitlement server with fake stores. Listening on port ${port}`);

@@ -1,5 +1,5 @@
 import express from 'express';
-import {rateLimit} from 'express-rate-limit';
+import {ipKeyGenerator, rateLimit} from 'express-rate-limit';
 import helmet from 'helmet';
 import {pinoHttp} from 'pino-http';
 import {z} from 'zod';
@@ -20,6 +20,22 @@ const verifyBodySchema = z.object(
   },
   'must be a JSON object',
 );
+
+const healthQuerySchema = z.object({
+  store: z.enum(['apple', 'google'], 'must be "apple" or "google"').optional(),
+});
+
+// Some proxies append the client's port: 192.0.2.1:4711 or [2001:db8::1]:4711.
+function getRateLimitKey({ip = ''}) {
+  const match = /^([\d.]+):\d+$/.exec(ip) ?? /^\[(.+)\](:\d+)?$/.exec(ip);
+  return ipKeyGenerator(match ? match[1] : ip);
+}
+
+function sendValidationError(response, error) {
+  const [{path, message}] = error.issues;
+  const field = path[0] ?? 'body';
+  response.status(400).json({error: `${field} ${message}`, field});
+}
 
 // Headers, query strings and bodies can hold a receipt, so none is logged.
 const logSerializers = {
@@ -45,10 +61,17 @@ function handleError(error, request, response, _next) {
   }
 }
 
-export function createApp({config, database, verificationService, logger}) {
+export function createApp({
+  config,
+  database,
+  storeHealth,
+  verificationService,
+  logger,
+}) {
   const limitRate = rateLimit({
     windowMs: RATE_LIMIT_WINDOW_MS,
     limit: config.rateLimitPerMinute,
+    keyGenerator: getRateLimitKey,
     standardHeaders: true,
     legacyHeaders: false,
     message: {error: 'Too many requests; retry later'},
@@ -57,16 +80,22 @@ export function createApp({config, database, verificationService, logger}) {
 
   async function handleHealth(request, response) {
     response.set('Cache-Control', 'no-store');
-    await database.checkConnection();
+    const {data, error} = healthQuerySchema.safeParse(request.query);
+    if (error) {
+      sendValidationError(response, error);
+      return;
+    }
+    await Promise.all([
+      database.checkConnection(),
+      data.store && storeHealth.checkStore(data.store),
+    ]);
     response.json({status: 'ok'});
   }
 
   async function handleVerify(request, response) {
     const {data, error} = verifyBodySchema.safeParse(request.body);
     if (error) {
-      const [{path, message}] = error.issues;
-      const field = path[0] ?? 'body';
-      response.status(400).json({error: `${field} ${message}`, field});
+      sendValidationError(response, error);
       return;
     }
     response.json(await verificationService.verifyReceipt(data));

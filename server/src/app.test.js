@@ -86,6 +86,15 @@ describe('rate limit', () => {
     expect(statuses).toEqual([200, 200, 429]);
   });
 
+  test.each([
+    [['192.0.2.1:4711', '192.0.2.2:4711', '192.0.2.1:4712']],
+    [['192.0.2.1', '192.0.2.2', '192.0.2.1:4711']],
+    [['[2001:db8:1::1]:4711', '[2001:db8:2::1]:4711', '[2001:db8:1::1]:4712']],
+    [['2001:db8:1::1', '2001:db8:2::1', '[2001:db8:1::2]']],
+  ])('counts by address in %j', async forwardedForHeaders => {
+    expect(await listStatuses(1, forwardedForHeaders)).toEqual([200, 200, 429]);
+  });
+
   test('ignores addresses that the client adds before the proxy', async () => {
     const statuses = await listStatuses(1, [
       '192.0.2.8, 192.0.2.1',
@@ -110,6 +119,23 @@ describe('rate limit', () => {
     expect(response.body).toEqual({status: 'ok'});
   });
 });
+
+test.each([
+  ['/health', 200],
+  ['/health?store=apple', 503],
+  ['/health?store=google', 200],
+  ['/health?store=amazon', 400],
+])(
+  'while the apple probe fails, %s responds %i',
+  async (url, expectedStatus) => {
+    const {baseUrl, storeProbes} = await startTestServer();
+    storeProbes.apple.mockRejectedValue(new UnavailableError('HTTP 401'));
+
+    const response = await supertest(baseUrl).get(url);
+
+    expect(response.status).toBe(expectedStatus);
+  },
+);
 
 test('logs requests without their receipts', async () => {
   const {baseUrl, verifiers, getLogText, stopServer} = await startTestServer();

@@ -2,6 +2,8 @@ import {createPrivateKey, X509Certificate} from 'node:crypto';
 import {readFileSync} from 'node:fs';
 import {z} from 'zod';
 
+import {applyPsqlDefaults} from './databaseUrl.js';
+
 const requiredString = z.string('is not set');
 const unsignedInteger = requiredString
   .regex(/^\d+$/, 'must be a non-negative integer')
@@ -64,7 +66,7 @@ export function loadConfig(environment) {
     throw new Error(`Invalid configuration. ${lines.join('; ')}`);
   }
   return {
-    databaseUrl: data.DATABASE_URL,
+    databaseUrl: applyPsqlDefaults(data.DATABASE_URL, environment),
     host: data.HOST,
     port: data.PORT,
     trustedProxyCount: data.TRUSTED_PROXY_COUNT,

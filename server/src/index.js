@@ -3,9 +3,10 @@ import {pino} from 'pino';
 import {loadConfig} from './config.js';
 import {runMigrations} from './migrate.js';
 import {startServer, waitForShutdownSignal} from './server.js';
-import {createAppleVerifier} from './verifiers/apple.js';
+import {createAppleProbe, createAppleVerifier} from './verifiers/apple.js';
 import {
   createGoogleAuthClient,
+  createGoogleProbe,
   createGoogleVerifier,
 } from './verifiers/google.js';
 
@@ -20,9 +21,18 @@ async function runServer() {
       logger,
     }),
   };
+  const storeProbes = {
+    apple: createAppleProbe(config.apple),
+    google: createGoogleProbe(verifiers.google),
+  };
+  const shutdownSignal = waitForShutdownSignal(logger);
   await runMigrations({databaseUrl: config.databaseUrl, logger});
-  const {port, stopServer} = await startServer({config, verifiers, logger});
-  const shutdownSignal = waitForShutdownSignal();
+  const {port, stopServer} = await startServer({
+    config,
+    verifiers,
+    storeProbes,
+    logger,
+  });
   logger.info(`Listening on port ${port}`);
 
   logger.info(`Received ${await shutdownSignal}; shutting down`);

@@ -10,6 +10,7 @@ import {
   createAppleSigner,
   generatePrivateKeyPem,
 } from '../../dev/testing/server/appleSigner';
+import {startDatabaseProxy} from '../../dev/testing/server/databaseProxy';
 import {
   spawnDevelopmentServer,
   spawnServerProcess,
@@ -98,6 +99,14 @@ describe('configuration', () => {
   ])('rejects an invalid %s', (name, value) => {
     expect(() => loadConfig({...environment, [name]: value})).toThrow(name);
   });
+
+  test('adds the default user to DATABASE_URL', () => {
+    const DATABASE_URL = 'postgresql://localhost/emberbeat';
+
+    const {databaseUrl} = loadConfig({...environment, DATABASE_URL});
+
+    expect(databaseUrl).toMatch(/\?user=.+/);
+  });
 });
 
 describe('production entry point', () => {
@@ -124,6 +133,17 @@ describe('production entry point', () => {
     server = await spawnProductionServer();
 
     expect(await server.stopProcess()).toBe(0);
+  });
+
+  test('exits on SIGTERM while the database is frozen', async () => {
+    const proxy = await startDatabaseProxy(database.databaseUrl);
+    server = await spawnProductionServer({DATABASE_URL: proxy.databaseUrl});
+    await fetch(`${server.baseUrl}/health`);
+    proxy.freezeConnections();
+
+    const exitCode = await server.stopProcess().finally(proxy.stopProxy);
+
+    expect(exitCode).toBe(1);
   });
 });
 

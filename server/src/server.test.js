@@ -1,3 +1,6 @@
+import {once} from 'node:events';
+import {connect} from 'node:net';
+import {text} from 'node:stream/consumers';
 import supertest from 'supertest';
 
 import {
@@ -23,6 +26,31 @@ test('completes a request in flight during shutdown', async () => {
 
   expect(response.body.unlocked).toBe(true);
 });
+
+test('responds 408 to 2,000 stalled requests', async () => {
+  const {baseUrl} = await startTestServer({rateLimitPerMinute: 2000});
+  const partialHeaders =
+    'POST /entitlement/verify HTTP/1.1\r\nHost: localhost\r\n';
+  const partialBody = `${partialHeaders}Content-Type: application/json\r\nContent-Length: 99\r\n\r\n{`;
+  const responses = [];
+
+  for (const content of [
+    '',
+    partialHeaders,
+    ...Array(1998).fill(partialBody),
+  ]) {
+    const socket = connect(new URL(baseUrl).port, '127.0.0.1');
+    await once(socket, 'connect');
+    socket.write(content);
+    // Resolves when the server closes the connection.
+    responses.push(text(socket));
+  }
+
+  const statusLines = (await Promise.all(responses)).map(
+    response => response.split('\r\n')[0],
+  );
+  expect([...new Set(statusLines)]).toEqual(['HTTP/1.1 408 Request Timeout']);
+}, 60000);
 
 // A restart terminates every connection and refuses new ones. These tests do
 // the same to one database, since others may be using the PostgreSQL server.

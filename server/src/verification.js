@@ -1,7 +1,5 @@
-import {once} from 'node:events';
-
-import {STORE_TIMEOUT_MS} from './constants.js';
 import {UnavailableError} from './errors.js';
+import {runWithStoreTimeout} from './storeTimeout.js';
 
 /**
  * A store's answer about one receipt.
@@ -14,33 +12,19 @@ import {UnavailableError} from './errors.js';
 
 /** @param {{verifiers: {apple: Verifier, google: Verifier}}} options */
 export function createVerificationService({verifiers, database, logger}) {
-  // The race also bounds steps that take no signal, such as Google's OAuth
-  // token request.
-  async function queryStore(store, token) {
-    const controller = new AbortController();
-    const timer = setTimeout(() => controller.abort(), STORE_TIMEOUT_MS);
-    const timeout = once(controller.signal, 'abort').then(() => {
-      throw new UnavailableError(
-        `Store "${store}" did not respond within ${STORE_TIMEOUT_MS} ms`,
-      );
-    });
-    try {
-      const verifyToken = verifiers[store];
-      return await Promise.race([
-        timeout,
-        verifyToken(token, controller.signal),
-      ]);
-    } finally {
-      clearTimeout(timer);
-    }
-  }
-
   /** @param {{installId: string, receiptId: string}} request Validated. */
   async function verifyReceipt({installId, receiptId}) {
     const [store] = receiptId.split(':');
     const token = receiptId.slice(`${store}:`.length);
-    const {status, paymentId, reason} = await queryStore(store, token);
+    const {status, paymentId, reason} = await runWithStoreTimeout(
+      store,
+      signal => verifiers[store](token, signal),
+    );
 
+    // The app deletes a refused receipt, and this one may yet be paid.
+    if (status === 'pending') {
+      throw new UnavailableError(`Store "${store}" reports a pending payment`);
+    }
     if (status === 'purchased') {
       const verifiedAt = await database.grantEntitlement({
         store,

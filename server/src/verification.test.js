@@ -95,7 +95,7 @@ describe('with one receipt verified for two installs', () => {
   });
 });
 
-test.each(['refunded', 'pending', 'invalid'])(
+test.each(['refunded', 'invalid'])(
   'does not unlock a receipt with status %s',
   async status => {
     server.verifiers.apple.mockResolvedValue({status, paymentId: 'payment-1'});

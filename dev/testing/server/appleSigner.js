@@ -5,6 +5,9 @@ import {
   X509CertificateGenerator,
 } from '@peculiar/x509';
 
+import {UNLOCK_PRODUCT_ID} from '../../../src/constants/billing';
+
+const CERTIFICATE_AGE_MS = 30 * 24 * 60 * 60 * 1000;
 const ALGORITHM = {name: 'ECDSA', namedCurve: 'P-256', hash: 'SHA-256'};
 const APPLE_LEAF_OID = '1.2.840.113635.100.6.11.1';
 const APPLE_INTERMEDIATE_OID = '1.2.840.113635.100.6.2.1';
@@ -27,6 +30,7 @@ async function createIdentity(subject, extensions, issuer) {
       publicKey: keys.publicKey,
       signingKey: issuer?.privateKey ?? keys.privateKey,
       signingAlgorithm: ALGORITHM,
+      notBefore: new Date(Date.now() - CERTIFICATE_AGE_MS),
       extensions,
     },
     webcrypto,
@@ -38,6 +42,17 @@ export function generatePrivateKeyPem() {
   const {privateKey} = generateKeyPairSync('ec', {namedCurve: 'P-256'});
   return privateKey.export({type: 'pkcs8', format: 'pem'});
 }
+
+/** Returns the payload of a production purchase of the unlock, signed now. */
+export const createTransaction = overrides => ({
+  transactionId: '2000',
+  originalTransactionId: '1000',
+  bundleId: 'com.emberbeat.app',
+  productId: UNLOCK_PRODUCT_ID,
+  environment: 'Production',
+  signedDate: Date.now(),
+  ...overrides,
+});
 
 /** Generates a three-certificate chain with the App Store's marker OIDs. */
 export async function createAppleSigner() {

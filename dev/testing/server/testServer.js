@@ -27,6 +27,11 @@ export const postVerification = (baseUrl, overrides) =>
 const createMockVerifier = () =>
   jest.fn(async () => ({status: 'purchased', paymentId: 'payment-1'}));
 
+const createMockStoreClients = () => ({
+  verifiers: {apple: createMockVerifier(), google: createMockVerifier()},
+  storeProbes: {apple: jest.fn(), google: jest.fn()},
+});
+
 /**
  * Registers Jest hooks that give the test file a migrated database of its own,
  * emptied after each test. Returns a function that starts a server on it.
@@ -55,13 +60,12 @@ export function setUpTestServer() {
 
   afterAll(() => database?.dropDatabase());
 
-  return async function startTestServer(configOverrides) {
+  return async function startTestServer(
+    configOverrides,
+    {verifiers, storeProbes} = createMockStoreClients(),
+  ) {
     const {databaseUrl} = database;
     const {logger, getLogText} = createTestLogger();
-    const verifiers = {
-      apple: createMockVerifier(),
-      google: createMockVerifier(),
-    };
     const config = {
       databaseUrl,
       host: '127.0.0.1',
@@ -70,7 +74,7 @@ export function setUpTestServer() {
       rateLimitPerMinute: 1000,
       ...configOverrides,
     };
-    const server = await startServer({config, verifiers, logger});
+    const server = await startServer({config, verifiers, storeProbes, logger});
     let shutdown;
     stopServer = () => (shutdown ??= server.stopServer());
 
@@ -78,6 +82,7 @@ export function setUpTestServer() {
       baseUrl: `http://127.0.0.1:${server.port}`,
       databaseUrl,
       verifiers,
+      storeProbes,
       getLogText,
       listRows: () => queryDatabase(databaseUrl, 'SELECT * FROM entitlement'),
       stopServer,

@@ -19,12 +19,16 @@ const INVALID_TRANSACTION_ERRORS = [
   APIError.TRANSACTION_ID_NOT_FOUND,
 ];
 
+// Apple's API can lag behind a purchase that it has already signed.
+export const MAX_PROPAGATION_DELAY_MS = 3 * 24 * 60 * 60 * 1000;
+const PROBE_TRANSACTION_ID = '0';
+
 /** Adds cancellation to Apple's client, which has no timeout. */
 class AbortableApiClient extends AppStoreServerAPIClient {
-  constructor({apiKey, environment, apiUrl, signal}) {
+  constructor({apiKey, environment, apiUrls, signal}) {
     const {privateKey, keyId, issuerId} = apiKey;
     super(privateKey, keyId, issuerId, APPLICATION_ID, environment);
-    this.apiUrl = apiUrl;
+    this.apiUrl = apiUrls[environment];
     this.signal = signal;
   }
 
@@ -49,6 +53,48 @@ function describeError(error) {
     return `HTTP ${error.httpStatusCode}, errorCode ${error.apiError}`;
   }
   return VerificationStatus[error.status] ?? error.cause?.code ?? error.name;
+}
+
+const createRequestError = error =>
+  new UnavailableError(`App Store request failed: ${describeError(error)}`);
+
+const isPropagating = (error, {signedDate}) =>
+  error.apiError === APIError.TRANSACTION_ID_NOT_FOUND &&
+  Date.now() - signedDate < MAX_PROPAGATION_DELAY_MS;
+
+/**
+ * Looks up a transaction that does not exist; only an authorized client is
+ * told so.
+ * @returns {import('../storeHealth.js').StoreProbe}
+ */
+export function createAppleProbe({apiUrls = API_URLS, ...apiKey}) {
+  /** Returns the request's error, or null if the client was authorized. */
+  async function probeEnvironment(environment, signal) {
+    const client = new AbortableApiClient({
+      apiKey,
+      environment,
+      apiUrls,
+      signal,
+    });
+    try {
+      await client.getTransactionInfo(PROBE_TRANSACTION_ID);
+      return null;
+    } catch (error) {
+      return INVALID_TRANSACTION_ERRORS.includes(error.apiError) ? null : error;
+    }
+  }
+
+  return async function probeAppStore(signal) {
+    let error = await probeEnvironment(Environment.PRODUCTION, signal);
+    // Production refuses even a valid key until the app's first release, and
+    // App Review must be able to buy before then.
+    if (error?.httpStatusCode === 401) {
+      error = await probeEnvironment(Environment.SANDBOX, signal);
+    }
+    if (error) {
+      throw createRequestError(error);
+    }
+  };
 }
 
 /** @returns {import('../verification.js').Verifier} */
@@ -87,12 +133,12 @@ export function createAppleVerifier({
   }
 
   // The app's copy of a transaction does not show a later refund.
-  async function fetchStoreResult({environment, transactionId}, signal) {
-    const apiUrl = apiUrls[environment];
+  async function fetchStoreResult(transaction, signal) {
+    const {environment, transactionId} = transaction;
     const client = new AbortableApiClient({
       apiKey,
       environment,
-      apiUrl,
+      apiUrls,
       signal,
     });
     try {
@@ -101,12 +147,13 @@ export function createAppleVerifier({
         await decodeTransaction(response.signedTransactionInfo),
       );
     } catch (error) {
-      if (INVALID_TRANSACTION_ERRORS.includes(error.apiError)) {
+      if (
+        INVALID_TRANSACTION_ERRORS.includes(error.apiError) &&
+        !isPropagating(error, transaction)
+      ) {
         return {status: 'invalid', reason: APIError[error.apiError]};
       }
-      throw new UnavailableError(
-        `App Store request failed: ${describeError(error)}`,
-      );
+      throw createRequestError(error);
     }
   }
 

@@ -1,11 +1,11 @@
 import {
   createAppleSigner,
-  generatePrivateKeyPem,
+  createTransaction,
 } from '../../../dev/testing/server/appleSigner';
 import {setUpMockStore} from '../../../dev/testing/server/mockStore';
-import {UNLOCK_PRODUCT_ID} from '../../../src/constants/billing';
+import {createAppleOptions} from '../../../dev/testing/server/storeClients';
 import {UnavailableError} from '../errors';
-import {createAppleVerifier} from './apple';
+import {createAppleVerifier, MAX_PROPAGATION_DELAY_MS} from './apple';
 
 const PURCHASED_RESULT = {status: 'purchased', paymentId: '1000'};
 const mockStore = setUpMockStore();
@@ -16,15 +16,7 @@ beforeAll(async () => {
 });
 
 const signTransaction = (overrides, signer = trustedSigner) =>
-  signer.signPayload({
-    transactionId: '2000',
-    originalTransactionId: '1000',
-    bundleId: 'com.emberbeat.app',
-    productId: UNLOCK_PRODUCT_ID,
-    environment: 'Production',
-    signedDate: Date.now(),
-    ...overrides,
-  });
+  signer.signPayload(createTransaction(overrides));
 
 function mockTransactionInfo(signedTransactionInfo) {
   mockStore.handleRequest.mockReturnValue({
@@ -34,17 +26,9 @@ function mockTransactionInfo(signedTransactionInfo) {
 }
 
 function verifyToken(token, signal) {
-  const verifyAppleToken = createAppleVerifier({
-    appAppleId: 1234,
-    issuerId: 'test-issuer',
-    keyId: 'test-key',
-    privateKey: generatePrivateKeyPem(),
-    rootCertificate: trustedSigner.rootCertificate,
-    apiUrls: {
-      Production: `${mockStore.url}/Production`,
-      Sandbox: `${mockStore.url}/Sandbox`,
-    },
-  });
+  const verifyAppleToken = createAppleVerifier(
+    createAppleOptions(mockStore.url, trustedSigner),
+  );
   return verifyAppleToken(token, signal);
 }
 
@@ -119,16 +103,30 @@ test.each([
   expect(mockStore.handleRequest).not.toHaveBeenCalled();
 });
 
-// Apple records no transaction for a purchase that is pending approval.
-test.each([
-  ['a pending or unknown transaction', 404, 4040010],
-  ['an invalid transaction id', 400, 4000006],
-])('refuses %s', async (_, status, errorCode) => {
-  mockStore.handleRequest.mockReturnValue({status, body: {errorCode}});
+test('refuses an invalid transaction id', async () => {
+  mockStore.handleRequest.mockReturnValue({
+    status: 400,
+    body: {errorCode: 4000006},
+  });
 
   const result = await verifyToken(signTransaction());
 
   expect(result.status).toBe('invalid');
+});
+
+test('refuses a transaction that is unknown after MAX_PROPAGATION_DELAY_MS', async () => {
+  mockStore.handleRequest.mockReturnValue({
+    status: 404,
+    body: {errorCode: 4040010},
+  });
+  const signedDate = Date.now() - MAX_PROPAGATION_DELAY_MS;
+
+  const result = await verifyToken(signTransaction({signedDate}));
+
+  expect(result).toEqual({
+    status: 'invalid',
+    reason: 'TRANSACTION_ID_NOT_FOUND',
+  });
 });
 
 describe('reports the store as unavailable', () => {
@@ -142,6 +140,7 @@ describe('reports the store as unavailable', () => {
     [404, 4040002],
     [404, 4040004],
     [404, 4040006],
+    [404, 4040010],
     [429, 4290000],
     [500, 5000001],
     [503, undefined],

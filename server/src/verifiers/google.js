@@ -9,6 +9,17 @@ const STATUS_BY_PURCHASE_STATE = {0: 'purchased', 1: 'refunded', 2: 'pending'};
 const UNACKNOWLEDGED_STATE = 0;
 // 401 and 403 are absent: they report our credentials, not the purchase.
 const INVALID_TOKEN_HTTP_STATUSES = [400, 404, 410];
+const PROBE_TOKEN = 'health-check';
+
+// Google does not know our package yet, which says nothing about the token.
+const isApplicationNotFound = error =>
+  error.response?.data?.error?.errors?.some(
+    ({reason}) => reason === 'applicationNotFound',
+  );
+
+const isInvalidTokenError = error =>
+  INVALID_TOKEN_HTTP_STATUSES.includes(error.status) &&
+  !isApplicationNotFound(error);
 
 // error.message is never used: it can hold the URL, which holds the token.
 const describeError = error =>
@@ -83,7 +94,7 @@ export function createGoogleVerifier({authClient, rootUrl, logger}) {
     try {
       purchase = (await products.get(parameters, {signal})).data;
     } catch (error) {
-      if (INVALID_TOKEN_HTTP_STATUSES.includes(error.status)) {
+      if (isInvalidTokenError(error)) {
         return {status: 'invalid', reason: describeError(error)};
       }
       throw createRequestError('purchase', error);
@@ -99,3 +110,10 @@ export function createGoogleVerifier({authClient, rootUrl, logger}) {
     return result;
   };
 }
+
+/**
+ * Verifies a token that does not exist; only an authorized client is told so.
+ * @returns {import('../storeHealth.js').StoreProbe}
+ */
+export const createGoogleProbe = verifyGoogleToken => signal =>
+  verifyGoogleToken(PROBE_TOKEN, signal);

@@ -1,9 +1,8 @@
 import {createHash} from 'node:crypto';
 import {inspect} from 'node:util';
-import {auth} from '@googleapis/androidpublisher';
 
 import {setUpMockStore} from '../../../dev/testing/server/mockStore';
-import {createTestLogger} from '../../../dev/testing/server/testServer';
+import {createGoogleOptions} from '../../../dev/testing/server/storeClients';
 import {UNLOCK_PRODUCT_ID} from '../../../src/constants/billing';
 import {UnavailableError} from '../errors';
 import {createGoogleVerifier} from './google';
@@ -21,21 +20,10 @@ function mockPurchase(overrides, acknowledgeStatus = 200) {
   );
 }
 
-function verifyToken({
-  token = TOKEN,
-  credentials = {access_token: 'test-access-token'},
-  signal,
-} = {}) {
-  const authClient = new auth.OAuth2({
-    endpoints: {oauth2TokenUrl: `${mockStore.url}/token`},
-    transporterOptions: {fetchImplementation: fetch},
-  });
-  authClient.setCredentials(credentials);
-  const verifyGoogleToken = createGoogleVerifier({
-    authClient,
-    rootUrl: mockStore.url,
-    logger: createTestLogger().logger,
-  });
+function verifyToken({token = TOKEN, credentials, signal} = {}) {
+  const verifyGoogleToken = createGoogleVerifier(
+    createGoogleOptions(mockStore.url, credentials),
+  );
   return verifyGoogleToken(token, signal);
 }
 

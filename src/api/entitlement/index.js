@@ -2,6 +2,9 @@ import axios from 'axios';
 
 export const REQUEST_TIMEOUT_MS = 10000;
 
+/** True if the server answered with an error status, so the phone is online. */
+export const isServiceError = error => Boolean(error.response);
+
 /**
  * Creates the entitlement server's client. Both calls reject on a network
  * error, a timeout, an error status or a body of the wrong shape, such as a
@@ -11,8 +14,9 @@ export const REQUEST_TIMEOUT_MS = 10000;
 export function createEntitlementApi({baseUrl}) {
   const client = axios.create({baseURL: baseUrl, timeout: REQUEST_TIMEOUT_MS});
 
-  async function checkHealth() {
-    const {data} = await client.get('/health');
+  /** @param {'apple'|'google'} store The store whose receipts it must be able to verify. */
+  async function checkHealth(store) {
+    const {data} = await client.get('/health', {params: {store}});
     if (data?.status !== 'ok') {
       throw new Error('GET /health response must have status "ok"');
     }
