@@ -100,6 +100,7 @@ export function createFakeBilling({
   }
 
   return {
+    getStoreName: () => 'apple',
     async getPrice() {
       if (priceDelayMs > 0) {
         await new Promise(resolve => setTimeout(resolve, priceDelayMs));
@@ -109,6 +110,10 @@ export function createFakeBilling({
     },
     buy,
     restore,
+    async findReceipt() {
+      assertReachable();
+      return ownedReceiptId;
+    },
     async finishPurchase(receiptId) {
       if (receiptId === unfinishedReceiptId) {
         unfinishedReceiptId = null;
@@ -118,6 +123,10 @@ export function createFakeBilling({
 
     approvePendingPurchase() {
       emitter.emit('purchase', recordPayment(TEST_RECEIPTS.purchased));
+    },
+    /** Records a purchase without an event. */
+    redeemPromoCode() {
+      recordPayment(TEST_RECEIPTS.purchased);
     },
     getPaymentCount: () => paymentCount,
     hasUnfinishedPurchase: () => unfinishedReceiptId !== null,

@@ -1,9 +1,14 @@
 import {REQUEST_TIMEOUT_MS} from '../src/api/entitlement';
 import TEST_RECEIPTS from './testReceipts.json';
 
+const createStatusError = status =>
+  Object.assign(new Error(`Request failed with status code ${status}`), {
+    response: {status},
+  });
+
 /**
  * Creates an in-memory entitlement API that accepts the purchased test receipt.
- * @param {{serverState?: 'available'|'unreachable'|'timeout'}} [options]
+ * @param {{serverState?: 'available'|'unreachable'|'timeout'|'down'}} [options]
  */
 export function createFakeEntitlementApi({serverState = 'available'} = {}) {
   const unlockedInstallIds = new Set();
@@ -11,6 +16,9 @@ export function createFakeEntitlementApi({serverState = 'available'} = {}) {
   async function simulateRequest() {
     if (serverState === 'unreachable') {
       throw new Error('Network Error');
+    }
+    if (serverState === 'down') {
+      throw createStatusError(503);
     }
     if (serverState === 'timeout') {
       await new Promise(resolve => setTimeout(resolve, REQUEST_TIMEOUT_MS));
@@ -21,7 +29,7 @@ export function createFakeEntitlementApi({serverState = 'available'} = {}) {
   async function verifyReceipt({installId, receiptId}) {
     await simulateRequest();
     if (receiptId === TEST_RECEIPTS.storeUnavailable) {
-      throw new Error('Request failed with status code 503');
+      throw createStatusError(503);
     }
     if (receiptId !== TEST_RECEIPTS.purchased) {
       return {unlocked: false, verifiedAt: null};

@@ -1,5 +1,5 @@
 import {expect, test} from './support/fixtures';
-import {BUY_LABEL, openUnlock} from './support/unlock';
+import {BUY_LABEL, openUnlock, TRIAL_LABEL} from './support/unlock';
 
 const expectSceneDetail = app =>
   expect(app.getControl('slider', 'Intensity')).toBeVisible();
@@ -49,5 +49,52 @@ test.describe('when verification fails after payment', () => {
     await page.reload();
 
     await expect(app.getControl('button', 'Storm')).toBeVisible();
+  });
+});
+
+test.describe('when the server cannot verify this store', () => {
+  test.use({expectedConsoleError: /status of 503/});
+
+  test('Buy is held back', async ({app, page}) => {
+    await page.route(/\/api\/health\?store=/, route =>
+      route.fulfill({status: 503}),
+    );
+    await openUnlock(app, {billing: {outcome: 'succeed'}});
+
+    await app.pressButton(BUY_LABEL);
+
+    await expect(app.getText('Our service is down')).toBeVisible();
+    expect(await app.callFake('billing', 'getPaymentCount')).toBe(0);
+  });
+});
+
+test.describe('a trial', () => {
+  let initialState;
+  const getLightState = app => app.callFake('lights', 'getState', 'sofa');
+
+  test.beforeEach(async ({app}) => {
+    await openUnlock(app, {billing: {outcome: 'succeed'}});
+    initialState = await getLightState(app);
+    await app.pressButton('See Aurora');
+    await app.pressButton(TRIAL_LABEL);
+    await expect.poll(() => getLightState(app)).not.toEqual(initialState);
+  });
+
+  test('restores the lights on Close', async ({app}) => {
+    await app.pressButton('Close');
+
+    await expect.poll(() => getLightState(app)).toEqual(initialState);
+  });
+
+  test('becomes a show with the original snapshot after a purchase', async ({
+    app,
+  }) => {
+    await app.pressButton(BUY_LABEL);
+    await expect(app.getControl('button', 'See Storm')).toBeHidden();
+    await expect(app.getControl('heading', 'Aurora')).toBeVisible();
+
+    await app.pressButton('Stop');
+
+    await expect.poll(() => getLightState(app)).toEqual(initialState);
   });
 });

@@ -2,6 +2,7 @@ import {screen} from '@testing-library/react-native';
 import {pressButton, renderApp} from './renderApp';
 
 export const BUY_LABEL = 'Buy for $4.99';
+export const TRIAL_LABEL = 'Try on my lights for 30 seconds';
 export const OFFLINE_MESSAGE = 'You seem to be offline';
 
 /** Renders the free tier on `fakes` options and opens Unlock from Storm. */

@@ -1,6 +1,7 @@
 import TEST_RECEIPTS from '../../dev/testReceipts.json';
+import {BILLING_TIMEOUT_MS} from '../../src/constants/billing';
 import {expect, test} from '../support/fixtures';
-import {BUY_LABEL, openUnlock} from '../support/unlock';
+import {BUY_LABEL, openUnlock, TRIAL_LABEL} from '../support/unlock';
 
 test.use({expectedConsoleError: /status of 503/});
 
@@ -31,7 +32,7 @@ test('Unlock', async ({app}) => {
   await app.pressButton('Ask again');
   await saveScreenshotWithText(
     app,
-    'You seem to be offline',
+    'Our service is down',
     'unlock-payment-received',
   );
 
@@ -64,9 +65,49 @@ test('Unlock with store errors', async ({app}) => {
   );
 });
 
-test('Unlock without on-device AI', async ({app}) => {
-  await openUnlock(app, {sceneAi: {availability: 'unsupported'}});
-  await saveScreenshotWithText(app, BUY_LABEL, 'unlock-without-ai');
+test('Unlock during a trial', async ({app}) => {
+  await openUnlock(app);
+  await app.pressButton('See Haunted House');
+  await saveScreenshotWithText(app, TRIAL_LABEL, 'unlock-featured');
+
+  await app.pressButton(TRIAL_LABEL);
+  await saveScreenshotWithText(app, /^0:2[0-7]$/, 'unlock-trial');
+
+  for (const {id} of await app.callFake('lights', 'getLights')) {
+    await app.callFake('lights', 'setReachable', id, false);
+  }
+  await saveScreenshotWithText(
+    app,
+    "Your lights aren't responding",
+    'unlock-trial-no-response',
+  );
+});
+
+test('Unlock from Settings without lights', async ({app}) => {
+  await app.launch({stored: {enabledLights: []}});
+  await app.openTab('Settings');
+  await app.pressButton(/^Free version/);
+  await saveScreenshotWithText(app, BUY_LABEL, 'unlock-no-lights');
+});
+
+test('Unlock from Palettes', async ({app}) => {
+  await app.launch();
+  await app.openTab('Settings');
+  await app.pressButton(/^Palettes/);
+  await app.pressButton('New palette, locked');
+  await saveScreenshotWithText(app, BUY_LABEL, 'unlock-from-palettes');
+});
+
+test('Unlock when the store hangs', async ({app, page}) => {
+  await page.clock.install();
+  await openUnlock(app, {billing: {outcome: 'hang'}});
+  await app.pressButton(BUY_LABEL);
+  // The timeout starts only after the health check.
+  await expect(async () => {
+    await page.clock.fastForward(BILLING_TIMEOUT_MS);
+    expect(await app.getText("The store isn't answering").count()).toBe(1);
+  }).toPass();
+  await app.saveScreenshot('unlock-store-timeout');
 });
 
 test('Settings with an unverified payment', async ({app}) => {

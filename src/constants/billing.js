@@ -1,5 +1,9 @@
 export const UNLOCK_PRODUCT_ID = 'com.emberbeat.app.unlock';
 
+export const TRIAL_DURATION_MS = 30000;
+
+export const BILLING_TIMEOUT_MS = 20000;
+
 /** Values of `code` on errors from the billing service. */
 export const BILLING_ERROR_CODES = {
   alreadyOwned: 'already_owned',
@@ -7,4 +11,5 @@ export const BILLING_ERROR_CODES = {
   failed: 'failed',
   network: 'network',
   pending: 'pending',
+  timeout: 'timeout',
 };

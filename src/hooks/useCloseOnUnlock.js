@@ -1,21 +1,59 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useRef} from 'react';
-import {useSelector} from 'react-redux';
+import {useDispatch, useSelector} from 'react-redux';
+import {openLiveShow} from '../constants/routes';
 import {selectIsUnlocked} from '../stores/selectors/freeTier';
-import {useCompleteUnlock} from './useUnlockGate';
+import {startSession} from '../stores/thunks/session';
+import {useCloseUnlock} from './useUnlockGate';
 
-/** Closes Unlock and runs the pending action when the unlock is granted. */
-export function useCloseOnUnlock() {
+/**
+ * Closes Unlock and runs the pending action when the unlock is granted.
+ * @param {string} options.modeId The featured scene.
+ * @param {boolean} options.isTrialActive Continues that scene as a session.
+ * @param {boolean} options.isRequestPending A purchase request is in progress.
+ * @param {boolean} options.isSceneEntry The pending action only opens or starts
+ *   the featured scene, so a continued trial replaces it.
+ */
+export function useCloseOnUnlock({
+  modeId,
+  isTrialActive,
+  isRequestPending,
+  isSceneEntry,
+}) {
+  const dispatch = useDispatch();
   const navigation = useNavigation();
-  const completeUnlock = useCompleteUnlock();
+  const closeUnlock = useCloseUnlock();
   const isUnlocked = useSelector(selectIsUnlocked);
   const wasUnlockedRef = useRef(isUnlocked);
+  // The store's sheet can outlast the trial during which it was opened.
+  const isRequestFromTrialRef = useRef(false);
 
   useEffect(() => {
-    // A deep link can put another screen above Unlock during verification.
-    if (isUnlocked && !wasUnlockedRef.current && navigation.isFocused()) {
-      completeUnlock();
-    }
+    const isNewUnlock = isUnlocked && !wasUnlockedRef.current;
+    const shouldContinueTrial = isTrialActive || isRequestFromTrialRef.current;
     wasUnlockedRef.current = isUnlocked;
-  }, [completeUnlock, isUnlocked, navigation]);
+    isRequestFromTrialRef.current = isRequestPending && shouldContinueTrial;
+    // A deep link can put another screen above Unlock during verification.
+    if (!isNewUnlock || !navigation.isFocused()) {
+      return;
+    }
+    const pendingAction = closeUnlock();
+    if (!(shouldContinueTrial && isSceneEntry)) {
+      pendingAction?.(modeId);
+    }
+    if (shouldContinueTrial) {
+      // Synchronous, so that the session takes the lights before they restore.
+      dispatch(startSession(modeId));
+      openLiveShow(navigation);
+    }
+  }, [
+    closeUnlock,
+    dispatch,
+    isRequestPending,
+    isSceneEntry,
+    isTrialActive,
+    isUnlocked,
+    modeId,
+    navigation,
+  ]);
 }

@@ -8,7 +8,7 @@ import {selectModeById} from '../stores/selectors/modes';
 import {requestMicrophoneAccess} from '../stores/thunks/permissions';
 import {startSession} from '../stores/thunks/session';
 import {showToast} from '../utils/toast';
-import {getModeUnlockReason, useUnlockGate} from './useUnlockGate';
+import {useModeUnlockGate} from './useUnlockGate';
 
 /**
  * Returns `startMode(modeId)`, the one entry point for screens and deep links.
@@ -17,7 +17,7 @@ import {getModeUnlockReason, useUnlockGate} from './useUnlockGate';
 export function useStartMode() {
   const navigation = useNavigation();
   const {dispatch, getState} = useStore();
-  const runWhenUnlocked = useUnlockGate();
+  const runWhenUnlocked = useModeUnlockGate();
 
   const startUnlockedMode = useCallback(
     async mode => {
@@ -57,10 +57,8 @@ export function useStartMode() {
         showToast("Couldn't find that scene. It may have been deleted.");
         return;
       }
-      runWhenUnlocked(
-        mode.locked,
-        () => startUnlockedMode(mode),
-        getModeUnlockReason(mode),
+      runWhenUnlocked(mode, unlockedModeId =>
+        startUnlockedMode(selectModeById(getState(), unlockedModeId)),
       );
     },
     [getState, navigation, runWhenUnlocked, startUnlockedMode],

@@ -3,36 +3,46 @@ import {useCallback, useContext, useEffect} from 'react';
 import {ROUTES} from '../constants/routes';
 import {UnlockContext} from '../context/UnlockContext';
 
-export const getModeUnlockReason = mode =>
-  `${mode.name} comes with the unlock.`;
-
 /**
- * Returns `runWhenUnlocked(isLocked, action, reason)`, which runs `action` now
- * or, when `isLocked`, opens Unlock and runs it after a purchase. Unlock shows
- * the optional sentence `reason`.
+ * Returns `runWhenUnlocked(isLocked, action, reason, modeId)`, which runs
+ * `action` now or, when `isLocked`, opens Unlock and runs it after a purchase.
+ * Unlock shows the sentence `reason` and features `modeId`; both are optional.
  */
 export function useUnlockGate() {
   const navigation = useNavigation();
   const pendingActionRef = useContext(UnlockContext);
 
   return useCallback(
-    (isLocked, action, reason) => {
+    (isLocked, action, reason, modeId) => {
       if (!isLocked) {
-        action();
+        action(modeId);
         return;
       }
       pendingActionRef.current = action;
-      navigation.navigate(ROUTES.unlock, {reason});
+      navigation.navigate(ROUTES.unlock, {modeId, reason});
     },
     [navigation, pendingActionRef],
   );
 }
 
 /**
- * For the Unlock screen. Returns `completeUnlock()`, which closes it and runs
+ * Returns `runWhenUnlocked(mode, action, reason)`. `action` receives `mode.id`,
+ * or the id of another scene that the user featured before buying.
+ */
+export function useModeUnlockGate() {
+  const runWhenUnlocked = useUnlockGate();
+  return useCallback(
+    (mode, action, reason) =>
+      runWhenUnlocked(mode.locked, action, reason, mode.id),
+    [runWhenUnlocked],
+  );
+}
+
+/**
+ * For the Unlock screen. Returns `closeUnlock()`, which closes it and returns
  * the pending action. Closing it in any other way discards that action.
  */
-export function useCompleteUnlock() {
+export function useCloseUnlock() {
   const navigation = useNavigation();
   const pendingActionRef = useContext(UnlockContext);
 
@@ -47,6 +57,6 @@ export function useCompleteUnlock() {
   return useCallback(() => {
     const pendingAction = pendingActionRef.current;
     navigation.goBack();
-    pendingAction?.();
+    return pendingAction;
   }, [navigation, pendingActionRef]);
 }

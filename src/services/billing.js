@@ -34,6 +34,11 @@ const ERROR_CODES_BY_STORE_CODE = {
 
 const isUnlockPurchase = purchase => purchase.productId === UNLOCK_PRODUCT_ID;
 
+const isPaidPurchase = purchase =>
+  purchase?.purchaseState === 'purchased' && Boolean(purchase.purchaseToken);
+
+const getStoreName = () => (Platform.OS === 'ios' ? 'apple' : 'google');
+
 async function findUnlockPurchase() {
   const purchases = await getAvailablePurchases();
   return purchases.find(isUnlockPurchase);
@@ -41,9 +46,14 @@ async function findUnlockPurchase() {
 
 // Google Play can drop the connection without an event, so every call connects
 // first. initConnection() is idempotent.
-async function callStore(operation) {
+async function callStore(operation, {signal} = {}) {
   try {
     await initConnection();
+    if (signal?.aborted) {
+      throw Object.assign(new Error('signal was aborted'), {
+        code: ErrorCode.UserCancelled,
+      });
+    }
     return await operation();
   } catch (error) {
     throw Object.assign(new Error(`Store request failed: ${error.message}`), {
@@ -56,7 +66,7 @@ async function callStore(operation) {
 export function createBillingService(logger) {
   const emitter = createNanoEvents();
   const purchasesByReceiptId = new Map();
-  // Unsettled buy() calls. There are two if Unlock is reopened during one.
+  // Unsettled buy() calls. One that timed out stays, for a late payment.
   const activeRequests = new Set();
 
   /** Keeps `purchase` for finishPurchase() and returns its receiptId. */
@@ -69,14 +79,13 @@ export function createBillingService(logger) {
     if (!purchase.purchaseToken) {
       throw new Error('purchaseToken is missing');
     }
-    const store = Platform.OS === 'ios' ? 'apple' : 'google';
-    const receiptId = `${store}:${purchase.purchaseToken}`;
+    const receiptId = `${getStoreName()}:${purchase.purchaseToken}`;
     purchasesByReceiptId.set(receiptId, purchase);
     return receiptId;
   }
 
   function emitPurchase(purchase) {
-    if (purchase.purchaseState === 'purchased' && purchase.purchaseToken) {
+    if (isPaidPurchase(purchase)) {
       emitter.emit('purchase', registerPurchase(purchase));
     }
   }
@@ -129,6 +138,12 @@ export function createBillingService(logger) {
     return purchase ? registerPurchase(purchase) : null;
   }
 
+  /** Returns the receiptId of a paid unlock, or null. Never shows a sheet. */
+  async function findReceipt() {
+    const purchase = await findUnlockPurchase();
+    return isPaidPurchase(purchase) ? registerPurchase(purchase) : null;
+  }
+
   async function finishUnlock(receiptId) {
     // A receipt from an earlier launch is not in the map.
     const purchase =
@@ -160,9 +175,11 @@ export function createBillingService(logger) {
   }
 
   return {
+    getStoreName,
     getPrice: () => callStore(fetchPrice),
-    buy: () => callStore(buyUnlock),
-    restore: () => callStore(restoreUnlock),
+    buy: options => callStore(buyUnlock, options),
+    restore: options => callStore(restoreUnlock, options),
+    findReceipt: () => callStore(findReceipt),
     finishPurchase: receiptId => callStore(() => finishUnlock(receiptId)),
     addPurchaseListener,
   };

@@ -150,6 +150,42 @@ describe('restore', () => {
   });
 });
 
+test.each([
+  ['buy', 'requestPurchase'],
+  ['restore', 'restorePurchases'],
+])(
+  '%s skips %s if aborted while connecting',
+  async (methodName, iapMethodName) => {
+    const controller = new AbortController();
+    iap.initConnection.mockImplementation(async () => controller.abort());
+
+    const result = billing[methodName]({signal: controller.signal});
+
+    await expect(result).rejects.toMatchObject({code: 'canceled'});
+    expect(iap[iapMethodName]).not.toHaveBeenCalled();
+  },
+);
+
+describe('findReceipt', () => {
+  test.each([
+    [{isAcknowledgedAndroid: false}, 'google:token'],
+    [{isAcknowledgedAndroid: true}, 'google:token'],
+    [{purchaseState: 'pending'}, null],
+    [{productId: 'other'}, null],
+  ])('for a purchase with %j returns %p', async (overrides, expected) => {
+    Platform.OS = 'android';
+    iap.getAvailablePurchases.mockResolvedValue([createPurchase(overrides)]);
+
+    await expect(billing.findReceipt()).resolves.toBe(expected);
+  });
+
+  test('does not synchronize, which can ask for a password', async () => {
+    await billing.findReceipt();
+
+    expect(iap.restorePurchases).not.toHaveBeenCalled();
+  });
+});
+
 describe('finishPurchase', () => {
   const purchase = createPurchase();
   const expected = {purchase, isConsumable: false};

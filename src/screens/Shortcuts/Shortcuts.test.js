@@ -81,7 +81,7 @@ test('opens Unlock for a locked mode', async () => {
 
   await pressButton('Storm, locked');
 
-  expect(screen.getByText('Unlock everything')).toBeVisible();
+  expect(screen.getByText('Unlock to pin Storm.')).toBeVisible();
 });
 
 test('pins a locked mode after the purchase', async () => {

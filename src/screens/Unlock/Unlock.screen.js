@@ -1,18 +1,21 @@
-import {View} from 'react-native';
-import AppText from '../../components/common/AppText';
+import {useSelector} from 'react-redux';
 import IconButton from '../../components/common/IconButton';
 import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
-import ArtworkGrid from '../../components/feature/unlock/ArtworkGrid';
+import ContactRow from '../../components/feature/support/ContactRow';
 import BenefitList from '../../components/feature/unlock/BenefitList';
+import LockedSceneGrid from '../../components/feature/unlock/LockedSceneGrid';
+import {PAID_PRESETS} from '../../components/feature/unlock/paidPresets';
 import PurchaseActions from '../../components/feature/unlock/PurchaseActions';
+import TrialControl from '../../components/feature/unlock/TrialControl';
+import UnlockHero from '../../components/feature/unlock/UnlockHero';
 import {useCloseOnUnlock} from '../../hooks/useCloseOnUnlock';
-import {useIosAnnouncement} from '../../hooks/useIosAnnouncement';
 import {usePurchase} from '../../hooks/usePurchase';
-import styles from './Unlock.style';
+import {useTrial} from '../../hooks/useTrial';
+import {selectModeById} from '../../stores/selectors/modes';
 
 const HEADINGS_BY_STATUS = {
-  free: {title: 'Unlock everything', subtitle: 'Pay once. No subscription.'},
+  free: {title: 'Unlock everything'},
   awaitingApproval: {
     title: 'Waiting for approval',
     subtitle: "Unlocks as soon as it's approved.\nYou can close this for now.",
@@ -27,13 +30,31 @@ const HEADINGS_BY_STATUS = {
   },
 };
 
-/** `route.params.reason`, if given, is a sentence that says why Unlock opened. */
+/**
+ * Optional route parameters: `modeId`, the scene that led here; `reason`, a
+ * sentence that names any other purpose; `featuredModeId`, the last tile pressed.
+ */
 const UnlockScreen = ({navigation, route}) => {
+  const {modeId, reason, featuredModeId} = route.params ?? {};
+  const initialModeId = modeId ?? PAID_PRESETS[0].presetKey;
+  const mode = useSelector(state =>
+    selectModeById(state, featuredModeId ?? initialModeId),
+  );
+  const {isTrialActive, toggleTrial} = useTrial(mode);
   const purchase = usePurchase();
-  useCloseOnUnlock();
-  const {title, subtitle} = HEADINGS_BY_STATUS[purchase.status];
-  const reason = purchase.status === 'free' && route.params?.reason;
-  useIosAnnouncement(title);
+  useCloseOnUnlock({
+    modeId: mode.id,
+    isTrialActive,
+    isRequestPending: purchase.isRequestPending,
+    isSceneEntry: !reason,
+  });
+
+  const isFree = purchase.status === 'free';
+  const isUnlocked = purchase.status === 'unlocked';
+  const hasSceneHeading = isFree && Boolean(featuredModeId ?? modeId);
+  const heading = hasSceneHeading
+    ? {title: mode.name, subtitle: mode.description}
+    : HEADINGS_BY_STATUS[purchase.status];
   const closeScreen = () => navigation.goBack();
 
   return (
@@ -47,21 +68,26 @@ const UnlockScreen = ({navigation, route}) => {
         />
       }
       footer={<PurchaseActions purchase={purchase} onClose={closeScreen} />}>
-      <ArtworkGrid />
-      <View aria-live="polite" style={styles.heading}>
-        <AppText variant="title" isCentered>
-          {title}
-        </AppText>
-        {reason && (
-          <AppText variant="lead" color="iconTint" isCentered>
-            {reason}
-          </AppText>
-        )}
-        <AppText variant="lead" isCentered>
-          {subtitle}
-        </AppText>
-      </View>
-      <BenefitList isUnlocked={purchase.status === 'unlocked'} />
+      <UnlockHero mode={mode} reason={isFree && reason} {...heading} />
+      {purchase.hasFailed && <ContactRow />}
+      {!isUnlocked && (
+        <>
+          <TrialControl
+            mode={mode}
+            hasSceneHeading={hasSceneHeading}
+            isActive={isTrialActive}
+            onToggle={toggleTrial}
+          />
+          <LockedSceneGrid
+            initialModeId={initialModeId}
+            featuredModeId={mode.id}
+            onSelect={presetKey =>
+              navigation.setParams({featuredModeId: presetKey})
+            }
+          />
+        </>
+      )}
+      <BenefitList isUnlocked={isUnlocked} />
     </Screen>
   );
 };

@@ -42,6 +42,7 @@ describe('a successful purchase', () => {
     await buyWithOutcome('succeed');
 
     expect(screen.getByRole('heading', {name: 'Storm'})).toBeOnTheScreen();
+    expect(getButton(/^Start/)).toBeOnTheScreen();
   });
 
   test('finishes the store transaction', async () => {
@@ -162,7 +163,7 @@ test('keeps a session running behind the store dialog', async () => {
   await applyEvent(() => deepLinks.openUrl('emberbeat://start/storm'));
   await pressButton(BUY_LABEL);
 
-  await applyEvent(() => appLifecycle.setState('background'));
+  await applyEvent(() => appLifecycle.setState('inactive'));
 
   expect(keepAwake.isEnabled()).toBe(true);
 });
@@ -233,17 +234,8 @@ describe('connectivity', () => {
   });
 });
 
-test.each([
-  ['available', 1],
-  ['downloadable', 1],
-  ['unsupported', 0],
-])(
-  'with on-device AI %s, lists My Scenes %i times',
-  async (availability, expectedCount) => {
-    await openUnlock({sceneAi: {availability}});
+test('lists My Scenes without on-device AI', async () => {
+  await openUnlock({sceneAi: {availability: 'unsupported'}});
 
-    expect(screen.queryAllByText('Unlimited My Scenes')).toHaveLength(
-      expectedCount,
-    );
-  },
-);
+  expect(screen.getByText('Unlimited My Scenes')).toBeOnTheScreen();
+});

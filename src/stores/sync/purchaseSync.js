@@ -1,6 +1,10 @@
 import {selectIsAppActive, selectIsOnline} from '../selectors/device';
+import {selectIsUnlocked} from '../selectors/freeTier';
 import {selectPendingReceiptId} from '../selectors/purchase';
-import {submitReceipt, verifyPendingReceipt} from '../thunks/purchase';
+import {
+  submitReceipt,
+  verifyPendingReceipt,
+} from '../thunks/purchaseVerification';
 import {observeStore} from './observeStore';
 
 export const VERIFICATION_RETRY_INTERVAL_MS = 30000;
@@ -9,9 +13,9 @@ const selectCanVerify = state =>
   selectIsOnline(state) && selectIsAppActive(state);
 
 /**
- * Verifies the purchases that the store reports by itself, and retries a pending
- * receipt at launch, on reconnect, on return to the app and on an interval.
- * Returns unsubscribe functions.
+ * Verifies the purchases that the store reports by itself or lists on return
+ * to the app, and retries a pending receipt at launch, on reconnect, on return
+ * and on an interval. Returns unsubscribe functions.
  */
 export function startPurchaseSync({store, services}) {
   let retryIntervalId;
@@ -36,7 +40,23 @@ export function startPurchaseSync({store, services}) {
   const handlePurchase = receiptId =>
     store.dispatch(submitReceipt(receiptId, {isRefusalSilent: true}));
 
+  // Google Play sends no event for a promo code or an approval outside the app.
+  const queryPurchaseOnReturn = async appState => {
+    if (appState !== 'active' || selectIsUnlocked(store.getState())) {
+      return;
+    }
+    try {
+      const receiptId = await services.billing.findReceipt();
+      if (receiptId) {
+        handlePurchase(receiptId);
+      }
+    } catch (error) {
+      services.logger.logError('billing.findReceipt', error);
+    }
+  };
+
   return [
+    services.appLifecycle.addChangeListener(queryPurchaseOnReturn),
     observeStore(store, selectCanVerify, retryVerification),
     observeStore(store, selectPendingReceiptId, updateRetryInterval),
     services.billing.addPurchaseListener(handlePurchase),

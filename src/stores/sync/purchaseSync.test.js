@@ -123,6 +123,17 @@ describe('a stored pending receipt', () => {
   });
 });
 
+test('finds a purchase without an event on return to the app', async () => {
+  const {appLifecycle, billing} = await renderApp();
+  await applyEvent(() => appLifecycle.setState('background'));
+  billing.redeemPromoCode();
+
+  await applyEvent(() => appLifecycle.setState('active'));
+
+  expect(countLockBadges()).toBe(0);
+  expect(billing.hasUnfinishedPurchase()).toBe(false);
+});
+
 describe('a refused transaction', () => {
   test('stays unfinished', async () => {
     const {billing} = await buyWithOutcome('refunded');

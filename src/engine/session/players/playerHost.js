@@ -19,6 +19,7 @@ import {startSleepFadePlayer} from './sleepFadePlayer';
 const PLAYERS = {
   beat: startBeatPlayer,
   scene: startScenePlayer,
+  trial: startScenePlayer,
   sleepFade: startSleepFadePlayer,
   palette: startPalettePlayer,
   brightnessCap: startBrightnessCapPlayer,

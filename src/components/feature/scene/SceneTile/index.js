@@ -3,10 +3,7 @@ import {View} from 'react-native';
 import {ROUTES} from '../../../../constants/routes';
 import {GRADIENTS} from '../../../../constants/theme';
 import {useModeAppearance} from '../../../../hooks/useModeAppearance';
-import {
-  getModeUnlockReason,
-  useUnlockGate,
-} from '../../../../hooks/useUnlockGate';
+import {useModeUnlockGate} from '../../../../hooks/useUnlockGate';
 import {selectModeById} from '../../../../stores/selectors/modes';
 import AppText from '../../../common/AppText';
 import Gradient from '../../../common/Gradient';
@@ -21,16 +18,14 @@ const SCRIM_LOCATIONS = [0, 0.45, 1];
 const SceneTile = ({modeId, isCompact}) => {
   const mode = useModeAppearance(state => selectModeById(state, modeId));
   const navigation = useNavigation();
-  const runWhenUnlocked = useUnlockGate();
-  const openSceneDetail = () =>
-    navigation.navigate(ROUTES.sceneDetail, {modeId: mode.id});
+  const runWhenUnlocked = useModeUnlockGate();
+  const openSceneDetail = unlockedModeId =>
+    navigation.navigate(ROUTES.sceneDetail, {modeId: unlockedModeId});
 
   return (
     <Touchable
       aria-label={mode.locked ? `${mode.name}, locked` : mode.name}
-      onPress={() =>
-        runWhenUnlocked(mode.locked, openSceneDetail, getModeUnlockReason(mode))
-      }
+      onPress={() => runWhenUnlocked(mode, openSceneDetail)}
       style={[styles.tile, isCompact ? styles.compact : styles.regular]}>
       <ModeArtwork mode={mode} />
       {mode.locked && (

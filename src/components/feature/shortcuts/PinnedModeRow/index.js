@@ -1,5 +1,5 @@
 import {useDispatch, useSelector} from 'react-redux';
-import {useUnlockGate} from '../../../../hooks/useUnlockGate';
+import {useModeUnlockGate} from '../../../../hooks/useUnlockGate';
 import {selectPinnedModeIds} from '../../../../stores/selectors/shortcuts';
 import {pinMode, unpinMode} from '../../../../stores/thunks/shortcuts';
 import Icon from '../../../common/Icon';
@@ -9,7 +9,7 @@ import ModeThumbnail from '../../scene/ModeThumbnail';
 
 const PinnedModeRow = ({mode}) => {
   const dispatch = useDispatch();
-  const runWhenUnlocked = useUnlockGate();
+  const runWhenUnlocked = useModeUnlockGate();
   const isPinned = useSelector(selectPinnedModeIds).includes(mode.id);
   const setIsPinned = isOn =>
     dispatch(isOn ? pinMode(mode.id) : unpinMode(mode.id));
@@ -24,7 +24,7 @@ const PinnedModeRow = ({mode}) => {
         trailing={<Icon name="lock" size={18} />}
         onPress={() =>
           runWhenUnlocked(
-            mode.locked,
+            mode,
             () => setIsPinned(true),
             `Unlock to pin ${mode.name}.`,
           )

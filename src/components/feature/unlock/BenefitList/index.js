@@ -1,42 +1,42 @@
-import {PRESETS} from '../../../../constants/presets';
-import {useAiAvailability} from '../../../../hooks/useAiAvailability';
+import {View} from 'react-native';
+import AppText from '../../../common/AppText';
 import Icon from '../../../common/Icon';
-import ListRow from '../../../common/ListRow';
-import RowGroup from '../../../common/RowGroup';
+import {PAID_PRESETS} from '../paidPresets';
+import styles from './style';
 
-const PAID_PRESET_COUNT = PRESETS.filter(preset => !preset.isFree).length;
-const UNCONFIRMED_AI_STATUSES = ['checking', 'checkFailed', 'unsupported'];
+const FEATURE_BENEFITS = [
+  {icon: 'creation', title: 'Unlimited My Scenes', detail: 'keep every look'},
+  {icon: 'palette', title: 'Your own palettes', detail: 'up to six colours'},
+];
 
-/** What the unlock adds on this phone. */
-const BenefitList = ({isUnlocked}) => {
-  const {status: aiStatus} = useAiAvailability();
-  const isSceneAiSupported = !UNCONFIRMED_AI_STATUSES.includes(aiStatus);
-  const checkMark = isUnlocked && <Icon name="check-circle" color="success" />;
+const LOCKED_BENEFITS = [
+  ...FEATURE_BENEFITS,
+  {icon: 'check-decagram', title: 'Pay once', detail: 'no subscription'},
+];
 
-  return (
-    <RowGroup>
-      <ListRow
-        icon="view-grid"
-        title={`${PAID_PRESET_COUNT} more scenes`}
-        subtitle="Storm, Fireworks and more"
-        trailing={checkMark}
-      />
-      {isSceneAiSupported && (
-        <ListRow
-          icon="creation"
-          title="Unlimited My Scenes"
-          subtitle="Keep every look you create"
-          trailing={checkMark}
-        />
-      )}
-      <ListRow
-        icon="palette"
-        title="Your own palettes"
-        subtitle="Mix up to six colours"
-        trailing={checkMark}
-      />
-    </RowGroup>
-  );
-};
+const UNLOCKED_BENEFITS = [
+  {
+    icon: 'view-grid',
+    title: `${PAID_PRESETS.length} more scenes`,
+    detail: 'ready to play',
+  },
+  ...FEATURE_BENEFITS,
+];
+
+const BenefitList = ({isUnlocked}) => (
+  <View style={styles.list}>
+    {(isUnlocked ? UNLOCKED_BENEFITS : LOCKED_BENEFITS).map(
+      ({icon, title, detail}) => (
+        <View key={title} style={styles.row}>
+          <Icon name={icon} size={20} />
+          <AppText color="muted" style={styles.text}>
+            <AppText variant="row">{title}</AppText>
+            {` · ${detail}`}
+          </AppText>
+        </View>
+      ),
+    )}
+  </View>
+);
 
 export default BenefitList;

@@ -1,12 +1,23 @@
 import {useIsLargeText} from '../../../../hooks/useIsLargeText';
 import Banner from '../../../common/Banner';
 import Button from '../../../common/Button';
+import styles from './style';
 
 const BANNERS_BY_ERROR_TYPE = {
   offline: {
     icon: 'wifi-off',
     title: 'You seem to be offline',
     description: 'Reconnect, then try again.',
+  },
+  serviceDown: {
+    icon: 'cloud-alert',
+    title: 'Our service is down',
+    description: 'Try again in a few minutes.',
+  },
+  storeTimeout: {
+    icon: 'timer-sand',
+    title: "The store isn't answering",
+    description: "Try again. You won't pay twice.",
   },
   priceFailed: {
     title: "Couldn't get the price",
@@ -33,12 +44,12 @@ const ErrorBanner = ({errorType}) => {
   );
 };
 
-const RequestButton = ({purchase, requestType, label, variant}) => {
+const RequestButton = ({purchase, requestType, label, ...buttonProps}) => {
   const isBusy = purchase.pendingRequestTypes.includes(requestType);
   return (
     <Button
       label={isBusy ? BUSY_LABELS[requestType] : label}
-      variant={variant}
+      {...buttonProps}
       isBusy={isBusy}
       disabled={!purchase.canSendRequest}
       onPress={() => purchase.sendRequest(requestType)}
@@ -96,7 +107,8 @@ const PurchaseActions = ({purchase, onClose}) => {
       {status !== 'unlocked' && (
         <RequestButton
           purchase={purchase}
-          variant="secondary"
+          variant="link"
+          style={styles.link}
           requestType={isAwaitingApproval ? 'buy' : 'restore'}
           label={isAwaitingApproval ? 'Ask again' : 'Restore purchase'}
         />

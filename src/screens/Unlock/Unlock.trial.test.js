@@ -1,0 +1,176 @@
+import {screen} from '@testing-library/react-native';
+import {
+  advanceTime,
+  applyEvent,
+  openTab,
+  pressButton,
+  queryButton,
+  renderApp,
+} from '../../../dev/testing/renderApp';
+import {BUY_LABEL, TRIAL_LABEL} from '../../../dev/testing/unlock';
+import {TRIAL_DURATION_MS} from '../../constants/billing';
+
+const TRANSITION_MS = 2000;
+const HOUR_MS = 3600000;
+
+let services;
+let initialLightStates;
+
+const listLightStates = () =>
+  services.lights.getLights().map(({id}) => services.lights.getState(id));
+
+const openLink = modeId =>
+  applyEvent(() => services.deepLinks.openUrl(`emberbeat://start/${modeId}`));
+
+const setAppState = appState =>
+  applyEvent(() => services.appLifecycle.setState(appState));
+
+/** Starts Storm's trial with `restoreOnExit` off, over a session of `playingModeId` if given. */
+async function startTrial({outcome, playingModeId} = {}) {
+  services = await renderApp({
+    stored: {settings: {restoreOnExit: false}},
+    fakes: {billing: {outcome}},
+  });
+  initialLightStates = listLightStates();
+  if (playingModeId) {
+    await openLink(playingModeId);
+    await openLink('storm');
+  } else {
+    await pressButton('Storm, locked');
+  }
+  await pressButton(TRIAL_LABEL);
+  await advanceTime(TRANSITION_MS);
+}
+
+async function expectTrialRestored() {
+  await advanceTime(TRANSITION_MS);
+  expect(services.soundscape.getLoopKey()).toBeNull();
+  expect(listLightStates()).toEqual(initialLightStates);
+}
+
+// Only a session keeps the screen awake.
+function expectSessionWithLoop(loopKey) {
+  expect(services.keepAwake.isEnabled()).toBe(true);
+  expect(services.soundscape.getLoopKey()).toBe(loopKey);
+}
+
+test('plays the scene on the lights with its sound', async () => {
+  await startTrial();
+
+  expect(listLightStates()).not.toEqual(initialLightStates);
+  expect(services.soundscape.getLoopKey()).toBe('storm');
+});
+
+test.each([0, -HOUR_MS, HOUR_MS])(
+  'counts down TRIAL_DURATION_MS with a clock change of %i ms',
+  async clockChangeMs => {
+    await startTrial();
+
+    jest.setSystemTime(Date.now() + clockChangeMs);
+    await advanceTime(TRIAL_DURATION_MS - TRANSITION_MS - 1000);
+    expect(screen.getByText('0:01')).toBeOnTheScreen();
+    await advanceTime(1000);
+
+    await expectTrialRestored();
+  },
+);
+
+test.each([
+  ['Stop', () => pressButton('Stop')],
+  ['Close', () => pressButton('Close')],
+  ['another tile', () => pressButton('See Aurora')],
+  ['a link to another locked scene', () => openLink('aurora')],
+  [
+    'a call',
+    () => applyEvent(() => services.audioSession.setInterrupted(true)),
+  ],
+  ['leaving the app', () => setAppState('background')],
+])('restores on %s', async (_, interruptTrial) => {
+  await startTrial();
+
+  await interruptTrial();
+
+  await expectTrialRestored();
+});
+
+test.each([
+  ['a link to the same scene', () => openLink('storm')],
+  [
+    'a store sheet that hangs',
+    async () => {
+      await pressButton(BUY_LABEL);
+      await setAppState('inactive');
+    },
+  ],
+])('is not extended by %s', async (_, triggerEvent) => {
+  await startTrial({outcome: 'hang'});
+
+  await triggerEvent();
+  await advanceTime(TRIAL_DURATION_MS - TRANSITION_MS);
+
+  expect(queryButton('Stop')).toBeNull();
+  await expectTrialRestored();
+});
+
+test('offers no Resume after leaving the app', async () => {
+  await startTrial();
+  await setAppState('background');
+  await advanceTime(TRANSITION_MS);
+  await setAppState('active');
+
+  await pressButton('Close');
+
+  expect(queryButton(/Resume/)).toBeNull();
+});
+
+test('returns to the session that was playing', async () => {
+  await startTrial({playingModeId: 'campfire'});
+  expect(services.soundscape.getLoopKey()).toBe('storm');
+
+  await pressButton('Stop');
+
+  expectSessionWithLoop('fire');
+});
+
+test('asks for lights when none is selected', async () => {
+  await renderApp({stored: {enabledLights: []}});
+  await openTab('Scenes');
+  await pressButton('Storm, locked');
+  expect(screen.getByText('No lights are selected yet.')).toBeOnTheScreen();
+
+  await pressButton('Choose lights to try it');
+
+  expect(screen.getByRole('heading', {name: 'Lights'})).toBeOnTheScreen();
+});
+
+describe('a purchase during the trial', () => {
+  test('continues the scene past TRIAL_DURATION_MS', async () => {
+    await startTrial();
+
+    await pressButton(BUY_LABEL);
+    await advanceTime(TRIAL_DURATION_MS);
+
+    expectSessionWithLoop('storm');
+  });
+
+  test('does not interrupt the sound', async () => {
+    await startTrial();
+    const stopAllSounds = jest.spyOn(services.soundscape, 'stopAllSounds');
+
+    await pressButton(BUY_LABEL);
+
+    expect(stopAllSounds).not.toHaveBeenCalled();
+  });
+
+  test('starts the scene if the store sheet outlasts the trial', async () => {
+    await startTrial({outcome: 'hang'});
+    await pressButton(BUY_LABEL);
+    await setAppState('inactive');
+    await advanceTime(TRIAL_DURATION_MS);
+
+    await applyEvent(() => services.billing.setOutcome('succeed'));
+    await setAppState('active');
+
+    expectSessionWithLoop('storm');
+  });
+});
