@@ -4,12 +4,14 @@ import {LANDSCAPES} from '../src/constants/landscapes';
 import {MOTIONS} from '../src/constants/modes';
 import {BUILT_IN_PALETTES} from '../src/constants/palettes';
 
+/** While `unresponsive`, `getAvailability` never settles. */
 export const AI_AVAILABILITIES = [
   'available',
   'unsupported',
   'disabled',
   'downloadable',
   'downloading',
+  'unresponsive',
 ];
 
 /** `slow` replies after the app's timeout. `error` also fails the download. */
@@ -135,7 +137,8 @@ export function createFakeSceneAi({
 
   return {
     generate,
-    getAvailability: async () => availability,
+    getAvailability: async () =>
+      availability === 'unresponsive' ? new Promise(() => {}) : availability,
     downloadModel,
 
     getPrompts: () => prompts,

@@ -1,6 +1,5 @@
 export const ROUTES = {
   onboarding: 'Onboarding',
-  homeAccess: 'HomeAccess',
   tabs: 'Tabs',
   home: 'Home',
   scenes: 'Scenes',
@@ -16,6 +15,7 @@ export const ROUTES = {
   palettes: 'Palettes',
   privacyPolicy: 'PrivacyPolicy',
   sceneDetail: 'SceneDetail',
+  sceneEditor: 'SceneEditor',
   shortcuts: 'Shortcuts',
   unlock: 'Unlock',
 };
@@ -23,6 +23,13 @@ export const ROUTES = {
 // `pop` returns to a screen that is already in the stack instead of adding a copy.
 export const openHome = navigation =>
   navigation.navigate(ROUTES.tabs, {screen: ROUTES.home}, {pop: true});
+
+/** Closes the screens above the tabs, and shows `savedSceneId` at the top of My Scenes. */
+export const openMyScenes = (navigation, savedSceneId) =>
+  navigation.popTo(ROUTES.tabs, {
+    screen: ROUTES.myScenes,
+    params: {savedSceneId},
+  });
 
 export const openLiveShow = navigation =>
   navigation.navigate(ROUTES.liveShow, undefined, {pop: true});

@@ -1,4 +1,5 @@
 export const GENERATION_TIMEOUT_MS = 15000;
+export const AVAILABILITY_TIMEOUT_MS = 8000;
 
 export const DEFAULT_MOTION = 'drift';
 export const DEFAULT_SCENE_NAME = 'New scene';

@@ -1,7 +1,9 @@
 import {useMutation, useQuery} from '@tanstack/react-query';
 import {useSelector} from 'react-redux';
+import {AVAILABILITY_TIMEOUT_MS} from '../constants/sceneAi';
 import {useServices} from '../context/RuntimeContext';
 import {selectIsAppActive} from '../stores/selectors/device';
+import {rejectAfterTimeout} from '../utils/promises';
 
 const DOWNLOAD_POLL_INTERVAL_MS = 3000;
 
@@ -10,7 +12,7 @@ function getAvailabilityStatus(query, download) {
     return 'downloading';
   }
   if (query.isError) {
-    return 'checkFailed';
+    return query.isFetching ? 'checking' : 'checkFailed';
   }
   if (query.data === 'downloadable' && download.isError) {
     return 'downloadFailed';
@@ -28,7 +30,8 @@ export function useAiAvailability() {
 
   const query = useQuery({
     queryKey: ['sceneAiAvailability'],
-    queryFn: () => sceneAi.getAvailability(),
+    queryFn: () =>
+      rejectAfterTimeout(sceneAi.getAvailability(), AVAILABILITY_TIMEOUT_MS),
     // Enabling a query refetches it, so every return to the app checks again.
     enabled: isAppActive,
     refetchInterval: ({state}) =>

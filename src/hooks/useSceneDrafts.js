@@ -1,8 +1,11 @@
 import {useMutation} from '@tanstack/react-query';
 import {useState} from 'react';
 import {AccessibilityInfo} from 'react-native';
+import {shallowEqual, useSelector} from 'react-redux';
 import {useServices} from '../context/RuntimeContext';
 import {generateDraft} from '../sceneAi/sceneGeneration';
+import {selectSavedSceneById} from '../stores/selectors/scenes';
+import {selectSceneSaveStatus} from '../stores/selectors/sceneSaving';
 
 const FAILURE_MESSAGE = "Couldn't create that scene — try again";
 
@@ -12,7 +15,22 @@ const FAILURE_MESSAGE = "Couldn't create that scene — try again";
  */
 export function useSceneDrafts({onError}) {
   const {sceneAi} = useServices();
-  const [drafts, setDrafts] = useState([]);
+  const [generatedDrafts, setGeneratedDrafts] = useState([]);
+  // A draft that was saved from the editor shows its edits.
+  const drafts = useSelector(
+    state =>
+      generatedDrafts.map(
+        draft => selectSavedSceneById(state, draft.id) ?? draft,
+      ),
+    shallowEqual,
+  );
+  const unsavedDrafts = useSelector(
+    state =>
+      generatedDrafts.filter(
+        draft => selectSceneSaveStatus(state, draft.id) === 'unsaved',
+      ),
+    shallowEqual,
+  );
   const [draftIndex, setDraftIndex] = useState(0);
   const generation = useMutation({
     mutationKey: ['generateDraft'],
@@ -20,7 +38,7 @@ export function useSceneDrafts({onError}) {
   });
 
   const appendDraft = draft => {
-    setDrafts([...drafts, draft]);
+    setGeneratedDrafts([...generatedDrafts, draft]);
     setDraftIndex(drafts.length);
     AccessibilityInfo.announceForAccessibility(`${draft.name} is ready`);
   };
@@ -37,7 +55,8 @@ export function useSceneDrafts({onError}) {
   return {
     draft: drafts[draftIndex],
     draftIndex,
-    draftCount: drafts.length,
+    drafts,
+    unsavedDrafts,
     selectDraft,
     isGenerating: generation.isPending,
     errorMessage: generation.isError ? FAILURE_MESSAGE : null,

@@ -10,7 +10,6 @@ import {useHideSplashScreen} from '../hooks/useHideSplashScreen';
 import AboutScreen from '../screens/About/About.screen';
 import AiCreateScreen from '../screens/AiCreate/AiCreate.screen';
 import CalibrationScreen from '../screens/Calibration/Calibration.screen';
-import HomeAccessScreen from '../screens/HomeAccess/HomeAccess.screen';
 import LicensesScreen from '../screens/Licenses/Licenses.screen';
 import LightPickerScreen from '../screens/LightPicker/LightPicker.screen';
 import LiveShowScreen from '../screens/LiveShow/LiveShow.screen';
@@ -19,10 +18,11 @@ import PaletteEditorScreen from '../screens/PaletteEditor/PaletteEditor.screen';
 import PalettesScreen from '../screens/Palettes/Palettes.screen';
 import PrivacyPolicyScreen from '../screens/PrivacyPolicy/PrivacyPolicy.screen';
 import SceneDetailScreen from '../screens/SceneDetail/SceneDetail.screen';
+import SceneEditorScreen from '../screens/SceneEditor/SceneEditor.screen';
 import ShortcutsScreen from '../screens/Shortcuts/Shortcuts.screen';
 import UnlockScreen from '../screens/Unlock/Unlock.screen';
-import {selectIsHomeAccessBlocked} from '../stores/selectors/device';
 import {selectSettings} from '../stores/selectors/settings';
+import HomeAccessGate from './HomeAccessGate';
 import TabNavigator from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
@@ -37,10 +37,6 @@ const SLIDE_UP_OPTIONS = {
   animation: 'slide_from_bottom',
   gestureEnabled: false,
 };
-
-const HOME_ACCESS_SCREENS = (
-  <Stack.Screen name={ROUTES.homeAccess} component={HomeAccessScreen} />
-);
 
 const ONBOARDING_SCREENS = (
   <Stack.Screen name={ROUTES.onboarding} component={OnboardingScreen} />
@@ -58,6 +54,7 @@ const MAIN_SCREENS = (
     <Stack.Screen name={ROUTES.palettes} component={PalettesScreen} />
     <Stack.Screen name={ROUTES.privacyPolicy} component={PrivacyPolicyScreen} />
     <Stack.Screen name={ROUTES.sceneDetail} component={SceneDetailScreen} />
+    <Stack.Screen name={ROUTES.sceneEditor} component={SceneEditorScreen} />
     <Stack.Screen name={ROUTES.shortcuts} component={ShortcutsScreen} />
     <Stack.Group screenOptions={SLIDE_UP_OPTIONS}>
       <Stack.Screen name={ROUTES.liveShow} component={LiveShowScreen} />
@@ -66,14 +63,10 @@ const MAIN_SCREENS = (
   </>
 );
 
-function selectAvailableScreens(state) {
-  if (selectIsHomeAccessBlocked(state)) {
-    return HOME_ACCESS_SCREENS;
-  }
-  return selectSettings(state).hasCompletedOnboarding
+const selectAvailableScreens = state =>
+  selectSettings(state).hasCompletedOnboarding
     ? MAIN_SCREENS
     : ONBOARDING_SCREENS;
-}
 
 const RootNavigator = () => {
   const availableScreens = useSelector(selectAvailableScreens);
@@ -83,15 +76,17 @@ const RootNavigator = () => {
   return (
     <NavigationContainer theme={NAVIGATION_THEME}>
       <UnlockContext value={pendingUnlockActionRef}>
-        <SheetHost>
-          <Stack.Navigator
-            screenOptions={{
-              headerShown: false,
-              fullScreenGestureEnabled: false,
-            }}>
-            {availableScreens}
-          </Stack.Navigator>
-        </SheetHost>
+        <HomeAccessGate>
+          <SheetHost>
+            <Stack.Navigator
+              screenOptions={{
+                headerShown: false,
+                fullScreenGestureEnabled: false,
+              }}>
+              {availableScreens}
+            </Stack.Navigator>
+          </SheetHost>
+        </HomeAccessGate>
       </UnlockContext>
     </NavigationContainer>
   );

@@ -4,6 +4,7 @@ import entitlement from './slices/entitlement';
 import lightSelection from './slices/lightSelection';
 import modeSettings from './slices/modeSettings';
 import palettes from './slices/palettes';
+import pendingScenes from './slices/pendingScenes';
 import scenes from './slices/scenes';
 import session from './slices/session';
 import settings from './slices/settings';
@@ -18,6 +19,7 @@ export const REDUCERS = {
   lightSelection,
   modeSettings,
   palettes,
+  pendingScenes,
   scenes,
   session,
   settings,

@@ -2,7 +2,7 @@ import {AccessibilityInfo} from 'react-native';
 import Toast from 'react-native-toast-message';
 
 const DURATION_MS = 4000;
-const DURATION_WITH_ACTION_MS = 7000;
+export const DURATION_WITH_ACTION_MS = 7000;
 
 let latestPosition = null;
 

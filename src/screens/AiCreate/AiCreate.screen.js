@@ -6,18 +6,17 @@ import {useSelector} from 'react-redux';
 import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
 import AvailabilityNotice from '../../components/feature/aiCreate/AvailabilityNotice';
+import DraftGuard from '../../components/feature/aiCreate/DraftGuard';
 import DraftPager from '../../components/feature/aiCreate/DraftPager';
 import GenerationFooter from '../../components/feature/aiCreate/GenerationFooter';
 import GenerationPreview from '../../components/feature/aiCreate/GenerationPreview';
 import MoodField from '../../components/feature/aiCreate/MoodField';
 import MoodSuggestions from '../../components/feature/aiCreate/MoodSuggestions';
-import DiscardGuard from '../../components/feature/form/DiscardGuard';
 import {ROUTES} from '../../constants/routes';
 import {MOOD_SUGGESTIONS} from '../../constants/sceneAi';
 import {useAiAvailability} from '../../hooks/useAiAvailability';
 import {useSceneDrafts} from '../../hooks/useSceneDrafts';
 import {selectIsOnline} from '../../stores/selectors/device';
-import {selectSavedSceneById} from '../../stores/selectors/scenes';
 import {normalizeText} from '../../utils/text';
 import styles from './AiCreate.style';
 
@@ -29,52 +28,58 @@ const AiCreateScreen = ({navigation}) => {
   const isCompact = useSafeAreaFrame().height < MIN_REGULAR_HEIGHT;
   const isOnline = useSelector(selectIsOnline);
   const availability = useAiAvailability();
-  const drafts = useSceneDrafts({onError: availability.refreshStatus});
-  const {draft, draftCount, isGenerating} = drafts;
-  const savedSceneId = useSelector(
-    state => selectSavedSceneById(state, draft?.id)?.id,
-  );
+  const sceneDrafts = useSceneDrafts({onError: availability.refreshStatus});
+  const {draft, drafts, unsavedDrafts, isGenerating} = sceneDrafts;
   const {control, handleSubmit, setValue} = useForm({
     defaultValues: {moodText: ''},
   });
   const moodText = normalizeText(useWatch({control, name: 'moodText'}));
 
   const hasTypedMood = moodText !== '' && !MOOD_SUGGESTIONS.includes(moodText);
+  const hasUnusedMood =
+    hasTypedMood && !drafts.some(({promptText}) => promptText === moodText);
   const isPreviewEmpty = !draft && !isGenerating;
   const canGenerate = isOnline && availability.status === 'available';
   const isFormVisible =
     availability.status !== 'unsupported' || !isPreviewEmpty;
 
-  // Brings the preview into view when a request starts and when it ends.
+  // Shows why Generate is disabled, or else the preview as a request starts and ends.
   useEffect(() => {
-    if (!isPreviewEmpty) {
+    if (!canGenerate && !isGenerating) {
+      scrollViewRef.current.scrollTo({y: 0});
+    } else if (!isPreviewEmpty) {
       scrollViewRef.current.scrollToEnd();
     }
-  }, [isGenerating, isPreviewEmpty]);
-
-  useEffect(() => {
-    if (savedSceneId) {
-      navigation.popTo(ROUTES.tabs, {
-        screen: ROUTES.myScenes,
-        params: {savedSceneId},
-      });
-    }
-  }, [navigation, savedSceneId]);
+  }, [canGenerate, isGenerating, isPreviewEmpty]);
 
   const submitMood = handleSubmit(values => {
     if (canGenerate) {
       Keyboard.dismiss();
-      drafts.requestDraft(normalizeText(values.moodText));
+      sceneDrafts.requestDraft(normalizeText(values.moodText));
     }
   });
-  const applySuggestion = suggestion =>
-    setValue('moodText', suggestion, {shouldValidate: true});
+  const setMood = text => setValue('moodText', text, {shouldValidate: true});
 
-  const pager = draftCount > 1 && !isGenerating && (
+  const showDraft = index => {
+    sceneDrafts.selectDraft(index);
+    if (!hasUnusedMood) {
+      setMood(drafts[index].promptText);
+    }
+  };
+
+  // The editor returns here if closing this screen would lose something.
+  const openEditor = scene =>
+    navigation.navigate(ROUTES.sceneEditor, {
+      scene,
+      shouldGoBack:
+        hasUnusedMood || unsavedDrafts.some(({id}) => id !== scene?.id),
+    });
+
+  const pager = drafts.length > 1 && !isGenerating && (
     <DraftPager
-      draftIndex={drafts.draftIndex}
-      draftCount={draftCount}
-      onIndexChange={drafts.selectDraft}
+      draftIndex={sceneDrafts.draftIndex}
+      draftCount={drafts.length}
+      onIndexChange={showDraft}
     />
   );
 
@@ -86,7 +91,7 @@ const AiCreateScreen = ({navigation}) => {
         <GenerationFooter
           draft={draft}
           moodText={moodText}
-          errorMessage={drafts.errorMessage}
+          errorMessage={sceneDrafts.errorMessage}
           canGenerate={canGenerate}
           isGenerating={isGenerating}
           onGenerate={submitMood}
@@ -96,7 +101,7 @@ const AiCreateScreen = ({navigation}) => {
         ref={scrollViewRef}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}>
-        <AvailabilityNotice {...availability} />
+        <AvailabilityNotice {...availability} onBuild={() => openEditor()} />
         {isFormVisible && (
           <>
             <MoodField control={control} onSubmit={submitMood} />
@@ -104,21 +109,22 @@ const AiCreateScreen = ({navigation}) => {
               <MoodSuggestions
                 isWrapped={isPreviewEmpty && !isCompact}
                 hasTypedMood={hasTypedMood}
-                onSelect={applySuggestion}
+                onSelect={setMood}
               />
             )}
-            <GenerationPreview drafts={drafts} isCompact={isCompact} />
+            <GenerationPreview
+              sceneDrafts={sceneDrafts}
+              isCompact={isCompact}
+              isMoodVisible={draft?.promptText !== moodText}
+              onEdit={() => openEditor(draft)}
+            />
           </>
         )}
       </ScrollView>
-      <DiscardGuard
-        hasUnsavedChanges={!savedSceneId && (hasTypedMood || draftCount > 0)}
-        title={draft ? 'Discard this scene?' : 'Discard your mood?'}
-        description={
-          draft
-            ? `“${draft.name}” hasn't been saved.`
-            : 'What you wrote will be lost.'
-        }
+      <DraftGuard
+        drafts={drafts}
+        unsavedDrafts={unsavedDrafts}
+        hasUnusedMood={hasUnusedMood}
       />
     </Screen>
   );

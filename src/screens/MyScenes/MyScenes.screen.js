@@ -6,13 +6,17 @@ import CreateButton from '../../components/feature/form/CreateButton';
 import EmptySceneList from '../../components/feature/myScenes/EmptySceneList';
 import RenameSheet from '../../components/feature/myScenes/RenameSheet';
 import SceneList from '../../components/feature/myScenes/SceneList';
+import SceneMenu from '../../components/feature/myScenes/SceneMenu';
 import {ROUTES} from '../../constants/routes';
+import {useDeleteScene} from '../../hooks/useDeleteScene';
 import {selectSavedSceneCount} from '../../stores/selectors/scenes';
 
 /** A new `route.params.savedSceneId` resets the list to the top, where that scene is. */
 const MyScenesScreen = ({navigation, route}) => {
+  const [menuScene, setMenuScene] = useState(null);
   const [sceneToRename, setSceneToRename] = useState(null);
   const hasScenes = useSelector(selectSavedSceneCount) > 0;
+  const deleteScene = useDeleteScene(Boolean(menuScene || sceneToRename));
 
   const openAiCreate = () => navigation.navigate(ROUTES.aiCreate);
   const createButton = (
@@ -26,10 +30,23 @@ const MyScenesScreen = ({navigation, route}) => {
       {hasScenes ? (
         <SceneList
           key={route.params?.savedSceneId}
+          onOpenMenu={setMenuScene}
           onRename={setSceneToRename}
+          onDelete={deleteScene}
         />
       ) : (
-        <EmptySceneList onCreate={openAiCreate} />
+        <EmptySceneList
+          onCreate={openAiCreate}
+          onBuild={() => navigation.navigate(ROUTES.sceneEditor)}
+        />
+      )}
+      {menuScene && (
+        <SceneMenu
+          scene={menuScene}
+          onRename={setSceneToRename}
+          onDelete={deleteScene}
+          onClose={() => setMenuScene(null)}
+        />
       )}
       {sceneToRename && (
         <RenameSheet

@@ -7,8 +7,7 @@ import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
 import TextField from '../../components/common/TextField';
 import DiscardGuard from '../../components/feature/form/DiscardGuard';
-import ColorStopsCard from '../../components/feature/palette/ColorStopsCard';
-import ColorWheel from '../../components/feature/palette/ColorWheel';
+import ColorStopsEditor from '../../components/feature/palette/ColorStopsEditor';
 import PalettePreviewRow from '../../components/feature/palette/PalettePreviewRow';
 import {PALETTE_NAME_LENGTH} from '../../constants/limits';
 import {useColorStops} from '../../hooks/useColorStops';
@@ -38,14 +37,8 @@ const PaletteEditorScreen = ({navigation, route}) => {
     setError,
     formState: {isDirty, isSubmitSuccessful},
   } = useForm({defaultValues: {name: draft.name}});
-  const {
-    stops,
-    selectedIndex,
-    selectStop,
-    updateStop,
-    addStop,
-    removeSelectedStop,
-  } = useColorStops(draft.colors);
+  const colorStops = useColorStops(draft.colors);
+  const {stops, selectedIndex} = colorStops;
   const colors = stops.map(stop => stop.hex);
   const hasChanges = isDirty || !isShallowEqual(colors, draft.colors);
 
@@ -90,20 +83,7 @@ const PaletteEditorScreen = ({navigation, route}) => {
         autoCapitalize="words"
         enterKeyHint="done"
       />
-      <ColorWheel
-        stops={stops}
-        selectedIndex={selectedIndex}
-        onSelect={selectStop}
-        onUpdate={updateStop}
-      />
-      <ColorStopsCard
-        stops={stops}
-        selectedIndex={selectedIndex}
-        onSelect={selectStop}
-        onUpdate={updateStop}
-        onAdd={addStop}
-        onRemove={removeSelectedStop}
-      />
+      <ColorStopsEditor colorStops={colorStops} />
       <Card>
         <PalettePreviewRow stops={stops} selectedIndex={selectedIndex} />
       </Card>

@@ -20,6 +20,11 @@ import {snapshotsSchema} from '../slices/snapshots/schema';
 /** @type {PersistedSlice[]} */
 export const PERSISTED_SLICES = [
   {name: 'scenes', schema: scenesSchema, label: 'Your saved scenes'},
+  {
+    name: 'pendingScenes',
+    schema: scenesSchema,
+    label: 'Scenes waiting for the unlock',
+  },
   {name: 'palettes', schema: palettesSchema, label: 'Your own palettes'},
   {
     name: 'entitlement',

@@ -16,6 +16,7 @@ export function selectStartableUrl(state) {
   const {lightListStatus, microphoneStatus} = state.device;
   const isReady =
     selectIsAppActive(state) &&
+    !selectIsHomeAccessBlocked(state) &&
     lightListStatus !== 'loading' &&
     microphoneStatus !== 'unknown';
   return isReady ? selectPendingUrl(state) : null;

@@ -5,3 +5,8 @@ export const {
   selectById: selectSavedSceneById,
   selectTotal: selectSavedSceneCount,
 } = scenesAdapter.getSelectors(state => state.scenes);
+
+export const {
+  selectAll: selectPendingScenes,
+  selectById: selectPendingSceneById,
+} = scenesAdapter.getSelectors(state => state.pendingScenes);

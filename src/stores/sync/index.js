@@ -1,6 +1,7 @@
 import {startDeviceSync} from './deviceSync';
 import {startEngineSync} from './engineSync';
 import {startPurchaseSync} from './purchaseSync';
+import {startSceneSync} from './sceneSync';
 import {startShortcutSync} from './shortcutSync';
 import {startSleepTimerSync} from './sleepTimerSync';
 
@@ -14,6 +15,7 @@ export function startStoreSync(runtime) {
     ...startSleepTimerSync(runtime),
     ...startDeviceSync(runtime),
     ...startPurchaseSync(runtime),
+    ...startSceneSync(runtime),
     ...startShortcutSync(runtime),
   ];
   return () => unsubscribeFunctions.forEach(unsubscribe => unsubscribe());

@@ -23,6 +23,7 @@ const TextField = ({
   Input = TextInput,
   footer,
   multiline,
+  inputStyle,
   ...inputProps
 }) => {
   const [isFocused, setIsFocused] = useState(false);
@@ -69,6 +70,7 @@ const TextField = ({
           style={[
             styles.input,
             multiline ? styles.multilineInput : styles.singleLineInput,
+            inputStyle,
           ]}
           {...inputProps}
         />

@@ -1,10 +1,22 @@
 import {useSelector} from 'react-redux';
+import {useHasElapsed} from '../../../../hooks/useHasElapsed';
 import {selectIsOnline} from '../../../../stores/selectors/device';
 import Banner from '../../../common/Banner';
+import Card from '../../../common/Card';
 import Chip from '../../../common/Chip';
+import ListRow from '../../../common/ListRow';
 import UnsupportedCard from '../UnsupportedCard';
 
+// A faster check shows no notice, which would only flicker.
+const SLOW_CHECK_MS = 500;
+
 const NOTICES_BY_STATUS = {
+  checking: {
+    variant: 'info',
+    icon: 'timer-sand',
+    title: "Checking your phone's AI…",
+    description: 'Generate turns on as soon as it answers.',
+  },
   // Only iOS reports this status.
   disabled: {
     icon: 'toggle-switch-off-outline',
@@ -36,11 +48,20 @@ const NOTICES_BY_STATUS = {
   },
 };
 
-/** Says why Generate is disabled. The props are the result of `useAiAvailability`. */
-const AvailabilityNotice = ({status, refreshStatus, downloadModel}) => {
+/**
+ * Says why Generate is disabled, and offers the editor through `onBuild`. The
+ * other props are the result of `useAiAvailability`.
+ */
+const AvailabilityNotice = ({
+  status,
+  refreshStatus,
+  downloadModel,
+  onBuild,
+}) => {
   const isOnline = useSelector(selectIsOnline);
+  const isCheckSlow = useHasElapsed(SLOW_CHECK_MS);
   if (status === 'unsupported') {
-    return <UnsupportedCard />;
+    return <UnsupportedCard onBuild={onBuild} />;
   }
 
   const downloadAction = {disabled: !isOnline, onPress: downloadModel};
@@ -49,7 +70,8 @@ const AvailabilityNotice = ({status, refreshStatus, downloadModel}) => {
     downloadFailed: {label: 'Download again', ...downloadAction},
     checkFailed: {label: 'Check again', onPress: refreshStatus},
   };
-  const notice = NOTICES_BY_STATUS[status];
+  const notice =
+    (status !== 'checking' || isCheckSlow) && NOTICES_BY_STATUS[status];
   const action = actionsByStatus[status];
   return (
     <>
@@ -62,6 +84,17 @@ const AvailabilityNotice = ({status, refreshStatus, downloadModel}) => {
       )}
       {notice && (
         <Banner {...notice}>{action && <Chip isSelected {...action} />}</Banner>
+      )}
+      {(notice || !isOnline) && (
+        <Card>
+          <ListRow
+            icon="palette"
+            title="Build it yourself"
+            subtitle="Pick colours and motion"
+            aria-label="Build it yourself"
+            onPress={onBuild}
+          />
+        </Card>
       )}
     </>
   );

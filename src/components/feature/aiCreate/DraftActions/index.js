@@ -1,17 +1,20 @@
 import {useNavigation} from '@react-navigation/native';
-import {useMemo} from 'react';
+import {useMemo, useState} from 'react';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
-import {ROUTES} from '../../../../constants/routes';
+import {openMyScenes} from '../../../../constants/routes';
 import {useIsLargeText} from '../../../../hooks/useIsLargeText';
-import {usePreviewToggle} from '../../../../hooks/usePreviewToggle';
 import {useSaveScene} from '../../../../hooks/useSaveScene';
-import {createProgram} from '../../../../stores/program';
-import {selectMicrophoneStatus} from '../../../../stores/selectors/device';
-import {selectIsSceneSavingLocked} from '../../../../stores/selectors/freeTier';
-import {selectEnabledLightCount} from '../../../../stores/selectors/lights';
 import {convertSceneToMode} from '../../../../stores/selectors/modes';
+import {
+  selectIsSceneOverLimit,
+  selectSceneSaveStatus,
+} from '../../../../stores/selectors/sceneSaving';
 import Button from '../../../common/Button';
+import ReplaceSceneLink from '../../scene/ReplaceSceneLink';
+import ReplaceSceneSheet from '../../scene/ReplaceSceneSheet';
+import SaveSceneButton from '../../scene/SaveSceneButton';
+import TryButton from '../../scene/TryButton';
 import styles from './style';
 
 /**
@@ -22,51 +25,59 @@ const DraftActions = ({draft, generateProps, isCollapsed}) => {
   const navigation = useNavigation();
   const saveScene = useSaveScene();
   const isLargeText = useIsLargeText();
-  const hasLights = useSelector(selectEnabledLightCount) > 0;
-  const isSavingLocked = useSelector(selectIsSceneSavingLocked);
-  const microphoneStatus = useSelector(selectMicrophoneStatus);
+  const saveStatus = useSelector(state =>
+    selectSceneSaveStatus(state, draft.id),
+  );
+  const isOverLimit = useSelector(state =>
+    selectIsSceneOverLimit(state, draft.id),
+  );
+  const [replacement, setReplacement] = useState(null);
+  const mode = useMemo(() => convertSceneToMode(draft), [draft]);
+  const {isBusy} = generateProps;
 
-  const preview = useMemo(() => {
-    const mode = convertSceneToMode(draft);
-    return {type: 'scene', program: createProgram(mode, microphoneStatus)};
-  }, [draft, microphoneStatus]);
-  const {isPreviewing, togglePreview} = usePreviewToggle(preview);
+  const createScene = () => ({...draft, createdAt: Date.now()});
 
-  const openLightPicker = () => navigation.navigate(ROUTES.lightPicker);
-  const saveDraft = () =>
-    saveScene({...draft, createdAt: Date.now()}, `“${draft.name}” saved`);
-
-  if (isCollapsed) {
-    return <Button {...generateProps} />;
-  }
   // Large text fits on one row only at its own width and without icons.
   const buttonStyle = [styles.button, !isLargeText && styles.equalWidth];
-  const previewIcon = isPreviewing ? 'stop' : 'play';
   return (
     <>
-      <View style={styles.row}>
-        <Button
-          variant="secondary"
-          icon={isLargeText ? null : previewIcon}
-          label={isPreviewing ? 'Stop' : 'Try'}
-          disabled={generateProps.isBusy && !isPreviewing}
-          onPress={hasLights || isPreviewing ? togglePreview : openLightPicker}
-          style={[buttonStyle, isPreviewing && styles.previewing]}
-        />
-        <Button
-          {...generateProps}
-          variant="secondary"
-          icon={isLargeText ? null : generateProps.icon}
-          style={buttonStyle}
-        />
+      {isCollapsed && <Button {...generateProps} />}
+      <View style={isCollapsed ? styles.hidden : styles.actions}>
+        <View style={styles.row}>
+          <TryButton mode={mode} disabled={isBusy} style={buttonStyle} />
+          <Button
+            {...generateProps}
+            variant="secondary"
+            icon={isLargeText ? null : generateProps.icon}
+            style={buttonStyle}
+          />
+        </View>
+        {saveStatus === 'saved' ? (
+          <Button
+            icon="check"
+            label="Done"
+            onPress={() => openMyScenes(navigation, draft.id)}
+          />
+        ) : (
+          <SaveSceneButton
+            isLocked={isOverLimit}
+            disabled={isBusy}
+            onPress={() => saveScene(createScene())}
+          />
+        )}
+        {isOverLimit && (
+          <ReplaceSceneLink
+            disabled={isBusy}
+            onPress={() => setReplacement(createScene())}
+          />
+        )}
       </View>
-      <Button
-        icon={isSavingLocked ? 'lock' : 'heart'}
-        label="Save"
-        accessibilityHint={isSavingLocked ? 'Needs the unlock' : undefined}
-        disabled={generateProps.isBusy}
-        onPress={saveDraft}
-      />
+      {replacement && (
+        <ReplaceSceneSheet
+          scene={replacement}
+          onClose={() => setReplacement(null)}
+        />
+      )}
     </>
   );
 };

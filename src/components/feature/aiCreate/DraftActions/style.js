@@ -1,9 +1,10 @@
 import {StyleSheet} from 'react-native';
-import {SPACING, SURFACES} from '../../../../constants/theme';
+import {SPACING} from '../../../../constants/theme';
 
 export default StyleSheet.create({
+  actions: {gap: SPACING.gap},
+  hidden: {display: 'none'},
   row: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.gap},
   button: {flexGrow: 1, gap: SPACING.tiny, paddingHorizontal: SPACING.tiny},
   equalWidth: {flexBasis: 0},
-  previewing: SURFACES.selected,
 });

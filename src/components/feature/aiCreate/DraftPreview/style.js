@@ -1,9 +1,22 @@
 import {StyleSheet} from 'react-native';
-import {SPACING} from '../../../../constants/theme';
+import {OVERLAY, SPACING} from '../../../../constants/theme';
+import cardStyles from '../PreviewCard/style';
 
 const wrappedRow = {flexDirection: 'row', flexWrap: 'wrap'};
 
 export default StyleSheet.create({
+  card: cardStyles.card,
+  illustration: cardStyles.illustration,
+  details: cardStyles.details,
+  artwork: OVERLAY,
+  overlay: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.tiny,
+    paddingTop: SPACING.tiny,
+    paddingHorizontal: SPACING.small,
+  },
+  status: {flex: 1, alignItems: 'flex-start'},
   attributes: {
     ...wrappedRow,
     alignItems: 'center',

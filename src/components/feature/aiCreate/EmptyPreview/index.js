@@ -1,10 +1,9 @@
 import {View} from 'react-native';
-import {BRAND_PALETTE_COLORS} from '../../../../constants/palettes';
 import AppText from '../../../common/AppText';
 import PreviewCard from '../PreviewCard';
 
 const EmptyPreview = () => (
-  <PreviewCard colors={BRAND_PALETTE_COLORS} motion="static" isDimmed>
+  <PreviewCard motion="static" isDimmed>
     <View>
       <AppText variant="row">Your scene will appear here</AppText>
       <AppText variant="caption">Try it on your lights, then save it.</AppText>

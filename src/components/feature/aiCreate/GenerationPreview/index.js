@@ -2,15 +2,15 @@ import DraftPreview from '../DraftPreview';
 import EmptyPreview from '../EmptyPreview';
 import PendingPreview from '../PendingPreview';
 
-/** The preview card for `drafts`, the result of `useSceneDrafts`. */
-const GenerationPreview = ({drafts, isCompact}) => {
-  if (drafts.isGenerating) {
-    return <PendingPreview onCancel={drafts.cancelRequest} />;
+/** The card for `sceneDrafts`, the result of `useSceneDrafts`. Other props are DraftPreview's. */
+const GenerationPreview = ({sceneDrafts, ...draftProps}) => {
+  if (sceneDrafts.isGenerating) {
+    return <PendingPreview onCancel={sceneDrafts.cancelRequest} />;
   }
-  if (!drafts.draft) {
+  if (!sceneDrafts.draft) {
     return <EmptyPreview />;
   }
-  return <DraftPreview draft={drafts.draft} isCompact={isCompact} />;
+  return <DraftPreview draft={sceneDrafts.draft} {...draftProps} />;
 };
 
 export default GenerationPreview;

@@ -1,12 +1,11 @@
 import {View} from 'react-native';
-import {BRAND_PALETTE_COLORS} from '../../../../constants/palettes';
 import AppText from '../../../common/AppText';
 import Chip from '../../../common/Chip';
 import PreviewCard from '../PreviewCard';
 import styles from './style';
 
 const PendingPreview = ({onCancel}) => (
-  <PreviewCard colors={BRAND_PALETTE_COLORS} motion="pulse">
+  <PreviewCard motion="pulse">
     <View style={styles.status}>
       <View aria-live="polite" style={styles.statusText}>
         <AppText variant="row">Mixing your colours…</AppText>

@@ -1,8 +1,8 @@
 import {View} from 'react-native';
 import Animated, {FadeIn} from 'react-native-reanimated';
+import {BRAND_PALETTE_COLORS} from '../../../../constants/palettes';
 import Card from '../../../common/Card';
 import LightIndicatorGroup from '../../lights/LightIndicatorGroup';
-import PaletteArtwork from '../../scene/PaletteArtwork';
 import styles from './style';
 
 const LIGHT_POSITIONS = [
@@ -12,21 +12,16 @@ const LIGHT_POSITIONS = [
 ];
 
 /**
- * Light indicators animated in `colors`, above `children`. The illustration
+ * Light indicators animated with `motion`, above `children`. The illustration
  * takes the screen's spare height.
  */
-const PreviewCard = ({colors, motion, hasArtwork, isDimmed, children}) => (
+const PreviewCard = ({motion, isDimmed, children}) => (
   <Card style={styles.card}>
     <View style={styles.illustration}>
-      <Animated.View key={colors.join()} entering={FadeIn} style={styles.layer}>
-        {hasArtwork && (
-          <View aria-hidden style={styles.artwork}>
-            <PaletteArtwork colors={colors} />
-          </View>
-        )}
+      <Animated.View entering={FadeIn} style={styles.layer}>
         <LightIndicatorGroup
           positions={LIGHT_POSITIONS}
-          colors={colors.slice(-LIGHT_POSITIONS.length)}
+          colors={BRAND_PALETTE_COLORS.slice(-LIGHT_POSITIONS.length)}
           motion={motion}
           style={isDimmed && styles.dimmed}
         />

@@ -10,7 +10,6 @@ export default StyleSheet.create({
     overflow: 'hidden',
   },
   layer: OVERLAY,
-  artwork: {...OVERLAY, opacity: 0.62},
   dimmed: {opacity: 0.36},
   details: {
     gap: SPACING.small,

@@ -2,5 +2,6 @@ import {StyleSheet} from 'react-native';
 import {SPACING, SURFACES} from '../../../../constants/theme';
 
 export default StyleSheet.create({
-  button: {...SURFACES.selected, marginVertical: SPACING.tiny},
+  button: {...SURFACES.selected, marginTop: SPACING.tiny},
+  link: {marginVertical: -SPACING.small},
 });

@@ -7,7 +7,7 @@ import ConfirmSheet from '../../../common/ConfirmSheet';
  * Asks before its screen is closed while `hasUnsavedChanges`. To close the
  * screen after a save, navigate from an effect, once that prop is false.
  */
-const DiscardGuard = ({hasUnsavedChanges, title, description}) => {
+const DiscardGuard = ({hasUnsavedChanges, title, description, onDiscard}) => {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
   const [isConfirmed, setIsConfirmed] = useState(false);
@@ -24,6 +24,11 @@ const DiscardGuard = ({hasUnsavedChanges, title, description}) => {
     }
   }, [blockedAction, isConfirmed, navigation]);
 
+  const confirmDiscard = () => {
+    onDiscard?.();
+    setIsConfirmed(true);
+  };
+
   if (!blockedAction) {
     return null;
   }
@@ -33,7 +38,7 @@ const DiscardGuard = ({hasUnsavedChanges, title, description}) => {
       description={description}
       confirmLabel="Discard"
       cancelLabel="Keep editing"
-      onConfirm={() => setIsConfirmed(true)}
+      onConfirm={confirmDiscard}
       onClose={() => setBlockedAction(null)}
     />
   );

@@ -1,7 +1,6 @@
 import {StyleSheet} from 'react-native';
 import {
   COLORS,
-  OVERLAY,
   RADII,
   SCREEN_CONTENT,
   SPACING,
@@ -9,7 +8,7 @@ import {
 
 const createSideTile = direction => ({
   transform: [
-    {translateX: direction * 62},
+    {translateX: direction * 72},
     {translateY: 20},
     {rotate: `${direction * 14}deg`},
   ],
@@ -27,8 +26,6 @@ export default StyleSheet.create({
     position: 'absolute',
     width: 122,
     height: 142,
-    alignItems: 'center',
-    justifyContent: 'center',
     borderRadius: RADII.card,
     borderWidth: 3,
     borderColor: COLORS.background,
@@ -36,7 +33,6 @@ export default StyleSheet.create({
   },
   leftTile: createSideTile(-1),
   rightTile: createSideTile(1),
-  artwork: OVERLAY,
   title: {maxWidth: 288},
-  button: {minWidth: 256, marginTop: SPACING.small},
+  buttons: {minWidth: 256, gap: SPACING.gap, marginTop: SPACING.small},
 });

@@ -4,13 +4,12 @@ import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {Keyboard} from 'react-native';
 import {useDispatch} from 'react-redux';
-import {SCENE_NAME_LENGTH} from '../../../../constants/limits';
 import {updateScene} from '../../../../stores/slices/scenes';
 import {normalizeText} from '../../../../utils/text';
 import Button from '../../../common/Button';
 import ConfirmSheet from '../../../common/ConfirmSheet';
 import Sheet from '../../../common/Sheet';
-import TextField from '../../../common/TextField';
+import SceneNameField from '../../scene/SceneNameField';
 
 /**
  * Renames `scene`. Dismissing the sheet with an edited name asks first. While a
@@ -36,7 +35,7 @@ const RenameSheet = ({scene, onClose}) => {
       return;
     }
     const name = normalizeText(getValues('name'));
-    if (name === '' || name === scene.name) {
+    if (name === '' || name === normalizeText(scene.name)) {
       onClose();
     } else {
       setIsConfirmingDiscard(true);
@@ -63,16 +62,9 @@ const RenameSheet = ({scene, onClose}) => {
       title="Rename scene"
       onOpen={() => setFocus('name')}
       onClose={handleDismiss}>
-      <TextField
+      <SceneNameField
         control={control}
-        name="name"
-        label="Scene name"
-        lengthRange={SCENE_NAME_LENGTH}
-        tooShortMessage="Give your scene a name"
         Input={BottomSheetTextInput}
-        selectTextOnFocus
-        autoCapitalize="words"
-        returnKeyType="done"
         onSubmitEditing={submitName}
       />
       <Button label="Save" onPress={submitName} />

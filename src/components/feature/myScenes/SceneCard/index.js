@@ -5,25 +5,38 @@ import {selectModeById} from '../../../../stores/selectors/modes';
 import AppText from '../../../common/AppText';
 import Card from '../../../common/Card';
 import IconBadge from '../../../common/IconBadge';
+import IconButton from '../../../common/IconButton';
 import Touchable from '../../../common/Touchable';
 import PaletteSwatches from '../../palette/PaletteSwatches';
-import ModeThumbnail from '../../scene/ModeThumbnail';
+import ModeArtwork from '../../scene/ModeArtwork';
 import styles from './style';
 
-/** A button with a saved scene's artwork, name, palette and date. */
-const SceneCard = ({scene, dateLabel, isPlaying, ...touchableProps}) => {
+/** A button with a saved scene's artwork, name, palette and date, and a menu button. */
+const SceneCard = ({
+  scene,
+  dateLabel,
+  isPlaying,
+  onOpenMenu,
+  ...touchableProps
+}) => {
   const isLargeText = useIsLargeText();
   const mode = useModeAppearance(state => selectModeById(state, scene.id));
   const caption = isPlaying ? 'Playing' : dateLabel;
   return (
     <Card style={isPlaying && styles.playing}>
-      <Touchable
-        aria-label={`${scene.name}, ${caption}`}
-        style={styles.content}
-        {...touchableProps}>
-        <ModeThumbnail mode={mode} size={60} />
+      <Touchable aria-label={`${scene.name}, ${caption}`} {...touchableProps}>
+        <View style={styles.artwork}>
+          <ModeArtwork mode={mode} isWide />
+          <View style={styles.playBadge}>
+            <IconBadge
+              icon={isPlaying ? 'waveform' : 'play'}
+              size={44}
+              isHighlighted={isPlaying}
+            />
+          </View>
+        </View>
         <View style={styles.summary}>
-          <AppText variant="row" numberOfLines={isLargeText ? undefined : 2}>
+          <AppText variant="button" numberOfLines={isLargeText ? undefined : 2}>
             {scene.name}
           </AppText>
           <View style={styles.metadata}>
@@ -33,13 +46,14 @@ const SceneCard = ({scene, dateLabel, isPlaying, ...touchableProps}) => {
             </AppText>
           </View>
         </View>
-        {!isLargeText && (
-          <IconBadge
-            icon={isPlaying ? 'waveform' : 'play'}
-            isHighlighted={isPlaying}
-          />
-        )}
       </Touchable>
+      <IconButton
+        icon="dots-horizontal"
+        label={`More options for ${scene.name}`}
+        variant="plain"
+        onPress={onOpenMenu}
+        style={styles.menuButton}
+      />
     </Card>
   );
 };

@@ -1,19 +1,22 @@
 import {StyleSheet} from 'react-native';
-import {COLORS, SPACING} from '../../../../constants/theme';
+import {COLORS, SIZES, SPACING} from '../../../../constants/theme';
+import {WIDE_ASPECT_RATIO} from '../../scene/Landscape';
 
 export default StyleSheet.create({
   playing: {borderColor: COLORS.accent},
-  content: {
-    padding: 10,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.gap,
+  artwork: {aspectRatio: WIDE_ASPECT_RATIO},
+  playBadge: {position: 'absolute', right: SPACING.gap, bottom: SPACING.gap},
+  summary: {
+    gap: 2,
+    paddingVertical: 10,
+    paddingLeft: 14,
+    paddingRight: SIZES.touchTarget + SPACING.gap,
   },
-  summary: {flex: 1, gap: SPACING.tiny},
   metadata: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: 6,
   },
+  menuButton: {position: 'absolute', right: SPACING.gap, bottom: 10},
 });

@@ -3,20 +3,22 @@ import {useCallback, useEffect, useRef, useState} from 'react';
 import Animated, {LinearTransition} from 'react-native-reanimated';
 import {useSelector} from 'react-redux';
 import {openLiveShow} from '../../../../constants/routes';
-import {useDeleteScene} from '../../../../hooks/useDeleteScene';
 import {useStartMode} from '../../../../hooks/useStartMode';
 import {useStartOfToday} from '../../../../hooks/useStartOfToday';
 import {selectSavedScenes} from '../../../../stores/selectors/scenes';
 import {selectCurrentMode} from '../../../../stores/selectors/session';
+import CreateOptions from '../../scene/CreateOptions';
 import SceneListFooter from '../SceneListFooter';
 import SceneRow from '../SceneRow';
 import styles from './style';
 
 // In viewport heights. Each mounted row holds an SVG and two gesture handlers.
-const RENDER_WINDOW_SIZE = 7;
+const RENDER_WINDOW_SIZE = 5;
+const INITIAL_ROW_COUNT = 3;
+const BATCH_ROW_COUNT = 4;
 
-/** The saved scenes, newest first. `onRename` must keep its identity between renders. */
-const SceneList = ({onRename}) => {
+/** The saved scenes, newest first. Each callback must keep its identity between renders. */
+const SceneList = ({onOpenMenu, onRename, onDelete}) => {
   const navigation = useNavigation();
   const listRef = useRef(null);
   const [swipedSceneId, setSwipedSceneId] = useState(null);
@@ -24,7 +26,6 @@ const SceneList = ({onRename}) => {
   const currentModeId = useSelector(state => selectCurrentMode(state)?.id);
   const todayMs = useStartOfToday();
   const startMode = useStartMode();
-  const deleteScene = useDeleteScene();
   const openSession = useCallback(() => openLiveShow(navigation), [navigation]);
 
   useScrollToTop(listRef);
@@ -41,8 +42,9 @@ const SceneList = ({onRename}) => {
       isSwiped={scene.id === swipedSceneId}
       setSwipedSceneId={setSwipedSceneId}
       onPress={scene.id === currentModeId ? openSession : startMode}
+      onOpenMenu={onOpenMenu}
       onRename={onRename}
-      onDelete={deleteScene}
+      onDelete={onDelete}
     />
   );
 
@@ -52,7 +54,13 @@ const SceneList = ({onRename}) => {
       data={scenes}
       renderItem={renderScene}
       windowSize={RENDER_WINDOW_SIZE}
+      initialNumToRender={INITIAL_ROW_COUNT}
+      maxToRenderPerBatch={BATCH_ROW_COUNT}
       itemLayoutAnimation={LinearTransition}
+      // Android clips by default, which makes the last row blink during a layout animation.
+      removeClippedSubviews={false}
+      ListHeaderComponent={CreateOptions}
+      ListHeaderComponentStyle={styles.header}
       ListFooterComponent={SceneListFooter}
       onScrollBeginDrag={() => setSwipedSceneId(null)}
       contentContainerStyle={styles.content}

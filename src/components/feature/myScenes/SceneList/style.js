@@ -1,4 +1,7 @@
 import {StyleSheet} from 'react-native';
-import {SCREEN_CONTENT} from '../../../../constants/theme';
+import {SCREEN_CONTENT, SPACING} from '../../../../constants/theme';
 
-export default StyleSheet.create({content: SCREEN_CONTENT});
+export default StyleSheet.create({
+  content: SCREEN_CONTENT,
+  header: {marginBottom: SPACING.gap},
+});

@@ -2,7 +2,10 @@ import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {FREE_SAVED_SCENE_COUNT} from '../../../../constants/limits';
 import {selectIsUnlocked} from '../../../../stores/selectors/freeTier';
-import {selectSavedSceneCount} from '../../../../stores/selectors/scenes';
+import {
+  selectPendingScenes,
+  selectSavedSceneCount,
+} from '../../../../stores/selectors/scenes';
 import AppText from '../../../common/AppText';
 import Card from '../../../common/Card';
 import Icon from '../../../common/Icon';
@@ -23,6 +26,7 @@ const GestureHint = ({icon, label}) => (
 const SceneListFooter = () => {
   const isUnlocked = useSelector(selectIsUnlocked);
   const sceneCount = useSelector(selectSavedSceneCount);
+  const [pendingScene] = useSelector(selectPendingScenes);
 
   return (
     <View style={styles.footer}>
@@ -34,7 +38,11 @@ const SceneListFooter = () => {
         <Card style={styles.freeLimit}>
           <UnlockRow
             title={`${sceneCount} of ${FREE_SAVED_SCENE_COUNT} free scenes`}
-            subtitle="Unlock to save as many as you like"
+            subtitle={
+              pendingScene
+                ? `“${pendingScene.name}” will be saved with the unlock`
+                : 'Unlock to save as many as you like'
+            }
           />
         </Card>
       )}

@@ -22,6 +22,7 @@ const SceneRow = ({
   isSwiped,
   setSwipedSceneId,
   onPress,
+  onOpenMenu,
   onRename,
   onDelete,
 }) => {
@@ -88,6 +89,7 @@ const SceneRow = ({
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={handleAccessibilityAction}
         onPress={isSwiped ? undefined : () => onPress(scene.id)}
+        onOpenMenu={isSwiped ? undefined : () => onOpenMenu(scene)}
         onLongPress={isSwiped ? undefined : () => onRename(scene)}
       />
     </Swipeable>

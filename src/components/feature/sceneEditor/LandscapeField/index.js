@@ -1,0 +1,54 @@
+import {useDeferredValue} from 'react';
+import {useController, useWatch} from 'react-hook-form';
+import {View} from 'react-native';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
+import {LANDSCAPE_DETAILS, LANDSCAPES} from '../../../../constants/landscapes';
+import {GRADIENTS} from '../../../../constants/theme';
+import Gradient from '../../../common/Gradient';
+import Touchable from '../../../common/Touchable';
+import Landscape from '../../scene/Landscape';
+import styles from './style';
+
+const SCREEN_HEIGHT_FRACTION = 0.36;
+const SCRIM_LOCATIONS = [0.72, 0.88, 1];
+
+/** The scene's artwork in its current colors, above a thumbnail of each landscape. */
+const LandscapeField = ({control}) => {
+  const {field} = useController({control, name: 'landscape'});
+  // Deferred, so that seven drawings do not delay a drag on the color wheel.
+  const colors = useDeferredValue(useWatch({control, name: 'colors'}));
+  const minHeight = Math.round(
+    useSafeAreaFrame().height * SCREEN_HEIGHT_FRACTION,
+  );
+
+  const renderOption = landscape => (
+    <Touchable
+      key={landscape}
+      role="radio"
+      aria-label={LANDSCAPE_DETAILS[landscape].name}
+      aria-checked={landscape === field.value}
+      onPress={() => field.onChange(landscape)}
+      style={[styles.option, landscape === field.value && styles.selected]}>
+      <View aria-hidden style={styles.thumbnail}>
+        <Landscape landscape={landscape} colors={colors} />
+      </View>
+    </Touchable>
+  );
+
+  return (
+    <View style={[styles.container, {minHeight}]}>
+      <View aria-hidden style={styles.artwork}>
+        <Landscape landscape={field.value} colors={colors} />
+        <Gradient
+          colors={GRADIENTS.fadeToBackground}
+          locations={SCRIM_LOCATIONS}
+        />
+      </View>
+      <View role="radiogroup" aria-label="Landscape" style={styles.options}>
+        {LANDSCAPES.map(renderOption)}
+      </View>
+    </View>
+  );
+};
+
+export default LandscapeField;

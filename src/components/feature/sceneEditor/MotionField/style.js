@@ -1,0 +1,10 @@
+import {StyleSheet} from 'react-native';
+import {SPACING} from '../../../../constants/theme';
+
+export default StyleSheet.create({
+  row: {
+    gap: SPACING.small,
+    paddingHorizontal: SPACING.margin,
+    paddingVertical: SPACING.gap,
+  },
+});

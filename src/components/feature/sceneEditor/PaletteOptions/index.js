@@ -1,0 +1,71 @@
+import {useState} from 'react';
+import {View} from 'react-native';
+import {useSelector} from 'react-redux';
+import {MAX_CONTROL_TEXT_SCALE} from '../../../../constants/theme';
+import {selectPalettes} from '../../../../stores/selectors/palettes';
+import {isShallowEqual} from '../../../../utils/equality';
+import AppText from '../../../common/AppText';
+import Carousel from '../../../common/Carousel';
+import Gradient from '../../../common/Gradient';
+import Touchable from '../../../common/Touchable';
+import styles from './style';
+
+const hasColors = (palette, colors) => isShallowEqual(palette.colors, colors);
+
+/** Lists `originalPalette` unless a shared one equals it, and `firstColors` first. */
+function listOptions(sharedPalettes, originalPalette, firstColors) {
+  const isOriginalShared = sharedPalettes.some(palette =>
+    hasColors(palette, originalPalette.colors),
+  );
+  const palettes = isOriginalShared
+    ? sharedPalettes
+    : [originalPalette, ...sharedPalettes];
+  return [
+    ...palettes.filter(palette => hasColors(palette, firstColors)),
+    ...palettes.filter(palette => !hasColors(palette, firstColors)),
+  ];
+}
+
+/** A row of palettes. `onChange` receives the chosen one's colors. */
+const PaletteOptions = ({colors, originalPalette, onChange}) => {
+  const sharedPalettes = useSelector(selectPalettes);
+  const [palettes] = useState(() =>
+    listOptions(sharedPalettes, originalPalette, colors),
+  );
+
+  const renderPalette = ({item: palette}) => {
+    const isSelected = hasColors(palette, colors);
+    return (
+      <Touchable
+        role="radio"
+        aria-label={`${palette.name} palette`}
+        aria-checked={isSelected}
+        onPress={() => onChange(palette.colors)}
+        style={[styles.option, isSelected && styles.selected]}>
+        <View style={styles.sample}>
+          <Gradient colors={palette.colors} direction="upRight" />
+        </View>
+        <AppText
+          variant="label"
+          color={isSelected ? 'iconTint' : 'secondary'}
+          maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}>
+          {palette.name}
+        </AppText>
+      </Touchable>
+    );
+  };
+
+  return (
+    <View style={styles.container}>
+      <Carousel
+        role="radiogroup"
+        aria-label="Palette"
+        data={palettes}
+        keyboardShouldPersistTaps="handled"
+        renderItem={renderPalette}
+      />
+    </View>
+  );
+};
+
+export default PaletteOptions;

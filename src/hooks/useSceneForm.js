@@ -1,0 +1,77 @@
+import {useState} from 'react';
+import {useForm} from 'react-hook-form';
+import {Keyboard} from 'react-native';
+import {useSelector, useStore} from 'react-redux';
+import {convertSceneToMode, selectModeById} from '../stores/selectors/modes';
+import {selectSavedScenes} from '../stores/selectors/scenes';
+import {selectSceneSaveStatus} from '../stores/selectors/sceneSaving';
+import {overwriteScene} from '../stores/thunks/scenes';
+import {
+  applyFormValues,
+  convertModeToFormValues,
+  createStarterDraft,
+} from '../utils/sceneForm';
+import {showToast} from '../utils/toast';
+import {useSaveScene} from './useSaveScene';
+
+function getInitialState(
+  state,
+  scene = createStarterDraft(selectSavedScenes(state)),
+) {
+  return {
+    scene,
+    mode: selectModeById(state, scene.id) ?? convertSceneToMode(scene),
+  };
+}
+
+/**
+ * The scene editor's form. `mode` is the scene as it was at mount, and
+ * `isComplete` is true once the form's current values are saved.
+ * @param {object} [initialScene] A saved scene or a draft; a starter by default.
+ */
+export function useSceneForm(initialScene) {
+  const {dispatch, getState} = useStore();
+  const saveNewScene = useSaveScene();
+  const [{scene, mode}] = useState(() =>
+    getInitialState(getState(), initialScene),
+  );
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const saveStatus = useSelector(state =>
+    selectSceneSaveStatus(state, scene.id),
+  );
+  const {
+    control,
+    handleSubmit,
+    reset,
+    formState: {isDirty},
+  } = useForm({defaultValues: convertModeToFormValues(mode)});
+
+  /** Returns a press handler that passes the edited scene to `onValid`. */
+  const createSubmitHandler = onValid =>
+    handleSubmit(values => {
+      Keyboard.dismiss();
+      // At the free limit the save completes later, possibly after further edits.
+      reset(values, {keepValues: true});
+      setHasSubmitted(true);
+      onValid({
+        createdAt: Date.now(),
+        ...applyFormValues(scene, values, mode.palette.colors),
+      });
+    });
+
+  const saveChanges = editedScene => {
+    dispatch(overwriteScene(editedScene));
+    showToast('Changes saved');
+  };
+
+  return {
+    control,
+    mode,
+    isComplete: hasSubmitted && !isDirty && saveStatus === 'saved',
+    hasUnsavedChanges: isDirty || (hasSubmitted && saveStatus === 'unsaved'),
+    createSubmitHandler,
+    saveScene: createSubmitHandler(
+      saveStatus === 'saved' ? saveChanges : saveNewScene,
+    ),
+  };
+}

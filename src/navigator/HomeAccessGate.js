@@ -1,0 +1,48 @@
+import {useEffect} from 'react';
+import {BackHandler, Keyboard, StyleSheet, View} from 'react-native';
+import {useSelector} from 'react-redux';
+import {OVERLAY} from '../constants/theme';
+import {useEngine} from '../context/RuntimeContext';
+import {useAndroidBack} from '../hooks/useAndroidBack';
+import HomeAccessScreen from '../screens/HomeAccess/HomeAccess.screen';
+import {selectIsHomeAccessBlocked} from '../stores/selectors/device';
+import {selectSettings} from '../stores/selectors/settings';
+
+const HomeAccessOverlay = () => {
+  const engine = useEngine();
+  useAndroidBack(BackHandler.exitApp);
+  useEffect(() => {
+    Keyboard.dismiss();
+    engine.stopPreview();
+  }, [engine]);
+
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <HomeAccessScreen />
+    </View>
+  );
+};
+
+/**
+ * Covers `children` while home access is blocked. After onboarding they stay
+ * mounted, so unsaved drafts and typed text are there when access returns.
+ */
+const HomeAccessGate = ({children}) => {
+  const isBlocked = useSelector(selectIsHomeAccessBlocked);
+  const hasCompletedOnboarding = useSelector(
+    state => selectSettings(state).hasCompletedOnboarding,
+  );
+  return (
+    <>
+      <View
+        aria-hidden={isBlocked}
+        collapsable={false}
+        style={isBlocked ? OVERLAY : StyleSheet.absoluteFill}>
+        {(hasCompletedOnboarding || !isBlocked) && children}
+      </View>
+      {isBlocked && <HomeAccessOverlay />}
+    </>
+  );
+};
+
+export default HomeAccessGate;
