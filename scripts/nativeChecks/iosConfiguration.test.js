@@ -4,6 +4,7 @@ import plist from 'plist';
 
 import {name as appName} from '../../app.json';
 import {UNLOCK_PRODUCT_ID} from '../../src/constants/billing';
+import {LANDSCAPES} from '../../src/constants/landscapes';
 import {
   INTENSITY,
   PALETTE_COLOR_COUNT,
@@ -92,6 +93,7 @@ describe('constants repeated in Swift', () => {
   });
 
   test.each([
+    ['landscape', LANDSCAPES],
     ['motion', MOTIONS],
     ['soundscape', [...Object.keys(SOUNDSCAPES), 'none']],
   ])('the scene schema lists every %s', (fieldName, expectedValues) => {

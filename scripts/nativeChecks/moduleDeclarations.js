@@ -48,14 +48,18 @@ function readIosModule(moduleName) {
       selector.split(':')[0],
       countColons(selector) - IOS_PROMISE_PARAMETER_COUNT,
     );
+  const source = readSwiftModule(moduleName);
   const constantNames = findCaptures(
-    readSwiftModule(moduleName),
+    source,
     /Notification\.Name\.(\w+)\.rawValue/g,
   );
 
   return {
     signatures: listExportedSelectors(moduleName).map(convertToSignature),
-    eventNames: constantNames.map(readNotificationName),
+    eventNames: [
+      ...constantNames.map(readNotificationName),
+      ...findCaptures(source, /sendEvent\(withName: "(\w+)"/g),
+    ],
   };
 }
 

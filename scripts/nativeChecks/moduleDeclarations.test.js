@@ -71,6 +71,7 @@ async function recordUsage(platform) {
 }
 
 const IOS_MODULE_NAMES = [
+  'EmberbeatCallState',
   'EmberbeatLights',
   'EmberbeatSceneAi',
   'EmberbeatShortcuts',
@@ -87,8 +88,8 @@ describe.each([
   });
 
   test("JavaScript calls only the platform's modules", () => {
-    const usedNames = MODULE_NAMES.filter(
-      name => usageByModule[name].signatures.size > 0,
+    const usedNames = MODULE_NAMES.filter(name =>
+      Object.values(usageByModule[name]).some(names => names.size > 0),
     );
 
     expect(new Set(usedNames)).toEqual(new Set(moduleNames));
@@ -106,6 +107,16 @@ describe.each([
       },
     );
   });
+});
+
+test.each(MODULE_NAMES)('EmberbeatPackage registers %s', moduleName => {
+  const className = `${moduleName.replace('Emberbeat', '')}Module`;
+  const source = readText(
+    'android/app/src/main/java/com/emberbeat/EmberbeatPackage.kt',
+  );
+
+  expect(source).toContain(`${className}.NAME,`);
+  expect(source).toContain(`${className}.NAME -> ${className}(`);
 });
 
 test.each(IOS_MODULE_NAMES)(

@@ -37,17 +37,30 @@ async function applyIosCategory(category, logger) {
   await AudioManager.setAudioSessionActivity(true);
 }
 
+const isInCall = () => NativeModules.EmberbeatCallState.isInCall();
+
+const addCallListener = listener =>
+  addNativeListener(
+    NativeModules.EmberbeatCallState,
+    'callStateChanged',
+    listener,
+  );
+
+// A mixable playback session activates during a call, so calls come from CallKit.
+// The session's own interruptions cover the rest, such as an alarm or Siri.
 function createIosAudioSession(logger) {
   const emitter = createNanoEvents();
   const enqueueTask = createTaskQueue();
+  const causes = {hasCall: false, isSessionInterrupted: false};
+  const isInterrupted = () => causes.hasCall || causes.isSessionInterrupted;
   let currentCategory = 'none';
   let lastActiveCategory = 'playback';
-  let isInterrupted = false;
 
-  function setInterrupted(value) {
-    if (isInterrupted !== value) {
-      isInterrupted = value;
-      emitter.emit('interruption', value);
+  function updateCauses(changes) {
+    const wasInterrupted = isInterrupted();
+    Object.assign(causes, changes);
+    if (isInterrupted() !== wasInterrupted) {
+      emitter.emit('interruption', isInterrupted());
     }
   }
 
@@ -56,13 +69,15 @@ function createIosAudioSession(logger) {
     await applyIosCategory(category, logger);
     if (category !== 'none') {
       lastActiveCategory = category;
-      setInterrupted(false);
+      updateCauses({isSessionInterrupted: false});
     }
   }
 
-  // iOS does not guarantee an "ended" event. Activation fails during a call, so
-  // a successful one shows that the interruption is over.
+  // iOS does not guarantee an "ended" event, so a successful activation replaces it.
   async function probeInterruption() {
+    if (causes.hasCall || !causes.isSessionInterrupted) {
+      return;
+    }
     try {
       await applyIosCategory(lastActiveCategory, logger);
       await applyIosCategory(currentCategory, logger);
@@ -70,7 +85,14 @@ function createIosAudioSession(logger) {
       logger.logError('audioSession.probeInterruption', error);
       return;
     }
-    setInterrupted(false);
+    updateCauses({isSessionInterrupted: false});
+  }
+
+  function handleCallState(hasCall) {
+    if (hasCall !== causes.hasCall) {
+      updateCauses({hasCall});
+      enqueueTask(probeInterruption);
+    }
   }
 
   // The library activates the session by itself when an AudioContext starts,
@@ -78,17 +100,22 @@ function createIosAudioSession(logger) {
   AudioManager.setAudioSessionOptions(IOS_SESSION_OPTIONS.playback);
   AudioManager.observeAudioInterruptions(true);
   AudioManager.addSystemEventListener('interruption', ({type}) =>
-    setInterrupted(type === 'began'),
+    updateCauses({isSessionInterrupted: type === 'began'}),
   );
+  addCallListener(handleCallState);
   AppState.addEventListener('change', appState => {
-    if (appState === 'active' && isInterrupted) {
+    if (appState === 'active') {
       enqueueTask(probeInterruption);
     }
   });
 
   return {
     setAudioCategory: category => enqueueTask(() => changeCategory(category)),
-    isInterrupted: async () => isInterrupted,
+    async isInterrupted() {
+      // A suspended app misses call events.
+      handleCallState(await isInCall());
+      return isInterrupted();
+    },
     addInterruptionListener: listener => emitter.on('interruption', listener),
   };
 }
@@ -96,14 +123,11 @@ function createIosAudioSession(logger) {
 // AudioManager.observeAudioInterruptions takes audio focus on Android, which
 // pauses other apps' music, so calls are detected from the audio mode instead.
 function createAndroidAudioSession() {
-  const {EmberbeatCallState} = NativeModules;
-
   return {
     // Android has no session categories: streams mix unless one takes focus.
     setAudioCategory: async () => {},
-    isInterrupted: () => EmberbeatCallState.isInCall(),
-    addInterruptionListener: listener =>
-      addNativeListener(EmberbeatCallState, 'callStateChanged', listener),
+    isInterrupted: isInCall,
+    addInterruptionListener: addCallListener,
   };
 }
 
