@@ -38,7 +38,11 @@ export function createStoredItems({
   ...otherSlices
 } = {}) {
   const slices = {
-    settings: {hasCompletedOnboarding: true, ...settings},
+    settings: {
+      hasCompletedOnboarding: true,
+      hasSeenLeaveNotice: true,
+      ...settings,
+    },
     entitlement: {unlocked: isUnlocked, ...entitlement},
     lightSelection: {
       byLightId: Object.fromEntries(enabledLights.map(createSelectionEntry)),

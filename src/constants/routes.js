@@ -33,3 +33,9 @@ export const openMyScenes = (navigation, savedSceneId) =>
 
 export const openLiveShow = navigation =>
   navigation.navigate(ROUTES.liveShow, undefined, {pop: true});
+
+/** Whether `routeName` is the current screen of the navigator of `navigation`. */
+export function isRouteOnTop(navigation, routeName) {
+  const {routes, index} = navigation.getState();
+  return routes[index].name === routeName;
+}

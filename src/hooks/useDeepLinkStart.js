@@ -1,23 +1,42 @@
+import {useNavigation} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
-import {selectStartableUrl} from '../stores/selectors/device';
+import {isRouteOnTop, ROUTES} from '../constants/routes';
+import {selectStartableLink} from '../stores/selectors/device';
 import {updateDevice} from '../stores/slices/device';
-import {isAppUrl, parseStartUrl} from '../utils/deepLinks';
+import {parseStartUrl} from '../utils/deepLinks';
+import {useStartFailure} from './useStartFailure';
 import {useStartMode} from './useStartMode';
+
+// Long enough to finish onboarding, or to grant home access in Settings.
+const LINK_LIFETIME_MS = 10 * 60 * 1000;
 
 /** Starts the mode that a pending deep link names. */
 export function useDeepLinkStart() {
   const dispatch = useDispatch();
+  const navigation = useNavigation();
   const startMode = useStartMode();
-  const url = useSelector(selectStartableUrl);
+  const reportFailure = useStartFailure();
+  const link = useSelector(selectStartableLink);
 
   useEffect(() => {
-    if (url === null) {
+    if (link === null) {
       return;
     }
-    dispatch(updateDevice({pendingUrl: null}));
-    if (!isAppUrl(url)) {
-      startMode(parseStartUrl(url));
+    dispatch(updateDevice({pendingLink: null}));
+    const modeId = parseStartUrl(link.url);
+    if (modeId === null) {
+      reportFailure('Link not recognised. Check your shortcut.');
+      return;
     }
-  }, [dispatch, startMode, url]);
+    if (Date.now() - link.receivedAt > LINK_LIFETIME_MS) {
+      reportFailure('That link has expired. Open it again to start the show.');
+      return;
+    }
+    // The link supersedes the action that Unlock was opened for.
+    if (isRouteOnTop(navigation, ROUTES.unlock)) {
+      navigation.pop();
+    }
+    startMode(modeId);
+  }, [dispatch, link, navigation, reportFailure, startMode]);
 }

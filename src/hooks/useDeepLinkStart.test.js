@@ -8,6 +8,8 @@ import {
   queryButton,
   renderApp,
 } from '../../dev/testing/renderApp';
+import {moveWallClock, submitCustomTimer} from '../../dev/testing/sleepTimer';
+import {MINUTE_MS} from '../utils/sleepMinutes';
 
 const launchWithUrl = (initialUrl, {stored, fakes} = {}) =>
   renderApp({stored, fakes: {...fakes, deepLinks: {initialUrl}}});
@@ -51,16 +53,15 @@ test('starts a locked mode after the purchase', async () => {
   expect(soundscape.getLoopKey()).toBe('storm');
 });
 
-test.each([
-  'emberbeat://start/deleted-scene',
-  'emberbeat://start/constructor',
-  'emberbeat://start/%E0%A4%A',
-])('shows a toast on Home for %s', async url => {
-  await launchWithUrl(url);
+test.each(['emberbeat://start/deleted-scene', 'emberbeat://start/constructor'])(
+  'shows a toast on Home for %s',
+  async url => {
+    await launchWithUrl(url);
 
-  expect(screen.getByText(/Couldn't find that scene/)).toBeOnTheScreen();
-  expect(screen.getByRole('tab', {name: 'Home'})).toBeSelected();
-});
+    expect(screen.getByText(/Couldn't find that scene/)).toBeOnTheScreen();
+    expect(screen.getByRole('tab', {name: 'Home'})).toBeSelected();
+  },
+);
 
 test('starts from the Light Picker when no light was selected', async () => {
   await launchWithUrl('emberbeat://start/campfire', {
@@ -113,4 +114,72 @@ test('waits for onboarding', async () => {
   await pressButton('Use 5 lights');
 
   expect(queryButton('Stop')).toBeVisible();
+});
+
+test('starts a percent-encoded mode id', async () => {
+  await launchWithUrl('emberbeat://start/movie%2Dnight');
+
+  expect(screen.getByRole('heading', {name: 'Movie Night'})).toBeVisible();
+});
+
+test('reports emberbeat://stop as not recognized', async () => {
+  await launchWithUrl('emberbeat://stop');
+
+  expect(screen.getByText(/Link not recognised/)).toBeOnTheScreen();
+});
+
+test('returns to Home after a locked link, a free link and Stop', async () => {
+  const {deepLinks} = await launchWithUrl('emberbeat://start/storm');
+  await applyEvent(() => deepLinks.openUrl('emberbeat://start/campfire'));
+  await advanceTime(400);
+
+  await pressButton('Stop');
+  await advanceTime(2000);
+
+  expect(screen.getByRole('tab', {name: 'Home'})).toBeSelected();
+});
+
+test.each(['emberbeat://stop', 'emberbeat://start/deleted-scene'])(
+  'shows nothing over the dark screen for %s',
+  async url => {
+    const {deepLinks} = await submitCustomTimer('30');
+    await advanceTime(5000);
+
+    await applyEvent(() => deepLinks.openUrl(url));
+
+    expect(queryButton('Show controls')).toHaveTextContent(/Off in 29:55/);
+    expect(screen.queryByText(/recognised|Couldn't/)).toBeNull();
+  },
+);
+
+test('reports a bad link over a visible Live Show', async () => {
+  const {deepLinks} = await launchWithUrl('emberbeat://start/campfire');
+
+  await applyEvent(() => deepLinks.openUrl('emberbeat://stop'));
+
+  expect(screen.getByText(/Link not recognised/)).toBeOnTheScreen();
+  expect(queryButton('Minimise')).toBeVisible();
+});
+
+describe('a link while home access is denied', () => {
+  async function grantAccessAfter(delayMs) {
+    const {lights} = await launchWithUrl('emberbeat://start/campfire', {
+      fakes: {lights: {accessStatus: 'denied'}},
+    });
+    moveWallClock(delayMs);
+    await applyEvent(() => lights.setAccessStatus('granted'));
+  }
+
+  test('starts if access is granted 2 minutes later', async () => {
+    await grantAccessAfter(2 * MINUTE_MS);
+
+    expect(queryButton('Stop')).toBeVisible();
+  });
+
+  test('has expired a day later', async () => {
+    await grantAccessAfter(24 * 60 * MINUTE_MS);
+
+    expect(screen.getByText(/link has expired/)).toBeOnTheScreen();
+    expect(screen.getByText('Nothing playing')).toBeVisible();
+  });
 });

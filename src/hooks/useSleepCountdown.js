@@ -1,28 +1,19 @@
-import {useEffect, useReducer} from 'react';
 import {useSelector} from 'react-redux';
-import {selectSessionStatus} from '../stores/selectors/session';
+import {
+  selectEndsWithNightLight,
+  selectSleepEndsAt,
+} from '../stores/selectors/sleepTimer';
 import {formatCountdown} from '../utils/countdown';
-
-const TICK_INTERVAL_MS = 1000;
+import {useRemainingMs} from './useRemainingMs';
 
 /**
- * Returns the time until the sleep deadline ("28:41"), or null without one.
- * It renders its component every second, so call it from a small one.
+ * Returns the countdown to the sleep deadline ("Off in 28:41"), or null without
+ * one. It renders its component every second, so call it from a small one.
  */
 export function useSleepCountdown() {
-  const sleepEndsAt = useSelector(
-    state => selectSessionStatus(state).sleepEndsAt,
-  );
-  const [, forceRender] = useReducer(tickCount => tickCount + 1, 0);
-
-  useEffect(() => {
-    if (sleepEndsAt !== null) {
-      const intervalId = setInterval(forceRender, TICK_INTERVAL_MS);
-      return () => clearInterval(intervalId);
-    }
-  }, [sleepEndsAt]);
-
-  return sleepEndsAt === null
+  const remainingMs = useRemainingMs(useSelector(selectSleepEndsAt));
+  const label = useSelector(selectEndsWithNightLight) ? 'Night light' : 'Off';
+  return remainingMs === null
     ? null
-    : formatCountdown(sleepEndsAt - Date.now());
+    : `${label} in ${formatCountdown(remainingMs)}`;
 }

@@ -1,13 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {useCallback} from 'react';
 import {useStore} from 'react-redux';
-import {openHome, openLiveShow, ROUTES} from '../constants/routes';
+import {openLiveShow, ROUTES} from '../constants/routes';
 import {selectMicrophoneStatus} from '../stores/selectors/device';
 import {selectModeLights} from '../stores/selectors/lights';
 import {selectModeById} from '../stores/selectors/modes';
 import {requestMicrophoneAccess} from '../stores/thunks/permissions';
 import {startSession} from '../stores/thunks/session';
-import {showToast} from '../utils/toast';
+import {useStartFailure} from './useStartFailure';
 import {useModeUnlockGate} from './useUnlockGate';
 
 /**
@@ -18,6 +18,7 @@ export function useStartMode() {
   const navigation = useNavigation();
   const {dispatch, getState} = useStore();
   const runWhenUnlocked = useModeUnlockGate();
+  const reportFailure = useStartFailure();
 
   const startUnlockedMode = useCallback(
     async mode => {
@@ -39,28 +40,26 @@ export function useStartMode() {
         mode.type === 'beat' &&
         selectMicrophoneStatus(getState()) !== 'granted'
       ) {
-        openHome(navigation);
-        showToast("Couldn't start Beat Sync without the microphone.");
+        reportFailure("Couldn't start Beat Sync without the microphone.");
         return;
       }
       dispatch(startSession(mode.id));
       openLiveShow(navigation);
     },
-    [dispatch, getState, navigation],
+    [dispatch, getState, navigation, reportFailure],
   );
 
   return useCallback(
     modeId => {
       const mode = selectModeById(getState(), modeId);
       if (!mode) {
-        openHome(navigation);
-        showToast("Couldn't find that scene. It may have been deleted.");
+        reportFailure("Couldn't find that scene. It may have been deleted.");
         return;
       }
       runWhenUnlocked(mode, unlockedModeId =>
         startUnlockedMode(selectModeById(getState(), unlockedModeId)),
       );
     },
-    [getState, navigation, runWhenUnlocked, startUnlockedMode],
+    [getState, reportFailure, runWhenUnlocked, startUnlockedMode],
   );
 }

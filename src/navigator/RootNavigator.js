@@ -3,6 +3,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useRef} from 'react';
 import {useSelector} from 'react-redux';
 import SheetHost from '../components/common/SheetHost';
+import ResumeLayout from '../components/feature/session/ResumeLayout';
 import {ROUTES} from '../constants/routes';
 import {COLORS} from '../constants/theme';
 import {UnlockContext} from '../context/UnlockContext';
@@ -38,6 +39,10 @@ const SLIDE_UP_OPTIONS = {
   gestureEnabled: false,
 };
 
+const renderResumeLayout = ({children}) => (
+  <ResumeLayout>{children}</ResumeLayout>
+);
+
 const ONBOARDING_SCREENS = (
   <Stack.Screen name={ROUTES.onboarding} component={OnboardingScreen} />
 );
@@ -45,20 +50,32 @@ const ONBOARDING_SCREENS = (
 const MAIN_SCREENS = (
   <>
     <Stack.Screen name={ROUTES.tabs} component={TabNavigator} />
-    <Stack.Screen name={ROUTES.about} component={AboutScreen} />
-    <Stack.Screen name={ROUTES.aiCreate} component={AiCreateScreen} />
-    <Stack.Screen name={ROUTES.calibration} component={CalibrationScreen} />
-    <Stack.Screen name={ROUTES.licenses} component={LicensesScreen} />
-    <Stack.Screen name={ROUTES.lightPicker} component={LightPickerScreen} />
-    <Stack.Screen name={ROUTES.paletteEditor} component={PaletteEditorScreen} />
-    <Stack.Screen name={ROUTES.palettes} component={PalettesScreen} />
-    <Stack.Screen name={ROUTES.privacyPolicy} component={PrivacyPolicyScreen} />
-    <Stack.Screen name={ROUTES.sceneDetail} component={SceneDetailScreen} />
-    <Stack.Screen name={ROUTES.sceneEditor} component={SceneEditorScreen} />
-    <Stack.Screen name={ROUTES.shortcuts} component={ShortcutsScreen} />
+    <Stack.Group screenLayout={renderResumeLayout}>
+      <Stack.Screen name={ROUTES.about} component={AboutScreen} />
+      <Stack.Screen name={ROUTES.aiCreate} component={AiCreateScreen} />
+      <Stack.Screen name={ROUTES.calibration} component={CalibrationScreen} />
+      <Stack.Screen name={ROUTES.licenses} component={LicensesScreen} />
+      <Stack.Screen name={ROUTES.lightPicker} component={LightPickerScreen} />
+      <Stack.Screen
+        name={ROUTES.paletteEditor}
+        component={PaletteEditorScreen}
+      />
+      <Stack.Screen name={ROUTES.palettes} component={PalettesScreen} />
+      <Stack.Screen
+        name={ROUTES.privacyPolicy}
+        component={PrivacyPolicyScreen}
+      />
+      <Stack.Screen name={ROUTES.sceneDetail} component={SceneDetailScreen} />
+      <Stack.Screen name={ROUTES.sceneEditor} component={SceneEditorScreen} />
+      <Stack.Screen name={ROUTES.shortcuts} component={ShortcutsScreen} />
+    </Stack.Group>
     <Stack.Group screenOptions={SLIDE_UP_OPTIONS}>
       <Stack.Screen name={ROUTES.liveShow} component={LiveShowScreen} />
-      <Stack.Screen name={ROUTES.unlock} component={UnlockScreen} />
+      <Stack.Screen
+        name={ROUTES.unlock}
+        component={UnlockScreen}
+        layout={renderResumeLayout}
+      />
     </Stack.Group>
   </>
 );

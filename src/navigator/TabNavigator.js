@@ -1,6 +1,7 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import TabBar from '../components/common/TabBar';
 import ActiveSessionBar from '../components/feature/session/ActiveSessionBar';
+import ResumeBar from '../components/feature/session/ResumeBar';
 import {ROUTES} from '../constants/routes';
 import {useDeepLinkStart} from '../hooks/useDeepLinkStart';
 import {useSleepFadeNavigation} from '../hooks/useSleepFadeNavigation';
@@ -11,9 +12,13 @@ import SettingsScreen from '../screens/Settings/Settings.screen';
 
 const Tabs = createBottomTabNavigator();
 
+// Home offers Resume on its main card instead.
+const hasResumeBar = ({routes, index}) => routes[index].name !== ROUTES.home;
+
 const renderTabBar = tabBarProps => (
   <>
     <ActiveSessionBar />
+    {hasResumeBar(tabBarProps.state) && <ResumeBar />}
     <TabBar {...tabBarProps} />
   </>
 );

@@ -4,6 +4,8 @@ test.each([
   'emberbeat://start/movie-night',
   'emberbeat://start/movie-night/',
   'emberbeat://start/movie-night?source=widget',
+  'emberbeat://start/movie%2Dnight',
+  'emberbeat://start/%4Dovie-night%20',
   'Emberbeat://Start/Movie-Night',
   ' emberbeat://start/movie-night\n',
 ])('reads the mode id of %j', url => {
@@ -13,7 +15,9 @@ test.each([
 test.each([
   '',
   'emberbeat://start/',
+  'emberbeat://stop',
   'emberbeat://stop/storm',
+  'emberbeat://start/%E0%A4%A',
   'emberbeat://start/storm/extra',
   'https://example.com/start/storm',
 ])('returns null for %j', url => {

@@ -1,3 +1,4 @@
+import {useEffect, useRef} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import Button from '../../components/common/Button';
 import Carousel from '../../components/common/Carousel';
@@ -12,19 +13,26 @@ import Wordmark from '../../components/common/Wordmark';
 import BeatSyncCard from '../../components/feature/home/BeatSyncCard';
 import NoLightsCard from '../../components/feature/home/NoLightsCard';
 import RestorePrompt from '../../components/feature/home/RestorePrompt';
-import ResumePrompt from '../../components/feature/home/ResumePrompt';
+import ResumeCard from '../../components/feature/home/ResumeCard';
 import SceneTile from '../../components/feature/scene/SceneTile';
 import MicrophonePrompt from '../../components/feature/session/MicrophonePrompt';
 import SensitivityRow from '../../components/feature/session/SensitivityRow';
 import SleepTimerRow from '../../components/feature/sleep/SleepTimerRow';
+import {BEAT_SYNC_MODE_ID} from '../../constants/modes';
 import {PRESETS} from '../../constants/presets';
 import {ROUTES} from '../../constants/routes';
 import {useIsLargeText} from '../../hooks/useIsLargeText';
+import {useModeAppearance} from '../../hooks/useModeAppearance';
 import {
-  selectEnabledLightCount,
   selectLightListStatus,
+  selectModeLightIds,
+  selectModeLights,
 } from '../../stores/selectors/lights';
-import {selectKeepScreenDark} from '../../stores/selectors/session';
+import {
+  selectCurrentMode,
+  selectKeepScreenDark,
+  selectResumableMode,
+} from '../../stores/selectors/session';
 import {setKeepScreenDark} from '../../stores/thunks/session';
 import {formatCount} from '../../utils/text';
 
@@ -32,12 +40,32 @@ const renderSceneTile = ({item: preset}) => (
   <SceneTile modeId={preset.presetKey} isCompact />
 );
 
+// The id of the mode on the main card.
+const selectMainModeId = state =>
+  (selectCurrentMode(state) ?? selectResumableMode(state))?.id ??
+  BEAT_SYNC_MODE_ID;
+
 const HomeScreen = ({navigation}) => {
   const dispatch = useDispatch();
-  const lightCount = useSelector(selectEnabledLightCount);
+  const scrollViewRef = useRef(null);
+  const modeId = useSelector(selectMainModeId);
+  const resumableMode = useModeAppearance(selectResumableMode);
+  const lightCount = useSelector(
+    state => selectModeLights(state, modeId).length,
+  );
+  const hasOwnLights = useSelector(
+    state => selectModeLightIds(state, modeId) !== null,
+  );
   const isLoading = useSelector(selectLightListStatus) === 'loading';
   const keepScreenDark = useSelector(selectKeepScreenDark);
   const brandMark = useIsLargeText() ? <Logo /> : <Wordmark />;
+  const isResumable = resumableMode !== undefined;
+
+  useEffect(() => {
+    if (isResumable) {
+      scrollViewRef.current.scrollTo({y: 0, animated: false});
+    }
+  }, [isResumable]);
 
   const lightCountChip = (
     <Chip
@@ -45,16 +73,24 @@ const HomeScreen = ({navigation}) => {
         isLoading || lightCount > 0 ? 'lightbulb-group' : 'lightbulb-group-off'
       }
       label={isLoading ? 'Lights' : formatCount(lightCount, 'light')}
-      onPress={() => navigation.navigate(ROUTES.lightPicker)}
+      onPress={() =>
+        navigation.navigate(
+          ROUTES.lightPicker,
+          hasOwnLights ? {modeId} : undefined,
+        )
+      }
     />
   );
 
+  const startCard = lightCount > 0 ? <BeatSyncCard /> : <NoLightsCard />;
+
   return (
     <Screen
+      scrollViewRef={scrollViewRef}
       header={<ScreenHeader leading={brandMark} trailing={lightCountChip} />}>
+      {isResumable && <ResumeCard mode={resumableMode} />}
       <RestorePrompt />
-      <ResumePrompt />
-      {lightCount > 0 ? <BeatSyncCard /> : <NoLightsCard />}
+      {!isResumable && startCard}
       <MicrophonePrompt />
       <RowGroup>
         <SensitivityRow />

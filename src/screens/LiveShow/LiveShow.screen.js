@@ -8,23 +8,19 @@ import LiveShowFooter from '../../components/feature/liveShow/LiveShowFooter';
 import LiveShowHeader from '../../components/feature/liveShow/LiveShowHeader';
 import SessionView from '../../components/feature/liveShow/SessionView';
 import SleepTimerSheet from '../../components/feature/sleep/SleepTimerSheet';
-import {openHome} from '../../constants/routes';
+import {useCloseLiveShow} from '../../hooks/useCloseLiveShow';
 import {useDarkScreen} from '../../hooks/useDarkScreen';
 import {useModeAppearance} from '../../hooks/useModeAppearance';
 import {
-  selectHasSession,
   selectIsSessionActive,
   selectLatestMode,
-  selectResumableMode,
 } from '../../stores/selectors/session';
 import styles from './LiveShow.style';
 
-const LiveShowScreen = ({navigation}) => {
+const LiveShowScreen = () => {
   const isFocused = useIsFocused();
   const mode = useModeAppearance(selectLatestMode);
-  const hasSession = useSelector(selectHasSession);
   const isSessionActive = useSelector(selectIsSessionActive);
-  const isResumable = useSelector(selectResumableMode) !== undefined;
   /** @type {'controls'|'sleepTimer'|null} */
   const [sheetName, setSheetName] = useState(null);
   const closeSheet = useCallback(() => setSheetName(null), []);
@@ -39,15 +35,7 @@ const LiveShowScreen = ({navigation}) => {
     }
   }, [closeSheet, isSessionActive]);
 
-  // After a sleep fade the screen is still dark, so it closes on the next tap.
-  useEffect(() => {
-    if (isFocused && !hasSession && !isDark) {
-      navigation.goBack();
-      if (isResumable) {
-        openHome(navigation);
-      }
-    }
-  }, [isDark, isFocused, isResumable, hasSession, navigation]);
+  useCloseLiveShow(isDark);
 
   // SessionView is mounted only while it is visible, which stops its animations.
   if (!isFocused || !mode) {

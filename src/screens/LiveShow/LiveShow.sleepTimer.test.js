@@ -1,37 +1,26 @@
 import {screen} from '@testing-library/react-native';
-import {renderLiveShow, showControls} from '../../../dev/testing/liveShow';
+import {showControls} from '../../../dev/testing/liveShow';
 import {
   advanceTime,
   applyEvent,
   pressButton,
-  pressControl,
   queryButton,
-  renderApp,
-  typeText,
 } from '../../../dev/testing/renderApp';
+import {
+  leaveAndReturn,
+  moveWallClock,
+  submitCustomTimer,
+} from '../../../dev/testing/sleepTimer';
 
 const TIMER_MS = 5 * 60 * 1000;
 const FADE_MS = 40000;
 const HOUR_MS = 60 * 60 * 1000;
-
-const renderCampfire = () =>
-  renderLiveShow('campfire', {stored: {enabledLights: [{id: 'sofa'}]}});
-
-async function submitCustomTimer(minutesText) {
-  const services = await renderCampfire();
-  await pressButton('Sleep Timer');
-  await typeText('Custom minutes', minutesText);
-  await pressButton('Start timer');
-  return services;
-}
 
 // In two steps, so that the screen is dark and has no animation to simulate.
 async function advanceToDeadline(remainingMs = 0) {
   await advanceTime(5000);
   await advanceTime(TIMER_MS - 5000 - remainingMs);
 }
-
-const moveWallClock = jumpMs => jest.setSystemTime(Date.now() + jumpMs);
 
 test('acceptance check 4: a 5-minute timer fades the session out', async () => {
   const {keepAwake, lights, soundscape} = await submitCustomTimer('5');
@@ -100,110 +89,78 @@ test.each([HOUR_MS, -HOUR_MS])(
   },
 );
 
-test('rejects a duration outside the range', async () => {
-  const {notifications} = await submitCustomTimer('241');
+test('stays black if the controls were showing at the end of the fade', async () => {
+  await submitCustomTimer('5');
+  await advanceToDeadline();
+  await advanceTime(FADE_MS - 2000);
+  await showControls();
 
-  expect(screen.getByRole('alert')).toHaveTextContent(
-    'Enter whole minutes, from 5 to 240',
-  );
-  expect(notifications.getCountdown()).toBeNull();
+  await advanceTime(4000);
+
+  expect(queryButton('Wake the screen')).toBeEmptyElement();
 });
 
-test('clears the error when a step corrects the duration', async () => {
-  await submitCustomTimer('2');
+test('offers 15 more minutes during the fade', async () => {
+  await submitCustomTimer('5');
+  await advanceToDeadline();
+  await showControls();
 
-  await pressButton('5 minutes more');
+  await pressButton('15 more minutes');
+  await advanceTime(5000);
 
-  expect(screen.getByLabelText('Custom minutes')).toHaveDisplayValue('5');
-  expect(screen.queryByRole('alert')).toBeNull();
+  expect(queryButton('Show controls')).toHaveTextContent(/Off in 14:55/);
 });
 
-test('shows no error for the first digit of a duration', async () => {
-  await renderApp();
-  await pressButton('Sleep Timer');
+test('opens Home when the app is reopened after the fade', async () => {
+  const services = await submitCustomTimer('5');
+  await advanceToDeadline();
+  await advanceTime(FADE_MS + 5000);
 
-  await typeText('Custom minutes', '1');
+  await leaveAndReturn(services, 8 * HOUR_MS);
 
-  expect(screen.queryByRole('alert')).toBeNull();
+  expect(screen.getByText('Ready when the music is')).toBeVisible();
 });
 
-test('keeps the end time current while the sheet is open', async () => {
-  jest.setSystemTime(new Date(2027, 0, 8, 23, 41, 58));
-  await renderCampfire();
-  await pressButton('Sleep Timer');
-  expect(screen.getByText('Lights off at 12:11 am')).toBeOnTheScreen();
+describe('a deadline that passes while the app is inactive', () => {
+  test('turns the lights off on return', async () => {
+    const services = await submitCustomTimer('5');
+    await advanceTime(5000);
 
-  await advanceTime(2000);
+    await leaveAndReturn(services, TIMER_MS, 'inactive');
+    await advanceTime(FADE_MS);
 
-  expect(screen.getByText('Lights off at 12:12 am')).toBeOnTheScreen();
-});
+    expect(services.lights.getState('sofa').on).toBe(false);
+    expect(queryButton('Wake the screen')).toBeEmptyElement();
+  });
 
-test("states the end time in the phone's 24-hour format", async () => {
-  jest.setSystemTime(new Date(2027, 0, 8, 21, 41));
-  await renderLiveShow('campfire', {fakes: {clock: {is24Hour: true}}});
+  test('is reported on Home an hour later', async () => {
+    const services = await submitCustomTimer('5');
 
-  await pressButton('Sleep Timer');
+    await leaveAndReturn(services, HOUR_MS, 'inactive');
 
-  expect(screen.getByText('Lights off at 22:11')).toBeOnTheScreen();
-});
-
-test('changes a running timer', async () => {
-  await submitCustomTimer('20');
-
-  await pressButton('Sleep Timer');
-  await pressControl('radio', '90 minutes');
-  await pressButton('Change timer');
-
-  expect(screen.getByText('Off in 1:30:00')).toBeOnTheScreen();
-});
-
-test('cancels a running timer from Home', async () => {
-  await submitCustomTimer('20');
-  await pressButton('Minimise');
-  expect(screen.getByText('Off in 20:00')).toBeOnTheScreen();
-
-  await pressButton('Sleep Timer');
-  await pressButton('Cancel timer');
-  await advanceTime(1000);
-
-  expect(queryButton('Sleep Timer')).toHaveAccessibilityValue({text: 'Off'});
-});
-
-test('starts a timer that was set before the session at Start', async () => {
-  await renderApp();
-  await pressButton('Sleep Timer');
-  await pressControl('radio', '15 minutes');
-  await pressButton('Set timer');
-  await advanceTime(3000);
-
-  await pressButton('Beat Sync');
-
-  expect(screen.getByText('Off in 15:00')).toBeOnTheScreen();
-});
-
-test('darkens the screen when a timer is started from Home', async () => {
-  await renderCampfire();
-  await pressButton('Minimise');
-
-  await pressButton('Sleep Timer');
-  await pressButton('Start timer');
-
-  expect(screen.getByText('Tap to show Stop')).toBeOnTheScreen();
+    expect(screen.getByText(/sleep timer has run out/)).toBeVisible();
+  });
 });
 
 describe('a session that ended in the background', () => {
   async function leaveApp(durationMs) {
     const services = await submitCustomTimer('5');
-    await applyEvent(() => services.appLifecycle.setState('background'));
-    moveWallClock(durationMs);
-    await applyEvent(() => services.appLifecycle.setState('active'));
+    await leaveAndReturn(services, durationMs);
     return services;
   }
 
   test('resumes with its deadline', async () => {
     await leaveApp(60000);
 
-    await pressButton('Resume');
+    await pressButton('Resume Campfire');
+
+    expect(queryButton('Show controls')).toHaveTextContent(/Off in 4:00/);
+  });
+
+  test('passes its deadline to a mode that a link starts', async () => {
+    const {deepLinks} = await leaveApp(60000);
+
+    await applyEvent(() => deepLinks.openUrl('emberbeat://start/movie-night'));
 
     expect(queryButton('Show controls')).toHaveTextContent(/Off in 4:00/);
   });
@@ -226,7 +183,7 @@ describe('a session that ended in the background', () => {
   test('resumes without an expired deadline', async () => {
     await leaveApp(TIMER_MS);
 
-    await pressButton('Resume');
+    await pressButton('Resume Campfire');
 
     expect(queryButton('Stop')).toBeEnabled();
     expect(queryButton('Sleep Timer')).toHaveAccessibilityValue({text: 'Off'});

@@ -9,17 +9,15 @@ export const selectHomeAccessStatus = state => state.device.homeAccessStatus;
 
 export const selectMicrophoneStatus = state => state.device.microphoneStatus;
 
-export const selectPendingUrl = state => state.device.pendingUrl;
-
 /** The pending deep link, once the app is active and has read the phone's state. */
-export function selectStartableUrl(state) {
+export function selectStartableLink(state) {
   const {lightListStatus, microphoneStatus} = state.device;
   const isReady =
     selectIsAppActive(state) &&
     !selectIsHomeAccessBlocked(state) &&
     lightListStatus !== 'loading' &&
     microphoneStatus !== 'unknown';
-  return isReady ? selectPendingUrl(state) : null;
+  return isReady ? state.device.pendingLink : null;
 }
 
 export function selectIsHomeAccessBlocked(state) {

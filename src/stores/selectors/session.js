@@ -32,6 +32,9 @@ export const selectCurrentMode = state =>
 export const selectResumableMode = state =>
   selectSessionStatus(state).isResumable ? selectLatestMode(state) : undefined;
 
+export const selectIsResumable = state =>
+  selectResumableMode(state) !== undefined;
+
 export const selectSnapshots = state => state.snapshots.byLightId;
 
 /** The ids of the snapshots that remain after a crash or a failed restore. */

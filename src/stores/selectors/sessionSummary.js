@@ -43,7 +43,7 @@ const FADING_SUMMARY = {
   label: 'Fading out…',
   notice: {
     title: 'Good night',
-    description: 'Your lights are fading. Stop turns them off now.',
+    description: 'Your lights are fading. Stop skips to the end.',
   },
 };
 const RESTORING_SUMMARY = {icon: 'restore', label: 'Putting your lights back…'};

@@ -1,4 +1,9 @@
-import {selectSessionStatus} from './session';
+import {convertToSleepMinutes} from '../../utils/sleepMinutes';
+import {
+  selectIsSessionActive,
+  selectLatestMode,
+  selectSessionStatus,
+} from './session';
 import {selectSettings} from './settings';
 
 export const selectSleepEndsAt = state =>
@@ -15,3 +20,20 @@ export const selectEndsWithNightLight = state =>
 
 export const selectLastSleepMinutes = state =>
   selectSettings(state).lastSleepMinutes;
+
+/** The mode that a new timer would end, or undefined if it would be pending. */
+export const selectSleepTimerMode = state =>
+  selectIsSessionActive(state) || selectIsSleepFading(state)
+    ? selectLatestMode(state)
+    : undefined;
+
+/** The duration of the pending timer, the current mode's own, or the last one set. */
+export function selectSleepMinutes(state) {
+  const pendingTimer = selectPendingSleepTimer(state);
+  if (pendingTimer) {
+    return convertToSleepMinutes(pendingTimer.durationMs);
+  }
+  return (
+    selectSleepTimerMode(state)?.sleepMinutes ?? selectLastSleepMinutes(state)
+  );
+}

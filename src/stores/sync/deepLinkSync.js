@@ -1,14 +1,16 @@
+import {isAppUrl} from '../../utils/deepLinks';
 import {updateDevice} from '../slices/device';
 
 /**
- * Stores each deep link as `pendingUrl`. It needs no persisted state, so it can
+ * Stores each deep link as `pendingLink`. It needs no persisted state, so it can
  * start before the store has loaded.
  * @returns {Function} Unsubscribes.
  */
 export function startDeepLinkSync({store, services: {deepLinks}}, {isRestart}) {
-  const handleUrl = pendingUrl => {
-    if (pendingUrl) {
-      store.dispatch(updateDevice({pendingUrl}));
+  const handleUrl = url => {
+    if (url && !isAppUrl(url)) {
+      const pendingLink = {url, receivedAt: Date.now()};
+      store.dispatch(updateDevice({pendingLink}));
     }
   };
 

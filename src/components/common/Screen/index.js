@@ -18,6 +18,7 @@ const Screen = ({
   footer,
   isFullBleed = false,
   isScrollable = true,
+  scrollViewRef,
   children,
 }) => {
   const insets = useSafeAreaInsets();
@@ -43,6 +44,7 @@ const Screen = ({
         </View>
         {isScrollable ? (
           <ScrollView
+            ref={scrollViewRef}
             keyboardShouldPersistTaps="handled"
             bounces={!isFullBleed}
             contentContainerStyle={[contentStyle, styles.content]}>

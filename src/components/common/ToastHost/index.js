@@ -4,13 +4,18 @@ import Toast from 'react-native-toast-message';
 import {useSelector} from 'react-redux';
 import {SIZES, SPACING} from '../../../constants/theme';
 import {useContentFrame} from '../../../hooks/useContentFrame';
-import {selectHasSession} from '../../../stores/selectors/session';
+import {
+  selectHasSession,
+  selectIsResumable,
+} from '../../../stores/selectors/session';
 import AppText from '../AppText';
 import Button from '../Button';
 import styles from './style';
 
 const ToastMessage = ({text1, props: {action}, position, isVisible, hide}) => {
-  const hasSession = useSelector(selectHasSession);
+  const hasSessionBar = useSelector(
+    state => selectHasSession(state) || selectIsResumable(state),
+  );
   const {sideInset} = useContentFrame();
   // The library keeps a hidden toast mounted.
   const isInteractive = isVisible && action;
@@ -26,7 +31,7 @@ const ToastMessage = ({text1, props: {action}, position, isVisible, hide}) => {
       style={[
         styles.toast,
         {marginHorizontal: sideInset + SPACING.margin},
-        position === 'bottom' && hasSession && styles.aboveSessionBar,
+        position === 'bottom' && hasSessionBar && styles.aboveSessionBar,
         !isInteractive && styles.passThrough,
       ]}>
       <AppText color="text" style={styles.message}>

@@ -22,7 +22,8 @@ const deviceSlice = createSlice({
     lights: [],
     lightListStatus: 'loading',
     lightListRequestId: null,
-    pendingUrl: null,
+    /** @type {?{url: string, receivedAt: number}} */
+    pendingLink: null,
     isPurchaseAwaitingApproval: false,
   },
   reducers: {

@@ -32,8 +32,7 @@ const DarkScreen = ({onShowControls}) => {
   const engine = useEngine();
   const insets = useSafeAreaInsets();
   const hasSession = useSelector(selectHasSession);
-  const countdown = useSleepCountdown();
-  const countdownText = countdown === null ? undefined : `Off in ${countdown}`;
+  const countdownText = useSleepCountdown() ?? undefined;
   useHiddenSystemNavigation();
 
   const showControlsForScreenReader = () =>

@@ -11,6 +11,7 @@ import {
 import {setKeepScreenDark} from '../../../../stores/thunks/session';
 import Button from '../../../common/Button';
 import IconButton from '../../../common/IconButton';
+import ExtendTimerButton from '../../sleep/ExtendTimerButton';
 import styles from './style';
 
 const DOUBLE_TAP_INTERVAL_MS = 350;
@@ -31,8 +32,26 @@ const LiveShowFooter = ({onDarkenScreen, onOpenSleepTimer}) => {
     }
   };
 
+  const stopButton = (
+    <Button
+      icon="stop"
+      label="Stop"
+      isBusy={!isSessionActive && !isSleepFading}
+      onPress={() => engine.stopSession()}
+      style={styles.stopButton}
+    />
+  );
+
+  if (isSleepFading) {
+    return (
+      <View style={[styles.footer, !isTouchable && styles.inert]}>
+        <ExtendTimerButton />
+        {stopButton}
+      </View>
+    );
+  }
   return (
-    <View style={[styles.footer, !isTouchable && styles.inert]}>
+    <View style={[styles.footer, styles.row, !isTouchable && styles.inert]}>
       <IconButton
         role="switch"
         icon="brightness-4"
@@ -43,13 +62,7 @@ const LiveShowFooter = ({onDarkenScreen, onOpenSleepTimer}) => {
         disabled={!isSessionActive}
         onPress={toggleKeepScreenDark}
       />
-      <Button
-        icon="stop"
-        label="Stop"
-        isBusy={!isSessionActive && !isSleepFading}
-        onPress={() => engine.stopSession()}
-        style={styles.stopButton}
-      />
+      {stopButton}
       <IconButton
         icon="timer-outline"
         label="Sleep Timer"

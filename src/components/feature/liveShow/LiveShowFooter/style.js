@@ -3,12 +3,11 @@ import {SPACING} from '../../../../constants/theme';
 
 export default StyleSheet.create({
   footer: {
-    flexDirection: 'row',
-    alignItems: 'center',
     gap: SPACING.gap,
     marginHorizontal: SPACING.margin,
     marginVertical: SPACING.gap,
   },
+  row: {flexDirection: 'row', alignItems: 'center'},
   inert: {pointerEvents: 'box-only'},
-  stopButton: {flex: 1},
+  stopButton: {flexGrow: 1, flexShrink: 1},
 });

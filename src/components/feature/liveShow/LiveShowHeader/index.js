@@ -21,7 +21,7 @@ const StatusLabel = () => {
       isCentered
       maxFontSizeMultiplier={MAX_LABEL_SCALE}
       style={styles.status}>
-      {countdown === null ? label : `Off in ${countdown}`}
+      {countdown ?? label}
     </AppText>
   );
 };

@@ -8,7 +8,7 @@ import SleepTimerSheet from '../SleepTimerSheet';
 
 function describeTimer({pendingSleepTimer, isSleepFading}, countdown) {
   if (countdown !== null) {
-    return {value: `Off in ${countdown}`};
+    return {value: countdown};
   }
   if (pendingSleepTimer) {
     return {

@@ -1,32 +1,96 @@
 import {useNavigation} from '@react-navigation/native';
-import {useSelector} from 'react-redux';
+import {useDispatch, useSelector} from 'react-redux';
 import {openLiveShow} from '../../../../constants/routes';
 import {useEngine} from '../../../../context/RuntimeContext';
-import {selectIsSessionActive} from '../../../../stores/selectors/session';
+import {useDurationForm} from '../../../../hooks/useDurationForm';
+import {
+  selectPendingSleepTimer,
+  selectSleepEndsAt,
+  selectSleepMinutes,
+  selectSleepTimerMode,
+} from '../../../../stores/selectors/sleepTimer';
+import {
+  setModeSleepMinutes,
+  startSleepTimer,
+} from '../../../../stores/thunks/sleepTimer';
+import Button from '../../../common/Button';
+import Chip from '../../../common/Chip';
+import RowGroup from '../../../common/RowGroup';
 import Sheet from '../../../common/Sheet';
-import SleepTimerForm from './SleepTimerForm';
+import SwitchRow from '../../../common/SwitchRow';
+import DurationPicker from '../DurationPicker';
+import SleepOptions from '../SleepOptions';
+import TimerDescription from './TimerDescription';
 
-/** Sets, changes or cancels the timer of the active session, or else of the next one. */
+/** Sets, changes or cancels the timer of the current session, or else of the next one. */
 const SleepTimerSheet = ({onClose}) => {
   const navigation = useNavigation();
+  const dispatch = useDispatch();
   const engine = useEngine();
-  const startsNow = useSelector(selectIsSessionActive);
+  const mode = useSelector(selectSleepTimerMode);
+  const sleepEndsAt = useSelector(selectSleepEndsAt);
+  const hasPendingTimer = useSelector(selectPendingSleepTimer) !== null;
+  const initialMinutes = useSelector(selectSleepMinutes);
+  const {control, minutes, isEdited, handleSubmit} =
+    useDurationForm(initialMinutes);
+  const hasTimer = sleepEndsAt !== null || hasPendingTimer;
+  // A change of the options alone does not restart a running timer.
+  const unchangedEndsAt = isEdited ? null : sleepEndsAt;
+  const newTimerLabel = mode ? 'Start timer' : 'Set timer';
 
-  const applyTimer = durationMs => {
-    engine.setSleepTimer(durationMs);
+  const submitTimer = handleSubmit(() => {
+    if (unchangedEndsAt === null) {
+      dispatch(startSleepTimer(minutes));
+    }
     onClose();
     // A running timer keeps the screen dark, which only Live Show can do.
-    if (startsNow && durationMs !== null) {
+    if (mode) {
       openLiveShow(navigation);
     }
+  });
+
+  const cancelTimer = () => {
+    engine.setSleepTimer(null);
+    onClose();
   };
+
+  const setHasModeTimer = isOn =>
+    dispatch(
+      setModeSleepMinutes(mode.id, isOn ? (minutes ?? initialMinutes) : null),
+    );
 
   return (
     <Sheet
       title="Sleep Timer"
-      description="The sound fades, then the lights turn off."
+      description={
+        <TimerDescription
+          minutes={minutes}
+          endsAt={unchangedEndsAt}
+          startsNow={mode !== undefined}
+        />
+      }
+      headerAction={
+        hasTimer && <Chip label="Cancel timer" onPress={cancelTimer} />
+      }
+      footer={
+        <Button
+          label={hasTimer ? 'Change timer' : newTimerLabel}
+          onPress={submitTimer}
+        />
+      }
       onClose={onClose}>
-      <SleepTimerForm onSubmit={applyTimer} />
+      <DurationPicker control={control} />
+      <SleepOptions />
+      {mode && (
+        <RowGroup isInset>
+          <SwitchRow
+            title={`Always use with ${mode.type === 'beat' ? mode.name : 'this scene'}`}
+            subtitle="Its shortcut starts the timer too"
+            isOn={mode.sleepMinutes !== null}
+            onChange={setHasModeTimer}
+          />
+        </RowGroup>
+      )}
     </Sheet>
   );
 };

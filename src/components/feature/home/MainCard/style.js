@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {COLORS, SPACING} from '../../../../constants/theme';
+import {COLORS, SIZES, SPACING} from '../../../../constants/theme';
 
 export default StyleSheet.create({
   card: {
@@ -15,5 +15,11 @@ export default StyleSheet.create({
     minHeight: 118,
     marginHorizontal: -SPACING.margin,
     marginBottom: -SPACING.gap,
+  },
+  besideAction: {marginRight: SIZES.touchTarget - SPACING.margin},
+  cornerAction: {
+    position: 'absolute',
+    top: SPACING.small,
+    right: SPACING.small,
   },
 });

@@ -1,12 +1,17 @@
 import {StyleSheet} from 'react-native';
-import {RADII, SIZES, SPACING} from '../../../../constants/theme';
+import {
+  COLORS,
+  OVERLAY,
+  RADII,
+  SIZES,
+  SPACING,
+} from '../../../../constants/theme';
 
 export default StyleSheet.create({
   bar: {
     minHeight: SIZES.sessionBar,
     flexDirection: 'row',
     alignItems: 'center',
-    marginHorizontal: SPACING.small,
     marginBottom: SPACING.small,
     paddingRight: SPACING.small,
     borderRadius: RADII.card,
@@ -18,6 +23,13 @@ export default StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.gap,
     padding: SPACING.small,
+  },
+  iconOverlay: {
+    ...OVERLAY,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.thumbnail,
+    backgroundColor: COLORS.translucentFill,
   },
   labels: {flex: 1},
   status: {fontVariant: ['tabular-nums']},

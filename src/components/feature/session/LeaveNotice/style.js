@@ -2,13 +2,14 @@ import {StyleSheet} from 'react-native';
 import {RADII, SPACING, SURFACES} from '../../../../constants/theme';
 
 export default StyleSheet.create({
-  presets: {flexDirection: 'row', gap: SPACING.small},
-  preset: {
-    ...SURFACES.inset,
-    flex: 1,
+  notice: {
+    ...SURFACES.card,
+    flexDirection: 'row',
     alignItems: 'center',
-    paddingVertical: 14,
+    gap: SPACING.small,
+    padding: SPACING.small,
+    paddingLeft: 14,
     borderRadius: RADII.card,
   },
-  selected: SURFACES.selected,
+  message: {flex: 1},
 });
