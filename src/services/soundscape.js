@@ -1,9 +1,9 @@
 import {
   getLoopKey,
-  listOneShotKeys,
   SOUND_SAMPLE_RATE,
   SOUNDSCAPES,
 } from '../constants/soundscapes';
+import {createBufferLoader} from './soundBuffers';
 import {createFader} from './soundscapeFader';
 
 const FULL_VOLUME = 1;
@@ -63,6 +63,7 @@ export function createSoundscapeService({
   loadAudioBuffer,
   logger,
 }) {
+  const loadBuffers = createBufferLoader(loadAudioBuffer);
   let output = null;
   let track = null;
   let masterVolume = FULL_VOLUME;
@@ -77,19 +78,6 @@ export function createSoundscapeService({
       masterVolume,
     );
     return {audioContext, masterFader};
-  }
-
-  async function loadBuffers(soundscapeKey, audioContext) {
-    const soundKeys = [
-      getLoopKey(soundscapeKey),
-      ...listOneShotKeys(soundscapeKey),
-    ];
-    const buffers = await Promise.all(
-      soundKeys.map(soundKey => loadAudioBuffer(soundKey, audioContext)),
-    );
-    return new Map(
-      soundKeys.map((soundKey, index) => [soundKey, buffers[index]]),
-    );
   }
 
   function stopTrack(fadeMs) {
