@@ -37,6 +37,10 @@ describe("the app's Info.plist", () => {
     expect(new Set(info.UIAppFonts)).toEqual(new Set(fontNames));
   });
 
+  test("lets the navigator's options control the status bar", () => {
+    expect(info.UIViewControllerBasedStatusBarAppearance).toBe(true);
+  });
+
   test('registers the URL scheme', () => {
     expect(info.CFBundleURLTypes[0].CFBundleURLSchemes).toEqual(['emberbeat']);
   });

@@ -99,6 +99,7 @@ const RootNavigator = () => {
               screenOptions={{
                 headerShown: false,
                 fullScreenGestureEnabled: false,
+                statusBarStyle: 'light',
               }}>
               {availableScreens}
             </Stack.Navigator>
