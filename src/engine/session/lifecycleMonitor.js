@@ -1,4 +1,3 @@
-import {createRestartableTimer} from '../../utils/timers';
 import {
   assignFields,
   enterBackground,
@@ -7,19 +6,12 @@ import {
   suspendSession,
 } from './sessionState';
 
-// A dialog's result arrives before the app is reported as `active` again.
-const DIALOG_CLOSE_TIMEOUT_MS = 1000;
-
 /** Turns app state changes and audio interruptions into state transitions. */
 export function createLifecycleMonitor({services, wallClock, dispatch}) {
   const {appLifecycle, audioSession, logger} = services;
-  const dialogCloseTimer = createRestartableTimer(() =>
-    handleAppState(appLifecycle.getState()),
-  );
   let openDialogCount = 0;
   // `appState` omits the changes that a system dialog causes.
   let appState = 'active';
-  let reportedAppState = 'active';
   let interruptionEventCount = 0;
 
   /** Queries the call state, since its event can be late or never delivered. */
@@ -45,14 +37,7 @@ export function createLifecycleMonitor({services, wallClock, dispatch}) {
   }
 
   function handleAppState(nextAppState) {
-    const isDialogOpen = openDialogCount > 0 || dialogCloseTimer.isPending();
-    // Only iOS reports `inactive`, and its dialogs never cause `background`.
-    const hasUserLeft =
-      reportedAppState === 'inactive' && nextAppState === 'background';
-    reportedAppState = nextAppState;
-    if (nextAppState === 'active' || hasUserLeft) {
-      dialogCloseTimer.cancelTimeout();
-    } else if (isDialogOpen) {
+    if (nextAppState === 'inactive' && openDialogCount > 0) {
       return;
     }
     appState = nextAppState;
@@ -68,16 +53,13 @@ export function createLifecycleMonitor({services, wallClock, dispatch}) {
     }
   }
 
-  /** Runs `task`, ignoring the `inactive` or `background` that its dialog causes. */
+  /** Runs `task`, ignoring the `inactive` state that its dialog causes. */
   async function runSystemDialog(task) {
     openDialogCount += 1;
     try {
       return await task();
     } finally {
       openDialogCount -= 1;
-      if (appLifecycle.getState() !== appState) {
-        dialogCloseTimer.startTimeout(DIALOG_CLOSE_TIMEOUT_MS);
-      }
     }
   }
 
@@ -92,7 +74,6 @@ export function createLifecycleMonitor({services, wallClock, dispatch}) {
   function dispose() {
     removeAppStateListener();
     removeInterruptionListener();
-    dialogCloseTimer.cancelTimeout();
   }
 
   if (appLifecycle.getState() !== appState) {

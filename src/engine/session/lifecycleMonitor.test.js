@@ -199,45 +199,57 @@ describe('answered call', () => {
 });
 
 describe('system dialog', () => {
-  /** Sets a sleep timer whose permission dialog reports `background`, as on Android. */
+  const DIALOG_DURATION_MS = 3000;
+
+  /** Sets a sleep timer, which opens the notification permission dialog. */
   async function showPermissionDialog() {
     const context = await startTestSession();
     jest
       .spyOn(context.notifications, 'requestPermission')
       .mockImplementation(() => {
-        context.appLifecycle.setState('background');
-        return new Promise(resolve => setTimeout(resolve, 3000));
+        context.appLifecycle.setState('inactive');
+        return new Promise(resolve => setTimeout(resolve, DIALOG_DURATION_MS));
       });
     context.engine.setSleepTimer(15 * MINUTE_MS);
-    await advanceTime(3200);
+    await advanceTime(0);
     return context;
   }
 
   test('keeps the session running', async () => {
-    const {engine, appLifecycle} = await showPermissionDialog();
+    const {engine} = await showPermissionDialog();
 
-    appLifecycle.setState('active');
-    await advanceTime(5000);
+    await advanceTime(DIALOG_DURATION_MS + 200);
 
     expect(engine.getStatus().state).toBe('running');
   });
 
-  test('restores the lights when an iPhone is locked while it is open', async () => {
-    const context = await startTestSession();
-    context.engine.runSystemDialog(() => new Promise(() => {}));
-    context.appLifecycle.setState('inactive');
+  test('restores the lights when the phone is locked while it is open', async () => {
+    const context = await showPermissionDialog();
 
     context.appLifecycle.setState('background');
-    await advanceTime(0);
+    await advanceTime(1000);
 
     expect(context.getLightStates()).toEqual(context.originalStates);
   });
 
-  test('ends the session if the app stays in the background afterwards', async () => {
-    const {engine} = await showPermissionDialog();
+  test('ends the session on `background` without an earlier `inactive`', async () => {
+    const {engine, appLifecycle} = await startTestSession();
+    engine.runSystemDialog(() => new Promise(() => {}));
 
-    await advanceTime(1000);
+    appLifecycle.setState('background');
+    await advanceTime(5000);
 
     expect(engine.getStatus().state).toBe('ended');
+  });
+
+  test('pauses on an `inactive` that follows it', async () => {
+    const {engine, appLifecycle} = await showPermissionDialog();
+    await advanceTime(DIALOG_DURATION_MS);
+    appLifecycle.setState('active');
+
+    appLifecycle.setState('inactive');
+    await advanceTime(0);
+
+    expect(engine.getStatus().state).toBe('paused');
   });
 });
