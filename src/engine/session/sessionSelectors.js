@@ -1,8 +1,9 @@
 import {filterLights} from '../../utils/lightFilter';
 import {canShowPattern} from '../effects/beatPatterns';
-import {getNoState, getOffState, getSnapshotState} from '../lights/finalStates';
+import {getNoState, getSnapshotState} from '../lights/finalStates';
 import {getMaxEarlyMs} from '../lights/pulsePlanner';
 import {shouldEndEarly} from './sleepDeadline';
+import {selectSleepFinalState} from './sleepFinalState';
 
 const isActiveOrFading = ({phase}) =>
   phase === 'active' || phase === 'sleepFade';
@@ -108,13 +109,13 @@ export function selectFinalState(state, wasPreviewing) {
   const {endReason, settings} = state;
   // Suspended, so the session has no `endReason` yet.
   if (state.phase === 'active' && shouldEndEarly(state)) {
-    return getOffState;
+    return selectSleepFinalState(state);
   }
   if (wasPreviewing || endReason === 'error') {
     return getSnapshotState;
   }
   if (endReason === 'sleep') {
-    return getOffState;
+    return selectSleepFinalState(state);
   }
   return settings.restoreOnExit ? getSnapshotState : getNoState;
 }
@@ -142,6 +143,7 @@ export function selectPlayback(state) {
       playerName: 'sleepFade',
       program,
       sleepEndsAt: state.sleepEndsAt,
+      getFinalState: selectSleepFinalState(state),
     };
   }
   return selectSessionState(state) === 'running'
