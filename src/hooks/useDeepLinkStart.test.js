@@ -42,7 +42,7 @@ test('switches a running session to the linked mode', async () => {
 test('opens Unlock for a locked mode', async () => {
   await launchWithUrl('emberbeat://start/storm');
 
-  expect(screen.getByText('Unlock everything')).toBeVisible();
+  expect(screen.getByText(/^Unlock it with/)).toBeVisible();
 });
 
 test('starts a locked mode after the purchase', async () => {

@@ -24,7 +24,7 @@ const renderTabBar = tabBarProps => (
 );
 
 const TabNavigator = () => {
-  // The tabs are mounted only when onboarding is complete and home access is granted.
+  // The tabs are mounted only when onboarding is complete.
   useDeepLinkStart();
   useSleepFadeNavigation();
 

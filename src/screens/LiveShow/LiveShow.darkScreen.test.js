@@ -1,5 +1,4 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {StatusBar} from 'react-native';
 import {renderLiveShow, showControls} from '../../../dev/testing/liveShow';
 import {
   advanceTime,
@@ -22,7 +21,9 @@ test('shows only the Stop hint', async () => {
 test('hides the status bar', async () => {
   await renderDarkScreen();
 
-  expect(screen.UNSAFE_getAllByType(StatusBar).at(-1).props.hidden).toBe(true);
+  expect(screen.UNSAFE_queryAllByProps({statusBarHidden: true})).not.toEqual(
+    [],
+  );
 });
 
 test('shows the controls for 5 s after a tap', async () => {

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect} from 'react';
-import {StatusBar, View} from 'react-native';
+import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useSelector} from 'react-redux';
 import {useEngine} from '../../../../context/RuntimeContext';
@@ -13,14 +13,15 @@ import styles from './style';
 
 const SESSION_ACTIONS = [{name: 'activate'}, {name: 'stop', label: 'Stop'}];
 
-// Hides the iOS home indicator and Android's navigation bar while mounted.
-function useHiddenSystemNavigation() {
+// Hides the status bar, the iOS home indicator and Android's navigation bar while mounted.
+function useHiddenSystemBars() {
   const navigation = useNavigation();
   useEffect(() => {
     const setHidden = isHidden =>
       navigation.setOptions({
         autoHideHomeIndicator: isHidden,
         navigationBarHidden: isHidden,
+        statusBarHidden: isHidden,
       });
     setHidden(true);
     return () => setHidden(false);
@@ -33,7 +34,7 @@ const DarkScreen = ({onShowControls}) => {
   const insets = useSafeAreaInsets();
   const hasSession = useSelector(selectHasSession);
   const countdownText = useSleepCountdown() ?? undefined;
-  useHiddenSystemNavigation();
+  useHiddenSystemBars();
 
   const showControlsForScreenReader = () =>
     onShowControls({isScreenReader: true});
@@ -54,7 +55,6 @@ const DarkScreen = ({onShowControls}) => {
       onAccessibilityTap={showControlsForScreenReader}
       onPress={() => onShowControls({isScreenReader: false})}
       style={[styles.screen, {paddingBottom: insets.bottom}]}>
-      <StatusBar hidden />
       {hasSession && (
         <View style={styles.hint}>
           <Icon name="stop-circle-outline" size={30} color="dim" />
