@@ -1,4 +1,5 @@
 import {expect, test} from './support/fixtures';
+import {leaveAndReturn} from './support/resume';
 
 test('turns the lights off after a custom timer', async ({app, page}) => {
   await page.clock.install();
@@ -27,6 +28,7 @@ test('turns the lights off after a custom timer', async ({app, page}) => {
 test('cancels a timer that was set before the session', async ({app}) => {
   await app.launch();
   await app.pressButton('Sleep Timer');
+  await app.pressControl('textbox', 'Custom minutes');
   await app.pressButton('5 minutes more');
   await app.pressButton('Set timer');
   await expect(app.getText('35 min')).toBeVisible();
@@ -35,4 +37,32 @@ test('cancels a timer that was set before the session', async ({app}) => {
   await app.pressButton('Cancel timer');
 
   await expect(app.getText('Off')).toBeVisible();
+});
+
+test('applies the stored timer options to a mode that a link starts', async ({
+  app,
+  page,
+}) => {
+  await app.launch();
+  await app.pressButton('Campfire');
+  await app.pressButton('Start');
+  await app.pressButton('Sleep Timer');
+  await app.pressControl('radio', '15 minutes');
+  await app.pressControl('radio', 'Night light');
+  await app.pressControl('radio', 'End early');
+  await app.pressControl('switch', 'Always use with this scene');
+  await app.pressButton('Start timer');
+  await leaveAndReturn(app);
+  await page.reload();
+  await expect(app.getControl('button', 'Beat Sync')).toBeVisible();
+
+  await app.callFake('deepLinks', 'openUrl', 'emberbeat://start/campfire');
+  await expect(app.getControl('button', 'Show controls')).toContainText(
+    /Night light in 14:\d\d/,
+  );
+  await app.callFake('appLifecycle', 'setState', 'background');
+
+  await expect
+    .poll(() => app.callFake('lights', 'getState', 'sofa'))
+    .toMatchObject({on: true, brightness: 5, hue: 30});
 });

@@ -6,6 +6,9 @@ test('before a session', async ({app}) => {
   await expect(app.getText('Set timer')).toBeInViewport();
   await app.saveScreenshot('sleep-timer-before-session');
 
+  await app.getControl('textbox', 'Custom minutes').fill('120');
+  await app.saveScreenshot('sleep-timer-custom');
+
   await app.getControl('textbox', 'Custom minutes').fill('300');
   await app.pressButton('Set timer');
   await app.saveScreenshot('sleep-timer-invalid');
@@ -24,6 +27,11 @@ test('during a session', async ({app, page}) => {
   await app.pressButton('Sleep Timer');
   await expect(app.getText('Start timer')).toBeInViewport();
   await app.saveScreenshot('sleep-timer');
+
+  await app.pressControl('radio', 'Night light');
+  await app.pressControl('radio', 'End early');
+  await app.pressControl('switch', 'Always use with this scene');
+  await app.saveScreenshot('sleep-timer-night-light');
 
   await app.pressButton('Start timer');
   await expect(app.getText('Tap to show Stop')).toBeVisible();
