@@ -11,7 +11,8 @@ import {BUY_LABEL, TRIAL_LABEL} from '../../../dev/testing/unlock';
 import {TRIAL_DURATION_MS} from '../../constants/billing';
 
 const TRANSITION_MS = 2000;
-const HOUR_MS = 3600000;
+const MINUTE_MS = 60000;
+const HOUR_MS = 60 * MINUTE_MS;
 
 let services;
 let initialLightStates;
@@ -130,6 +131,28 @@ test('returns to the session that was playing', async () => {
   await pressButton('Stop');
 
   expectSessionWithLoop('fire');
+});
+
+test('ends when the sleep timer of the playing session expires', async () => {
+  services = await renderApp({
+    stored: {modeSettings: {byModeId: {'movie-night': {sleepMinutes: 5}}}},
+  });
+  await openLink('movie-night');
+  await openLink('storm');
+  await advanceTime(5 * MINUTE_MS - TRANSITION_MS);
+  await pressButton(TRIAL_LABEL);
+  expect(services.soundscape.getLoopKey()).toBe('storm');
+
+  await advanceTime(2 * TRANSITION_MS);
+
+  expect(services.soundscape.getLoopKey()).toBeNull();
+  // The fade opens Live Show, which closes Unlock.
+  expect(
+    screen.getByRole('heading', {
+      name: 'Movie Night',
+      includeHiddenElements: true,
+    }),
+  ).toBeOnTheScreen();
 });
 
 test('asks for lights when none is selected', async () => {
