@@ -14,6 +14,7 @@ const VARIANTS = {
   primary: {color: 'black', textVariant: 'button'},
   primaryDisabled: {color: 'muted', textVariant: 'button'},
   secondary: {color: 'text', textVariant: 'row'},
+  tinted: {color: 'iconTint', textVariant: 'row'},
   danger: {color: 'white', textVariant: 'row'},
   link: {color: 'accent', textVariant: 'row'},
 };
@@ -25,6 +26,7 @@ const Button = ({
   variant = 'primary',
   isBusy = false,
   disabled = false,
+  background,
   style,
   ...touchableProps
 }) => {
@@ -45,6 +47,7 @@ const Button = ({
           <View style={styles.primaryHighlight} />
         </View>
       )}
+      {background}
       {isBusy && <ActivityIndicator color={COLORS[color]} />}
       {icon && !isBusy && <Icon name={icon} color={color} />}
       <AppText

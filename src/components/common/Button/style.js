@@ -1,5 +1,12 @@
 import {StyleSheet} from 'react-native';
-import {COLORS, OVERLAY, RADII, SIZES, SPACING} from '../../../constants/theme';
+import {
+  COLORS,
+  OVERLAY,
+  RADII,
+  SIZES,
+  SPACING,
+  SURFACES,
+} from '../../../constants/theme';
 
 export default StyleSheet.create({
   button: {
@@ -38,6 +45,7 @@ export default StyleSheet.create({
     borderColor: COLORS.inputBorder,
     backgroundColor: COLORS.card,
   },
+  tinted: {...SURFACES.selected, overflow: 'hidden'},
   danger: {backgroundColor: COLORS.danger},
   link: {
     minHeight: SIZES.touchTarget,
