@@ -33,7 +33,9 @@ function createOscillator(midiNote) {
     SECOND_HARMONIC_GAIN * sampleSine(2 * frequencyHz * seconds);
 }
 
-const ENVELOPES = {
+export const DEMO_BEAT_COUNT = CHORDS.length * BEATS_PER_BAR;
+
+export const ENVELOPES = {
   kick: {gain: 0.8, attackSeconds: 0.001, decaySeconds: 0.08},
   click: {gain: 0.35, attackSeconds: 0.0005, decaySeconds: 0.008},
   clap: {gain: 0.3, attackSeconds: 0.001, decaySeconds: 0.045},
@@ -43,28 +45,33 @@ const ENVELOPES = {
   pluck: {gain: 0.14, attackSeconds: 0.003, decaySeconds: 0.1},
 };
 
-function listBeatVoices(beatIndex, sampleNoise) {
-  const chord = CHORDS[Math.floor(beatIndex / BEATS_PER_BAR)];
+const getChord = beatIndex => CHORDS[Math.floor(beatIndex / BEATS_PER_BAR)];
+
+export function listMelodyVoices(beatIndex) {
+  const chord = getChord(beatIndex);
   const beatInBar = beatIndex % BEATS_PER_BAR;
   const melodyNote = chord[beatInBar % chord.length] + SEMITONES_PER_OCTAVE;
+  const chordNotes = beatInBar === 0 ? chord : [];
+  return [
+    {...ENVELOPES.pluck, waveform: createOscillator(melodyNote)},
+    ...chordNotes.map(note => ({
+      ...ENVELOPES.keys,
+      waveform: createOscillator(note),
+    })),
+  ];
+}
+
+function listAllVoices(beatIndex, sampleNoise) {
+  const bassNote = getChord(beatIndex)[0] - 2 * SEMITONES_PER_OCTAVE;
   const voices = [
+    ...listMelodyVoices(beatIndex),
     {...ENVELOPES.kick, waveform: sampleKick},
     {...ENVELOPES.click, waveform: sampleNoise},
-    {...ENVELOPES.pluck, waveform: createOscillator(melodyNote)},
     {...ENVELOPES.hiHat, waveform: sampleNoise, delayBeats: 0.5},
-    {
-      ...ENVELOPES.bass,
-      waveform: createOscillator(chord[0] - 2 * SEMITONES_PER_OCTAVE),
-      delayBeats: 0.5,
-    },
+    {...ENVELOPES.bass, waveform: createOscillator(bassNote), delayBeats: 0.5},
   ];
-  if (beatInBar % 2 === 1) {
+  if (beatIndex % 2 === 1) {
     voices.push({...ENVELOPES.clap, waveform: sampleNoise});
-  }
-  if (beatInBar === 0) {
-    for (const note of chord) {
-      voices.push({...ENVELOPES.keys, waveform: createOscillator(note)});
-    }
   }
   return voices;
 }
@@ -88,13 +95,19 @@ export function mixVoice({samples, sampleRate}, voice, startSeconds) {
   }
 }
 
-/** Synthesizes a loopable four-bar house track, with its beat times. */
-export function createDemoTrack({sampleRate = 44100, tempoBpm = 124} = {}) {
+/**
+ * Synthesizes a loopable four-bar house track, with its beat times.
+ * @param {(beatIndex, sampleNoise) => object[]} [options.listVoices]
+ */
+export function createDemoTrack({
+  sampleRate = 44100,
+  tempoBpm = 124,
+  listVoices = listAllVoices,
+} = {}) {
   const periodSeconds = 60 / tempoBpm;
-  const beatCount = CHORDS.length * BEATS_PER_BAR;
   const track = {
     samples: new Float32Array(
-      Math.round(beatCount * periodSeconds * sampleRate),
+      Math.round(DEMO_BEAT_COUNT * periodSeconds * sampleRate),
     ),
     sampleRate,
     beatTimesSeconds: [],
@@ -102,9 +115,9 @@ export function createDemoTrack({sampleRate = 44100, tempoBpm = 124} = {}) {
   const random = new Alea('demo-track');
   const sampleNoise = () => 2 * random() - 1;
 
-  for (let beatIndex = 0; beatIndex < beatCount; beatIndex++) {
+  for (let beatIndex = 0; beatIndex < DEMO_BEAT_COUNT; beatIndex++) {
     track.beatTimesSeconds.push(beatIndex * periodSeconds);
-    for (const voice of listBeatVoices(beatIndex, sampleNoise)) {
+    for (const voice of listVoices(beatIndex, sampleNoise)) {
       const startBeats = beatIndex + (voice.delayBeats ?? 0);
       mixVoice(track, voice, startBeats * periodSeconds);
     }

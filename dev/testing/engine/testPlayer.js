@@ -88,15 +88,27 @@ export async function startTestPlayer({
   });
   await advanceTime(1200);
 
-  /** Supplies predicted beats, and returns the times at which they are audible. */
-  async function playBeats(beatCount, {tempoBpm = 120, loudness = 0.5} = {}) {
+  /**
+   * Supplies predicted beats, and returns the times at which they are audible.
+   * The bar position is confident only with a `firstBarPosition`.
+   */
+  async function playBeats(
+    beatCount,
+    {tempoBpm = 120, section = 'full', firstBarPosition} = {},
+  ) {
     const periodMs = 60000 / tempoBpm;
     const leadMs = settings.latencyMs + getMaxEarlyMs(context.enabledLights);
     const startedAt = performance.now();
     const beatTimesMs = [];
     for (let count = 1; count <= beatCount; count += 1) {
       beatTimesMs.push(performance.now() + leadMs);
-      host.handleBeat({timeMs: performance.now() + leadMs, periodMs, loudness});
+      host.handleBeat({
+        timeMs: performance.now() + leadMs,
+        periodMs,
+        section,
+        barPosition: (((firstBarPosition ?? 1) + count - 2) % 4) + 1,
+        isBarConfident: firstBarPosition !== undefined,
+      });
       await advanceTime(
         startedAt + Math.round(count * periodMs) - performance.now(),
       );

@@ -1,56 +1,59 @@
 import {SENSITIVITY} from '../../constants/limits';
-import {clamp, interpolateLinear} from '../../utils/math';
+import {interpolateLinear} from '../../utils/math';
 import {samplePalette} from '../../utils/palette';
 
 // Levels are fractions of a palette color's brightness.
-const MIN_SENSITIVITY_BASE_LEVEL = 0.55;
-const MAX_SENSITIVITY_BASE_LEVEL = 0.1;
-const MIN_PEAK_LEVEL = 0.75;
-const IDLE_LEVEL = 0.3;
+const MIN_SENSITIVITY_BASE_LEVEL = 0.45;
+const MAX_SENSITIVITY_BASE_LEVEL = 0.06;
+const IDLE_LEVEL = 0.2;
 const SWELL_LEVEL = 0.75;
-const FULL_PEAK_LOUDNESS = 0.5;
+const COLOR_ONLY_LEVEL = 0.7;
 
-// The room never goes dark, even with black in the palette.
+// Brightness floor, in percent, for a palette color.
 const MIN_COLOR_BRIGHTNESS = 25;
 
 const DRIFT_CYCLE_MS = 60000;
 // Stepping the drift saves writes; a step changes the hue by about 2 degrees.
 const DRIFT_STEP_MS = 500;
 
-const getColorBrightness = color =>
-  Math.max(color.brightness, MIN_COLOR_BRIGHTNESS);
-
 // Low levels follow the darkest color, so that a pulse in any color is a rise.
-const getMinBrightness = colors => Math.min(...colors.map(getColorBrightness));
-
-/** Returns the brightness at the top of a pulse. `loudness` is 0-1. */
-export function getPeakBrightness(color, loudness) {
-  const fraction = clamp(loudness / FULL_PEAK_LOUDNESS, 0, 1);
-  return (
-    getColorBrightness(color) * interpolateLinear(MIN_PEAK_LEVEL, 1, fraction)
+const getMinBrightness = colors =>
+  Math.max(
+    MIN_COLOR_BRIGHTNESS,
+    Math.min(...colors.map(color => color.brightness)),
   );
-}
 
-/** Returns the brightness between pulses, which falls as `sensitivity` rises. */
-export function getBaseBrightness(colors, sensitivity) {
-  const level = interpolateLinear(
-    MIN_SENSITIVITY_BASE_LEVEL,
-    MAX_SENSITIVITY_BASE_LEVEL,
-    (sensitivity - SENSITIVITY.min) / (SENSITIVITY.max - SENSITIVITY.min),
-  );
-  return getMinBrightness(colors) * level;
-}
+export const getColorOnlyBrightness = colors =>
+  getMinBrightness(colors) * COLOR_ONLY_LEVEL;
 
 /**
- * Returns the color of a light that is not pulsing: a slow drift through the
- * palette. Its brightness is low and steady unless `swell` (0-1) raises it.
+ * Returns the brightness between pulses. It falls geometrically as
+ * `sensitivity` rises, because the eye compares brightnesses by ratio.
  */
-export function getDriftColor({colors, timeMs, lightIndex, swell}) {
+export function getBaseBrightness(colors, sensitivity) {
+  const fraction =
+    (sensitivity - SENSITIVITY.min) / (SENSITIVITY.max - SENSITIVITY.min);
+  const ratio = MAX_SENSITIVITY_BASE_LEVEL / MIN_SENSITIVITY_BASE_LEVEL;
+  return (
+    getMinBrightness(colors) * MIN_SENSITIVITY_BASE_LEVEL * ratio ** fraction
+  );
+}
+
+/** Returns `baseBrightness` at `depth` 0, and `colorBrightness` at 1. */
+export const getStepBrightness = (baseBrightness, colorBrightness, depth) =>
+  interpolateLinear(
+    baseBrightness,
+    Math.max(colorBrightness, MIN_COLOR_BRIGHTNESS),
+    depth,
+  );
+
+/** Returns the brightness without pulses: low, unless `swell` (0-1) raises it. */
+export const getDriftBrightness = (colors, swell) =>
+  getMinBrightness(colors) * interpolateLinear(IDLE_LEVEL, SWELL_LEVEL, swell);
+
+/** Returns the color of a light that is not pulsing: a slow drift through the palette. */
+export function getDriftColor({colors, timeMs, lightIndex}) {
   const steppedTimeMs = timeMs - (timeMs % DRIFT_STEP_MS);
   const position = steppedTimeMs / DRIFT_CYCLE_MS + lightIndex / colors.length;
-  const level = interpolateLinear(IDLE_LEVEL, SWELL_LEVEL, swell);
-  return {
-    ...samplePalette(colors, position),
-    brightness: getMinBrightness(colors) * level,
-  };
+  return samplePalette(colors, position);
 }

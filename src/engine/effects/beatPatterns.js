@@ -1,69 +1,90 @@
-const BEATS_PER_BAR = 4;
-const MAX_SINGLE_CHASE_LIGHT_COUNT = 6;
+import {clamp} from '../../utils/math';
+import {BEATS_PER_BAR} from './beatTiming';
 
-const MIN_AUTO_PATTERN_BEAT_COUNT = 16;
-const MIN_PULSE_LOUDNESS = 0.52;
-const MIN_ALTERNATE_LOUDNESS = 0.42;
+const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
+const MIN_CHASE_SPACING = 3;
+const MAX_WAVE_STEP_COUNT = 8;
+const MIN_SPARKLE_GROUP_COUNT = 3;
+const MAX_SPARKLE_GROUP_COUNT = 4;
 
 /**
- * Each pattern maps a beat and a light to `{isPulsed, colorIndex}`, and pulses
- * at least one light on every beat. `colorIndex` wraps around the palette.
+ * Where one light is in a pattern. Lights are indexed from left to right.
+ * @typedef {object} PatternPosition
+ * @property {number} stepIndex
+ * @property {number} stepsPerBar
+ * @property {number} lightIndex
+ * @property {number} lightCount
+ * @property {number} queueIndex Its index among the lights of its queue.
+ * @property {number} queueCount
+ * @property {boolean} canPulse If false, it holds each level until the next step.
  */
-const PATTERNS = {
-  // Every light pulses. The palette is spread across them and rotates each bar.
-  pulse: (beatIndex, lightIndex) => ({
-    isPulsed: true,
-    colorIndex: lightIndex + Math.floor(beatIndex / BEATS_PER_BAR),
-  }),
 
-  // One pulse travels across the lights, in a new color on each pass. A large
-  // room gets one pulse for every four lights.
-  chase(beatIndex, lightIndex, lightCount) {
-    const stepCount =
-      lightCount > MAX_SINGLE_CHASE_LIGHT_COUNT ? BEATS_PER_BAR : lightCount;
-    return {
-      isPulsed: lightIndex % stepCount === beatIndex % stepCount,
-      colorIndex: Math.floor(beatIndex / stepCount),
-    };
+/** Returns `index` modulo `count`, which is never negative. */
+export const wrapIndex = (index, count) => ((index % count) + count) % count;
+
+/** A low-discrepancy sequence in 0-1, whose neighbors differ by over a third. */
+export const getScatteredFraction = index => (index * GOLDEN_RATIO) % 1;
+
+const getPulseLevel = ({stepIndex, canPulse}) =>
+  Number(canPulse || stepIndex % 2 === 0);
+
+const getAlternateLevel = ({stepIndex, lightIndex}) =>
+  Number(lightIndex % 2 === stepIndex % 2);
+
+// One peak travels to the right. A large room gets one for every four lights.
+function getChaseLevel({stepIndex, lightIndex, lightCount}) {
+  const offset = wrapIndex(lightIndex - stepIndex, lightCount);
+  const maxOffset = Math.max(0, lightCount - MIN_CHASE_SPACING);
+  return Number(offset % BEATS_PER_BAR === 0 && offset <= maxOffset);
+}
+
+// One period of a cosine spans the room and travels to the right.
+function getWaveLevel({stepIndex, lightIndex, lightCount}) {
+  const phase =
+    stepIndex / clamp(lightCount, BEATS_PER_BAR, MAX_WAVE_STEP_COUNT) -
+    lightIndex / Math.max(lightCount, BEATS_PER_BAR);
+  return (1 + Math.cos(2 * Math.PI * phase)) / 2;
+}
+
+// Groups of lights peak in an aperiodic order, and never twice in succession.
+function getSparkleLevel(position) {
+  const {stepIndex, lightIndex, lightCount} = position;
+  if (lightCount < MIN_SPARKLE_GROUP_COUNT) {
+    return getAlternateLevel(position);
+  }
+  const groupCount = Math.min(lightCount, MAX_SPARKLE_GROUP_COUNT);
+  const groupIndex = Math.floor(getScatteredFraction(stepIndex) * groupCount);
+  return Number(lightIndex % groupCount === groupIndex);
+}
+
+const getBarIndex = ({stepIndex, stepsPerBar}) =>
+  Math.floor(stepIndex / stepsPerBar);
+
+const getSpreadColorIndex = position =>
+  getBarIndex(position) + position.lightIndex;
+
+/**
+ * Each pattern maps a PatternPosition to a level, from 0 (base brightness) to 1
+ * (peak), and to a color index, which wraps around the palette. The lights of
+ * an `isSustained` pattern hold each level even if they can pulse.
+ */
+export const PATTERNS = {
+  pulse: {getLevel: getPulseLevel, getColorIndex: getSpreadColorIndex},
+  chase: {getLevel: getChaseLevel, getColorIndex: getBarIndex},
+  alternate: {
+    getLevel: getAlternateLevel,
+    getColorIndex: position =>
+      getBarIndex(position) + (position.lightIndex % 2),
+    isSustained: true,
   },
-
-  // Even and odd lights pulse in turn, in two colors that advance every 2 bars.
-  alternate: (beatIndex, lightIndex, lightCount) => ({
-    isPulsed: lightCount === 1 || lightIndex % 2 === beatIndex % 2,
-    colorIndex: (beatIndex % 2) + Math.floor(beatIndex / (2 * BEATS_PER_BAR)),
-  }),
+  wave: {getLevel: getWaveLevel, getColorIndex: getBarIndex, isSustained: true},
+  sparkle: {getLevel: getSparkleLevel, getColorIndex: getSpreadColorIndex},
+  colorOnly: {
+    getLevel: () => 0,
+    getColorIndex: ({stepIndex, lightIndex}) => stepIndex - lightIndex,
+  },
 };
 
 /** Whether `light` has the attribute that `pattern` changes on a beat. */
 export const canShowPattern = (light, pattern) =>
   pattern === 'colorOnly' ? light.supportsColor : light.supportsBrightness;
-
-/** @param {'pulse'|'chase'|'alternate'} pattern */
-export function getPatternStep(pattern, {beatIndex, lightIndex, lightCount}) {
-  return (PATTERNS[pattern] ?? PATTERNS.pulse)(
-    beatIndex,
-    lightIndex,
-    lightCount,
-  );
-}
-
-function getPatternForLoudness(loudness) {
-  if (loudness >= MIN_PULSE_LOUDNESS) {
-    return 'pulse';
-  }
-  return loudness >= MIN_ALTERNATE_LOUDNESS ? 'alternate' : 'chase';
-}
-
-/**
- * Returns the pattern that Auto uses on a beat. It starts with Pulse and
- * changes only on every 16th beat.
- * @param {number} loudness 0-1, where 0.5 is the recent average.
- */
-export function getAutoPattern(previousPattern, beatIndex, loudness) {
-  if (previousPattern === null) {
-    return 'pulse';
-  }
-  return beatIndex % MIN_AUTO_PATTERN_BEAT_COUNT === 0
-    ? getPatternForLoudness(loudness)
-    : previousPattern;
-}

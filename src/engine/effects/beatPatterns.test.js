@@ -1,13 +1,18 @@
-import {getAutoPattern, getPatternStep} from './beatPatterns';
+import {PATTERNS} from './beatPatterns';
 
 const listIndices = count => [...Array(count).keys()];
 
-const listPulsedLights = (pattern, lightCount) =>
-  listIndices(4).map(beatIndex =>
+const listPeakLights = (pattern, lightCount) =>
+  listIndices(4).map(stepIndex =>
     listIndices(lightCount)
       .filter(
         lightIndex =>
-          getPatternStep(pattern, {beatIndex, lightIndex, lightCount}).isPulsed,
+          PATTERNS[pattern].getLevel({
+            stepIndex,
+            lightIndex,
+            lightCount,
+            canPulse: true,
+          }) === 1,
       )
       .join(' '),
   );
@@ -17,25 +22,19 @@ test.each([
   ['chase', 3, ['0', '1', '2', '0']],
   ['chase', 12, ['0 4 8', '1 5 9', '2 6 10', '3 7 11']],
   ['alternate', 5, ['0 2 4', '1 3', '0 2 4', '1 3']],
+  ['wave', 5, ['0', '1', '2', '3']],
+  ['sparkle', 5, ['0 4', '2', '0 4', '3']],
 ])(
-  '%s with %i lights pulses the lights %j',
+  '%s with %i lights peaks on the lights %j',
   (pattern, lightCount, expectedLights) => {
-    expect(listPulsedLights(pattern, lightCount)).toEqual(expectedLights);
+    expect(listPeakLights(pattern, lightCount)).toEqual(expectedLights);
   },
 );
 
-test.each([
-  ['chase', 0.2],
-  ['alternate', 0.5],
-  ['pulse', 0.8],
-])('Auto selects %s at loudness %d', (expectedPattern, loudness) => {
-  expect(getAutoPattern('pulse', 16, loudness)).toBe(expectedPattern);
-});
-
-test('Auto changes only on every 16th beat', () => {
-  const changeIndices = listIndices(40).filter(
-    beatIndex => getAutoPattern('pulse', beatIndex, 0) !== 'pulse',
+test('gives the neighbors of the crest of Wave an intermediate level', () => {
+  const levels = listIndices(4).map(lightIndex =>
+    PATTERNS.wave.getLevel({stepIndex: 1, lightIndex, lightCount: 4}),
   );
 
-  expect(changeIndices).toEqual([0, 16, 32]);
+  expect(levels).toEqual([0.5, 1, 0.5, 0]);
 });

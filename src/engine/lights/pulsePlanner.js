@@ -1,22 +1,21 @@
+// When and how often one light can follow the beat.
 import {groupValues} from '../../utils/maps';
-import {hasAttributeSlots} from './commands';
+import {isTooFastToPulse} from '../effects/beatTiming';
 
 // React Native fires timers on display frames, so each wait can be this much
 // longer. A plan with no slack for that falls further behind on every beat.
-const TIMER_SLACK_MS = 17;
+export const TIMER_SLACK_MS = 17;
 
-// A pulse takes two writes, and each cycle ends with one write for color.
-const TWO_PULSE_SLOTS_PER_BEAT = 5;
-const TWO_THEN_ONE_SLOTS_PER_BEAT = 3.5;
-// The tracker's period jitters, and each change of plan delays some lights.
-const PERIOD_HYSTERESIS_MS = 25;
-
-// A light that has had no slot for a pulse for this many beats changes color.
-const COLOR_STEP_BEAT_COUNT = 6;
+const PULSE_DUTY_CYCLE = 0.4;
+const MAX_PULSE_MS = 250;
+// With a longer fade, a pulse would end before it reached its peak.
+const MAX_PULSE_FADE_MS = 130;
+// Two brightness writes, and on average half a color write.
+const MIN_SLOTS_PER_STEP = 3;
 
 /**
- * Returns how a light that needs `minIntervalMs` per command follows beats:
- * with a `pulse` (two commands), a `toggle` (one) or a slow `drift`.
+ * Returns what a light that needs `minIntervalMs` per command can do in one
+ * period: a `pulse` (two commands), a `toggle` (one) or neither (`drift`).
  */
 export function getBeatResponse(minIntervalMs, periodMs) {
   const commandMs = minIntervalMs + TIMER_SLACK_MS;
@@ -26,100 +25,55 @@ export function getBeatResponse(minIntervalMs, periodMs) {
   return commandMs <= periodMs ? 'toggle' : 'drift';
 }
 
-// Two pulses in one queue straddle the beat: one this early, one this late.
-const getEarlyMs = light => light.attributeIntervalMs / 2;
-
-/** Returns how early a pulse may start: 0 unless dimmable lights share a queue. */
-export function getMaxEarlyMs(lights) {
-  const dimmableLights = lights.filter(light => light.supportsBrightness);
-  const sharedQueues = groupValues(
-    dimmableLights,
-    light => light.queueId,
-  ).filter(queueLights => queueLights.length > 1);
-  return Math.max(0, ...sharedQueues.map(([light]) => getEarlyMs(light)));
+/** Returns the number of periods between a light's commands: 1, 2, 4 and so on. */
+export function getStride(light, minIntervalMs, periodMs) {
+  const intervalMs = Math.max(
+    minIntervalMs,
+    MIN_SLOTS_PER_STEP * light.attributeIntervalMs,
+  );
+  let stride = 1;
+  while (getBeatResponse(intervalMs, stride * periodMs) === 'drift') {
+    stride *= 2;
+  }
+  return stride;
 }
 
-/** Chooses the lights that pulse on each beat, within their queues' capacity. */
-export function createPulsePlanner() {
-  // Each light's last `{beatIndex, colorIndex}`, by light id. A color step adds
-  // the `nextColorIndex` that its next pulse keeps.
-  const lastPulses = new Map();
-  const singlePulseQueueIds = new Set();
+export const getExtraDelayMs = light => light.extraDelayMs ?? 0;
 
-  function planPulseCount({queueId, attributeIntervalMs}, {index, periodMs}) {
-    const slotMs = attributeIntervalMs + TIMER_SLACK_MS;
-    const hysteresisMs = singlePulseQueueIds.has(queueId)
-      ? PERIOD_HYSTERESIS_MS
-      : 0;
-    if (periodMs < TWO_THEN_ONE_SLOTS_PER_BEAT * slotMs + hysteresisMs) {
-      singlePulseQueueIds.add(queueId);
-      return 1;
-    }
-    singlePulseQueueIds.delete(queueId);
-    return periodMs >= TWO_PULSE_SLOTS_PER_BEAT * slotMs || index % 2 === 0
-      ? 2
-      : 1;
-  }
+/** Returns the time from the command that starts a pulse to the one that ends it. */
+export const getPulseMs = (light, minIntervalMs, periodMs) =>
+  Math.max(
+    Math.min(periodMs * PULSE_DUTY_CYCLE, MAX_PULSE_MS),
+    minIntervalMs,
+    light.fadeMs,
+    // The flash limiter sees writes, so it would count a pulse that ends before
+    // those of the other lights start as a flash of its own.
+    getExtraDelayMs(light) + TIMER_SLACK_MS,
+  );
 
-  const getLastPulseIndex = step =>
-    lastPulses.get(step.light.id)?.beatIndex ?? -1;
+/** Whether a light can complete a pulse in every period. */
+export const canPulse = (light, minIntervalMs, periodMs) =>
+  !isTooFastToPulse(periodMs) &&
+  light.fadeMs <= MAX_PULSE_FADE_MS &&
+  getBeatResponse(minIntervalMs, periodMs) === 'pulse' &&
+  getExtraDelayMs(light) + TIMER_SLACK_MS <= periodMs * (1 - PULSE_DUTY_CYCLE);
 
-  // A saturated queue ignores the pattern and rotates through its lights.
-  function selectQueueSteps(steps, beat) {
-    const maxCount = planPulseCount(steps[0].light, beat);
-    const pulsedSteps = steps.filter(step => step.isPulsed);
-    if (pulsedSteps.length <= maxCount) {
-      return pulsedSteps;
-    }
-    return [...steps]
-      .sort(
-        (first, second) => getLastPulseIndex(first) - getLastPulseIndex(second),
-      )
-      .slice(0, maxCount);
-  }
+/**
+ * Returns how much earlier than `latencyMs` a light's command is sent. The two
+ * writes of a queue with several lights straddle the beat.
+ */
+export function getEarlyMs(light, queueLightCount) {
+  const straddleMs = Math.floor(
+    (light.attributeIntervalMs + TIMER_SLACK_MS) / 2,
+  );
+  return getExtraDelayMs(light) + (queueLightCount > 1 ? straddleMs : 0);
+}
 
-  /**
-   * @param {{light: Light, isPulsed: boolean}[]} steps The pattern's choice.
-   * @returns The steps to pulse. Each starts its `earlyMs` before the beat.
-   */
-  function selectPulses(steps, beat) {
-    const pulses = [];
-    for (const queueSteps of groupValues(steps, step => step.light.queueId)) {
-      const selectedSteps = selectQueueSteps(queueSteps, beat);
-      selectedSteps.forEach((step, index) => {
-        const {light} = step;
-        const colorIndex =
-          lastPulses.get(light.id)?.nextColorIndex ?? step.colorIndex;
-        const isEarly = index === 0 && selectedSteps.length > 1;
-        lastPulses.set(light.id, {beatIndex: beat.index, colorIndex});
-        pulses.push({
-          light,
-          colorIndex,
-          earlyMs: isEarly ? getEarlyMs(light) : 0,
-        });
-      });
-    }
-    return pulses;
-  }
-
-  /**
-   * Returns the `{light, colorIndex}` steps that change only color. One pulse a
-   * beat cannot reach 12 lights in 8 beats, so they also move between pulses.
-   */
-  function selectColorSteps(steps, {index: beatIndex}) {
-    const colorSteps = [];
-    for (const {light} of steps) {
-      const lastPulse = lastPulses.get(light.id);
-      if (
-        hasAttributeSlots(light) &&
-        lastPulse?.beatIndex === beatIndex - COLOR_STEP_BEAT_COUNT
-      ) {
-        lastPulse.nextColorIndex = lastPulse.colorIndex + 1;
-        colorSteps.push({light, colorIndex: lastPulse.nextColorIndex});
-      }
-    }
-    return colorSteps;
-  }
-
-  return {selectPulses, selectColorSteps};
+/** Returns the largest `getEarlyMs` of `lights`. */
+export function getMaxEarlyMs(lights) {
+  const earlyTimesMs = groupValues(lights, light => light.queueId).flatMap(
+    queueLights =>
+      queueLights.map(light => getEarlyMs(light, queueLights.length)),
+  );
+  return Math.max(0, ...earlyTimesMs);
 }

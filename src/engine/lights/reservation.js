@@ -1,5 +1,5 @@
 import {getQueueTimeMs} from './commands';
-import {isTimeCritical} from './writePriority';
+import {isColorStep, isTimeCritical} from './writePriority';
 
 // A reservation expires if its command is this late.
 const RESERVATION_TIMEOUT_MS = 100;
@@ -33,7 +33,7 @@ function getLeadMs({channel, attributes}, reservation) {
  * @param {?Reservation} reservation
  */
 export function getDeferralMs(write, reservation, now) {
-  if (!reservation || isTimeCritical(write.channel)) {
+  if (!reservation || isTimeCritical(write.channel) || isColorStep(write)) {
     return 0;
   }
   const {timeMs} = reservation;

@@ -1,7 +1,9 @@
-import {getChangeSize, hasAttributeSlots} from './commands';
+import {COLOR_SLOT_COUNT, getChangeSize, hasAttributeSlots} from './commands';
 
 const LARGE_CHANGE_SIZE = 15;
-const STARVATION_MS = 1400;
+const STARVATION_MS = 1200;
+
+const BEAT_COMMAND_TYPES = ['pulseStart', 'pulseEnd', 'colorStep'];
 
 const RANK = {
   pulseStart: 6,
@@ -13,26 +15,32 @@ const RANK = {
   smallChange: 0,
 };
 
-function getLargestAttribute(channel) {
+const isColorAttribute = name => name === 'hue' || name === 'saturation';
+
+const isStarved = ({pendingSince}, now) => now - pendingSince >= STARVATION_MS;
+
+// Once lights are starved, a color must be worth both of the slots that it takes.
+function getLargestAttribute(channel, now) {
+  const colorCost = isStarved(channel, now) ? COLOR_SLOT_COUNT : 1;
+  const getValue = name =>
+    getChangeSize(channel, name) / (isColorAttribute(name) ? colorCost : 1);
   return Object.keys(channel.changes).reduce((largest, name) =>
-    getChangeSize(channel, name) > getChangeSize(channel, largest)
-      ? name
-      : largest,
+    getValue(name) > getValue(largest) ? name : largest,
   );
 }
 
 const isLargeChange = (channel, name) =>
   getChangeSize(channel, name) >= LARGE_CHANGE_SIZE;
 
-const selectMainAttribute = channel =>
-  isTimeCritical(channel) ? 'brightness' : getLargestAttribute(channel);
+const selectMainAttribute = (channel, now) =>
+  isTimeCritical(channel) ? 'brightness' : getLargestAttribute(channel, now);
 
 // A queue with slots gets short writes, so no backlog builds up on the platform.
 function selectAttributes({light, changes}, mainName) {
   if (!hasAttributeSlots(light)) {
     return changes;
   }
-  return mainName === 'hue' || mainName === 'saturation'
+  return isColorAttribute(mainName)
     ? {hue: changes.hue, saturation: changes.saturation}
     : {[mainName]: changes[mainName]};
 }
@@ -47,19 +55,24 @@ export function isTimeCritical(channel) {
   return type === 'event' ? size >= LARGE_CHANGE_SIZE : size > 0;
 }
 
-function getPriority(channel, attributeName, now) {
-  const {command, changes, state, sentAt, enqueuedAt, pendingSince} = channel;
+/** Whether a write holds a color for which Beat Sync has planned the time. */
+export const isColorStep = ({channel, attributes}) =>
+  attributes.hue !== undefined &&
+  BEAT_COMMAND_TYPES.includes(channel.command.type);
+
+function getPriority(write, attributeName, now) {
+  const {channel} = write;
+  const {command, changes, state, enqueuedAt, pendingSince} = channel;
   if (isTimeCritical(channel)) {
     // The largest rise marks the beat or event, so it precedes any fall.
     const rise = changes.brightness - state.brightness;
     return {rank: RANK[command.type], tieBreaker: rise};
   }
-  // One slot a beat is spare, so it goes to the first write of the newest step.
-  if (command.type === 'colorStep' && sentAt < enqueuedAt) {
+  if (isColorStep(write)) {
     return {rank: RANK.colorStep, tieBreaker: enqueuedAt};
   }
   const waitedMs = now - pendingSince;
-  if (waitedMs >= STARVATION_MS) {
+  if (isStarved(channel, now)) {
     return {rank: RANK.starved, tieBreaker: waitedMs};
   }
   const isLarge = isLargeChange(channel, attributeName);
@@ -71,12 +84,9 @@ function getPriority(channel, attributeName, now) {
 
 /** Returns the next write of a channel that has changes. */
 export function createWrite(channel, now) {
-  const mainName = selectMainAttribute(channel);
-  return {
-    channel,
-    attributes: selectAttributes(channel, mainName),
-    ...getPriority(channel, mainName, now),
-  };
+  const mainName = selectMainAttribute(channel, now);
+  const write = {channel, attributes: selectAttributes(channel, mainName)};
+  return {...write, ...getPriority(write, mainName, now)};
 }
 
 /** Orders results of `createWrite`, most important first. */

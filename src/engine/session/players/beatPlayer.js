@@ -1,81 +1,105 @@
-import {getDriftColor} from '../../effects/beatLevels';
-import {DEFAULT_PERIOD_MS, SWELL_BEAT_COUNT} from '../../effects/beatTiming';
-import {createCommand} from '../../lights/commands';
-import {BEAT_TIMEOUT_MS, FRAME_INTERVAL_MS} from './timing';
+import {createAutoSelector} from '../../effects/beatAuto';
+import {
+  createBeatCounter,
+  createChangeTrigger,
+} from '../../effects/beatCounter';
+import {createDetectedStep, listSteps} from '../../effects/beatSteps';
+import {DEFAULT_PERIOD_MS} from '../../effects/beatTiming';
+import {createDriftRenderer} from './driftRenderer';
 import {createPulseRenderer} from './pulseRenderer';
+import {hasSaturatedQueue} from './slotPlanner';
+import {BEAT_TIMEOUT_MS, FRAME_INTERVAL_MS} from './timing';
+
+const SHUFFLE_BEAT_COUNT = 64;
+// A detector beat this soon after a predicted one belongs to the same section.
+const SECTION_TIMEOUT_MS = 10000;
 
 /**
- * Plays Beat Sync. Lights pulse on beats, and otherwise drift. With
- * `reduceFlashing` they always drift, and swell once every 8 beats. So does a
- * white-only light that is too slow to pulse, since it cannot show the drift.
+ * Plays Beat Sync. Lights follow the pattern while beats arrive, and otherwise
+ * drift. With `reduceFlashing` they always drift.
  */
-export function startBeatPlayer({scheduler, timers, getInput, emitBeat}) {
+export function startBeatPlayer({
+  scheduler,
+  timers,
+  getInput,
+  emitBeat,
+  onShuffleDue,
+}) {
   const pulseRenderer = createPulseRenderer({scheduler, timers, getInput});
-  const startedAt = performance.now();
-  let lastBeat = {index: -1, timeMs: -Infinity};
-  let swell = {startedAt: -Infinity, durationMs: 1};
+  const driftRenderer = createDriftRenderer({scheduler, getInput});
+  const beatCounter = createBeatCounter();
+  const autoSelector = createAutoSelector();
+  const shuffleTrigger = createChangeTrigger(SHUFFLE_BEAT_COUNT);
+  let lastPredicted = {timeMs: -Infinity, depth: 1};
+  let detectedBeatCount = 0;
+  let pulsingEndsAt = -Infinity;
 
-  function getSwellLevel(now) {
-    const phase = Math.min(1, (now - swell.startedAt) / swell.durationMs);
-    return Math.sin(Math.PI * phase) ** 2;
-  }
-
-  function renderDrift() {
-    const {lights, colors, settings} = getInput();
-    const now = performance.now();
+  function renderFrame() {
     const isPulsing =
-      !settings.reduceFlashing && now - lastBeat.timeMs < BEAT_TIMEOUT_MS;
+      !getInput().settings.reduceFlashing && performance.now() < pulsingEndsAt;
     if (!isPulsing) {
-      pulseRenderer.clearPulses();
+      pulseRenderer.clearSteps();
     }
-    const commands = [];
-    lights.forEach((light, lightIndex) => {
-      if (
-        !isPulsing ||
-        !pulseRenderer.isFollowingBeats(light, lastBeat.periodMs)
-      ) {
-        const isSwelling =
-          settings.reduceFlashing || (isPulsing && !light.supportsColor);
-        const color = getDriftColor({
-          colors,
-          lightIndex,
-          timeMs: now - startedAt,
-          swell: isSwelling ? getSwellLevel(now) : 0,
-        });
-        commands.push(createCommand(light, color));
-      }
-    });
-    scheduler.enqueueCommands(commands);
+    driftRenderer.renderFrame(isPulsing);
   }
 
-  function startSwellIfDue(periodMs) {
-    const remainingMs = swell.startedAt + swell.durationMs - performance.now();
-    if (remainingMs < periodMs / 2) {
-      swell = {
-        startedAt: performance.now(),
-        durationMs: SWELL_BEAT_COUNT * periodMs,
-      };
+  function renderSteps(steps, periodMs, depth) {
+    if (getInput().settings.reduceFlashing) {
+      driftRenderer.startSwell(periodMs, depth);
+    } else {
+      steps.forEach(pulseRenderer.renderStep);
     }
   }
 
-  function handleBeat({timeMs, periodMs, loudness}) {
-    lastBeat = {
-      index: lastBeat.index + 1,
-      timeMs,
-      periodMs: periodMs ?? DEFAULT_PERIOD_MS,
-      isPredicted: periodMs !== null,
-      loudness,
-    };
-    startSwellIfDue(lastBeat.periodMs);
-    if (!getInput().settings.reduceFlashing) {
-      pulseRenderer.renderBeat(lastBeat);
+  function playPredictedBeat(beat) {
+    const {program, lights} = getInput();
+    if (program.shufflePalettes && shuffleTrigger.addBeat(beat)) {
+      onShuffleDue();
     }
-    timers.scheduleTimeout(timeMs - performance.now(), () =>
-      emitBeat({type: 'beat', strength: 1}),
+    const autoStyle = autoSelector.selectStyle(beat, hasSaturatedQueue(lights));
+    const style =
+      program.pattern === 'auto'
+        ? autoStyle
+        : {pattern: program.pattern, depth: 1, isUnison: false};
+    lastPredicted = {timeMs: beat.timeMs, depth: style.depth};
+    pulsingEndsAt = beat.timeMs + BEAT_TIMEOUT_MS;
+    renderSteps(
+      listSteps(beat, style, program.pace),
+      beat.periodMs,
+      style.depth,
     );
   }
 
-  timers.scheduleInterval(FRAME_INTERVAL_MS, renderDrift);
+  function playDetectedBeat({timeMs}) {
+    const isInSection = timeMs - lastPredicted.timeMs < SECTION_TIMEOUT_MS;
+    const step = createDetectedStep({
+      timeMs,
+      index: detectedBeatCount,
+      pattern: getInput().program.pattern,
+      depth: isInSection ? lastPredicted.depth : 1,
+    });
+    detectedBeatCount += 1;
+    pulsingEndsAt = performance.now() + DEFAULT_PERIOD_MS;
+    renderSteps([step], step.periodMs, step.depth);
+  }
 
-  return {handleBeat, listPauseCommands: pulseRenderer.listEndCommands};
+  function handleBeat(beat) {
+    if (beat.periodMs === null) {
+      playDetectedBeat(beat);
+    } else {
+      playPredictedBeat(beatCounter.countBeat(beat));
+    }
+    const barPosition = beat.isBarConfident ? beat.barPosition : null;
+    timers.scheduleTimeout(beat.timeMs - performance.now(), () =>
+      emitBeat({type: 'beat', strength: 1, barPosition}),
+    );
+  }
+
+  timers.scheduleInterval(FRAME_INTERVAL_MS, renderFrame);
+
+  return {
+    handleBeat,
+    handleLevel: driftRenderer.recordLevel,
+    listPauseCommands: pulseRenderer.listEndCommands,
+  };
 }

@@ -1,33 +1,52 @@
 import {groupValues} from '../../../utils/maps';
 import {createCommand} from '../../lights/commands';
+import {getExtraDelayMs} from '../../lights/pulsePlanner';
+import {FRAME_INTERVAL_MS} from './timing';
 
-// Twice the highest latencyMs, so that each tap belongs to exactly one pulse.
-const MIN_PERIOD_MS = 1000;
+// Three times the highest latencyMs, so that a tap for a slower light than that
+// still belongs to exactly one pulse.
+const MIN_PERIOD_MS = 1500;
 const DUTY_CYCLE = 0.4;
 
 const BASE_COLOR = {brightness: 15};
-const PEAK_COLOR = {brightness: 100};
-// A step of under 10% is visible from a dim level, but is not a flash.
-const REDUCED_PEAK_COLOR = {brightness: 24};
 
-/** Pulses the lights at a steady rate for "Tap to the flash". */
+// A pulse must be one write. Under `maxStep` it is that step in absolute
+// percent, since a step scaled to a low cap would be invisible.
+function createTestCommand(light, type) {
+  const command = createCommand(light, BASE_COLOR, type);
+  if (type === 'pulseStart') {
+    command.brightness = Math.min(
+      light.brightnessCap,
+      command.brightness + light.maxStep,
+    );
+  }
+  return command;
+}
+
+/**
+ * Pulses the lights at a steady rate for "Tap to the flash". A pulse's `sentAt`
+ * is when a light with no `extraDelayMs` is written.
+ */
 export function startLatencyTestPlayer({
   scheduler,
   timers,
   getInput,
   emitTestPulse,
 }) {
-  const writeIntervalMs = Math.max(
-    ...getInput().lights.map(light => light.writeIntervalMs),
+  // A pulse lasts until every light has finished its fade and can take a write.
+  const minPulseMs = Math.max(
+    ...getInput().lights.flatMap(light => [
+      light.writeIntervalMs,
+      light.fadeMs,
+    ]),
   );
-  const periodMs = Math.max(
-    MIN_PERIOD_MS,
-    Math.ceil(writeIntervalMs / DUTY_CYCLE),
-  );
+  const periodMs = Math.max(MIN_PERIOD_MS, Math.ceil(minPulseMs / DUTY_CYCLE));
+  const leadMs = Math.max(0, ...getInput().lights.map(getExtraDelayMs));
+  let pulsedLights = [];
 
-  const sendColor = (lights, color, type) =>
+  const sendCommands = (lights, type) =>
     scheduler.enqueueCommands(
-      lights.map(light => createCommand(light, color, type)),
+      lights.map(light => createTestCommand(light, type)),
     );
 
   // A queue serves its lights in turn, so only its first light can be on time.
@@ -38,30 +57,36 @@ export function startLatencyTestPlayer({
     return groupValues(lights, light => light.queueId).map(([light]) => light);
   }
 
-  function scheduleNextPulse(pulsedLights) {
+  function dimOtherLights() {
+    const otherLights = getInput().lights.filter(
+      light => !pulsedLights.some(({id}) => id === light.id),
+    );
+    sendCommands(otherLights, 'ambient');
+  }
+
+  function pulseLight(light) {
     scheduler.setReservation({timeMs: performance.now() + periodMs});
-    timers.scheduleTimeout(periodMs, startPulse);
-    timers.scheduleTimeout(periodMs * DUTY_CYCLE, () => {
-      const otherLights = getInput().lights.filter(
-        light => !pulsedLights.includes(light),
-      );
-      sendColor(pulsedLights, BASE_COLOR, 'pulseEnd');
-      sendColor(otherLights, BASE_COLOR, 'ambient');
-    });
+    sendCommands([light], 'pulseStart');
+    timers.scheduleTimeout(periodMs * DUTY_CYCLE, () =>
+      sendCommands([light], 'pulseEnd'),
+    );
   }
 
   function startPulse() {
-    const lights = listPulsedLights();
-    const {reduceFlashing} = getInput().settings;
-    sendColor(
-      lights,
-      reduceFlashing ? REDUCED_PEAK_COLOR : PEAK_COLOR,
-      'pulseStart',
+    pulsedLights = listPulsedLights();
+    for (const light of pulsedLights) {
+      timers.scheduleTimeout(leadMs - getExtraDelayMs(light), () =>
+        pulseLight(light),
+      );
+    }
+    timers.scheduleTimeout(periodMs, startPulse);
+    timers.scheduleTimeout(leadMs, () =>
+      emitTestPulse({sentAt: performance.now(), periodMs}),
     );
-    scheduleNextPulse(lights);
-    emitTestPulse({sentAt: performance.now(), periodMs});
   }
 
-  scheduleNextPulse([]);
+  scheduler.setReservation({timeMs: performance.now() + periodMs});
+  timers.scheduleTimeout(periodMs, startPulse);
+  timers.scheduleInterval(FRAME_INTERVAL_MS, dimOtherLights);
   return {};
 }

@@ -1,122 +1,85 @@
-import {getBaseBrightness, getPeakBrightness} from '../../effects/beatLevels';
-import {getAutoPattern, getPatternStep} from '../../effects/beatPatterns';
-import {createCommand, hasAttributeSlots} from '../../lights/commands';
+import {groupValues} from '../../../utils/maps';
 import {
-  createPulsePlanner,
-  getBeatResponse,
-  getMaxEarlyMs,
-} from '../../lights/pulsePlanner';
+  getBaseBrightness,
+  getColorOnlyBrightness,
+  getStepBrightness,
+} from '../../effects/beatLevels';
+import {createCommand, hasAttributeSlots} from '../../lights/commands';
+import {createStepPlanner} from './stepPlanner';
 
-const PULSE_DUTY_CYCLE = 0.4;
-const MAX_PULSE_MS = 250;
-
-/** Turns each beat into commands that start and end pulses on exact timers. */
+/** Sends the commands of each Step, and ends its pulses, on exact timers. */
 export function createPulseRenderer({scheduler, timers, getInput}) {
-  const planner = createPulsePlanner();
-  // The command that ends each pulse in progress, by light id.
-  const endCommands = new Map();
-  let autoPattern = null;
+  const planner = createStepPlanner({scheduler, getInput});
+  // The Change that each light was last sent, by light id.
+  const sentChanges = new Map();
 
-  const getResponse = (light, periodMs) =>
-    light.supportsBrightness && scheduler.getSentState(light.id)
-      ? getBeatResponse(scheduler.getMinIntervalMs(light), periodMs)
-      : 'drift';
-
-  // The pattern covers only lights that can follow it, so no beat is lost on
-  // one that is slow, not dimmable or not responding.
-  function listPatternSteps({index: beatIndex, periodMs, loudness}) {
-    const {lights, program} = getInput();
-    autoPattern = getAutoPattern(autoPattern, beatIndex, loudness);
-    const pattern = program.pattern === 'auto' ? autoPattern : program.pattern;
-    return lights
-      .filter(light => getResponse(light, periodMs) !== 'drift')
-      .map((light, lightIndex, {length: lightCount}) => ({
-        light,
-        ...getPatternStep(pattern, {beatIndex, lightIndex, lightCount}),
-      }));
-  }
-
-  function getBaseColor(colorIndex) {
-    const {colors, settings} = getInput();
-    return {
-      ...colors[colorIndex % colors.length],
-      brightness: getBaseBrightness(colors, settings.sensitivity),
-    };
-  }
-
-  function createPulse({light, colorIndex}, {periodMs, loudness}) {
-    const {colors} = getInput();
-    const color = colors[colorIndex % colors.length];
-    const peakColor = {
-      ...color,
-      brightness: getPeakBrightness(color, loudness),
-    };
-    const pulseMs = Math.min(periodMs * PULSE_DUTY_CYCLE, MAX_PULSE_MS);
-    const isToggle = getResponse(light, periodMs) === 'toggle';
-    return {
-      durationMs: isToggle
-        ? null
-        : Math.max(pulseMs, scheduler.getMinIntervalMs(light)),
-      // Slots spent on color during the pulse would delay its end.
-      startCommand: createCommand(
-        light,
-        hasAttributeSlots(light)
-          ? {brightness: peakColor.brightness}
-          : peakColor,
-        'pulseStart',
-      ),
-      endCommand: createCommand(light, getBaseColor(colorIndex), 'pulseEnd'),
-    };
-  }
-
-  function endPulse(lightId) {
-    if (endCommands.has(lightId)) {
-      scheduler.enqueueCommands([endCommands.get(lightId)]);
-      endCommands.delete(lightId);
-    }
-  }
-
-  function startPulse({startCommand, endCommand, durationMs}) {
-    endCommands.set(endCommand.lightId, endCommand);
-    scheduler.enqueueCommands([startCommand]);
-    if (durationMs !== null) {
-      timers.scheduleTimeout(durationMs, () => endPulse(endCommand.lightId));
-    }
-  }
-
-  /** @param {{index, timeMs, periodMs, loudness, isPredicted}} beat */
-  function renderBeat(beat) {
-    const {lights, settings} = getInput();
-    const sendAt = beat.timeMs - settings.latencyMs;
-    const delayMs = Math.round(sendAt - performance.now());
-    // A toggling light that the previous beat raised is lowered by this one.
-    const raisedLightIds = [...endCommands.keys()];
-    const steps = listPatternSteps(beat);
-
-    for (const step of planner.selectPulses(steps, beat)) {
-      if (!raisedLightIds.includes(step.light.id)) {
-        const pulse = createPulse(step, beat);
-        timers.scheduleTimeout(delayMs - step.earlyMs, () => startPulse(pulse));
-      }
-    }
-    const colorCommands = planner
-      .selectColorSteps(steps, beat)
-      .map(step =>
-        createCommand(step.light, getBaseColor(step.colorIndex), 'colorStep'),
+  // Reads the input again, since a setting can change after a step is planned.
+  function createCommands(changes) {
+    const {lights, colors, program, settings} = getInput();
+    const baseBrightness =
+      program.pattern === 'colorOnly'
+        ? getColorOnlyBrightness(colors)
+        : getBaseBrightness(colors, settings.sensitivity);
+    const lightsById = new Map(lights.map(light => [light.id, light]));
+    return changes.map(({light, color, colorBrightness, depth, type}) => {
+      const brightness = getStepBrightness(
+        baseBrightness,
+        colorBrightness,
+        depth,
       );
-    timers.scheduleTimeout(delayMs, () => {
-      raisedLightIds.forEach(endPulse);
-      scheduler.enqueueCommands(colorCommands);
-      const nextSendAt = sendAt + beat.periodMs - getMaxEarlyMs(lights);
-      scheduler.setReservation(beat.isPredicted ? {timeMs: nextSendAt} : null);
+      return createCommand(
+        lightsById.get(light.id) ?? light,
+        {...color, brightness},
+        type,
+      );
     });
   }
 
+  const isRaised = change =>
+    change.depth > 0 && sentChanges.get(change.light.id) === change;
+
+  const createEndCommands = changes =>
+    createCommands(
+      changes
+        .filter(isRaised)
+        .map(change => ({...change, type: 'pulseEnd', depth: 0})),
+    );
+
+  function sendChanges(changes) {
+    const slotChange = changes.find(({light}) => hasAttributeSlots(light));
+    if (slotChange) {
+      scheduler.setReservation({
+        timeMs: slotChange.sendAt + slotChange.periodMs,
+      });
+    }
+    changes.forEach(change => sentChanges.set(change.light.id, change));
+    scheduler.enqueueCommands(createCommands(changes));
+
+    const pulses = changes.filter(change => change.pulseMs !== null);
+    for (const group of groupValues(pulses, pulse => pulse.pulseMs)) {
+      timers.scheduleTimeout(group[0].pulseMs, () =>
+        scheduler.enqueueCommands(createEndCommands(group)),
+      );
+    }
+  }
+
+  /** @param {Step} step */
+  function renderStep(step) {
+    const changes = planner.planStep(step);
+    for (const group of groupValues(changes, change => change.sendAt)) {
+      const delayMs = Math.round(group[0].sendAt - performance.now());
+      timers.scheduleTimeout(delayMs, () => sendChanges(group));
+    }
+  }
+
+  function clearSteps() {
+    planner.clearStates();
+    sentChanges.clear();
+  }
+
   return {
-    renderBeat,
-    isFollowingBeats: (light, periodMs) =>
-      getResponse(light, periodMs) !== 'drift',
-    listEndCommands: () => [...endCommands.values()],
-    clearPulses: () => endCommands.clear(),
+    renderStep,
+    clearSteps,
+    listEndCommands: () => createEndCommands([...sentChanges.values()]),
   };
 }

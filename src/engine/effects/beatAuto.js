@@ -1,0 +1,58 @@
+import {interpolateLinear} from '../../utils/math';
+import {createChangeTrigger} from './beatCounter';
+
+const MAX_PATTERN_BEAT_COUNT = 32;
+// Each section plays its patterns in turn. Those of 'full' move every light on
+// every beat.
+const SECTION_PATTERNS = {
+  calm: ['wave', 'sparkle'],
+  build: ['chase', 'sparkle'],
+  drop: ['pulse'],
+  full: ['pulse', 'alternate'],
+};
+// With two writes a beat, only these raise a light on every beat.
+const SPARSE_SECTION_PATTERNS = {
+  ...SECTION_PATTERNS,
+  full: ['alternate', 'sparkle', 'chase'],
+};
+
+// A depth is a fraction of the range from the base brightness to the maximum.
+const CALM_DEPTH = 0.25;
+const MAX_BUILD_DEPTH = 0.6;
+const BUILD_BEAT_COUNT = 16;
+
+/** Chooses Auto's pattern and depth from the section of the song. */
+export function createAutoSelector() {
+  const trigger = createChangeTrigger(MAX_PATTERN_BEAT_COUNT);
+  let pattern = null;
+  let buildBeatCount = 0;
+
+  function getNextPattern({section = 'full'}, isSparse) {
+    const patterns = (isSparse ? SPARSE_SECTION_PATTERNS : SECTION_PATTERNS)[
+      section
+    ];
+    return patterns[(patterns.indexOf(pattern) + 1) % patterns.length];
+  }
+
+  function getDepth(section) {
+    if (section !== 'calm' && section !== 'build') {
+      return 1;
+    }
+    const progress = Math.min(1, buildBeatCount / BUILD_BEAT_COUNT);
+    return interpolateLinear(CALM_DEPTH, MAX_BUILD_DEPTH, progress);
+  }
+
+  /**
+   * Takes every result of `countBeat`, and returns its BeatStyle.
+   * @param {boolean} isSparse Whether a queue plays the sparse variants.
+   */
+  function selectStyle(beat, isSparse) {
+    if (trigger.addBeat(beat) || pattern === null) {
+      pattern = getNextPattern(beat, isSparse);
+    }
+    buildBeatCount = beat.section === 'build' ? buildBeatCount + 1 : 0;
+    return {pattern, depth: getDepth(beat.section), isUnison: beat.isDropStart};
+  }
+
+  return {selectStyle};
+}

@@ -1,0 +1,59 @@
+import {BEATS_PER_BAR} from './beatTiming';
+
+// Above 180 BPM only two beats of a bar arrive, so two bars count as one.
+const MIN_BAR_BEAT_COUNT = 3;
+const MIN_CHANGE_BEAT_COUNT = 16;
+
+/** Numbers predicted beats so that each bar starts at a multiple of 4. */
+export function createBeatCounter() {
+  let index = -1;
+  let downbeatIndex = -Infinity;
+  let previousSection = null;
+
+  /** Returns `beat` with its `index`, `isBarStart` and `isDropStart`. */
+  function countBeat(beat) {
+    index += 1;
+    const isDownbeat = beat.isBarConfident && beat.barPosition === 1;
+    if (isDownbeat && index - downbeatIndex >= MIN_BAR_BEAT_COUNT) {
+      index = BEATS_PER_BAR * Math.ceil(index / BEATS_PER_BAR);
+      downbeatIndex = index;
+    }
+    const isDropStart = beat.section === 'drop' && previousSection !== 'drop';
+    previousSection = beat.section;
+    return {
+      ...beat,
+      index,
+      isBarStart: index % BEATS_PER_BAR === 0,
+      isDropStart,
+    };
+  }
+
+  return {countBeat};
+}
+
+/**
+ * Decides when a pattern or a palette changes: at once on a drop, and otherwise
+ * on a bar, after 16 beats if the section has changed or else `maxBeatCount`.
+ */
+export function createChangeTrigger(maxBeatCount) {
+  let beatCount = 0;
+  let sectionAtChange = null;
+
+  /** Takes every result of `countBeat`, and returns whether a change is due. */
+  function addBeat(beat) {
+    const section = beat.section === 'drop' ? 'full' : beat.section;
+    sectionAtChange ??= section;
+    const dueBeatCount =
+      section === sectionAtChange ? maxBeatCount : MIN_CHANGE_BEAT_COUNT;
+    const isDue =
+      beat.isDropStart || (beat.isBarStart && beatCount >= dueBeatCount);
+    if (isDue) {
+      beatCount = 0;
+      sectionAtChange = section;
+    }
+    beatCount += 1;
+    return isDue;
+  }
+
+  return {addBeat};
+}
