@@ -76,11 +76,7 @@ export function createCommandQueue({
     if (!requestLimiter.hasCapacity(channel.light)) {
       return CAPACITY_POLL_INTERVAL_MS;
     }
-    const names = Object.keys(attributes);
-    const rateLimitWaitMs = Math.max(
-      getRateLimitWaitMs(channel, now),
-      slotLimit?.getWaitMs(now, names.length) ?? 0,
-    );
+    const rateLimitWaitMs = getRateLimitWaitMs(channel, now);
     if (rateLimitWaitMs > 0) {
       return rateLimitWaitMs;
     }
@@ -92,7 +88,7 @@ export function createCommandQueue({
     );
     if (flashWaitMs === 0) {
       availableAt = now + getQueueTimeMs(channel.light, attributes);
-      names.forEach(() => slotLimit?.recordEvent(now));
+      Object.keys(attributes).forEach(() => slotLimit?.recordEvent(now));
       recordWrite(channel, nextState, now);
       onStateSent(channel.light, nextState);
       writeAttributes(channel, attributes);
@@ -134,6 +130,13 @@ export function createCommandQueue({
     const {writes, minDeferralMs} = listPendingWrites(now);
     let retryMs = minDeferralMs;
     for (const write of writes) {
+      const slotCount = Object.keys(write.attributes).length;
+      const slotWaitMs = slotLimit?.getWaitMs(now, slotCount) ?? 0;
+      // A less important write would take the slot that this one waits for.
+      if (slotWaitMs > 0) {
+        retryMs = Math.min(retryMs, slotWaitMs);
+        break;
+      }
       const waitMs = attemptWrite(write, now);
       if (waitMs === 0) {
         dispatchCommand();

@@ -33,7 +33,11 @@ function getLeadMs({channel, attributes}, reservation) {
  * @param {?Reservation} reservation
  */
 export function getDeferralMs(write, reservation, now) {
-  if (!reservation || isTimeCritical(write.channel) || isColorStep(write)) {
+  if (
+    !reservation ||
+    isTimeCritical(write.channel) ||
+    isColorStep(write.channel)
+  ) {
     return 0;
   }
   const {timeMs} = reservation;

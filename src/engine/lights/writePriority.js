@@ -32,8 +32,12 @@ function getLargestAttribute(channel, now) {
 const isLargeChange = (channel, name) =>
   getChangeSize(channel, name) >= LARGE_CHANGE_SIZE;
 
-const selectMainAttribute = (channel, now) =>
-  isTimeCritical(channel) ? 'brightness' : getLargestAttribute(channel, now);
+function selectMainAttribute(channel, now) {
+  if (isTimeCritical(channel)) {
+    return 'brightness';
+  }
+  return isColorStep(channel) ? 'hue' : getLargestAttribute(channel, now);
+}
 
 // A queue with slots gets short writes, so no backlog builds up on the platform.
 function selectAttributes({light, changes}, mainName) {
@@ -55,20 +59,20 @@ export function isTimeCritical(channel) {
   return type === 'event' ? size >= LARGE_CHANGE_SIZE : size > 0;
 }
 
-/** Whether a write holds a color for which Beat Sync has planned the time. */
-export const isColorStep = ({channel, attributes}) =>
-  attributes.hue !== undefined &&
-  BEAT_COMMAND_TYPES.includes(channel.command.type);
+/** Whether a channel has a color for which Beat Sync has planned the time. */
+export const isColorStep = ({command, changes}) =>
+  BEAT_COMMAND_TYPES.includes(command.type) &&
+  changes.hue !== undefined &&
+  !changes.on;
 
-function getPriority(write, attributeName, now) {
-  const {channel} = write;
+function getPriority(channel, attributeName, now) {
   const {command, changes, state, enqueuedAt, pendingSince} = channel;
   if (isTimeCritical(channel)) {
     // The largest rise marks the beat or event, so it precedes any fall.
     const rise = changes.brightness - state.brightness;
     return {rank: RANK[command.type], tieBreaker: rise};
   }
-  if (isColorStep(write)) {
+  if (isColorStep(channel)) {
     return {rank: RANK.colorStep, tieBreaker: enqueuedAt};
   }
   const waitedMs = now - pendingSince;
@@ -85,8 +89,11 @@ function getPriority(write, attributeName, now) {
 /** Returns the next write of a channel that has changes. */
 export function createWrite(channel, now) {
   const mainName = selectMainAttribute(channel, now);
-  const write = {channel, attributes: selectAttributes(channel, mainName)};
-  return {...write, ...getPriority(write, mainName, now)};
+  return {
+    channel,
+    attributes: selectAttributes(channel, mainName),
+    ...getPriority(channel, mainName, now),
+  };
 }
 
 /** Orders results of `createWrite`, most important first. */
