@@ -25,6 +25,7 @@ import {selectSavedScenes} from './scenes';
  * @property {?string[]} lightIds Its own lights, or null for the usual ones.
  * @property {?number} sleepMinutes The sleep timer that each start sets.
  * @property {object} [originalPalette] Only for 'saved': the scene's own palette.
+ * @property {object} [retainedPalette] Only for 'saved': its copy of a deleted palette.
  * @property {string} [presetKey] Only for 'preset': equal to `id`.
  * @property {string} [pace] One of PACES. Only for 'beat'.
  * @property {string} [pattern] One of BEAT_PATTERNS. Only for 'beat'; the
@@ -101,12 +102,20 @@ const selectDefaultModesById = createSelector(
 
 const selectModeSettings = state => state.modeSettings.byModeId;
 
+/** Returns the palettes that `mode` can use: its own, then `sharedPalettes`. */
+export function listPaletteChoices(mode, sharedPalettes) {
+  const ownPalettes =
+    mode.type === 'beat'
+      ? [SHUFFLE_PALETTE]
+      : [mode.originalPalette, mode.retainedPalette].filter(Boolean);
+  return [...ownPalettes, ...sharedPalettes];
+}
+
 function applySettings(defaultMode, settings, palettes) {
   if (!defaultMode || !settings) {
     return defaultMode;
   }
-  const choices =
-    defaultMode.type === 'beat' ? [SHUFFLE_PALETTE, ...palettes] : palettes;
+  const choices = listPaletteChoices(defaultMode, palettes);
   // A deleted palette reverts to the mode's default.
   const palette = findById(choices, settings.paletteId) ?? defaultMode.palette;
   return {...defaultMode, ...settings, palette};

@@ -17,6 +17,10 @@ const sceneFieldsSchema = v.object({
   name: v.optional(textSchema, DEFAULT_SCENE_NAME),
   // A scene embeds its palette, so both are deleted together.
   palette: v.object({id: textSchema, colors: colorsSchema}),
+  // A copy of a user palette that was deleted while the scene's settings chose it.
+  retainedPalette: v.optional(
+    v.object({id: textSchema, name: textSchema, colors: colorsSchema}),
+  ),
   landscape: v.optional(v.picklist(LANDSCAPES)),
   motion: v.optional(v.picklist(MOTIONS), DEFAULT_MOTION),
   intensity: createSettingSchema(INTENSITY),

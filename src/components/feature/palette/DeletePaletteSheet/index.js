@@ -1,19 +1,19 @@
 import {useDispatch} from 'react-redux';
-import {deletePalette} from '../../../../stores/slices/palettes';
+import {deleteUserPalette} from '../../../../stores/thunks/palettes';
 import ConfirmSheet from '../../../common/ConfirmSheet';
 
 const DeletePaletteSheet = ({palette, onClose}) => {
   const dispatch = useDispatch();
 
   const confirmDeletion = () => {
-    dispatch(deletePalette(palette.id));
+    dispatch(deleteUserPalette(palette));
     onClose();
   };
 
   return (
     <ConfirmSheet
       title="Delete this palette?"
-      description={`Anything that uses “${palette.name}” goes back to its usual colours.`}
+      description={`Your saved scenes keep “${palette.name}”. Anything else that uses it goes back to its usual colours.`}
       confirmLabel="Delete"
       onConfirm={confirmDeletion}
       onClose={onClose}
