@@ -71,6 +71,24 @@ test('Generate is disabled without on-device AI', async ({app}) => {
   await expect(app.getControl('button', 'Generate')).toBeDisabled();
 });
 
+test('a small phone shows why Regenerate failed offline', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({width: 320, height: 568});
+  await app.launch();
+  await openAiCreate(app);
+  await submitMood(app);
+  await expect(app.getText('Dusk Tide')).toBeVisible();
+  await app.callFake('sceneAi', 'setReplyMode', 'error');
+
+  await app.pressButton('Regenerate');
+  await app.callFake('network', 'setState', 'offline');
+  await expect(app.getControl('button', 'Save')).toBeEnabled();
+
+  await expect(app.getText("You're offline")).toBeInViewport({ratio: 1});
+});
+
 test('a third save completes after a purchase', async ({app, page}) => {
   await app.launch({stored: {scenes: createNumberedScenes(2)}});
   await openAiCreate(app);

@@ -57,6 +57,13 @@ test('AI Create with a result', async ({app}) => {
   await app.pressButton('Try');
   await app.saveScreenshot('ai-create-trying');
 
+  await app.pressButton('Save');
+  await app.saveScreenshot('ai-create-one-saved');
+
+  await app.pressButton('Previous version');
+  await app.callFake('network', 'setState', 'offline');
+  await app.saveScreenshot('ai-create-draft-offline');
+
   await app.pressButton('Back');
   await expect(app.getText('Discard this scene?')).toBeVisible();
   await app.saveScreenshot('ai-create-discard');
@@ -75,6 +82,16 @@ test('AI Create with the largest result', async ({app, page}) => {
   await app.pressButton('Save');
   await expect(app.getText(/^Buy for/)).toBeVisible();
   await app.saveScreenshot('unlock-free-limit');
+});
+
+test('AI Create with no answer to the check', async ({app}) => {
+  await app.launch({fakes: {sceneAi: {availability: 'unresponsive'}}});
+  await openAiCreate(app);
+  await expect(app.getText("Checking your phone's AI…")).toBeVisible();
+  await app.saveScreenshot('ai-create-checking');
+
+  await app.getControl('button', 'Check again').waitFor();
+  await app.saveScreenshot('ai-create-check-failed');
 });
 
 test('AI Create unavailable', async ({app}) => {

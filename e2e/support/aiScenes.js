@@ -3,7 +3,7 @@ const LONG_PRESS_DURATION_MS = 900;
 export const SHORT_SWIPE_DISTANCE = 110;
 export const FULL_SWIPE_DISTANCE = 260;
 
-/** 40 code points, the longest allowed scene name. */
+/** 40 graphemes, the longest allowed scene name. */
 export const LONGEST_SCENE_NAME = 'Midsummer Moonlight Over Windermere Bay🌙';
 
 export const getSceneRow = (page, sceneName) =>
@@ -12,6 +12,11 @@ export const getSceneRow = (page, sceneName) =>
 export async function openAiCreate(app) {
   await app.openTab('My Scenes');
   await app.pressButton('Create');
+}
+
+export async function openSceneEditor(app) {
+  await app.openTab('My Scenes');
+  await app.pressButton('Build it yourself');
 }
 
 export async function submitMood(app, moodText = 'calm ocean at dusk') {

@@ -4,7 +4,7 @@
  */
 export const LANDSCAPE_DETAILS = {
   mountains: {name: 'Mountains', wideCropTop: 98},
-  sea: {name: 'Sea', wideCropTop: 118},
+  sea: {name: 'Sea', wideCropTop: 109},
   forest: {name: 'Forest', wideCropTop: 104},
   skyline: {name: 'Skyline', wideCropTop: 80},
   dunes: {name: 'Dunes', wideCropTop: 110},

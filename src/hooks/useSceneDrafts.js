@@ -4,7 +4,10 @@ import {AccessibilityInfo} from 'react-native';
 import {shallowEqual, useSelector} from 'react-redux';
 import {useServices} from '../context/RuntimeContext';
 import {generateDraft} from '../sceneAi/sceneGeneration';
-import {selectSavedSceneById} from '../stores/selectors/scenes';
+import {
+  selectPendingSceneById,
+  selectSavedSceneById,
+} from '../stores/selectors/scenes';
 import {selectSceneSaveStatus} from '../stores/selectors/sceneSaving';
 
 const FAILURE_MESSAGE = "Couldn't create that scene — try again";
@@ -20,7 +23,10 @@ export function useSceneDrafts({onError}) {
   const drafts = useSelector(
     state =>
       generatedDrafts.map(
-        draft => selectSavedSceneById(state, draft.id) ?? draft,
+        draft =>
+          selectSavedSceneById(state, draft.id) ??
+          selectPendingSceneById(state, draft.id) ??
+          draft,
       ),
     shallowEqual,
   );

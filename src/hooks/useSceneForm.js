@@ -28,8 +28,9 @@ function getInitialState(
  * The scene editor's form. `mode` is the scene as it was at mount, and
  * `isComplete` is true once the form's current values are saved.
  * @param {object} [initialScene] A saved scene or a draft; a starter by default.
+ * @param {Function} options.onInvalid Called when a submit fails validation.
  */
-export function useSceneForm(initialScene) {
+export function useSceneForm(initialScene, {onInvalid}) {
   const {dispatch, getState} = useStore();
   const saveNewScene = useSaveScene();
   const [{scene, mode}] = useState(() =>
@@ -41,6 +42,7 @@ export function useSceneForm(initialScene) {
   );
   const {
     control,
+    getValues,
     handleSubmit,
     reset,
     formState: {isDirty},
@@ -50,19 +52,27 @@ export function useSceneForm(initialScene) {
   const createSubmitHandler = onValid =>
     handleSubmit(values => {
       Keyboard.dismiss();
-      // At the free limit the save completes later, possibly after further edits.
-      reset(values, {keepValues: true});
-      setHasSubmitted(true);
       onValid({
         createdAt: Date.now(),
         ...applyFormValues(scene, values, mode.palette.colors),
       });
-    });
+    }, onInvalid);
 
-  const saveChanges = editedScene => {
-    dispatch(overwriteScene(editedScene));
-    showToast('Changes saved');
+  // At the free limit a save completes later, so `isDirty` must track newer edits.
+  const markSubmitted = () => {
+    reset(getValues(), {keepValues: true});
+    setHasSubmitted(true);
   };
+
+  const saveScene = createSubmitHandler(editedScene => {
+    markSubmitted();
+    if (saveStatus === 'saved') {
+      dispatch(overwriteScene(editedScene));
+      showToast('Changes saved');
+    } else {
+      saveNewScene(editedScene);
+    }
+  });
 
   return {
     control,
@@ -70,8 +80,7 @@ export function useSceneForm(initialScene) {
     isComplete: hasSubmitted && !isDirty && saveStatus === 'saved',
     hasUnsavedChanges: isDirty || (hasSubmitted && saveStatus === 'unsaved'),
     createSubmitHandler,
-    saveScene: createSubmitHandler(
-      saveStatus === 'saved' ? saveChanges : saveNewScene,
-    ),
+    markSubmitted,
+    saveScene,
   };
 }

@@ -10,6 +10,7 @@ import {
   applyEvent,
   pressButton,
 } from '../../../dev/testing/renderApp';
+import {AVAILABILITY_TIMEOUT_MS} from '../../constants/sceneAi';
 
 const openWithAvailability = (availability, replyMode) =>
   openAiCreate({fakes: {sceneAi: {availability, replyMode}}});
@@ -142,4 +143,37 @@ test('recovers from a failed availability check', async () => {
   await pressButton('Check again');
 
   expect(getGenerateButton()).toBeEnabled();
+});
+
+describe('an availability check that hangs', () => {
+  test('shows a waiting message', async () => {
+    await openWithAvailability('unresponsive');
+
+    await advanceTime(AVAILABILITY_TIMEOUT_MS / 2);
+
+    expect(screen.getByText("Checking your phone's AI…")).toBeVisible();
+  });
+
+  test('can be repeated after its timeout', async () => {
+    const {sceneAi} = await openWithAvailability('unresponsive');
+    await advanceTime(AVAILABILITY_TIMEOUT_MS);
+    sceneAi.setAvailability('available');
+
+    await pressButton('Check again');
+
+    expect(getGenerateButton()).toBeEnabled();
+  });
+});
+
+test.each([
+  ['unsupported', {sceneAi: {availability: 'unsupported'}}],
+  ['disabled', {sceneAi: {availability: 'disabled'}}],
+  ['offline', {network: {state: 'offline'}}],
+])('builds a scene in the editor when %s', async (_title, fakes) => {
+  await openAiCreate({fakes});
+
+  await pressButton('Build it yourself');
+  await pressButton('Save');
+
+  expect(screen.getByLabelText('Evening Tide, Today')).toBeVisible();
 });

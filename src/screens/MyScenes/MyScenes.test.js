@@ -1,6 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {createNumberedLights} from '../../../dev/seeds/lights';
-import {createNumberedScenes} from '../../../dev/seeds/scenes';
+import {getRowLabels, openMyScenes} from '../../../dev/testing/myScenes';
 import {
   advanceTime,
   applyEvent,
@@ -10,20 +10,9 @@ import {
   renderApp,
   typeText,
 } from '../../../dev/testing/renderApp';
+import {DURATION_WITH_ACTION_MS} from '../../utils/toast';
 
 const EMPTY_MESSAGE = 'Describe a mood to create your first scene';
-
-async function openMyScenes(sceneCount, {isUnlocked = false} = {}) {
-  const scenes = createNumberedScenes(sceneCount);
-  const services = await renderApp({stored: {scenes, isUnlocked}});
-  await openTab('My Scenes');
-  return services;
-}
-
-const getRowLabels = queryOptions =>
-  screen
-    .queryAllByHintText('Starts the scene', queryOptions)
-    .map(row => row.props.accessibilityLabel);
 
 const getSceneRow = sceneName =>
   screen.getByLabelText(new RegExp(`^${sceneName},`));
@@ -143,6 +132,40 @@ describe('deleting', () => {
     expect(getRowLabels()).toEqual(['Scene 1, Today', 'Scene 2, Yesterday']);
   });
 
+  test('two scenes is undone one at a time', async () => {
+    await openMyScenes(2);
+    await runRowAction('Scene 1', 'delete');
+    await runRowAction('Scene 2', 'delete');
+
+    await pressButton('Undo');
+    await pressButton('Undo');
+
+    expect(getRowLabels()).toEqual(['Scene 1, Today', 'Scene 2, Yesterday']);
+  });
+
+  test('can be undone after a slow rename', async () => {
+    await openMyScenes(2);
+    await runRowAction('Scene 2', 'delete');
+    await runRowAction('Scene 1', 'rename');
+    await advanceTime(DURATION_WITH_ACTION_MS);
+    await pressButton('Save');
+
+    await pressButton('Undo');
+
+    expect(getRowLabels()).toHaveLength(2);
+  });
+
+  test('is not offered again after its toast expires', async () => {
+    await openMyScenes(2);
+    await runRowAction('Scene 1', 'delete');
+    await advanceTime(DURATION_WITH_ACTION_MS);
+    await runRowAction('Scene 2', 'delete');
+
+    await pressButton('Undo');
+
+    expect(screen.getByText('“Scene 2” is back')).toBeOnTheScreen();
+  });
+
   test('cannot be undone beyond the free limit', async () => {
     await openMyScenes(3);
     await runRowAction('Scene 3', 'delete');
@@ -169,7 +192,7 @@ describe('renaming', () => {
 
   test.each([
     ['Arabic text', 'غروب'],
-    ['40 emoji', '🌙'.repeat(40)],
+    ['40 family emoji', '👨‍👩‍👧‍👦'.repeat(40)],
   ])('stores a trimmed name of %s', async (_title, name) => {
     await renameScene(`  ${name} `);
 
@@ -178,6 +201,7 @@ describe('renaming', () => {
 
   test.each([
     ['only spaces', '   ', 'Give your scene a name'],
+    ['zero-width characters', '\u200B\u200D', 'Give your scene a name'],
     ['41 characters', 'a'.repeat(41), 'Keep it to 40 characters or fewer'],
   ])('rejects a name of %s', async (_title, name, expectedMessage) => {
     await renameScene(name);

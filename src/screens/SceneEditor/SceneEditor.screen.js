@@ -1,5 +1,5 @@
 import {useFocusEffect} from '@react-navigation/native';
-import {useCallback} from 'react';
+import {useCallback, useRef} from 'react';
 import {useDispatch} from 'react-redux';
 import RowGroup from '../../components/common/RowGroup';
 import Screen from '../../components/common/Screen';
@@ -28,7 +28,10 @@ import styles from './SceneEditor.style';
 const SceneEditorScreen = ({navigation, route}) => {
   const {scene, shouldGoBack} = route.params ?? {};
   const dispatch = useDispatch();
-  const form = useSceneForm(scene);
+  const scrollViewRef = useRef(null);
+  const form = useSceneForm(scene, {
+    onInvalid: () => scrollViewRef.current.scrollTo({y: 0, animated: false}),
+  });
   const {control, mode, isComplete} = form;
 
   // An effect, so that DiscardGuard is disabled before the navigation.
@@ -48,6 +51,7 @@ const SceneEditorScreen = ({navigation, route}) => {
   return (
     <Screen
       isFullBleed
+      scrollViewRef={scrollViewRef}
       header={<ScreenHeader hasBackButton />}
       footer={<EditorFooter form={form} />}>
       <LandscapeField control={control} />

@@ -8,8 +8,8 @@ import {
 
 const createSideTile = direction => ({
   transform: [
-    {translateX: direction * 72},
-    {translateY: 20},
+    {translateX: direction * 76},
+    {translateY: 14},
     {rotate: `${direction * 14}deg`},
   ],
 });
@@ -21,11 +21,17 @@ export default StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.gap,
   },
-  illustration: {height: 172, alignSelf: 'stretch', alignItems: 'center'},
+  illustration: {
+    flexGrow: 1,
+    minHeight: 128,
+    maxHeight: 196,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+  },
   tile: {
     position: 'absolute',
-    width: 122,
-    height: 142,
+    height: '84%',
+    aspectRatio: 0.86,
     borderRadius: RADII.card,
     borderWidth: 3,
     borderColor: COLORS.background,

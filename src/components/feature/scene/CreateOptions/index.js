@@ -29,7 +29,10 @@ const CreateOptions = () => {
           onPress={() => navigation.navigate(route)}
           style={[styles.option, isHighlighted && styles.highlighted]}>
           <IconBadge icon={icon} isHighlighted={isHighlighted} />
-          <AppText variant="row" maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}>
+          <AppText
+            variant="row"
+            style={styles.label}
+            maxFontSizeMultiplier={MAX_CONTROL_TEXT_SCALE}>
             {label}
           </AppText>
         </Touchable>

@@ -17,7 +17,7 @@ import ModeArtwork from '../ModeArtwork';
 import styles from './style';
 
 /** Saves `scene` at the free limit, in place of a saved scene that the user chooses. */
-const ReplaceSceneSheet = ({scene, onClose}) => {
+const ReplaceSceneSheet = ({scene, onReplace, onClose}) => {
   const dispatch = useDispatch();
   const savedModes = useSelector(selectModes).filter(
     mode => mode.type === 'saved',
@@ -29,6 +29,7 @@ const ReplaceSceneSheet = ({scene, onClose}) => {
   const confirmReplacement = () => {
     dispatch(replaceScene(selectedId, scene));
     showToast(`“${scene.name}” saved`);
+    onReplace?.();
     onClose();
   };
 

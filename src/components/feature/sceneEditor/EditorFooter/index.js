@@ -22,7 +22,7 @@ const FormTryButton = ({control, mode}) => {
 
 /** Try and Save for `form`, the result of `useSceneForm`. */
 const EditorFooter = ({
-  form: {control, mode, createSubmitHandler, saveScene},
+  form: {control, mode, createSubmitHandler, markSubmitted, saveScene},
 }) => {
   const isOverLimit = useSelector(state =>
     selectIsSceneOverLimit(state, mode.id),
@@ -45,6 +45,7 @@ const EditorFooter = ({
       {replacement && (
         <ReplaceSceneSheet
           scene={replacement}
+          onReplace={markSubmitted}
           onClose={() => setReplacement(null)}
         />
       )}

@@ -10,7 +10,7 @@ import Landscape from '../../scene/Landscape';
 import styles from './style';
 
 const SCREEN_HEIGHT_FRACTION = 0.36;
-const SCRIM_LOCATIONS = [0.72, 0.88, 1];
+const SCRIM_LOCATIONS = [0.78, 0.92, 1];
 
 /** The scene's artwork in its current colors, above a thumbnail of each landscape. */
 const LandscapeField = ({control}) => {

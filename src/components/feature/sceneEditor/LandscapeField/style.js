@@ -9,7 +9,7 @@ export default StyleSheet.create({
     justifyContent: 'flex-end',
     marginHorizontal: -SPACING.margin,
   },
-  artwork: {...OVERLAY, bottom: SPACING.small},
+  artwork: {...OVERLAY, bottom: SPACING.large},
   options: {
     flexDirection: 'row',
     justifyContent: 'center',
