@@ -30,6 +30,7 @@ test('during a session', async ({app, page}) => {
 
   await app.pressControl('radio', 'Night light');
   await app.pressControl('radio', 'End early');
+  await page.mouse.wheel(0, 200);
   await app.pressControl('switch', 'Always use with this scene');
   await app.saveScreenshot('sleep-timer-night-light');
 

@@ -165,6 +165,22 @@ describe('a session that ended in the background', () => {
     expect(queryButton('Show controls')).toHaveTextContent(/Off in 4:00/);
   });
 
+  test('shows its remaining time on Home', async () => {
+    await leaveApp(60000);
+
+    expect(queryButton('Sleep Timer')).toHaveAccessibilityValue({text: '4:00'});
+  });
+
+  test('drops its deadline on Cancel timer', async () => {
+    await leaveApp(60000);
+
+    await pressButton('Sleep Timer');
+    await pressButton('Cancel timer');
+    await pressButton('Resume Campfire');
+
+    expect(queryButton('Sleep Timer')).toHaveAccessibilityValue({text: 'Off'});
+  });
+
   test('drops its deadline on Not now', async () => {
     await leaveApp(60000);
 

@@ -6,7 +6,7 @@ import Icon from '../../../common/Icon';
 import styles from './style';
 
 /** A tile that is one text input. An icon replaces its text until `isSelected`. */
-const CustomTile = ({field, isSelected, hasError, onSelect}) => {
+const CustomTile = ({field, isSelected, hasError, onSelect, style}) => {
   const changeText = text => {
     onSelect();
     field.onChange(text);
@@ -15,7 +15,7 @@ const CustomTile = ({field, isSelected, hasError, onSelect}) => {
   return (
     <View
       style={[
-        styles.tile,
+        style,
         isSelected && styles.selected,
         hasError && styles.invalid,
       ]}>

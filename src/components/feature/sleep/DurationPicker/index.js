@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {useController} from 'react-hook-form';
-import {Keyboard, View} from 'react-native';
+import {Keyboard, useWindowDimensions, View} from 'react-native';
 import {SLEEP_MINUTES} from '../../../../constants/limits';
 import {parseSleepMinutes} from '../../../../utils/sleepMinutes';
 import {formatCount} from '../../../../utils/text';
@@ -11,6 +11,8 @@ import DurationStepper from './DurationStepper';
 import styles from './style';
 
 const PRESET_MINUTES = [15, 30, 60, 90];
+// Five tiles fit a 320-point screen, and large text wraps them.
+const MIN_TILE_WIDTH = 48;
 
 const MINUTES_RULES = {
   validate: text =>
@@ -25,6 +27,8 @@ const DurationPicker = ({control}) => {
     name: 'minutesText',
     rules: MINUTES_RULES,
   });
+  const {fontScale} = useWindowDimensions();
+  const tileStyle = [styles.tile, {flexBasis: MIN_TILE_WIDTH * fontScale}];
   const selectedMinutes = parseSleepMinutes(field.value);
   const [isCustom, setIsCustom] = useState(
     !PRESET_MINUTES.includes(selectedMinutes),
@@ -50,7 +54,7 @@ const DurationPicker = ({control}) => {
         aria-label={formatCount(minutes, 'minute')}
         aria-checked={isSelected}
         onPress={() => selectPreset(minutes)}
-        style={[styles.tile, isSelected && styles.selected]}>
+        style={[tileStyle, isSelected && styles.selected]}>
         <AppText variant="heading" role="none">
           {minutes}
         </AppText>
@@ -68,6 +72,7 @@ const DurationPicker = ({control}) => {
           isSelected={isCustom}
           hasError={fieldState.invalid}
           onSelect={() => setIsCustom(true)}
+          style={tileStyle}
         />
       </View>
       {isCustom && (

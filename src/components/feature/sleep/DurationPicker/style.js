@@ -11,8 +11,6 @@ export default StyleSheet.create({
   tiles: {flexDirection: 'row', flexWrap: 'wrap', gap: 6},
   tile: {
     ...SURFACES.inset,
-    // Five fit a 320-point screen, and large text wraps them.
-    minWidth: 50,
     flexGrow: 1,
     alignItems: 'center',
     paddingVertical: SPACING.gap,

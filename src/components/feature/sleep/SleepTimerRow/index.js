@@ -1,12 +1,18 @@
 import {useState} from 'react';
 import {useSelector} from 'react-redux';
+import {useRemainingMs} from '../../../../hooks/useRemainingMs';
 import {useSleepCountdown} from '../../../../hooks/useSleepCountdown';
 import {selectSessionStatus} from '../../../../stores/selectors/session';
+import {formatCountdown} from '../../../../utils/countdown';
 import {convertToSleepMinutes} from '../../../../utils/sleepMinutes';
 import ListRow from '../../../common/ListRow';
 import SleepTimerSheet from '../SleepTimerSheet';
 
-function describeTimer({pendingSleepTimer, isSleepFading}, countdown) {
+function describeTimer(
+  {pendingSleepTimer, isSleepFading},
+  countdown,
+  resumeRemainingMs,
+) {
   if (countdown !== null) {
     return {value: countdown};
   }
@@ -16,13 +22,23 @@ function describeTimer({pendingSleepTimer, isSleepFading}, countdown) {
       subtitle: 'Starts with your next show',
     };
   }
+  if (resumeRemainingMs > 0) {
+    return {
+      value: formatCountdown(resumeRemainingMs),
+      subtitle: 'Carries on with your next show',
+    };
+  }
   return {value: isSleepFading ? 'Fading out' : 'Off'};
 }
 
 // Separate, so that the countdown does not render an open sheet every second.
 const CountdownRow = ({onPress}) => {
   const status = useSelector(selectSessionStatus);
-  const {value, subtitle} = describeTimer(status, useSleepCountdown());
+  const {value, subtitle} = describeTimer(
+    status,
+    useSleepCountdown(),
+    useRemainingMs(status.resumeSleepEndsAt),
+  );
   return (
     <ListRow
       icon="timer-outline"

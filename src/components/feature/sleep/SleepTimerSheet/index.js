@@ -3,9 +3,8 @@ import {useDispatch, useSelector} from 'react-redux';
 import {openLiveShow} from '../../../../constants/routes';
 import {useEngine} from '../../../../context/RuntimeContext';
 import {useDurationForm} from '../../../../hooks/useDurationForm';
+import {selectSessionStatus} from '../../../../stores/selectors/session';
 import {
-  selectPendingSleepTimer,
-  selectSleepEndsAt,
   selectSleepMinutes,
   selectSleepTimerMode,
 } from '../../../../stores/selectors/sleepTimer';
@@ -28,12 +27,15 @@ const SleepTimerSheet = ({onClose}) => {
   const dispatch = useDispatch();
   const engine = useEngine();
   const mode = useSelector(selectSleepTimerMode);
-  const sleepEndsAt = useSelector(selectSleepEndsAt);
-  const hasPendingTimer = useSelector(selectPendingSleepTimer) !== null;
+  const {sleepEndsAt, pendingSleepTimer, resumeSleepEndsAt} =
+    useSelector(selectSessionStatus);
   const initialMinutes = useSelector(selectSleepMinutes);
   const {control, minutes, isEdited, handleSubmit} =
     useDurationForm(initialMinutes);
-  const hasTimer = sleepEndsAt !== null || hasPendingTimer;
+  const hasTimer =
+    sleepEndsAt !== null ||
+    pendingSleepTimer !== null ||
+    resumeSleepEndsAt > Date.now();
   // A change of the options alone does not restart a running timer.
   const unchangedEndsAt = isEdited ? null : sleepEndsAt;
   const newTimerLabel = mode ? 'Start timer' : 'Set timer';
