@@ -21,9 +21,19 @@ test('Shortcuts', async ({app}) => {
 test('About', async ({app}) => {
   await app.pressButton(/^About/);
   await app.saveScreenshot('about');
+  await app.getText('Contact us').scrollIntoViewIfNeeded();
+  await app.saveScreenshot('about-contact');
   await app.pressButton('Open-source licences');
   await app.saveScreenshot('licenses');
   await app.pressButton(/^@babel\/runtime/);
   await expect(app.getText(/Permission is hereby granted/)).toBeVisible();
   await app.saveScreenshot('licenses-text');
+});
+
+test('Privacy policy', async ({app}) => {
+  await app.pressButton(/^About/);
+  await app.pressButton('Privacy policy');
+  await app.saveScreenshot('privacy-policy');
+  await app.getText('Read this on the web').scrollIntoViewIfNeeded();
+  await app.saveScreenshot('privacy-policy-end');
 });

@@ -10,8 +10,15 @@ import SectionHeader from '../../components/common/SectionHeader';
 import ContactRow from '../../components/feature/support/ContactRow';
 import ShareDiagnosticsRow from '../../components/feature/support/ShareDiagnosticsRow';
 import {HOME_PLATFORM_TEXT} from '../../constants/homePlatform';
+import {PRIVACY_POLICY_SECTIONS} from '../../constants/privacyPolicy';
 import {ROUTES} from '../../constants/routes';
+import {filterByPlatform} from '../../utils/platform';
 import styles from './About.style';
+
+const describeSentData = () =>
+  filterByPlatform(PRIVACY_POLICY_SECTIONS)
+    .flatMap(section => section.sentDataSummary ?? [])
+    .join(' ');
 
 const AboutScreen = ({navigation}) => (
   <Screen header={<ScreenHeader title="About" hasBackButton />}>
@@ -36,7 +43,7 @@ const AboutScreen = ({navigation}) => (
       <ListRow
         icon="receipt-text-check"
         title="What leaves your phone"
-        subtitle="To check an unlock, we send our server your receipt and a random code. Our web links open through a service called Branch, with tracking off."
+        subtitle={describeSentData()}
       />
       <ListRow
         icon="shield-lock"

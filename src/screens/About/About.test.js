@@ -1,13 +1,21 @@
 import {screen} from '@testing-library/react-native';
-import {openTab, pressButton, renderApp} from '../../../dev/testing/renderApp';
+import {Platform} from 'react-native';
+import {
+  openTab,
+  pressButton,
+  queryButton,
+  renderApp,
+} from '../../../dev/testing/renderApp';
 import {version} from '../../../package.json';
 
-async function openAbout() {
-  const services = await renderApp();
+async function openAbout(fakes) {
+  const services = await renderApp({fakes});
   await openTab('Settings');
   await pressButton('About');
   return services;
 }
+
+afterEach(() => jest.replaceProperty(Platform, 'OS', 'ios'));
 
 test('shows the version', async () => {
   await openAbout();
@@ -35,4 +43,44 @@ test('shows a toast when the share sheet fails', async () => {
   await pressButton('Share diagnostics');
 
   expect(screen.getByText(/Couldn't share the diagnostics/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['ios', /our server.*Branch.*first open.*tracking off\.$/],
+  ['android', /Google Home.*ML Kit.*our server.*Branch/],
+])('names each recipient of data on %s', async (os, expectedText) => {
+  await renderApp();
+  await openTab('Settings');
+  jest.replaceProperty(Platform, 'OS', os);
+
+  await pressButton('About');
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+describe('Contact us', () => {
+  test('starts an email that holds the support code', async () => {
+    const {support} = await openAbout();
+
+    await pressButton(/^Contact us/);
+
+    const url = decodeURIComponent(support.openedUrls[0]);
+    expect(url).toMatch(/^mailto:support@example\.com\?/);
+    expect(url).toMatch(/Support code: [0-9a-f-]{36}$/);
+  });
+
+  test('shows the address when no mail app opens', async () => {
+    const {support} = await openAbout();
+    jest.spyOn(support, 'openUrl').mockRejectedValue(new Error('No activity'));
+
+    await pressButton(/^Contact us/);
+
+    expect(screen.getByText(/Write to support@example\.com/)).toBeOnTheScreen();
+  });
+
+  test('is absent from a build without the address', async () => {
+    await openAbout({support: {emailAddress: null}});
+
+    expect(queryButton(/^Contact us/)).toBeNull();
+  });
 });

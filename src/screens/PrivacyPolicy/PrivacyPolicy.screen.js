@@ -1,5 +1,5 @@
 import {useMutation} from '@tanstack/react-query';
-import {Platform, View} from 'react-native';
+import {View} from 'react-native';
 import AppText from '../../components/common/AppText';
 import Button from '../../components/common/Button';
 import Screen from '../../components/common/Screen';
@@ -7,13 +7,9 @@ import ScreenHeader from '../../components/common/ScreenHeader';
 import ContactRow from '../../components/feature/support/ContactRow';
 import {PRIVACY_POLICY_SECTIONS} from '../../constants/privacyPolicy';
 import {useRuntime} from '../../context/RuntimeContext';
+import {filterByPlatform} from '../../utils/platform';
 import {showToast} from '../../utils/toast';
 import styles from './PrivacyPolicy.style';
-
-const listSections = () =>
-  PRIVACY_POLICY_SECTIONS.filter(
-    ({platform = Platform.OS}) => platform === Platform.OS,
-  );
 
 const PrivacyPolicyScreen = () => {
   const {support} = useRuntime().services;
@@ -25,7 +21,7 @@ const PrivacyPolicyScreen = () => {
 
   return (
     <Screen header={<ScreenHeader title="Privacy policy" hasBackButton />}>
-      {listSections().map(({title, paragraphs}) => (
+      {filterByPlatform(PRIVACY_POLICY_SECTIONS).map(({title, paragraphs}) => (
         <View key={title} style={styles.section}>
           <AppText variant="section">{title}</AppText>
           {paragraphs.map(paragraph => (
