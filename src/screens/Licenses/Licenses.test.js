@@ -24,3 +24,12 @@ test('has a license for every dependency', () => {
     expect.arrayContaining(Object.keys(dependencies)),
   );
 });
+
+test.each([
+  ['a copyright line', /copyright/i],
+  ['its warranty terms', /warrant/i],
+])('gives every license %s', (_description, pattern) => {
+  const incompleteLicenses = LICENSES.filter(({text}) => !pattern.test(text));
+
+  expect(incompleteLicenses.map(({name}) => name)).toEqual([]);
+});

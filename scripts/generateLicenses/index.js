@@ -1,9 +1,12 @@
-// Writes assets/licenses.json: the fonts, and every package in a release bundle.
+// Writes assets/licenses.json: the fonts, the native libraries, the direct
+// dependencies and every other package in a release bundle.
 import {mkdtempSync, readdirSync, rmSync, writeFileSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
-import {PROJECT_ROOT, readText} from './nativeChecks/projectFiles';
-import {buildReleaseBundle} from './nativeChecks/releaseBundle';
+import {dependencies} from '../../package.json';
+import {PROJECT_ROOT, readText} from '../nativeChecks/projectFiles';
+import {buildReleaseBundle} from '../nativeChecks/releaseBundle';
+import {COPYRIGHTS_BY_PACKAGE, NATIVE_LIBRARIES} from './notices';
 
 const PACKAGE_DIRECTORY_PATTERN = /^.*node_modules\/(@[^/]+\/)?[^/]+/;
 const FONT_LICENSE_PATHS = {
@@ -30,20 +33,43 @@ function listPackageDirectories(platform) {
   );
 }
 
+function convertToLicense({copyrights, ...fields}) {
+  const terms = readParagraphs(
+    path.join(__dirname, 'texts', `${fields.identifier}.txt`),
+  );
+  return {...fields, text: [...copyrights, terms].join('\n\n')};
+}
+
 function readPackageLicense(directory) {
-  const {name, license} = JSON.parse(
+  const {name, license: identifier} = JSON.parse(
     readText(path.join(directory, 'package.json')),
   );
+  if (name in COPYRIGHTS_BY_PACKAGE) {
+    return convertToLicense({
+      name,
+      identifier,
+      copyrights: [COPYRIGHTS_BY_PACKAGE[name]],
+    });
+  }
   const fileName = readdirSync(path.join(PROJECT_ROOT, directory)).find(entry =>
     /^licen[cs]e/i.test(entry),
   );
-  const text = fileName
-    ? readParagraphs(path.join(directory, fileName))
-    : `${name} is published under the ${license} licence.`;
-  return {name, identifier: license, text};
+  if (!fileName) {
+    throw new Error(
+      `${name} has no license file; add it to COPYRIGHTS_BY_PACKAGE`,
+    );
+  }
+  return {
+    name,
+    identifier,
+    text: readParagraphs(path.join(directory, fileName)),
+  };
 }
 
-const directories = ['ios', 'android'].flatMap(listPackageDirectories);
+const directories = [
+  ...Object.keys(dependencies).map(name => `node_modules/${name}`),
+  ...['ios', 'android'].flatMap(listPackageDirectories),
+];
 const licensesByName = new Map();
 for (const directory of new Set(directories)) {
   const license = readPackageLicense(directory);
@@ -57,9 +83,10 @@ for (const [name, filePath] of Object.entries(FONT_LICENSE_PATHS)) {
   });
 }
 
-const licenses = [...licensesByName.values()].sort((first, second) =>
-  first.name.localeCompare(second.name, 'en'),
-);
+const licenses = [
+  ...licensesByName.values(),
+  ...NATIVE_LIBRARIES.map(convertToLicense),
+].sort((first, second) => first.name.localeCompare(second.name, 'en'));
 writeFileSync(
   path.join(PROJECT_ROOT, 'assets/licenses.json'),
   `${JSON.stringify(licenses, null, 2)}\n`,
