@@ -4,11 +4,11 @@ import {name as appName} from '../app.json';
 import App from '../src/App';
 import {createServices} from '../src/services';
 import {createFakeServices} from './createFakeServices';
-import {createDemoTrack} from './demoTrack';
+import {createDemoSong} from './demoSong';
 
 const {billing, entitlementApi, lights, microphone, sceneAi} =
   createFakeServices();
-microphone.setSignal({...createDemoTrack(), loop: true});
+microphone.setSignal({...createDemoSong(), loop: true});
 
 const services = {
   ...createServices(),

@@ -64,6 +64,7 @@ export async function connectTestLights(options) {
 export async function startTestPlayer({
   program,
   settings: settingOverrides,
+  audioState = 'tracking',
   ...options
 }) {
   const context = await connectTestLights(options);
@@ -84,6 +85,7 @@ export async function startTestPlayer({
     program,
     lights: context.enabledLights,
     unresponsiveLightIds: [],
+    audioState,
     settings,
   });
   await advanceTime(1200);
@@ -106,7 +108,7 @@ export async function startTestPlayer({
         timeMs: performance.now() + leadMs,
         periodMs,
         section,
-        barPosition: (((firstBarPosition ?? 1) + count - 2) % 4) + 1,
+        barPosition: ((firstBarPosition ?? 0) + count - 1) % 4,
         isBarConfident: firstBarPosition !== undefined,
       });
       await advanceTime(
@@ -118,6 +120,7 @@ export async function startTestPlayer({
 
   return {
     ...context,
+    host,
     playBeats,
     allWrites: context.writes,
     // These two exclude the lead-in, in which the lights reach the effect.

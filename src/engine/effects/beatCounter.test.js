@@ -1,14 +1,14 @@
 import {createBeatCounter, createChangeTrigger} from './beatCounter';
 
 test.each([
-  ['skips to a multiple of 4 on a downbeat', [3, 4, 1, 2], true, [0, 1, 4, 5]],
+  ['skips to a multiple of 4 on a downbeat', [2, 3, 0, 1], true, [0, 1, 4, 5]],
   [
     'ignores a position that is not confident',
-    [3, 4, 1, 2],
+    [2, 3, 0, 1],
     false,
     [0, 1, 2, 3],
   ],
-  ['counts two bars of two beats as one', [1, 3, 1, 3], true, [0, 1, 2, 3]],
+  ['counts two bars of two beats as one', [0, 2, 0, 2], true, [0, 1, 2, 3]],
 ])('the counter %s', (title, barPositions, isBarConfident, expectedIndices) => {
   const {countBeat} = createBeatCounter();
 

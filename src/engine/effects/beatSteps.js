@@ -33,7 +33,7 @@ export function listSteps(beat, style, pace = 'normal') {
   }
   const unaccentedDepth = style.depth * UNACCENTED_DEPTH;
   const isUnaccented =
-    beat.isBarConfident && beat.barPosition !== 1 && !style.isUnison;
+    beat.isBarConfident && beat.barPosition !== 0 && !style.isUnison;
   const step = {
     ...style,
     depth: isUnaccented ? unaccentedDepth : style.depth,

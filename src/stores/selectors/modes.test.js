@@ -1,6 +1,8 @@
 import {createUserPalette} from '../../../dev/seeds/palettes';
 import {createSavedScene} from '../../../dev/seeds/scenes';
 import {loadRuntime} from '../../../dev/testing/loadRuntime';
+import {SHUFFLE_PALETTE_ID, SHUFFLED_PALETTES} from '../../constants/palettes';
+import {createProgram} from '../program';
 import {updateModeSettings} from '../slices/modeSettings';
 import {deletePalette} from '../slices/palettes';
 import {deleteScene} from '../slices/scenes';
@@ -116,3 +118,21 @@ describe('a playing saved scene', () => {
     expect(engine.getStatus().state).toBe('ended');
   });
 });
+
+test.each([
+  ['beat-sync', 'Shuffle', SHUFFLED_PALETTES],
+  ['campfire', 'Flame', undefined],
+])(
+  'with the Shuffle palette id, %s plays %s',
+  async (modeId, expectedName, expectedPalettes) => {
+    const {store} = await loadRuntime(STORED);
+
+    store.dispatch(
+      updateModeSettings({modeId, changes: {paletteId: SHUFFLE_PALETTE_ID}}),
+    );
+
+    const mode = selectModeById(store.getState(), modeId);
+    expect(mode.palette.name).toBe(expectedName);
+    expect(createProgram(mode).shufflePalettes).toBe(expectedPalettes);
+  },
+);

@@ -70,8 +70,9 @@ export function startBeatPlayer({
     );
   }
 
-  function playDetectedBeat({timeMs}) {
-    const isInSection = timeMs - lastPredicted.timeMs < SECTION_TIMEOUT_MS;
+  function playDetectedBeat({timeMs, section}) {
+    const isInSection =
+      section !== 'drop' && timeMs - lastPredicted.timeMs < SECTION_TIMEOUT_MS;
     const step = createDetectedStep({
       timeMs,
       index: detectedBeatCount,
@@ -89,7 +90,8 @@ export function startBeatPlayer({
     } else {
       playPredictedBeat(beatCounter.countBeat(beat));
     }
-    const barPosition = beat.isBarConfident ? beat.barPosition : null;
+    // The event counts the beats of a bar from 1.
+    const barPosition = beat.isBarConfident ? beat.barPosition + 1 : null;
     timers.scheduleTimeout(beat.timeMs - performance.now(), () =>
       emitBeat({type: 'beat', strength: 1, barPosition}),
     );

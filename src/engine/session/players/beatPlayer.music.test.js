@@ -19,12 +19,12 @@ const startPlayer = (program, lights) =>
 const listPeaks = writes =>
   listBrightnesses(writes).filter((_, index) => index % 2 === 0);
 
-describe('with a first beat at bar position 2', () => {
+describe('starting on the second beat of a bar', () => {
   async function playTwoBars(program, lights) {
     const context = await startPlayer(program, lights);
-    await context.playBeats(7, {firstBarPosition: 2});
+    await context.playBeats(7, {firstBarPosition: 1});
     const writes = recordWrites(context.lights);
-    const beatTimesMs = await context.playBeats(8, {firstBarPosition: 1});
+    const beatTimesMs = await context.playBeats(8, {firstBarPosition: 0});
     return {writes, beatTimesMs};
   }
 
@@ -71,7 +71,7 @@ describe('Auto', () => {
   test('pulses gently on every beat of a calm section', async () => {
     const {playBeats, writes} = await startPlayer(AUTO);
 
-    await playBeats(4, {section: 'calm', firstBarPosition: 1});
+    await playBeats(4, {section: 'calm', firstBarPosition: 0});
 
     expect(listBrightnesses(writes)).toEqual([36, 15, 32, 15, 32, 15, 32, 15]);
   });
