@@ -1,14 +1,20 @@
 import {createNumberedLights} from '../dev/seeds/lights';
 import {expect, test} from './support/fixtures';
 import {tapAfterFlashes} from './support/latencyTest';
-import {openCalibration, openFromSettings} from './support/settingsScreens';
+import {
+  openCalibration,
+  openFromSettings,
+  openLightSheet,
+} from './support/settingsScreens';
 
 test('slider values survive a reload', async ({app, page}) => {
   await openCalibration(app);
 
   await app.dragSlider('Light delay', 0.6);
   await app.dragSlider('Microphone gain', 1);
-  await app.dragSlider('Sofa', 0.5);
+  await openLightSheet(app, 'Sofa');
+  await app.dragSlider('Highest', 0.5);
+  await app.pressButton('Done');
   await app.pressButton('Back');
   await page.reload();
   await openFromSettings(app, 'Calibration');
@@ -31,9 +37,10 @@ test('a light shows its cap only while it is adjusted', async ({app, page}) => {
   const getBrightness = async () =>
     (await app.callFake('lights', 'getState', 'sofa')).brightness;
 
-  await app.getControl('slider', 'Sofa').hover();
+  await openLightSheet(app, 'Sofa');
+  await app.getControl('slider', 'Highest').hover();
   await page.mouse.down();
-  await app.getControl('slider', 'Sofa').hover({position: {x: 2, y: 10}});
+  await app.getControl('slider', 'Highest').hover({position: {x: 2, y: 10}});
   await expect.poll(getBrightness).toBe(10);
   await page.mouse.up();
 

@@ -1,7 +1,7 @@
 import {createNumberedLights} from '../../dev/seeds/lights';
 import {expect, test} from '../support/fixtures';
 import {tapAfterFlashes} from '../support/latencyTest';
-import {openCalibration} from '../support/settingsScreens';
+import {openCalibration, openLightSheet} from '../support/settingsScreens';
 
 const scrollToTop = locator =>
   locator.evaluate(element => element.scrollIntoView());
@@ -59,4 +59,38 @@ test('50 lights with the microphone denied', async ({app}) => {
 
   await scrollToTop(app.getText('Brightness limit'));
   await app.saveScreenshot('calibration-many-lights');
+
+  await openLightSheet(app, lights[0].name);
+  await app.saveScreenshot('calibration-light-long-name');
+
+  await app.pressButton('Done');
+  await openLightSheet(app, 'Light 2');
+  await app.saveScreenshot('calibration-light-not-responding');
+});
+
+test('the sheet of one light', async ({app}) => {
+  await openCalibration(app);
+  await openLightSheet(app, 'Sofa');
+  await app.dragSlider('Highest', 0.83);
+  await app.dragSlider('Lowest', 0.12);
+  await app.dragSlider('Extra delay', 0.08);
+  await app.saveScreenshot('calibration-light');
+
+  await app.pressButton('Tap test');
+  await app.saveScreenshot('calibration-light-tap-test');
+
+  await app.pressButton('Cancel');
+  await app.dragSlider('Tint', 0.35);
+  await app.dragSlider('Richness', 0.62);
+  await app.saveScreenshot('calibration-light-colour');
+});
+
+test('no light responding', async ({app, page}) => {
+  await openCalibration(app);
+  await page.evaluate(() => {
+    window.fakes.lights.read = () => Promise.reject({code: 'unreachable'});
+  });
+  await app.pressButton('Tap to the flash');
+  await expect(app.getText('No light is responding')).toBeVisible();
+  await app.saveScreenshot('calibration-test-unresponsive');
 });

@@ -13,3 +13,6 @@ export async function openCalibration(app, launchOptions) {
   await app.launch(launchOptions);
   await openFromSettings(app, 'Calibration');
 }
+
+export const openLightSheet = (app, lightName) =>
+  app.pressButton(new RegExp(`^${lightName}, brightness limit`));

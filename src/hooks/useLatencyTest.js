@@ -1,47 +1,53 @@
 import {useRef, useState} from 'react';
+import {useEngine} from '../context/RuntimeContext';
 import {
   appendTap,
   estimateLatencyMs,
   REQUIRED_TAP_COUNT,
 } from '../utils/latencyEstimate';
 import {useEngineEvent} from './useEngineEvent';
-import {usePreviewToggle} from './usePreviewToggle';
 
-const PREVIEW = {type: 'latencyTest'};
 const IDLE_TIMEOUT_MS = 30000;
 // A user who watches the light taps once more after the last tap is counted.
-const RESTART_COOLDOWN_MS = 1500;
+const RESTART_COOLDOWN_PERIOD_COUNT = 1.5;
 
 /**
- * Runs "Tap to the flash" and calls `onMeasure(latencyMs)` if it succeeds.
- * `status` is 'idle', 'running', 'succeeded', 'scattered' or 'timedOut'.
- * `resetTest()` cancels a running test and clears the last outcome.
+ * Runs "Tap to the flash" and calls `onMeasure(measuredMs)` if it succeeds.
+ * `status` is 'idle', 'running', 'succeeded', 'scattered', 'timedOut' or
+ * 'unresponsive'. `resetTest()` cancels a running test and clears its outcome.
+ * @param {{lightIds: string[]}} previewFields Fields of the test's Preview.
  */
-export function useLatencyTest(onMeasure) {
-  const {isPreviewing, togglePreview} = usePreviewToggle(PREVIEW);
+export function useLatencyTest(previewFields, onMeasure) {
+  const engine = useEngine();
   const [taps, setTaps] = useState([]);
-  const [outcome, setOutcome] = useState('idle');
+  const [result, setResult] = useState({status: 'idle'});
+  // The engine publishes its status before React applies `result`.
+  const isRunningRef = useRef(false);
   const latestPulseRef = useRef(null);
   const lastInputAtRef = useRef(null);
 
   function startTest() {
     const hasJustCompleted =
       taps.length === REQUIRED_TAP_COUNT &&
-      performance.now() - lastInputAtRef.current < RESTART_COOLDOWN_MS;
+      performance.now() - lastInputAtRef.current <
+        RESTART_COOLDOWN_PERIOD_COUNT * latestPulseRef.current.periodMs;
     if (hasJustCompleted) {
       return;
     }
     latestPulseRef.current = null;
     lastInputAtRef.current = performance.now();
+    isRunningRef.current = true;
     setTaps([]);
-    setOutcome('idle');
-    togglePreview();
+    setResult({status: 'running'});
+    engine.startPreview({type: 'latencyTest', ...previewFields});
   }
 
-  function endTest(nextOutcome) {
-    setOutcome(nextOutcome);
-    if (isPreviewing) {
-      togglePreview();
+  function endTest(status, measuredMs) {
+    const wasRunning = isRunningRef.current;
+    isRunningRef.current = false;
+    setResult({status, measuredMs});
+    if (wasRunning && engine.getStatus().previewType === 'latencyTest') {
+      engine.stopPreview();
     }
   }
 
@@ -55,27 +61,44 @@ export function useLatencyTest(onMeasure) {
     if (nextTaps.length < REQUIRED_TAP_COUNT) {
       return;
     }
-    const latencyMs = estimateLatencyMs(nextTaps.map(tap => tap.offsetMs));
-    if (latencyMs === null) {
+    const measuredMs = estimateLatencyMs(nextTaps.map(tap => tap.offsetMs));
+    if (measuredMs === null) {
       endTest('scattered');
     } else {
-      onMeasure(latencyMs);
-      endTest('succeeded');
+      onMeasure(measuredMs);
+      endTest('succeeded', measuredMs);
     }
   }
 
-  useEngineEvent('testPulse', pulse => {
-    latestPulseRef.current = pulse;
-    if (pulse.sentAt - lastInputAtRef.current >= IDLE_TIMEOUT_MS) {
-      endTest('timedOut');
+  useEngineEvent(
+    'testPulse',
+    pulse => {
+      latestPulseRef.current = pulse;
+      if (pulse.sentAt - lastInputAtRef.current >= IDLE_TIMEOUT_MS) {
+        endTest('timedOut');
+      }
+    },
+    result.status === 'running',
+  );
+
+  useEngineEvent('status', status => {
+    if (!isRunningRef.current) {
+      return;
+    }
+    const isNoLightResponding = previewFields.lightIds.every(id =>
+      status.unresponsiveLightIds.includes(id),
+    );
+    if (status.previewType !== 'latencyTest') {
+      endTest('idle');
+    } else if (isNoLightResponding || status.areWritesRefused) {
+      endTest('unresponsive');
     }
   });
 
   return {
-    status: isPreviewing ? 'running' : outcome,
+    ...result,
     tapCount: taps.length,
-    startTest,
-    recordTap,
+    handleTap: result.status === 'running' ? recordTap : startTest,
     resetTest: () => endTest('idle'),
   };
 }

@@ -7,6 +7,7 @@ describe('appendTap', () => {
   test.each([
     [5180, 180],
     [5700, 700],
+    [5800, 800],
     [5960, -40],
     [4970, -30],
   ])(
@@ -37,8 +38,8 @@ describe('estimateLatencyMs', () => {
       [480, 420, 90, 100, 100, 100, 110, 95],
       100,
     ],
-    ['0 for early taps', [-60, -40, -30, -20, -20, 0, 10, 30], 0],
-    ['500 for late taps', [560, 580, 590, 600, 600, 610, 620, 640], 500],
+    ['a negative median', [-60, -40, -30, -20, -20, 0, 10, 30], -20],
+    ['a median above 500', [560, 580, 590, 600, 600, 610, 620, 640], 600],
     ['null for three outliers', [480, 420, 450, 100, 100, 100, 110, 95], null],
     ['null for two clusters', [0, 0, 0, 0, 400, 400, 400, 400], null],
   ])('returns %s', (_title, offsetsMs, expectedLatencyMs) => {

@@ -17,6 +17,7 @@ import {
   assignFields,
   expireSleepTimer,
   finishRestore,
+  stopPreview,
   stopSession,
 } from './sessionState';
 import {createSleepTimer} from './sleepTimer';
@@ -68,6 +69,7 @@ export function createSessionOutputs({
       }
     },
     onShuffleDue: () => dispatch(advanceShuffle),
+    onPreviewEnd: () => dispatch(stopPreview),
     onSleepFadeEnd: () => dispatch(stopSession),
   });
   const sleepTimer = createSleepTimer({

@@ -131,7 +131,7 @@ export function selectPlayback(state) {
   if (preview) {
     return {
       ...input,
-      key: `preview:${preview.type}`,
+      key: `preview:${preview.type}:${preview.lightId}`,
       playerName: preview.type,
       program: preview.program ?? preview,
     };

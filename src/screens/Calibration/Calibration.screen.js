@@ -1,30 +1,32 @@
+import {useFocusEffect} from '@react-navigation/native';
 import {createSelector} from '@reduxjs/toolkit';
+import {useCallback, useState} from 'react';
 import {SectionList, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import AppText from '../../components/common/AppText';
 import CardSegment from '../../components/common/CardSegment';
 import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
-import SectionHeader from '../../components/common/SectionHeader';
-import BrightnessCapRow from '../../components/feature/calibration/BrightnessCapRow';
+import CalibrationRow from '../../components/feature/calibration/CalibrationRow';
 import LatencyCard from '../../components/feature/calibration/LatencyCard';
+import LightSheet from '../../components/feature/calibration/LightSheet';
 import MicrophoneGainCard from '../../components/feature/calibration/MicrophoneGainCard';
 import NoLightsCard from '../../components/feature/home/NoLightsCard';
 import MicrophonePrompt from '../../components/feature/session/MicrophonePrompt';
-import {useBrightnessCapPreview} from '../../hooks/useBrightnessCapPreview';
+import {useEngine} from '../../context/RuntimeContext';
 import {useScreenContentStyle} from '../../hooks/useScreenContentStyle';
-import {selectEnabledRooms} from '../../stores/selectors/lights';
+import {selectRooms, selectUsedLights} from '../../stores/selectors/lights';
 import styles from './Calibration.style';
 
-// In screen heights. The default of 21 would mount all of 50 native sliders.
-const RENDER_WINDOW_SIZE = 5;
-
-const selectSections = createSelector([selectEnabledRooms], rooms =>
-  rooms.map(({title, data}) => ({
-    key: title,
-    title,
-    data: data.filter(light => light.enabled),
-  })),
+const selectSections = createSelector(
+  [selectRooms, selectUsedLights],
+  (rooms, usedLights) =>
+    rooms
+      .map(room => ({
+        ...room,
+        data: room.data.filter(light => usedLights.includes(light)),
+      }))
+      .filter(room => room.data.length > 0),
 );
 
 const ListHeader = () => (
@@ -32,7 +34,10 @@ const ListHeader = () => (
     <LatencyCard />
     <MicrophoneGainCard />
     <MicrophonePrompt />
-    <SectionHeader title="Brightness limit" />
+    <View style={styles.lightsHeader}>
+      <AppText variant="section">Each light</AppText>
+      <AppText variant="caption">Brightness limit</AppText>
+    </View>
   </View>
 );
 
@@ -51,11 +56,26 @@ const renderRoomFooter = () => <View style={styles.roomFooter} />;
 const CalibrationScreen = () => {
   const contentStyle = useScreenContentStyle();
   const sections = useSelector(selectSections);
-  const preview = useBrightnessCapPreview();
+  const engine = useEngine();
+  const [openLightId, setOpenLightId] = useState(null);
+  const openLight = useSelector(state =>
+    selectUsedLights(state).find(light => light.id === openLightId),
+  );
+
+  // A test ends when its controls are covered, closed or left.
+  const setOpenSheet = useCallback(
+    lightId => {
+      engine.stopPreview();
+      setOpenLightId(lightId);
+    },
+    [engine],
+  );
+  const closeSheet = useCallback(() => setOpenSheet(null), [setOpenSheet]);
+  useFocusEffect(useCallback(() => closeSheet, [closeSheet]));
 
   const renderLight = ({item: light, index, section}) => (
     <CardSegment index={index} count={section.data.length}>
-      <BrightnessCapRow {...light} preview={preview} />
+      <CalibrationRow {...light} onOpen={setOpenSheet} />
     </CardSegment>
   );
 
@@ -71,9 +91,11 @@ const CalibrationScreen = () => {
         ListHeaderComponent={ListHeader}
         ListEmptyComponent={NoLightsCard}
         stickySectionHeadersEnabled={false}
-        windowSize={RENDER_WINDOW_SIZE}
         contentContainerStyle={contentStyle}
       />
+      {openLight && (
+        <LightSheet key={openLightId} light={openLight} onClose={closeSheet} />
+      )}
     </Screen>
   );
 };

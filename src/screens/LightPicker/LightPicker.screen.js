@@ -1,54 +1,133 @@
+import {View} from 'react-native';
 import {useSelector} from 'react-redux';
+import AppText from '../../components/common/AppText';
 import Button from '../../components/common/Button';
 import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
-import LightList from '../../components/feature/lights/LightList';
+import SegmentedControl from '../../components/common/SegmentedControl';
+import LightList, {
+  BLINK_HINT,
+  SELECTION_HINT,
+} from '../../components/feature/lights/LightList';
+import LightOrderCard from '../../components/feature/lights/LightOrderCard';
+import {BRAND_PALETTE_COLORS} from '../../constants/palettes';
+import {useLightBlink} from '../../hooks/useLightBlink';
+import {useLightSelection} from '../../hooks/useLightSelection';
 import {useStartMode} from '../../hooks/useStartMode';
-import {
-  selectEnabledLightCount,
-  selectLights,
-} from '../../stores/selectors/lights';
+import {selectLights} from '../../stores/selectors/lights';
 import {selectModeById} from '../../stores/selectors/modes';
 import {formatCount} from '../../utils/text';
+import styles from './LightPicker.style';
 
-/** `route.params.modeId`, if given, is a mode that waits for lights to start. */
-const LightPickerScreen = ({navigation, route}) => {
+const MISSING_LIGHTS_MESSAGE = (
+  <>
+    <AppText role="alert" variant="row" color="warning" isCentered>
+      Can't find the lights you chose
+    </AppText>
+    <AppText isCentered>Tick others, or go back to your usual lights.</AppText>
+  </>
+);
+
+const getScopeOptions = mode => [
+  {value: false, label: 'My usual lights'},
+  {
+    value: true,
+    label: `Only for ${mode.type === 'beat' ? mode.name : 'this scene'}`,
+  },
+];
+
+const LightPicker = ({navigation, mode, shouldStart}) => {
   const startMode = useStartMode();
-  const hasLights = useSelector(selectLights).length > 0;
-  const enabledCount = useSelector(selectEnabledLightCount);
-  const pendingMode = useSelector(
-    state =>
-      route.params?.shouldStart && selectModeById(state, route.params.modeId),
-  );
+  const lightCount = useSelector(selectLights).length;
+  const selection = useLightSelection(mode?.id);
+  const blink = useLightBlink();
+  const {selectedLights, ownLightIds} = selection;
+  const selectedCount = selectedLights.length;
 
   const startPendingMode = () => {
     navigation.goBack();
-    startMode(pendingMode.id);
+    startMode(mode.id);
   };
 
-  const footer = pendingMode ? (
-    <Button
-      icon="play"
-      label={`Start ${pendingMode.name}`}
-      disabled={enabledCount === 0}
-      onPress={startPendingMode}
-    />
-  ) : (
-    <Button
-      label={
-        enabledCount > 0 ? `Use ${formatCount(enabledCount, 'light')}` : 'Done'
-      }
-      onPress={() => navigation.goBack()}
+  const header = (
+    <ScreenHeader
+      title={mode ? `Lights for ${mode.name}` : 'Lights'}
+      subtitle={lightCount > 0 && BLINK_HINT}
+      hasBackButton
     />
   );
 
+  const footer =
+    mode && shouldStart ? (
+      <Button
+        icon="play"
+        label={`Start ${mode.name}`}
+        disabled={selectedCount === 0}
+        onPress={startPendingMode}
+      />
+    ) : (
+      <Button
+        label={
+          selectedCount > 0
+            ? `Use ${formatCount(selectedCount, 'light')}`
+            : 'Done'
+        }
+        onPress={() => navigation.goBack()}
+      />
+    );
+
+  const areLightsMissing = ownLightIds?.length > 0 && selectedCount === 0;
+  const listHeader =
+    lightCount > 1 || areLightsMissing ? (
+      <LightOrderCard
+        lights={selectedLights}
+        colors={mode?.palette.colors ?? BRAND_PALETTE_COLORS}
+        blink={blink}
+        emptyContent={
+          areLightsMissing ? (
+            MISSING_LIGHTS_MESSAGE
+          ) : (
+            <AppText isCentered>{SELECTION_HINT}</AppText>
+          )
+        }
+      />
+    ) : null;
+
   return (
     <Screen
-      header={<ScreenHeader title="Lights" hasBackButton />}
-      footer={hasLights && footer}
+      header={header}
+      footer={lightCount > 0 && footer}
       isScrollable={false}>
-      <LightList />
+      {mode && lightCount > 0 && (
+        <View style={styles.scope}>
+          <SegmentedControl
+            label="Which lights"
+            options={getScopeOptions(mode)}
+            value={ownLightIds !== null}
+            onChange={selection.setHasOwnLights}
+          />
+        </View>
+      )}
+      <LightList selection={selection} blink={blink} header={listHeader} />
     </Screen>
+  );
+};
+
+/**
+ * Edits the lights of `route.params.modeId`, or without it the enabled lights.
+ * With `route.params.shouldStart`, its button starts that mode.
+ */
+const LightPickerScreen = ({navigation, route}) => {
+  const {modeId, shouldStart} = route.params ?? {};
+  const mode = useSelector(state => selectModeById(state, modeId));
+  // A deep link can change `modeId` while the screen is open.
+  return (
+    <LightPicker
+      key={mode?.id}
+      navigation={navigation}
+      mode={mode}
+      shouldStart={shouldStart}
+    />
   );
 };
 

@@ -38,7 +38,7 @@ test('saves a toggle at once', async () => {
 
   await relaunchApp(services);
 
-  expect(screen.getByText('Nothing playing · Bedroom')).toBeVisible();
+  expect(screen.getByRole('button', {name: 'Plays in: Bedroom'})).toBeVisible();
 });
 
 test('selects a whole room', async () => {

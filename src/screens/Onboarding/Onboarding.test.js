@@ -1,6 +1,8 @@
 import {screen} from '@testing-library/react-native';
+import {createLight} from '../../../dev/lights.fake';
 import {createNumberedLights} from '../../../dev/seeds/lights';
 import {
+  advanceTime,
   applyEvent,
   pressButton,
   relaunchApp,
@@ -84,6 +86,39 @@ test('selects the lights of one room by default', async () => {
   await openLightSelectionStep();
 
   expect(screen.getAllByRole('checkbox', {checked: true})).toHaveLength(5);
+});
+
+test('lists the largest room of the primary home first, selected', async () => {
+  const createRoom = (roomName, lightCount, fields) =>
+    Array.from({length: lightCount}, (_value, index) =>
+      createLight({
+        id: `${roomName} ${index}`,
+        name: roomName,
+        roomName,
+        ...fields,
+      }),
+    );
+  const lights = [
+    ...createRoom('Bedroom', 6, {homeName: 'Cottage', isPrimaryHome: false}),
+    ...createRoom('Hall', 1),
+    ...createRoom('Lounge', 2),
+  ];
+
+  await openLightSelectionStep({lights: {lights}});
+
+  const [firstRow] = screen.getAllByRole('checkbox');
+  expect(firstRow).toHaveAccessibleName(/^Lounge/);
+  expect(firstRow).toBeChecked();
+  expect(screen.getByRole('button', {name: 'Use 2 lights'})).toBeVisible();
+});
+
+test('blinks a light that is not selected', async () => {
+  const {lights} = await openLightSelectionStep();
+
+  await pressButton('Blink Bedside');
+  await advanceTime(200);
+
+  expect(lights.getState('bedside').brightness).toBe(100);
 });
 
 test('says where to add lights when the home has none', async () => {

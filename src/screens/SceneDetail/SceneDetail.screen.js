@@ -8,6 +8,7 @@ import PlaysInButton from '../../components/feature/lights/PlaysInButton';
 import PalettePicker from '../../components/feature/palette/PalettePicker';
 import ModeArtwork from '../../components/feature/scene/ModeArtwork';
 import SceneControls from '../../components/feature/scene/SceneControls';
+import ModeTimerRow from '../../components/feature/sleep/ModeTimerRow';
 import {GRADIENTS} from '../../constants/theme';
 import {useModeAppearance} from '../../hooks/useModeAppearance';
 import {selectModeById} from '../../stores/selectors/modes';
@@ -47,6 +48,7 @@ const SceneDetailScreen = ({route}) => {
       <SceneControls modeId={mode.id} />
       <SectionHeader title="Palette" />
       <PalettePicker mode={mode} />
+      <ModeTimerRow modeId={mode.id} />
     </Screen>
   );
 };

@@ -1,8 +1,10 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {
   advanceTime,
+  applyEvent,
   pressButton,
   pressControl,
+  queryButton,
   relaunchApp,
   renderApp,
   setSlider,
@@ -107,4 +109,75 @@ test('plays a beat-reactive preset without microphone permission', async () => {
   await advanceTime(1000);
 
   expect(lights.getState('sofa').hue).toEqual(expect.any(Number));
+});
+
+describe('while Campfire plays', () => {
+  async function playCampfireAndOpen(name) {
+    const services = await openSceneDetail('Campfire');
+    await pressButton('Start');
+    await pressButton('Minimise');
+    // Home's tile precedes the active-session bar, which also contains the name.
+    await applyEvent(() =>
+      fireEvent.press(screen.getAllByRole('button', {name})[0]),
+    );
+    return services;
+  }
+
+  test('stops the session', async () => {
+    const {soundscape} = await playCampfireAndOpen('Campfire');
+
+    await pressButton('Stop');
+
+    expect(soundscape.getLoopKey()).toBeNull();
+    expect(queryButton('Start')).toBeOnTheScreen();
+  });
+
+  test('opens Live Show from its playing state', async () => {
+    await playCampfireAndOpen('Campfire');
+
+    await pressButton('Playing now');
+
+    expect(queryButton('Minimise')).toBeOnTheScreen();
+  });
+
+  test('offers Start for another scene', async () => {
+    await playCampfireAndOpen('Storm');
+
+    expect(queryButton('Start')).toBeOnTheScreen();
+  });
+});
+
+describe('Reset to defaults', () => {
+  async function changeSpeedAndReset() {
+    await renderApp({
+      stored: {modeSettings: {byModeId: {campfire: {lightIds: ['bedside']}}}},
+    });
+    await pressButton('Campfire');
+    await setSlider('Speed', 16);
+    await pressButton('Reset to defaults');
+  }
+
+  test('restores the default speed', async () => {
+    await changeSpeedAndReset();
+
+    expect(screen.getByLabelText('Speed')).toHaveAccessibilityValue({
+      text: '1×',
+    });
+  });
+
+  test('keeps the lights of the scene', async () => {
+    await changeSpeedAndReset();
+
+    expect(queryButton('Plays in: Bedroom')).toBeOnTheScreen();
+  });
+
+  test('can be undone', async () => {
+    await changeSpeedAndReset();
+
+    await pressButton('Undo');
+
+    expect(screen.getByLabelText('Speed')).toHaveAccessibilityValue({
+      text: '4×',
+    });
+  });
 });

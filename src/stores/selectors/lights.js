@@ -3,6 +3,8 @@ import {FADING_LIGHT_FADE_MS} from '../../constants/lightCalibration';
 import {filterLights} from '../../utils/lightFilter';
 import {groupValues} from '../../utils/maps';
 import {DEFAULT_LIGHT_SELECTION} from '../slices/lightSelection';
+import {selectModes} from './modes';
+import {selectSessionStatus} from './session';
 
 export const selectLightListStatus = state => state.device.lightListStatus;
 
@@ -65,12 +67,19 @@ export const selectModeLights = createSelector(
   filterLights,
 );
 
+/** The lights that are enabled, or that some mode has for itself. */
+export const selectUsedLights = createSelector(
+  [selectLights, selectModes],
+  (lights, modes) => {
+    const ownLightIds = new Set(modes.flatMap(mode => mode.lightIds ?? []));
+    return lights.filter(light => light.enabled || ownLightIds.has(light.id));
+  },
+);
+
+/** False if the platform or the engine has found that `light` does not respond. */
+export const selectIsLightResponding = (state, light) =>
+  light.reachable &&
+  !selectSessionStatus(state).unresponsiveLightIds.includes(light.id);
+
 export const selectEnabledLightCount = state =>
   selectEnabledLights(state).length;
-
-export const selectUnreachableLightCount = state =>
-  selectEnabledLights(state).filter(light => !light.reachable).length;
-
-export const selectEnabledRooms = createSelector([selectRooms], rooms =>
-  rooms.filter(room => room.data.some(light => light.enabled)),
-);

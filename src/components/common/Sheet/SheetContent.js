@@ -40,7 +40,9 @@ const SheetContent = ({
           <View style={styles.header}>
             {headerIcon}
             <View style={styles.fill}>
-              <AppText variant="heading">{title}</AppText>
+              <AppText variant="heading" numberOfLines={3}>
+                {title}
+              </AppText>
               {description && <AppText>{description}</AppText>}
             </View>
             {headerAction}

@@ -1,8 +1,9 @@
 import {createTimerGroup} from '../../../utils/timers';
 import {startBeatPlayer} from './beatPlayer';
+import {startIdentifyPlayer} from './identifyPlayer';
 import {startLatencyTestPlayer} from './latencyTestPlayer';
 import {createPlayerInput} from './playerInput';
-import {startBrightnessCapPlayer, startPalettePlayer} from './previewPlayers';
+import {startPalettePlayer, startTestColorPlayer} from './previewPlayers';
 import {startScenePlayer} from './scenePlayer';
 import {startSleepFadePlayer} from './sleepFadePlayer';
 
@@ -22,7 +23,8 @@ const PLAYERS = {
   trial: startScenePlayer,
   sleepFade: startSleepFadePlayer,
   palette: startPalettePlayer,
-  brightnessCap: startBrightnessCapPlayer,
+  identify: startIdentifyPlayer,
+  testColor: startTestColorPlayer,
   latencyTest: startLatencyTestPlayer,
 };
 

@@ -14,13 +14,13 @@ export function startPalettePlayer({scheduler, timers, getInput}) {
   return {};
 }
 
-/** Shows one light at its `brightnessCap`. */
-export function startBrightnessCapPlayer({scheduler, timers, getInput}) {
+/** Shows the preview's `color` steadily, through each light's calibration. */
+export function startTestColorPlayer({scheduler, timers, getInput}) {
   timers.scheduleInterval(FRAME_INTERVAL_MS, () => {
-    const [{id: lightId, brightnessCap}] = getInput().lights;
-    scheduler.enqueueCommands([
-      {lightId, type: 'ambient', brightness: brightnessCap},
-    ]);
+    const {lights, program} = getInput();
+    scheduler.enqueueCommands(
+      lights.map(light => createCommand(light, program.color)),
+    );
   });
   return {};
 }

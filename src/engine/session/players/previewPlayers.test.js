@@ -17,11 +17,13 @@ resetClockBeforeEach();
 
 const PALETTE = {type: 'palette', colors: ['#00FF00', '#000080']};
 const BRIGHTNESS_CAP = {
-  type: 'brightnessCap',
+  type: 'testColor',
+  color: {brightness: 100},
   lightId: 'light-1',
   calibration: {brightnessCap: 85},
 };
 const LATENCY_TEST = {type: 'latencyTest'};
+const IDENTIFY = {type: 'identify', lightId: 'light-1'};
 const SCENE = {type: 'scene', program: createPresetProgram('aurora')};
 
 async function startTestPreview(preview, options) {
@@ -32,7 +34,7 @@ async function startTestPreview(preview, options) {
   return context;
 }
 
-describe.each([PALETTE, BRIGHTNESS_CAP, LATENCY_TEST, SCENE])(
+describe.each([PALETTE, BRIGHTNESS_CAP, LATENCY_TEST, IDENTIFY, SCENE])(
   'a $type preview',
   preview => {
     test('does not change the session state', async () => {
@@ -85,8 +87,8 @@ test.each([
 
     await advanceTime(8000);
 
-    expect(pulses).toHaveLength(8);
-    expect(rises.map(rise => ({sentAt: rise.timeMs, periodMs: 1000}))).toEqual(
+    expect(pulses).toHaveLength(5);
+    expect(rises.map(rise => ({sentAt: rise.timeMs, periodMs: 1500}))).toEqual(
       pulses,
     );
   },

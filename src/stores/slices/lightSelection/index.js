@@ -28,8 +28,8 @@ const lightSelectionSlice = createSlice({
       updateSelection(state, lightId, changes);
     },
     /** Permutes `lightIds` among their own indexes, so no other light moves. */
-    reorderLights(state, {payload: lightIds}) {
-      const allLightIds = new Set([...state.orderedLightIds, ...lightIds]);
+    reorderLights(state, {payload: {lightIds, homeLightIds}}) {
+      const allLightIds = new Set([...state.orderedLightIds, ...homeLightIds]);
       const remainingIds = [...lightIds];
       state.orderedLightIds = Array.from(allLightIds, id =>
         lightIds.includes(id) ? remainingIds.shift() : id,

@@ -1,35 +1,42 @@
+import {createSelector} from '@reduxjs/toolkit';
 import {useDispatch, useSelector} from 'react-redux';
 import {LATENCY_MS} from '../../../../constants/limits';
 import {useLatencyTest} from '../../../../hooks/useLatencyTest';
-import {selectEnabledLights} from '../../../../stores/selectors/lights';
+import {selectUsedLights} from '../../../../stores/selectors/lights';
 import {selectCalibration} from '../../../../stores/selectors/settings';
 import {updateCalibration} from '../../../../stores/slices/calibration';
+import {getLightIds} from '../../../../utils/lightFilter';
+import {clamp} from '../../../../utils/math';
 import AppText from '../../../common/AppText';
 import Card from '../../../common/Card';
 import RowGroup from '../../../common/RowGroup';
 import SliderRow from '../../../common/SliderRow';
 import ChooseLightsRow from '../../form/ChooseLightsRow';
 import LatencyTestStatus from '../LatencyTestStatus';
-import TapPad from '../TapPad';
+import TapPad, {TAP_PAD_LABEL} from '../TapPad';
 import styles from './style';
 
-const TEST_LABEL = 'Tap to the flash';
 const LATENCY_STEP_MS = 5;
 
-const selectHasDimmableLight = state =>
-  selectEnabledLights(state).some(
+// A light that only one mode uses may be in another room, so it is the fallback.
+const selectTestLightIds = createSelector([selectUsedLights], usedLights => {
+  const lights = usedLights.filter(
     light => light.supportsBrightness && light.reachable,
   );
+  const enabledLights = lights.filter(light => light.enabled);
+  return getLightIds(enabledLights.length > 0 ? enabledLights : lights);
+});
 
 /** Sets `latencyMs`, with a slider or with the "Tap to the flash" test. */
 const LatencyCard = () => {
   const dispatch = useDispatch();
   const {latencyMs} = useSelector(selectCalibration);
-  const hasDimmableLight = useSelector(selectHasDimmableLight);
+  const lightIds = useSelector(selectTestLightIds);
   const saveLatency = value => dispatch(updateCalibration({latencyMs: value}));
-  const {status, tapCount, startTest, recordTap, resetTest} =
-    useLatencyTest(saveLatency);
-  const isRunning = status === 'running';
+  const latencyTest = useLatencyTest({lightIds}, measuredMs =>
+    saveLatency(clamp(measuredMs, LATENCY_MS.min, LATENCY_MS.max)),
+  );
+  const isRunning = latencyTest.status === 'running';
 
   const slider = (
     <SliderRow
@@ -39,18 +46,18 @@ const LatencyCard = () => {
       value={latencyMs}
       formatValue={value => `${value} ms`}
       onCommit={value => {
-        resetTest();
+        latencyTest.resetTest();
         saveLatency(value);
       }}
     />
   );
 
-  if (!hasDimmableLight && !isRunning) {
+  if (lightIds.length === 0 && !isRunning) {
     return (
       <RowGroup>
         {slider}
         <ChooseLightsRow
-          title={TEST_LABEL}
+          title={TAP_PAD_LABEL}
           subtitle="Choose a connected light that dims"
         />
       </RowGroup>
@@ -62,16 +69,11 @@ const LatencyCard = () => {
       <AppText variant="caption" style={styles.instruction}>
         Watch a lamp and tap each time it flashes.
       </AppText>
-      <TapPad
-        label={TEST_LABEL}
-        isRunning={isRunning}
-        onTap={isRunning ? recordTap : startTest}
-      />
+      <TapPad isRunning={isRunning} onTap={latencyTest.handleTap} />
       <LatencyTestStatus
-        status={status}
-        tapCount={tapCount}
-        latencyMs={latencyMs}
-        onCancel={resetTest}
+        latencyTest={latencyTest}
+        successMessage={`Light delay set to ${latencyMs} ms`}
+        maxLatencyMs={LATENCY_MS.max}
       />
     </Card>
   );

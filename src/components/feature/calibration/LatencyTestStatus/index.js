@@ -41,8 +41,10 @@ const TapProgress = ({tapCount, onCancel}) => {
 
 const Outcome = ({isSuccess, message, hint}) => {
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+    AccessibilityInfo.announceForAccessibility(
+      hint ? `${message}. ${hint}` : message,
+    );
+  }, [hint, message]);
 
   return (
     <View style={styles.row}>
@@ -59,14 +61,33 @@ const Outcome = ({isSuccess, message, hint}) => {
   );
 };
 
-/** The line below the tap pad. `status` comes from `useLatencyTest`. */
-const LatencyTestStatus = ({status, tapCount, latencyMs, onCancel}) => {
+/**
+ * The line below the tap pad.
+ * @param props.latencyTest The result of `useLatencyTest`.
+ * @param {number} props.maxLatencyMs The highest latency that can be saved.
+ */
+const LatencyTestStatus = ({latencyTest, successMessage, maxLatencyMs}) => {
+  const {status, tapCount, measuredMs, resetTest} = latencyTest;
   switch (status) {
     case 'running':
-      return <TapProgress tapCount={tapCount} onCancel={onCancel} />;
+      return <TapProgress tapCount={tapCount} onCancel={resetTest} />;
     case 'succeeded':
       return (
-        <Outcome isSuccess message={`Light delay set to ${latencyMs} ms`} />
+        <Outcome
+          isSuccess
+          message={successMessage}
+          hint={
+            measuredMs > maxLatencyMs &&
+            'This light is slower than that, so it may trail the beat.'
+          }
+        />
+      );
+    case 'unresponsive':
+      return (
+        <Outcome
+          message="No light is responding"
+          hint="Check the power, then tap to try again."
+        />
       );
     case 'scattered':
       return (

@@ -8,6 +8,8 @@ import Icon from '../../../common/Icon';
 import Touchable from '../../../common/Touchable';
 import styles from './style';
 
+export const TAP_PAD_LABEL = 'Tap to the flash';
+
 const RING_OPACITY = 0.2;
 const HIDDEN_RING_SCALE = 0.88;
 const MAX_LABEL_SCALE = 1.4;
@@ -17,7 +19,7 @@ const MAX_LABEL_SCALE = 1.4;
  * screen instead of the light. `onTap` receives the time of the touch down, but
  * only at release, so that a scroll that starts here is not a tap.
  */
-const TapPad = ({label, isRunning, onTap}) => {
+const TapPad = ({isRunning, onTap}) => {
   const pressedAtRef = useRef(null);
   const ringStyle = useAnimatedStyle(() => ({
     opacity: withTiming(isRunning ? RING_OPACITY : 0),
@@ -38,7 +40,7 @@ const TapPad = ({label, isRunning, onTap}) => {
     <View style={styles.container}>
       <Animated.View style={[styles.ring, ringStyle]} />
       <Touchable
-        aria-label={label}
+        aria-label={TAP_PAD_LABEL}
         accessibilityHint={
           isRunning ? undefined : 'Starts flashing your lights'
         }
@@ -56,7 +58,7 @@ const TapPad = ({label, isRunning, onTap}) => {
           color="black"
           isCentered
           maxFontSizeMultiplier={MAX_LABEL_SCALE}>
-          {label}
+          {TAP_PAD_LABEL}
         </AppText>
       </Touchable>
     </View>

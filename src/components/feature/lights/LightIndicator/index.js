@@ -1,10 +1,9 @@
-import {useId} from 'react';
 import {View} from 'react-native';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
-import Svg, {Circle, Defs, RadialGradient, Stop} from 'react-native-svg';
-import {COLORS, GRADIENTS} from '../../../../constants/theme';
+import {GRADIENTS} from '../../../../constants/theme';
 import Gradient from '../../../common/Gradient';
 import RadialFade from '../../../common/RadialFade';
+import BulbDisc from '../BulbDisc';
 import {getMotionBrightness} from './motionBrightness';
 import styles from './style';
 
@@ -16,7 +15,6 @@ const SOCKET_SIZE_RATIO = 0.34;
  * @param {number} props.phase Offset into the loop of `progress`, 0-1.
  */
 const LightIndicator = ({x, y, size, color, motion, progress, phase}) => {
-  const gradientId = useId();
   const haloSize = size * HALO_SIZE_RATIO;
   const socketSize = size * SOCKET_SIZE_RATIO;
 
@@ -44,15 +42,7 @@ const LightIndicator = ({x, y, size, color, motion, progress, phase}) => {
         ]}
       />
       <View style={[styles.layer, {bottom: -size / 2}]}>
-        <Svg width={size} height={size} viewBox="0 0 100 100">
-          <Defs>
-            <RadialGradient id={gradientId}>
-              <Stop offset={0.2} stopColor={COLORS.white} />
-              <Stop offset={1} stopColor={color} />
-            </RadialGradient>
-          </Defs>
-          <Circle cx={50} cy={50} r={50} fill={`url(#${gradientId})`} />
-        </Svg>
+        <BulbDisc color={color} size={size} />
         <Animated.View
           style={[styles.dimmer, {backgroundColor: color}, dimmerStyle]}
         />

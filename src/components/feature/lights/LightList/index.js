@@ -1,30 +1,32 @@
+import {useState} from 'react';
 import {SectionList, View} from 'react-native';
-import {useDispatch, useSelector} from 'react-redux';
+import {useSelector} from 'react-redux';
 import {selectRooms} from '../../../../stores/selectors/lights';
-import {setRoomEnabled} from '../../../../stores/thunks/lights';
-import AppText from '../../../common/AppText';
+import {getLightIds} from '../../../../utils/lightFilter';
+import Button from '../../../common/Button';
 import CardSegment from '../../../common/CardSegment';
-import Chip from '../../../common/Chip';
 import SectionHeader from '../../../common/SectionHeader';
 import EmptyLightListCard from '../EmptyLightListCard';
 import LightRow from '../LightRow';
 import styles from './style';
 
-const INSTRUCTION = <AppText>Tick the ones that should join the show.</AppText>;
+export const BLINK_HINT = 'Tap a bulb to make it blink.';
+export const SELECTION_HINT = 'Tick the ones that should join the show.';
 
-const RoomHeader = ({room}) => {
-  const dispatch = useDispatch();
-  const isFullyEnabled = room.data.every(light => light.enabled);
-  const label = isFullyEnabled ? 'Clear' : 'Select all';
+const RoomHeader = ({room, selectedIds, onSelect}) => {
+  const lightIds = getLightIds(room.data);
+  const isFullySelected = lightIds.every(id => selectedIds.has(id));
+  const label = isFullySelected ? 'Clear' : 'Select all';
   return (
     <View style={styles.roomHeader}>
       <SectionHeader
         title={room.title}
         trailing={
-          <Chip
+          <Button
+            variant="link"
             label={label}
             aria-label={`${label}, ${room.title}`}
-            onPress={() => dispatch(setRoomEnabled(room, !isFullyEnabled))}
+            onPress={() => onSelect(lightIds, !isFullySelected)}
           />
         }
       />
@@ -32,25 +34,49 @@ const RoomHeader = ({room}) => {
   );
 };
 
-const renderRoomHeader = ({section}) => <RoomHeader room={section} />;
-
-const renderLight = ({item: light, index, section}) => (
-  <CardSegment index={index} count={section.data.length}>
-    <LightRow {...light} />
-  </CardSegment>
-);
-
-/** The home's lights by room. Each change is saved at once. */
-const LightList = () => {
+/**
+ * The home's lights by room, under `header`. Rooms with a selected light come
+ * first, as of the mount, so that no row moves during a tap.
+ * @param props.selection The result of `useLightSelection`.
+ * @param props.blink The result of `useLightBlink`.
+ */
+const LightList = ({selection, blink, header}) => {
   const rooms = useSelector(selectRooms);
+  const selectedIds = new Set(getLightIds(selection.selectedLights));
+  const [initialIds] = useState(selectedIds);
+  const wasSelected = room => room.data.some(({id}) => initialIds.has(id));
+
+  const renderRoomHeader = ({section}) => (
+    <RoomHeader
+      room={section}
+      selectedIds={selectedIds}
+      onSelect={selection.setLightsSelected}
+    />
+  );
+
+  const renderLight = ({item: light, index, section}) => (
+    <CardSegment index={index} count={section.data.length}>
+      <LightRow
+        {...light}
+        isSelected={selectedIds.has(light.id)}
+        blinkPhase={blink.getBlinkPhase(light.id)}
+        onSelect={selection.setLightsSelected}
+        onBlink={blink.blinkLight}
+      />
+    </CardSegment>
+  );
+
   return (
     <SectionList
-      sections={rooms}
+      sections={[
+        ...rooms.filter(wasSelected),
+        ...rooms.filter(room => !wasSelected(room)),
+      ]}
       renderItem={renderLight}
       renderSectionHeader={renderRoomHeader}
       stickySectionHeadersEnabled={false}
       initialNumToRender={16}
-      ListHeaderComponent={rooms.length > 0 ? INSTRUCTION : null}
+      ListHeaderComponent={rooms.length > 0 ? header : null}
       ListEmptyComponent={<EmptyLightListCard style={styles.empty} />}
       contentContainerStyle={styles.content}
     />

@@ -3,6 +3,6 @@ import {SCREEN_CONTENT} from '../../../../constants/theme';
 
 export default StyleSheet.create({
   content: SCREEN_CONTENT,
-  roomHeader: {paddingVertical: 18},
+  roomHeader: {paddingTop: 14, paddingBottom: 12},
   empty: {marginVertical: 'auto'},
 });

@@ -1,10 +1,11 @@
 import {memo} from 'react';
 import {View} from 'react-native';
-import {useDispatch} from 'react-redux';
-import {setLightsEnabled} from '../../../../stores/slices/lightSelection';
+import {useSelector} from 'react-redux';
+import {selectIsLightResponding} from '../../../../stores/selectors/lights';
 import AppText from '../../../common/AppText';
 import IconBadge from '../../../common/IconBadge';
 import ListRow from '../../../common/ListRow';
+import BlinkButton from '../BlinkButton';
 import styles, {CHECKBOX_SIZE} from './style';
 
 function describeCapability({supportsColor, supportsBrightness}) {
@@ -14,49 +15,60 @@ function describeCapability({supportsColor, supportsBrightness}) {
   return supportsBrightness ? 'White only' : 'On or off only';
 }
 
-function getLightIcon({reachable, supportsColor}) {
-  if (!reachable) {
+function getLightIcon({supportsColor}, isResponding) {
+  if (!isResponding) {
     return 'lightbulb-off-outline';
   }
-  return supportsColor ? 'lightbulb-on' : 'lightbulb-outline';
+  return supportsColor ? 'lightbulb' : 'lightbulb-outline';
 }
 
 /** Takes a light's fields as props, so that a toggle renders only its own row. */
-const LightRow = light => {
-  const dispatch = useDispatch();
+const LightRow = ({isSelected, blinkPhase, onSelect, onBlink, ...light}) => {
+  const isResponding = useSelector(state =>
+    selectIsLightResponding(state, light),
+  );
   const capability = describeCapability(light);
-  const reachability = light.reachable ? 'Connected' : 'Not responding';
+  const reachability = isResponding ? 'Connected' : 'Not responding';
+
+  const subtitle =
+    blinkPhase === 'blinking' ? (
+      <AppText variant="caption" color="iconTint">
+        Blinking now
+      </AppText>
+    ) : (
+      <>
+        {capability} ·{' '}
+        <AppText variant="caption" color={isResponding ? 'muted' : 'warning'}>
+          {reachability}
+        </AppText>
+      </>
+    );
 
   return (
-    <ListRow
-      role="checkbox"
-      aria-label={`${light.name}, ${capability}, ${reachability}`}
-      aria-checked={light.enabled}
-      icon={getLightIcon(light)}
-      title={light.name}
-      subtitle={
-        <>
-          {capability} ·{' '}
-          <AppText
-            variant="caption"
-            color={light.reachable ? 'muted' : 'warning'}>
-            {reachability}
-          </AppText>
-        </>
-      }
-      trailing={
-        light.enabled ? (
-          <IconBadge icon="check-bold" size={CHECKBOX_SIZE} isHighlighted />
-        ) : (
-          <View style={styles.unchecked} />
-        )
-      }
-      onPress={() =>
-        dispatch(
-          setLightsEnabled({lightIds: [light.id], enabled: !light.enabled}),
-        )
-      }
-    />
+    <View style={styles.row}>
+      <BlinkButton
+        lightName={light.name}
+        icon={getLightIcon(light, isResponding)}
+        blinkPhase={blinkPhase}
+        onPress={() => onBlink(light)}
+      />
+      <ListRow
+        role="checkbox"
+        aria-label={`${light.name}, ${capability}, ${reachability}`}
+        aria-checked={isSelected}
+        title={light.name}
+        subtitle={subtitle}
+        trailing={
+          isSelected ? (
+            <IconBadge icon="check-bold" size={CHECKBOX_SIZE} isHighlighted />
+          ) : (
+            <View style={styles.unchecked} />
+          )
+        }
+        onPress={() => onSelect([light.id], !isSelected)}
+        style={styles.checkboxRow}
+      />
+    </View>
   );
 };
 

@@ -1,32 +1,39 @@
-import {useEffect} from 'react';
+import {useEffect, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
-import {
-  selectEnabledLightCount,
-  selectLights,
-} from '../../../../stores/selectors/lights';
+import {useLightBlink} from '../../../../hooks/useLightBlink';
+import {useLightSelection} from '../../../../hooks/useLightSelection';
+import {selectLights} from '../../../../stores/selectors/lights';
 import {updateSettings} from '../../../../stores/slices/settings';
 import {enableDefaultRoom} from '../../../../stores/thunks/lights';
 import {formatCount} from '../../../../utils/text';
+import AppText from '../../../common/AppText';
 import Button from '../../../common/Button';
 import Screen from '../../../common/Screen';
 import ScreenHeader from '../../../common/ScreenHeader';
-import LightList from '../../lights/LightList';
+import LightList, {BLINK_HINT, SELECTION_HINT} from '../../lights/LightList';
 import StepIndicator from '../StepIndicator';
 
 const LightSelectionStep = ({stepIndex}) => {
   const dispatch = useDispatch();
   const lightCount = useSelector(selectLights).length;
-  const enabledCount = useSelector(selectEnabledLightCount);
+  const selection = useLightSelection();
+  const blink = useLightBlink();
+  const [hasDefaultRoom, setHasDefaultRoom] = useState(false);
+  const enabledCount = selection.selectedLights.length;
   const hasLights = lightCount > 0;
 
   useEffect(() => {
     if (hasLights) {
       dispatch(enableDefaultRoom());
+      setHasDefaultRoom(true);
     }
   }, [dispatch, hasLights]);
 
   const header = hasLights && (
-    <ScreenHeader title={`We found ${formatCount(lightCount, 'light')}`} />
+    <ScreenHeader
+      title={`We found ${formatCount(lightCount, 'light')}`}
+      subtitle={BLINK_HINT}
+    />
   );
   const footer = (
     <>
@@ -45,7 +52,14 @@ const LightSelectionStep = ({stepIndex}) => {
 
   return (
     <Screen header={header} footer={footer} isScrollable={false}>
-      <LightList />
+      {/* The list orders its rooms by the selection that it mounts with. */}
+      {(hasDefaultRoom || !hasLights) && (
+        <LightList
+          selection={selection}
+          blink={blink}
+          header={<AppText>{SELECTION_HINT}</AppText>}
+        />
+      )}
     </Screen>
   );
 };

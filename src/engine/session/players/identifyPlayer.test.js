@@ -1,0 +1,115 @@
+import {createPresetProgram} from '../../../../dev/testing/engine/programs';
+import {
+  createLights,
+  createTestEngine,
+  recordRises,
+  recordWrites,
+} from '../../../../dev/testing/engine/testEngine';
+import {
+  advanceTime,
+  getHeldResources,
+  NO_RESOURCES,
+  resetClockBeforeEach,
+} from '../../../../dev/testing/engine/testSession';
+
+resetClockBeforeEach();
+
+const OFF_STATE = {...createLights(1)[0].state, on: false};
+
+async function blinkLight({engine}, lightId, durationMs = 8000) {
+  engine.startPreview({type: 'identify', lightId});
+  await advanceTime(durationMs);
+}
+
+describe.each([
+  ['a light that is on', {}],
+  ['a light that is off', {state: OFF_STATE}],
+  ['a light that is not enabled', {enabled: false}],
+  ['a light on a bridge', {bridgeId: 'hue'}],
+  ['a light that takes one command a second', {maxCommandsPerSecond: 1}],
+])('for %s', (_title, fields) => {
+  const createContext = () =>
+    createTestEngine({lights: createLights(2, fields)});
+
+  test('blinks only that light, at least twice', async () => {
+    const context = createContext();
+    const rises = recordRises(context.lights, 50);
+
+    await blinkLight(context, 'light-1');
+
+    expect(rises.length).toBeGreaterThanOrEqual(2);
+    expect(rises.filter(rise => rise.lightId !== 'light-1')).toEqual([]);
+  });
+
+  test('restores the light by itself', async () => {
+    const context = createContext();
+
+    await blinkLight(context, 'light-1');
+
+    expect(context.getLightStates()).toEqual(context.originalStates);
+    expect(getHeldResources(context)).toEqual(NO_RESOURCES);
+  });
+});
+
+test('swells in steps of under 10% with reduceFlashing', async () => {
+  const context = createTestEngine();
+  context.engine.updateSettings({reduceFlashing: true});
+  const rises = recordRises(context.lights);
+  const writes = recordWrites(context.lights);
+
+  await blinkLight(context, 'light-0');
+
+  const levels = writes.map(write => write.attributes.brightness ?? 0);
+  expect(Math.max(...levels)).toBeGreaterThan(80);
+  expect(rises).toEqual([]);
+});
+
+test('restarts its duration for another light', async () => {
+  const context = createTestEngine();
+  await blinkLight(context, 'light-0', 3000);
+
+  await blinkLight(context, 'light-1', 3000);
+
+  expect(context.engine.getStatus().previewType).toBe('identify');
+  expect(context.getLightStates()[0]).toEqual(context.originalStates[0]);
+});
+
+test('ends for a light that never connects', async () => {
+  const context = createTestEngine({
+    lights: createLights(1, {reachable: false}),
+  });
+
+  await blinkLight(context, 'light-0', 11000);
+
+  expect(context.engine.getStatus().previewType).toBeNull();
+});
+
+describe('during a session on light-0', () => {
+  async function startSession() {
+    const context = createTestEngine();
+    context.engine.startSession(
+      createPresetProgram('campfire', {lightIds: ['light-0']}),
+    );
+    await advanceTime(1000);
+    return context;
+  }
+
+  test('restores a light outside the session', async () => {
+    const context = await startSession();
+
+    await blinkLight(context, 'light-1');
+
+    expect(context.getLightStates()[1]).toEqual(context.originalStates[1]);
+    expect(context.engine.getStatus().state).toBe('running');
+  });
+
+  test('keeps the snapshot of a light in the session', async () => {
+    const context = await startSession();
+    await blinkLight(context, 'light-0');
+
+    context.engine.stopSession();
+    await advanceTime(2000);
+
+    expect(context.getLightStates()).toEqual(context.originalStates);
+  });
+});
