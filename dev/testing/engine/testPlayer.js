@@ -92,7 +92,7 @@ export async function startTestPlayer({
 
   /**
    * Supplies predicted beats, and returns the times at which they are audible.
-   * The bar position is confident only with a `firstBarPosition`.
+   * They have a bar position only with a `firstBarPosition`.
    */
   async function playBeats(
     beatCount,
@@ -101,6 +101,7 @@ export async function startTestPlayer({
     const periodMs = 60000 / tempoBpm;
     const leadMs = settings.latencyMs + getMaxEarlyMs(context.enabledLights);
     const startedAt = performance.now();
+    const isBarConfident = firstBarPosition !== undefined;
     const beatTimesMs = [];
     for (let count = 1; count <= beatCount; count += 1) {
       beatTimesMs.push(performance.now() + leadMs);
@@ -108,8 +109,8 @@ export async function startTestPlayer({
         timeMs: performance.now() + leadMs,
         periodMs,
         section,
-        barPosition: ((firstBarPosition ?? 0) + count - 1) % 4,
-        isBarConfident: firstBarPosition !== undefined,
+        barPosition: isBarConfident ? (firstBarPosition + count - 1) % 4 : null,
+        isBarConfident,
       });
       await advanceTime(
         startedAt + Math.round(count * periodMs) - performance.now(),

@@ -13,7 +13,8 @@ export function createBeatCounter() {
   /** Returns `beat` with its `index`, `isBarStart` and `isDropStart`. */
   function countBeat(beat) {
     index += 1;
-    const isDownbeat = beat.isBarConfident && beat.barPosition === 0;
+    // An unconfident position is still right more often than a fixed count.
+    const isDownbeat = beat.barPosition === 0;
     if (isDownbeat && index - downbeatIndex >= MIN_BAR_BEAT_COUNT) {
       index = BEATS_PER_BAR * Math.ceil(index / BEATS_PER_BAR);
       downbeatIndex = index;

@@ -84,16 +84,21 @@ export function startBeatPlayer({
     renderSteps([step], step.periodMs, step.depth);
   }
 
-  function handleBeat(beat) {
-    if (beat.periodMs === null) {
-      playDetectedBeat(beat);
+  function handleBeat(sourceBeat) {
+    const isPredicted = sourceBeat.periodMs !== null;
+    const beat = isPredicted ? beatCounter.countBeat(sourceBeat) : sourceBeat;
+    if (isPredicted) {
+      playPredictedBeat(beat);
     } else {
-      playPredictedBeat(beatCounter.countBeat(beat));
+      playDetectedBeat(beat);
     }
-    // The event counts the beats of a bar from 1.
-    const barPosition = beat.isBarConfident ? beat.barPosition + 1 : null;
     timers.scheduleTimeout(beat.timeMs - performance.now(), () =>
-      emitBeat({type: 'beat', strength: 1, barPosition}),
+      emitBeat({
+        type: 'beat',
+        strength: 1,
+        barPosition: beat.isBarConfident ? beat.barPosition : null,
+        isBarStart: isPredicted && beat.isBarStart,
+      }),
     );
   }
 
