@@ -163,3 +163,12 @@ test('Rename opens the name field', async () => {
 
   expect(screen.getByLabelText('Scene name')).toHaveDisplayValue('Scene 1');
 });
+
+test('Plays in opens the lights of that scene', async () => {
+  await openWithOverrides();
+
+  await pressMenuItem('Scene 1', 'Plays in: Living Room');
+
+  expect(screen.getByRole('checkbox', {name: /Sofa/})).toBeChecked();
+  expect(screen.getByRole('checkbox', {name: /Shelf/})).not.toBeChecked();
+});

@@ -15,7 +15,7 @@ const UnsupportedCard = ({onBuild}) => {
         scene of your own.
       </AppText>
       <Button
-        variant="secondary"
+        variant="tinted"
         icon="palette"
         label="Build it yourself"
         onPress={onBuild}

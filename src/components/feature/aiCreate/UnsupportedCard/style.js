@@ -1,7 +1,7 @@
 import {StyleSheet} from 'react-native';
-import {SPACING, SURFACES} from '../../../../constants/theme';
+import {SPACING} from '../../../../constants/theme';
 
 export default StyleSheet.create({
-  button: {...SURFACES.selected, marginTop: SPACING.tiny},
+  button: {marginTop: SPACING.tiny},
   link: {marginVertical: -SPACING.small},
 });

@@ -2,7 +2,6 @@ import {useNavigation} from '@react-navigation/native';
 import {useMemo} from 'react';
 import {useSelector} from 'react-redux';
 import {ROUTES} from '../../../../constants/routes';
-import {SURFACES} from '../../../../constants/theme';
 import {useIsLargeText} from '../../../../hooks/useIsLargeText';
 import {usePreviewToggle} from '../../../../hooks/usePreviewToggle';
 import {createProgram} from '../../../../stores/program';
@@ -40,12 +39,12 @@ const TryButton = ({mode, disabled, style}) => {
 
   return (
     <Button
-      variant="secondary"
+      variant={isPreviewing ? 'tinted' : 'secondary'}
       icon={isLargeText ? null : icon}
       label={isPreviewing ? 'Stop' : 'Try'}
       disabled={disabled && !isPreviewing}
       onPress={hasLights || isPreviewing ? togglePreview : openLightPicker}
-      style={[style, isPreviewing && SURFACES.selected]}
+      style={style}
     />
   );
 };
