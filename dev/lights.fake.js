@@ -178,6 +178,7 @@ export function createFakeLights({
     addReportListener: listener => emitter.on('report', listener),
     // Every simulated bulb reports, whether or not it is observed.
     setObservedLights() {},
+    waitForDuration: waitMs,
 
     getLights,
     setLights,

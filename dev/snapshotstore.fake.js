@@ -1,8 +1,13 @@
 /** An in-memory `snapshotStore`; `snapshots` maps light ids to LightSnapshots. */
 export function createFakeSnapshotStore({snapshots = {}} = {}) {
   const storedSnapshots = {...snapshots};
+  const lightMemory = {};
 
   return {
+    getLightMemory: () => lightMemory,
+    updateLightMemory(lightId, changes) {
+      lightMemory[lightId] = {...lightMemory[lightId], ...changes};
+    },
     getSnapshots: () => ({...storedSnapshots}),
     async saveSnapshots(newSnapshots) {
       for (const snapshot of newSnapshots) {

@@ -17,8 +17,9 @@ export const DEFAULT_BEHAVIOR = {
   requiresHueWithSaturation: false,
   // The step to which each named attribute is rounded.
   quantizationSteps: {},
-  // Age of the state in reads and reports.
+  // Age of the state in reports, and in reads if `readsFromCache`.
   reportDelayMs: 0,
+  readsFromCache: true,
   sendsReports: true,
   // What an attribute does to a bulb that is off: 'ignored', 'stored' or
   // 'powersOn'. A light that lists `canWriteWhileOff` always stores it.
@@ -46,7 +47,8 @@ export const BULB_KINDS = {
       },
     },
   },
-  lateReporting: {behavior: {reportDelayMs: 3000}},
+  cached: {behavior: {reportDelayMs: 3000}},
+  lateReporting: {behavior: {reportDelayMs: 3000, readsFromCache: false}},
   nonReporting: {behavior: {sendsReports: false}},
   poweredOnByWrites: {behavior: {writeWhileOff: 'powersOn'}},
   matter: {fadeMs: 100, maxCommandsPerSecond: 4, canWriteWhileOff: true},

@@ -1,3 +1,4 @@
+import {isShallowEqual} from '../../src/utils/equality';
 import {applyCommand} from './commands';
 import {createFade} from './fade';
 import {runAfter} from './timers';
@@ -74,13 +75,23 @@ export function createFakeBulb(initialState, {emitter, getJitterMs}) {
   function reportState(state) {
     runAfter(bulb.behavior.reportDelayMs, () => {
       reportedState = state;
-      if (bulb.behavior.sendsReports && bulb.light.reachable) {
-        emitter.emit('report', bulb.light.id, toReading(state));
+      if (
+        bulb.behavior.sendsReports &&
+        bulb.light.reachable &&
+        bulb.errorCode !== 'timeout'
+      ) {
+        // A platform never reports from inside the call that made the change.
+        Promise.resolve().then(() =>
+          emitter.emit('report', bulb.light.id, toReading(state)),
+        );
       }
     });
   }
 
   function showState(state) {
+    if (isShallowEqual(state, fade.getTargetState())) {
+      return;
+    }
     const fadeMs = bulb.behavior.fadeMs ?? bulb.light.fadeMs;
     const fromState = fade.sampleState();
     fade.startFade(state, fadeMs);
@@ -128,13 +139,16 @@ export function createFakeBulb(initialState, {emitter, getJitterMs}) {
     return {command, deliver: deliverCommand};
   }
 
+  function getReading() {
+    const {reportsMidFade, readsFromCache} = bulb.behavior;
+    const state = readsFromCache ? reportedState : claimedState;
+    return toReading(reportsMidFade ? sampleMidFadeState() : state);
+  }
+
   return Object.assign(bulb, {
     acceptWrite,
     deliverCommand,
-    getReading: () =>
-      toReading(
-        bulb.behavior.reportsMidFade ? sampleMidFadeState() : reportedState,
-      ),
+    getReading,
     getState: () => ({...fade.getTargetState()}),
     sampleState: fade.sampleState,
   });

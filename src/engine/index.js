@@ -81,6 +81,7 @@ export function createSessionEngine({services, snapshotStore}) {
   function dispose() {
     emitter.events = {};
     lifecycleMonitor.dispose();
+    outputs.lightController.dispose();
     dispatch(transitions.stopSession);
     setFields({isLevelMeterEnabled: false});
   }
@@ -102,7 +103,10 @@ export function createSessionEngine({services, snapshotStore}) {
     stopPreview,
     startLevelMeter: () => setFields({isLevelMeterEnabled: true}),
     stopLevelMeter: () => setFields({isLevelMeterEnabled: false}),
-    restoreStoredSnapshots: outputs.restoreStoredSnapshots,
+    rejoinLight: outputs.lightController.rejoinLight,
+    checkStoredSnapshots: outputs.lightController.checkStoredSnapshots,
+    restoreStoredSnapshots: outputs.lightController.restoreStoredSnapshots,
+    dismissStoredSnapshots: outputs.lightController.dismissStoredSnapshots,
     runSystemDialog: lifecycleMonitor.runSystemDialog,
     getStatus: () => status,
     getLightStates: outputs.getLightStates,

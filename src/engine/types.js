@@ -51,7 +51,15 @@
  * @property {?string[]} shuffleColors The entry of `shufflePalettes` in use.
  * @property {boolean} canFollowBeats False in Beat Sync if no responding light
  *   can show the pattern.
- * @property {string[]} unresponsiveLightIds
+ * @property {string[]} unresponsiveLightIds Of the session or preview.
+ * @property {string[]} timedOutLightIds Those, and each released light that has
+ *   not answered since.
+ * @property {{lightId: string, reason: 'poweredOff'|'changed'}[]} detachedLights
+ *   Changed by someone else, so out of the session until `rejoinLight`.
+ * @property {string[]} unrestoredLightIds Left in an effect by a crash or a
+ *   failed restore.
+ * @property {string[]} dimmedLightIds Left dim by a sleep timer that is over.
+ * @property {boolean} areWritesRefused No light takes writes, for any reason.
  * @property {boolean} areLightsHeld A session or preview has not released them.
  * @property {?string} previewType
  */

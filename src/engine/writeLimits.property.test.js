@@ -1,6 +1,6 @@
 import alea from 'alea';
 import fc from 'fast-check';
-import {createLight} from '../../dev/lights.fake';
+import {BULB_KINDS, createLight} from '../../dev/lights.fake';
 import {createPresetProgram} from '../../dev/testing/engine/programs';
 import {createLights} from '../../dev/testing/engine/testEngine';
 import {
@@ -45,6 +45,13 @@ const lightArbitrary = fc.record({
   bridgeId: fc.constantFrom(null, null, 'hue'),
   maxCommandsPerSecond: fc.constantFrom(10, 10, 4, 1),
   brightnessCap: fc.constantFrom(100, 100, 55, 10),
+  fadeMs: fc.constantFrom(0, 100, 400),
+  behavior: fc.constantFrom(
+    undefined,
+    BULB_KINDS.midFadeReporting.behavior,
+    BULB_KINDS.quantizing.behavior,
+    BULB_KINDS.cached.behavior,
+  ),
   state: fc.record({on: fc.boolean()}),
 });
 

@@ -28,12 +28,20 @@ function getTiming(isLocal) {
 const convertToLight = ({isLocal, ...fields}) =>
   addLightLimits({...fields, ...getTiming(isLocal)});
 
+// Some dimmable lights report no brightness while they are off.
+function getBrightness({on, brightness}) {
+  if (brightness !== null) {
+    return Math.round(brightness);
+  }
+  return on ? NON_DIMMABLE_BRIGHTNESS : null;
+}
+
 /** Keeps only the attributes of the light's current color mode. */
 function convertToLightState(reading) {
   const isTemperature = isTemperatureMode(reading);
   return {
     on: reading.on,
-    brightness: Math.round(reading.brightness ?? NON_DIMMABLE_BRIGHTNESS),
+    brightness: getBrightness(reading),
     hue: isTemperature ? null : reading.hue,
     saturation: isTemperature ? null : reading.saturation,
     colorTemperatureMireds: isTemperature
@@ -90,6 +98,13 @@ export function createLightsService() {
     };
   }
 
+  const addReportListener = listener =>
+    addNativeListener(EmberbeatLights, 'lightStateChanged', ({id, reading}) => {
+      if (reading.on !== null) {
+        listener(id, convertToLightState(reading));
+      }
+    });
+
   return {
     list: async () => (await EmberbeatLights.listLights()).map(convertToLight),
     read,
@@ -99,5 +114,8 @@ export function createLightsService() {
     requestAccess: () => EmberbeatLights.requestAccess(),
     openAccessSettings,
     addChangeListener,
+    addReportListener,
+    setObservedLights: ids => EmberbeatLights.setObservedLights(ids),
+    waitForDuration: durationMs => EmberbeatLights.waitForDuration(durationMs),
   };
 }

@@ -169,3 +169,31 @@ describe('addChangeListener', () => {
     expect(listener).not.toHaveBeenCalled();
   });
 });
+
+test('gives no brightness for an off light that reports none', async () => {
+  const state = await readLightState({on: false, brightness: null});
+
+  expect(state.brightness).toBeNull();
+});
+
+describe('addReportListener', () => {
+  function emitReport(overrides) {
+    const listener = jest.fn();
+    createTestService().addReportListener(listener);
+    DeviceEventEmitter.emit('lightStateChanged', {
+      id: 'sofa',
+      reading: {...WARM_WHITE_READING, ...overrides},
+    });
+    return listener;
+  }
+
+  test('converts a reading as read does', async () => {
+    const state = await readLightState();
+
+    expect(emitReport()).toHaveBeenCalledWith('sofa', state);
+  });
+
+  test('ignores a reading with no power state', () => {
+    expect(emitReport({on: null})).not.toHaveBeenCalled();
+  });
+});

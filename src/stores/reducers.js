@@ -1,6 +1,7 @@
 import calibration from './slices/calibration';
 import device from './slices/device';
 import entitlement from './slices/entitlement';
+import lightMemory from './slices/lightMemory';
 import lightSelection from './slices/lightSelection';
 import modeSettings from './slices/modeSettings';
 import palettes from './slices/palettes';
@@ -16,6 +17,7 @@ export const REDUCERS = {
   calibration,
   device,
   entitlement,
+  lightMemory,
   lightSelection,
   modeSettings,
   palettes,

@@ -1,13 +1,15 @@
 import {showToast} from '../utils/toast';
 import {selectSnapshots} from './selectors/session';
+import {updateLightMemory} from './slices/lightMemory';
 import {deleteSnapshots, saveSnapshots} from './slices/snapshots';
 
 const SAVE_ERROR_MESSAGE =
   "Couldn't save how your lights look now, so the show can't start. Free up some space on your phone.";
 
 /**
- * The engine's access to the snapshots slice. A change resolves once it is
- * stored, and otherwise rejects with `code: 'storage_failed'`.
+ * The engine's access to the snapshots and lightMemory slices. A change of the
+ * snapshots resolves once it is stored, and otherwise rejects with
+ * `code: 'storage_failed'`.
  */
 export function createSnapshotStore({store, persistence}) {
   // The lights that wait for storage. Only the first of them shows the message.
@@ -25,6 +27,14 @@ export function createSnapshotStore({store, persistence}) {
 
   return {
     getSnapshots: () => selectSnapshots(store.getState()),
+
+    getLightMemory: () => store.getState().lightMemory.byLightId,
+
+    updateLightMemory(lightId, changes) {
+      store.dispatch(updateLightMemory({lightId, changes}));
+      // A coalesced write needs a timer, and a release can be in the background.
+      persistence.persistSlice('lightMemory');
+    },
 
     async saveSnapshots(snapshots) {
       try {

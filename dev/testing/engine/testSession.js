@@ -3,6 +3,9 @@ import {createTestEngine, getMusicSignal, recordWrites} from './testEngine';
 
 const DISPLAY_FRAME_MS = 16;
 
+/** The time in which a release repeats its write to a light with no fade. */
+export const RESTORE_SETTLE_MS = 600;
+
 export const advanceTime = durationMs =>
   jest.advanceTimersByTimeAsync(durationMs);
 
@@ -82,8 +85,8 @@ export async function simulateAnsweredCall(
 ) {
   audioSession.setInterrupted(true);
   appLifecycle.setState('background');
-  await advanceTime(0);
-  jest.setSystemTime(Date.now() + durationMs);
+  await advanceTime(RESTORE_SETTLE_MS);
+  jest.setSystemTime(Date.now() + durationMs - RESTORE_SETTLE_MS);
 
   const writes = recordWrites(lights);
   audioSession.setInterrupted(false, {emitEvent: false});

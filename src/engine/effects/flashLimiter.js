@@ -13,6 +13,12 @@ const TRANSITION_THRESHOLD = 0.0999;
  */
 function createTransitionCounter(initialValue) {
   const limit = createSlidingWindowLimit(2 * MAX_FLASH_COUNT, FLASH_WINDOW_MS);
+  // A release adds one transition without asking. Nothing may follow that one,
+  // or the next release could add another.
+  const overflowLimit = createSlidingWindowLimit(
+    2 * MAX_FLASH_COUNT + 1,
+    FLASH_WINDOW_MS,
+  );
   let direction = null;
   let minValue = initialValue;
   let maxValue = initialValue;
@@ -34,13 +40,16 @@ function createTransitionCounter(initialValue) {
     if (transition) {
       direction = transition;
       limit.recordEvent(now);
+      overflowLimit.recordEvent(now);
     }
     minValue = transition ? currentValue : Math.min(minValue, currentValue);
     maxValue = transition ? currentValue : Math.max(maxValue, currentValue);
   }
 
   const getWaitMs = (delta, now) =>
-    getTransition(currentValue + delta) ? limit.getWaitMs(now) : 0;
+    (getTransition(currentValue + delta) ? limit : overflowLimit).getWaitMs(
+      now,
+    );
 
   return {getWaitMs, recordChange};
 }
@@ -48,16 +57,25 @@ function createTransitionCounter(initialValue) {
 /**
  * Allows at most 3 flashes in any second, of each light and of the lights'
  * mean. It judges the writes themselves, so no effect or delay can bypass it.
+ * A light keeps its count when it is removed, so no restart can either.
  */
 export function createFlashLimiter() {
   const lights = new Map();
+  const activeLightIds = new Set();
   const meanBrightnessCounter = createTransitionCounter(0);
   const meanLuminanceCounter = createTransitionCounter(0);
 
-  function addLight(lightId, state) {
+  function addLight(lightId, state, now) {
+    activeLightIds.add(lightId);
+    if (now - lights.get(lightId)?.changedAt < FLASH_WINDOW_MS) {
+      return;
+    }
     const signals = getFlashSignals(state);
     lights.set(lightId, {
+      state,
       signals,
+      changedAt: -Infinity,
+      meanWeight: 1 / activeLightIds.size,
       brightnessCounter: createTransitionCounter(signals.brightness),
       luminanceCounter: createTransitionCounter(signals.luminance),
       redCounter: createTransitionCounter(signals.saturatedRed),
@@ -72,9 +90,17 @@ export function createFlashLimiter() {
       {counter: light.brightnessCounter, delta: brightness},
       {counter: light.luminanceCounter, delta: luminance},
       {counter: light.redCounter, delta: saturatedRed},
-      {counter: meanBrightnessCounter, delta: brightness / lights.size},
-      {counter: meanLuminanceCounter, delta: luminance / lights.size},
+      {counter: meanBrightnessCounter, delta: brightness * light.meanWeight},
+      {counter: meanLuminanceCounter, delta: luminance * light.meanWeight},
     ];
+  }
+
+  function recordChange(light, state, now) {
+    const signals = getFlashSignals(state);
+    listChanges(light, signals).forEach(({counter, delta}) =>
+      counter.recordChange(delta, now),
+    );
+    Object.assign(light, {state, signals, changedAt: now});
   }
 
   /**
@@ -83,21 +109,30 @@ export function createFlashLimiter() {
    */
   function requestChange(lightId, nextState, now) {
     const light = lights.get(lightId);
-    const signals = getFlashSignals(nextState);
-    const changes = listChanges(light, signals);
+    light.meanWeight = 1 / activeLightIds.size;
+    const changes = listChanges(light, getFlashSignals(nextState));
     const waitMs = Math.max(
       ...changes.map(({counter, delta}) => counter.getWaitMs(delta, now)),
     );
     if (waitMs === 0) {
-      light.signals = signals;
-      changes.forEach(({counter, delta}) => counter.recordChange(delta, now));
+      recordChange(light, nextState, now);
     }
     return waitMs;
   }
 
+  /** Counts a write that cannot wait, so that the changes after it do. */
+  function recordWrite(lightId, attributes, now) {
+    const light = lights.get(lightId);
+    const white = 'colorTemperatureMireds' in attributes && {hue: null};
+    if (light) {
+      recordChange(light, {...light.state, ...attributes, ...white}, now);
+    }
+  }
+
   return {
     addLight,
-    removeLight: lightId => lights.delete(lightId),
+    removeLight: lightId => activeLightIds.delete(lightId),
     requestChange,
+    recordWrite,
   };
 }

@@ -21,7 +21,12 @@ function getLinearChannel(offset, hue, saturation) {
  * separately, because a bulb's colors differ less in luminance than a screen's.
  * A null `hue` or `saturation` counts as white.
  */
-export function getFlashSignals({on, brightness, hue, saturation}) {
+export function getFlashSignals({
+  on,
+  brightness,
+  hue = null,
+  saturation = null,
+}) {
   const level = on ? brightness / 100 : 0;
   if (!on || hue === null || saturation === null) {
     return {brightness: level, luminance: level, saturatedRed: 0};

@@ -13,6 +13,8 @@ import {getDeferralMs} from './reservation';
 import {compareWrites, createWrite} from './writePriority';
 
 const CAPACITY_POLL_INTERVAL_MS = 100;
+// A read this close to a reserved command could delay it on the light's radio.
+const READ_CLEARANCE_MS = 100;
 const SLOT_WINDOW_MS = 1000;
 const MAX_PULSE_DELAY_MS = 250;
 // Near 180 BPM, a pulse that waits for the flash limit would make every third
@@ -30,7 +32,7 @@ function createSlotLimit(light) {
 /**
  * Sends the commands of the lights that have one `queueId`.
  * @param {Light} options.firstLight Supplies the queue's limits.
- * @param {(light, state) => void} options.onStateSent Runs for each write.
+ * @param {(light, state, attributes) => void} options.onStateSent Runs for each write.
  */
 export function createCommandQueue({
   firstLight,
@@ -90,7 +92,7 @@ export function createCommandQueue({
       availableAt = now + getQueueTimeMs(channel.light, attributes);
       Object.keys(attributes).forEach(() => slotLimit?.recordEvent(now));
       recordWrite(channel, nextState, now);
-      onStateSent(channel.light, nextState);
+      onStateSent(channel.light, nextState, attributes);
       writeAttributes(channel, attributes);
     } else if (flashWaitMs > MAX_PULSE_FLASH_WAIT_MS) {
       dropPulse(channel, now);
@@ -160,6 +162,7 @@ export function createCommandQueue({
     addChannel: channel => channels.add(channel),
     removeChannel,
     dispatchCommand,
+    isReserved: now => Math.abs(reservation?.timeMs - now) < READ_CLEARANCE_MS,
     setReservation(nextReservation) {
       reservation = nextReservation;
     },

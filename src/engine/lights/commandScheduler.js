@@ -1,5 +1,4 @@
 import {getOrCreateValue} from '../../utils/maps';
-import {createFlashLimiter} from '../effects/flashLimiter';
 import {createCommandQueue} from './commandQueue';
 import {createChannel, setCommand, updateChanges} from './lightChannel';
 
@@ -9,13 +8,13 @@ import {createChannel, setCommand, updateChanges} from './lightChannel';
  * @param {object} options Passed on to each `createCommandQueue`.
  */
 export function createCommandScheduler(options) {
-  const flashLimiter = createFlashLimiter();
+  const {flashLimiter, requestLimiter} = options;
   const queues = new Map();
   const routes = new Map();
 
   const getQueue = light =>
     getOrCreateValue(queues, light.queueId, () =>
-      createCommandQueue({...options, firstLight: light, flashLimiter}),
+      createCommandQueue({...options, firstLight: light}),
     );
 
   /** The parameters are those of `createChannel`. */
@@ -24,7 +23,7 @@ export function createCommandScheduler(options) {
     const queue = getQueue(light);
     routes.set(light.id, {channel, queue});
     queue.addChannel(channel);
-    flashLimiter.addLight(light.id, channel.state);
+    flashLimiter.addLight(light.id, channel.state, performance.now());
   }
 
   function updateLight(light) {
@@ -34,6 +33,17 @@ export function createCommandScheduler(options) {
       updateChanges(route.channel, performance.now());
       route.queue.dispatchCommand();
     }
+  }
+
+  /** Replaces `attributes` of the light's sent state, so that they are sent again. */
+  function correctState(light, attributes) {
+    const {channel} = routes.get(light.id);
+    channel.state = {...channel.state, ...attributes};
+    // Whether a light that is off is powered on again is the player's decision.
+    if (attributes.on === false) {
+      setCommand(channel, null, performance.now());
+    }
+    updateLight(light);
   }
 
   /** Cancels the light's pending command. A write in flight still completes. */
@@ -76,6 +86,10 @@ export function createCommandScheduler(options) {
   return {
     addLight,
     updateLight,
+    correctState,
+    hasSpareCapacity: light =>
+      requestLimiter.hasSpareCapacity(light) &&
+      !getQueue(light).isReserved(performance.now()),
     removeLight,
     enqueueCommands,
     cancelCommands,

@@ -1,5 +1,7 @@
 import {createRestartableTimer} from '../../utils/timers';
 import {getNextBackoffMs, isBackoffError} from './lightErrors';
+import {createLightPolling} from './lightPolling';
+import {getInitialState, getMissedAttributes} from './sentState';
 
 const MAX_FAILURE_COUNT = 3;
 const REQUEST_TIMEOUT_MS = 2000;
@@ -18,11 +20,15 @@ const PROBE_INTERVAL_MS = 10000;
 /**
  * Keeps one light in the scheduler for as long as it responds. The light is
  * added only once its snapshot is persisted, so it gets no write before then.
- * @param {(task) => Promise} options.enqueueProbe Serializes a queue's probes.
+ * @param {(light, task) => Promise} options.enqueueProbe Serializes a queue's probes.
+ * @param {() => boolean} options.canPowerOn Whether a snapshot may power it on.
  * @param {() => void} options.onStateChange
  */
 export function openLightConnection({
   light,
+  client,
+  observer,
+  canPowerOn,
   scheduler,
   snapshotManager,
   requestLimiter,
@@ -32,8 +38,12 @@ export function openLightConnection({
 }) {
   const retryTimer = createRestartableTimer(connectLight);
   const timeoutTimer = createRestartableTimer(checkForTimeout);
+  const getLight = () => observer.applyFloor(light);
+  const history = observer.getHistory(light.id);
+  const polling = createLightPolling({getLight, client, observer, scheduler});
   /** @type {ConnectionState} */
   let state = 'connecting';
+  let hasPlayed = false;
   let failureCount = 0;
   let hasLastWriteFailed = false;
   let backoffMs = 0;
@@ -53,6 +63,7 @@ export function openLightConnection({
     attemptId += 1;
     retryTimer.cancelTimeout();
     timeoutTimer.cancelTimeout();
+    polling.stopPolling();
     scheduler.removeLight(light.id);
   }
 
@@ -97,16 +108,42 @@ export function openLightConnection({
   }
 
   function handleConnectSuccess(lightState) {
+    const initialState = getInitialState(light, lightState, history);
+    const isVerifying = !isResponding() && hasLastWriteFailed;
     backoffMs = 0;
-    if (!isResponding() && hasLastWriteFailed) {
-      // A platform can answer reads from a cache, so an unknown power state
-      // forces a write.
-      scheduler.addLight(light, {...lightState, on: null}, handleWriteSettled);
+    hasPlayed = true;
+    // A platform can answer reads from a cache, so an unknown power state
+    // forces a write.
+    scheduler.addLight(
+      getLight(),
+      isVerifying ? {...initialState, on: null} : initialState,
+      handleWriteSettled,
+    );
+    polling.startPolling();
+    if (isVerifying) {
       setState('verifying');
     } else {
-      scheduler.addLight(light, lightState, handleWriteSettled);
       recordSuccess();
     }
+  }
+
+  /**
+   * Has the writes that the light missed sent again. Returns false if someone
+   * else has changed it.
+   * @param {Observation} observation
+   */
+  function acceptObservation(observation) {
+    if (observation.outsideChanges.length > 0) {
+      // A bulb that lost power returns in its power-on state.
+      return state === 'probing' && observation.state.on;
+    }
+    const sentState = scheduler.getSentState(light.id);
+    const attributes =
+      sentState && getMissedAttributes(observation, sentState, history);
+    if (attributes) {
+      scheduler.correctState(getLight(), attributes);
+    }
+    return true;
   }
 
   function scheduleRetry() {
@@ -133,11 +170,15 @@ export function openLightConnection({
     timeoutTimer.startTimeout(REQUEST_TIMEOUT_MS);
     const ownAttemptId = attemptId;
     const isCanceled = () => attemptId !== ownAttemptId;
-    const takeSnapshot = () => snapshotManager.takeSnapshot(light, isCanceled);
+    const takeSnapshot = () =>
+      snapshotManager.takeSnapshot(light, {
+        isCanceled,
+        canPowerOn: canPowerOn(),
+      });
     try {
       const lightState = await (isResponding()
         ? takeSnapshot()
-        : enqueueProbe(takeSnapshot));
+        : enqueueProbe(light, takeSnapshot));
       if (!isCanceled()) {
         handleConnectSuccess(lightState);
       }
@@ -149,6 +190,9 @@ export function openLightConnection({
   }
 
   function updateLight(nextLight) {
+    if (nextLight === light) {
+      return;
+    }
     const wasReachable = light.reachable;
     light = nextLight;
     if (wasReachable && !light.reachable) {
@@ -156,7 +200,7 @@ export function openLightConnection({
     } else if (!wasReachable && light.reachable && state === 'probing') {
       connectLight();
     } else {
-      scheduler.updateLight(light);
+      scheduler.updateLight(getLight());
     }
   }
 
@@ -169,7 +213,9 @@ export function openLightConnection({
   return {
     updateLight,
     close: disconnectLight,
-    getLight: () => light,
+    getLight,
+    acceptObservation,
+    hasPlayed: () => hasPlayed,
     getState: () => state,
     isResponding,
   };

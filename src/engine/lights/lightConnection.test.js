@@ -101,7 +101,7 @@ test('snapshots a light that returns after 60 s before it rejoins', async () => 
 });
 
 test('probes a light that is not responding every 10 s', async () => {
-  const {lights} = await startTestSession();
+  const {lights} = await startTestSession({lights: createLights(1)});
   const read = jest.spyOn(lights, 'read');
 
   lights.setReachable('light-0', false);

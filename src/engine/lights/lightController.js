@@ -1,96 +1,123 @@
-import {isShallowEqual} from '../../utils/equality';
-import {getOrCreateValue} from '../../utils/maps';
-import {createTaskQueue} from '../../utils/taskQueue';
-import {createCommandScheduler} from './commandScheduler';
+import {createDetachedLights} from './detachedLights';
 import {getSnapshotState} from './finalStates';
+import {getRestingAttributes} from './finalWrites';
+import {createIdleLights} from './idleLights';
+import {createLightComponents} from './lightComponents';
 import {openLightConnection} from './lightConnection';
-import {createRequestLimiter} from './requestLimiter';
-import {createSnapshotManager} from './snapshotManager';
+import {createLightReleases} from './lightReleases';
+import {createStatusPublisher} from './lightStatus';
 
 /**
  * Owns the set of lights under the engine's control. Every method is
  * idempotent and may be called while an earlier call is still in progress.
- * @param {({unresponsiveLightIds, isBlockedByStorage}) => void} options.onConnectionsChange
- *   `isBlockedByStorage`: no light can play until a snapshot is persisted.
+ * @param {(status) => void} options.onConnectionsChange Receives the fields of
+ *   INITIAL_LIGHT_STATUS.
+ * @param {() => void} options.onRestoreFailure Runs once for each failed light.
  */
 export function createLightController({
-  lightsService,
-  snapshotStore,
-  logger,
-  onStateSent,
   onConnectionsChange,
+  onRestoreFailure,
+  ...options
 }) {
-  const requestLimiter = createRequestLimiter();
-  const snapshotManager = createSnapshotManager({
-    lightsService,
-    requestLimiter,
-    snapshotStore,
-    logger,
+  const components = createLightComponents({
+    ...options,
+    onObservation: handleObservation,
+    onRefusalChange: reportStatus,
   });
-  const scheduler = createCommandScheduler({
-    lightsService,
-    requestLimiter,
-    logger,
-    onStateSent(light, state) {
-      snapshotManager.markModified(light.id);
-      onStateSent(light, state);
+  const {client, snapshotManager, scheduler} = components;
+  const connections = new Map();
+  const pendingWrites = new Set();
+  let request = {lights: []};
+  let isForeground = true;
+
+  const releases = createLightReleases({
+    ...components,
+    isForeground: () => isForeground,
+    onFailure: handleReleaseFailure,
+    onChange: reportStatus,
+  });
+  const idleLights = createIdleLights({
+    ...components,
+    releases,
+    isControlled: lightId => connections.has(lightId),
+    onChange: reportStatus,
+  });
+  const detachedLights = createDetachedLights({
+    ...components,
+    onFalseAlarm(light, snapshot) {
+      snapshotManager.replaceSnapshot(snapshot);
+      rejoinLight(light.id);
     },
   });
-  const connections = new Map();
-  // The `{connection, release}` of each light that has been given its final
-  // state and still has its snapshot, by light id.
-  const suspendedLights = new Map();
-  // Concurrent probes that time out would take all of a queue's capacity.
-  const probeQueues = new Map();
-  const pendingReleases = new Set();
-  let unresponsiveLightIds = [];
+  const publishStatus = createStatusPublisher({
+    ...components,
+    connections,
+    detachedLights,
+    idleLights,
+    onChange: onConnectionsChange,
+  });
+  const removeChangeListener = options.lightsService.addChangeListener(
+    () => isForeground && idleLights.checkLights(),
+  );
 
-  function reportConnections() {
-    const lightIds = [...connections.keys()].filter(
-      id => !connections.get(id).isResponding(),
-    );
-    if (!isShallowEqual(unresponsiveLightIds, lightIds)) {
-      unresponsiveLightIds = lightIds;
+  function reportStatus() {
+    const lightIds = request.lights.map(light => light.id);
+    client.observeLights([...lightIds, ...idleLights.listLightIds()]);
+    publishStatus();
+  }
+
+  function handleReleaseFailure(light, result) {
+    const isNewFailure = idleLights.markUnrestored(light.id);
+    if (result === 'unanswered') {
+      idleLights.markTimedOut(light.id);
     }
-    const states = [...connections.values()].map(connection =>
-      connection.getState(),
-    );
-    onConnectionsChange({
-      unresponsiveLightIds,
-      isBlockedByStorage:
-        states.includes('unsaved') && !states.includes('connected'),
-    });
+    reportStatus();
+    if (isNewFailure) {
+      onRestoreFailure?.();
+    }
+  }
+
+  function handleObservation(observation) {
+    const {light, outsideChanges} = observation;
+    const connection = connections.get(light.id);
+    if (connection?.hasPlayed()) {
+      if (connection.acceptObservation(observation)) {
+        return;
+      }
+      connection.close();
+      connections.delete(light.id);
+      detachedLights.detachLight(
+        observation,
+        snapshotManager.getSnapshot(light.id),
+      );
+    } else if (detachedLights.hasLight(light.id)) {
+      detachedLights.handleObservation(observation);
+    }
+    if (outsideChanges.length > 0) {
+      releases.cancelRelease(light.id);
+      snapshotManager.deleteSnapshot(light.id);
+    }
+    idleLights.handleObservation(observation);
+    reportStatus();
   }
 
   function openConnection(light) {
-    suspendedLights.delete(light.id);
-    connections.set(
-      light.id,
-      openLightConnection({
-        light,
-        scheduler,
-        snapshotManager,
-        requestLimiter,
-        logger,
-        enqueueProbe: getOrCreateValue(
-          probeQueues,
-          light.queueId,
-          createTaskQueue,
-        ),
-        onStateChange: reportConnections,
-      }),
-    );
-    reportConnections();
+    releases.cancelRelease(light.id);
+    idleLights.markControlled(light.id);
+    const connection = openLightConnection({
+      ...components,
+      light,
+      canPowerOn: () => request.canPowerOn,
+      onStateChange: reportStatus,
+    });
+    connections.set(light.id, connection);
   }
 
-  const startRelease = (light, getFinalState, {canRetry}) =>
-    snapshotManager.releaseLight(light, getFinalState, {
-      canRetry,
-      // A light that is controlled again keeps its snapshot instead.
-      isCanceled: () => connections.has(light.id),
-    });
-
-  function closeConnections(closingConnections, getFinalState) {
+  function closeConnections(
+    closingConnections,
+    getFinalState,
+    pauseCommands = [],
+  ) {
     // Responding lights come first, so that timeouts do not delay their restore.
     const sortedConnections = [...closingConnections].sort(
       (first, second) =>
@@ -98,97 +125,109 @@ export function createLightController({
     );
     for (const connection of sortedConnections) {
       const light = connection.getLight();
+      const isResponding = connection.isResponding();
+      const restingAttributes = getRestingAttributes(
+        light,
+        scheduler.getSentState(light.id),
+        pauseCommands.find(command => command.lightId === light.id),
+      );
       connection.close();
       connections.delete(light.id);
-      const release = startRelease(light, getFinalState, {
-        canRetry: connection.isResponding(),
+      const {written} = releases.startRelease(light, getFinalState, {
+        isResponding,
+        restingAttributes,
       });
-      suspendedLights.set(light.id, {connection, release});
-    }
-    reportConnections();
-  }
-
-  function deleteSuspendedSnapshots() {
-    for (const {connection, release} of suspendedLights.values()) {
-      const deletion = snapshotManager.deleteReleasedSnapshot(
-        connection.getLight(),
-        release,
-      );
       // A session does not wait for the timeout of a light that is not responding.
-      if (connection.isResponding()) {
-        pendingReleases.add(deletion);
-        deletion.then(() => pendingReleases.delete(deletion));
+      if (isResponding) {
+        pendingWrites.add(written);
+        written.then(() => pendingWrites.delete(written));
+      } else {
+        idleLights.markTimedOut(light.id);
       }
     }
-    suspendedLights.clear();
   }
 
-  /** Takes control of exactly `lights`. Any other controlled light is restored. */
-  function controlLights(lights) {
-    const lightIds = new Set(lights.map(light => light.id));
+  /**
+   * Takes control of exactly `lights`, apart from the detached ones. Any other
+   * controlled light is restored.
+   * @param {string} [options.previewLightId] Controlled even if it is detached.
+   * @param {boolean} [options.canPowerOn] False if lights that are off stay off.
+   */
+  function controlLights(lights, {previewLightId, canPowerOn = true} = {}) {
+    request = {lights, previewLightId, canPowerOn};
+    detachedLights.retainLights(lights.map(light => light.id));
+    const playingLights = lights.filter(
+      ({id}) => id === previewLightId || !detachedLights.hasLight(id),
+    );
     const removedConnections = [...connections.values()].filter(
-      connection => !lightIds.has(connection.getLight().id),
+      connection =>
+        !playingLights.some(light => light.id === connection.getLight().id),
     );
     closeConnections(removedConnections, getSnapshotState);
-    for (const light of lights) {
-      const connection = connections.get(light.id);
-      if (!connection) {
+    for (const light of playingLights) {
+      if (connections.has(light.id)) {
+        connections.get(light.id).updateLight(light);
+      } else {
         openConnection(light);
-      } else if (connection.getLight() !== light) {
-        connection.updateLight(light);
       }
     }
-    deleteSuspendedSnapshots();
+    releases.setSuspended(false);
+    reportStatus();
+  }
+
+  function rejoinLight(lightId) {
+    detachedLights.removeLight(lightId);
+    if (request.lights.length > 0) {
+      controlLights(request.lights, request);
+    }
+    reportStatus();
   }
 
   /**
-   * Gives each controlled light its final state, and keeps its snapshot for a resume.
+   * Gives each controlled light its final state, for a session that may resume.
    * @param {GetFinalState} getFinalState
+   * @param {Command[]} [pauseCommands] End a flash on a light with no final state.
    */
-  const suspendLights = getFinalState =>
-    closeConnections(connections.values(), getFinalState);
-
-  /**
-   * Suspends the controlled lights, then deletes the snapshot of each suspended
-   * light that reaches its final state. Resolves when each is done or failed.
-   * @param {GetFinalState} getFinalState
-   */
-  async function releaseLights(getFinalState) {
-    suspendLights(getFinalState);
-    deleteSuspendedSnapshots();
-    await Promise.all(pendingReleases);
+  function suspendLights(getFinalState, pauseCommands) {
+    request = {lights: []};
+    releases.setSuspended(true);
+    closeConnections(connections.values(), getFinalState, pauseCommands);
+    reportStatus();
   }
 
-  async function restoreStoredSnapshot(light) {
-    const release = startRelease(light, getSnapshotState, {canRetry: true});
-    await snapshotManager.deleteReleasedSnapshot(light, release);
-    return release;
+  /** Like `suspendLights`, but final. Resolves once the writes are made. */
+  async function releaseLights(getFinalState, pauseCommands) {
+    detachedLights.retainLights([]);
+    suspendLights(getFinalState, pauseCommands);
+    releases.setSuspended(false);
+    await Promise.all(pendingWrites);
   }
 
-  /** Restores the snapshots that a crash or a failed write left behind. */
-  async function restoreStoredSnapshots() {
-    // These lights may no longer be selected, so the whole home is listed.
-    const homeLights = await lightsService.list().catch(error => {
-      logger.logError('lights.list', error);
-      return [];
-    });
-    const lightIds = Object.keys(snapshotStore.getSnapshots()).filter(
-      id => !connections.has(id) && !suspendedLights.has(id),
-    );
-    const results = await Promise.all(
-      lightIds.map(id => {
-        const light = homeLights.find(homeLight => homeLight.id === id);
-        return light ? restoreStoredSnapshot(light) : false;
-      }),
-    );
-    return {failedLightIds: lightIds.filter((id, index) => !results[index])};
+  function setForeground(nextIsForeground) {
+    const hasReturned = nextIsForeground && !isForeground;
+    isForeground = nextIsForeground;
+    if (hasReturned) {
+      idleLights.checkLights();
+    }
+  }
+
+  /** Stops observing and retrying. A release in progress still finishes. */
+  function dispose() {
+    removeChangeListener();
+    client.dispose();
+    releases.stopRetrying();
   }
 
   return {
     scheduler,
     controlLights,
+    rejoinLight,
     suspendLights,
     releaseLights,
-    restoreStoredSnapshots,
+    setForeground,
+    checkStoredSnapshots: idleLights.checkLights,
+    restoreStoredSnapshots: idleLights.restoreLights,
+    dismissStoredSnapshots: idleLights.dismissLights,
+    dispose,
   };
 }

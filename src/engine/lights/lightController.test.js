@@ -28,7 +28,11 @@ describe('release', () => {
       getSnapshotState,
       [{on: true, brightness: 40, colorTemperatureMireds: 370}],
     ],
-    ['off', getOffState, [{on: false}]],
+    [
+      'off',
+      getOffState,
+      [{brightness: 1}, {on: false, colorTemperatureMireds: 370}],
+    ],
     [
       'derived from the snapshot',
       snapshot => ({...snapshot, brightness: 3}),

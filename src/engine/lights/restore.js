@@ -1,113 +1,170 @@
-import {hasAttributeSlots} from './commands';
+import {listFinalWrites} from './finalWrites';
+import {isBackoffError} from './lightErrors';
+import {
+  isMatchingState,
+  pickAttributes,
+  QUANTIZATION_TOLERANCES,
+} from './lightStates';
 
 const MAX_ATTEMPT_COUNT = 3;
-
-// Bulbs quantize what they are sent, so a read-back is never exact.
-const TOLERANCES = {
-  brightness: 1,
-  hue: 2,
-  saturation: 2,
-  colorTemperatureMireds: 2,
-};
-
-/** Returns the write that brings `light` to `state`, in its color mode only. */
-function getFinalAttributes(light, state) {
-  const {on, brightness, hue, saturation, colorTemperatureMireds} = state;
-  const attributes = {on};
-  if (light.supportsBrightness && brightness > 0) {
-    attributes.brightness = brightness;
-  }
-  // A session never changes the color temperature of a white-only light.
-  if (!light.supportsColor) {
-    return attributes;
-  }
-  if (Number.isFinite(colorTemperatureMireds)) {
-    return {...attributes, colorTemperatureMireds};
-  }
-  return Number.isFinite(hue) && Number.isFinite(saturation)
-    ? {...attributes, hue, saturation}
-    : attributes;
-}
-
-function listMismatches(attributes, state) {
-  if (state.on !== attributes.on) {
-    return ['on'];
-  }
-  // A light that is off may report stale values, or none.
-  if (!state.on) {
-    return [];
-  }
-  return Object.keys(TOLERANCES).filter(
-    name =>
-      name in attributes &&
-      (state[name] === null ||
-        Math.abs(state[name] - attributes[name]) > TOLERANCES[name]),
-  );
-}
-
-// A session leaves a light on, so `on: true` would waste a slot.
-function omitPowerOn(attributes) {
-  const {on, ...otherAttributes} = attributes;
-  return on && Object.keys(otherAttributes).length > 0
-    ? otherAttributes
-    : attributes;
-}
+// For this long after a color, some bulbs ignore writes yet report them as
+// applied. No read can detect that, so a final write in that time is repeated.
+const COLOR_LOCKOUT_MS = 600;
+const RETRY_DELAYS_MS = [1000, 2000, 4000];
 
 /**
- * Writes `finalState` to `light`, reads it back, and retries at most twice.
- * It uses no timer, because Android stops timers in the background. The
- * limiter serves requests in order, so every light is written before any is
- * read back.
- * @param {boolean} options.canRetry False for a light that is not responding.
- * @param {() => boolean} options.isCanceled Checked before each request.
- * @returns {Promise<boolean>} Whether the light reached the state.
+ * - `reached`: the light reports the state, or acknowledged it and refuses reads.
+ * - `mismatched`: it acknowledged the write, but reports another state.
+ * - `refused`: the platform refused the last request for now.
+ * - `unanswered`: the last request failed, or none was made.
+ * @typedef {'reached'|'mismatched'|'refused'|'unanswered'} FinalWriteResult
  */
-export async function writeFinalState({
-  lightsService,
-  requestLimiter,
+
+/**
+ * Brings one light to `finalState`. It uses no JavaScript timer, because
+ * Android stops those in the background. Its methods never reject.
+ * @param {boolean} options.isRestore Whether `finalState` is the light's own.
+ * @param {() => boolean} options.isCanceled Checked before each request.
+ */
+export function createFinalWrite({
+  client,
+  observer,
   logger,
   light,
   finalState,
-  canRetry,
+  isRestore,
   isCanceled,
 }) {
-  const attributes = getFinalAttributes(light, finalState);
+  const attributes = pickAttributes(light, finalState);
+  const history = observer.getHistory(light.id);
+  const sentState =
+    history.getUnconfirmedState() ?? history.getLastReading() ?? {};
+  let acknowledgedCount = 0;
+  let lastError = {code: 'unreachable'};
+  // The newest reading since the last acknowledged write.
+  let reading = null;
+  let needsRepeat = false;
 
-  const sendRequest = task =>
-    requestLimiter.runRequest(light, () => (isCanceled() ? null : task()));
+  const isReached = () =>
+    acknowledgedCount > 0 && (!reading || isMatchingState(attributes, reading));
 
-  /** Resolves to the names of the attributes that the light did not reach. */
-  async function attemptWrite(writtenAttributes) {
-    try {
-      await sendRequest(() => lightsService.write(light.id, writtenAttributes));
-    } catch (error) {
-      logger.logError('lights.writeFinalState', error);
-      return Object.keys(attributes);
-    }
-    // An acknowledged write is trusted if the read-back is refused.
-    const state = await sendRequest(() => lightsService.read(light.id)).catch(
-      error => {
-        logger.logError('lights.readFinalState', error);
-      },
+  // Some bulbs have coarse steps, and some always report a stale color.
+  const isNearlyReached = () =>
+    isMatchingState(attributes, reading, QUANTIZATION_TOLERANCES) ||
+    isMatchingState(
+      {on: attributes.on, brightness: attributes.brightness},
+      reading,
     );
-    return state ? listMismatches(attributes, state) : [];
+
+  /** @returns {FinalWriteResult} */
+  function getResult() {
+    if (isReached()) {
+      return 'reached';
+    }
+    if (lastError) {
+      return isBackoffError(lastError) ? 'refused' : 'unanswered';
+    }
+    return 'mismatched';
   }
 
-  const maxAttemptCount = canRetry ? MAX_ATTEMPT_COUNT : 1;
-  let mismatches = await attemptWrite(
-    hasAttributeSlots(light) ? omitPowerOn(attributes) : attributes,
-  );
-  for (
-    let count = 1;
-    count < maxAttemptCount && mismatches.length > 0;
-    count += 1
-  ) {
-    mismatches = await attemptWrite(attributes);
+  /** Resolves to whether `sendRequests` succeeded. */
+  async function attemptRequests(operation, sendRequests) {
+    try {
+      await sendRequests();
+      lastError = null;
+    } catch (error) {
+      // The retries for one unpowered light would fill the log.
+      if (operation) {
+        logger.logError(operation, error);
+      }
+      lastError = error;
+    }
+    return !lastError && !isCanceled();
   }
-  // Some bulbs always report a stale color, so only these two prove a failure.
-  return (
-    !isCanceled() &&
-    !mismatches.includes('on') &&
-    !mismatches.includes('brightness')
-  );
+
+  const readLight = () =>
+    attemptRequests(null, async () => {
+      const state = await client.readLight(light, isCanceled);
+      reading = state && pickAttributes(light, state);
+    });
+
+  async function sendWrites() {
+    // Before the first write, a reading can be older than the last effect.
+    const currentStates =
+      acknowledgedCount > 0
+        ? [reading ?? attributes]
+        : [reading ?? sentState, sentState];
+    const isInLockout = observer.getColorAgeMs(light.id) < COLOR_LOCKOUT_MS;
+    const writes = listFinalWrites(light, attributes, {
+      currentStates,
+      isRestore,
+    });
+    for (const write of writes) {
+      const isFinal = write === writes.at(-1);
+      await client.writeLight(light, write, {isCanceled, isFinal});
+    }
+    // A power-off follows the color of its own write.
+    needsRepeat = acknowledgedCount === 0 && (isInLockout || !attributes.on);
+    acknowledgedCount += 1;
+    reading = null;
+  }
+
+  async function writeAndReadBack() {
+    if (await attemptRequests('lights.writeFinalState', sendWrites)) {
+      await readLight();
+    }
+  }
+
+  // A mismatch says nothing while the light may be fading.
+  const canRetryAtOnce = () =>
+    lastError ? lastError.code !== 'timeout' : light.fadeMs === 0;
+
+  /**
+   * Makes the visible change, without any delay. The request limiter serves
+   * calls in order, so every light is written before any is read back.
+   */
+  async function writeState() {
+    for (let count = 0; count < MAX_ATTEMPT_COUNT; count += 1) {
+      await writeAndReadBack();
+      if (isReached() || !canRetryAtOnce()) {
+        return;
+      }
+    }
+  }
+
+  /** Reads the light, and writes again unless it is done or still changing. */
+  async function checkState() {
+    const previousReading = acknowledgedCount > 0 ? reading : null;
+    if (!(await readLight())) {
+      return;
+    }
+    const isChanging =
+      previousReading !== null && !isMatchingState(reading, previousReading);
+    const needsWrite = isReached() ? needsRepeat : !isChanging;
+    if (needsWrite && acknowledgedCount < MAX_ATTEMPT_COUNT) {
+      await writeAndReadBack();
+    }
+  }
+
+  /**
+   * Checks the light after its fade, then with growing delays, until it is done.
+   * @returns {Promise<FinalWriteResult>}
+   */
+  async function verifyState() {
+    for (const delayMs of [
+      light.fadeMs + COLOR_LOCKOUT_MS,
+      ...RETRY_DELAYS_MS,
+    ]) {
+      if (isCanceled() || (isReached() && !needsRepeat)) {
+        break;
+      }
+      await client.waitForDuration(delayMs);
+      await checkState();
+    }
+    const result = getResult();
+    const isMismatched = result === 'mismatched' && !isCanceled();
+    return isMismatched && isNearlyReached() ? 'reached' : result;
+  }
+
+  return {readLight, writeState, checkState, verifyState, getResult};
 }

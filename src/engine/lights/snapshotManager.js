@@ -1,98 +1,158 @@
 import {getOrCreateValue} from '../../utils/maps';
 import {createTaskQueue} from '../../utils/taskQueue';
-import {writeFinalState} from './restore';
+import {hasColor} from './lightStates';
+import {isSnapshotValid, isStillDimmed} from './snapshotValidity';
+
+// The first read waits for the fade and its latency, since a bulb can report
+// its level in mid-fade. The others are for a late report.
+const POWER_ON_FADE_MARGIN = 1.5;
+const POWER_ON_READ_DELAYS_MS = [500, 1000, 2000];
+
+const hasAllAttributes = (light, state) =>
+  (!light.supportsBrightness || state.brightness > 0) &&
+  (!light.supportsColor || hasColor(state));
 
 /**
- * Takes, restores and deletes snapshots. The operations on one light run in
- * call order, so a snapshot never reads a light in the middle of its restore.
+ * Takes and deletes snapshots. The tasks of one light run in call order, so a
+ * snapshot never reads a light in the middle of its restore.
  */
 export function createSnapshotManager({
-  lightsService,
-  requestLimiter,
+  client,
+  observer,
   snapshotStore,
   logger,
 }) {
   const taskQueues = new Map();
-  // Lights known to be in the state of their snapshot. Excludes snapshots from
-  // an earlier launch.
+  // Lights known to be in the state of their snapshot.
   const unmodifiedLightIds = new Set();
+  // Deleted snapshots, for a light whose reads may still show the last effect.
+  const deletedSnapshots = new Map();
 
-  const enqueueTask = (light, task) =>
-    getOrCreateValue(taskQueues, light.id, createTaskQueue)(task);
+  const enqueueTask = (lightId, task) =>
+    getOrCreateValue(taskQueues, lightId, createTaskQueue)(task);
 
-  const getSnapshot = light => snapshotStore.getSnapshots()[light.id];
+  const getSnapshot = lightId => snapshotStore.getSnapshots()[lightId];
+
+  const isValid = (snapshot, light, state) =>
+    isSnapshotValid(snapshot, {
+      light,
+      state,
+      lastWriteTime: observer.getLastWriteTime(light.id),
+    });
+
+  function findEarlierSnapshot(light, state) {
+    const isUnconfirmed = observer.getHistory(light.id).getUnconfirmedState();
+    const snapshot =
+      getSnapshot(light.id) ??
+      (isUnconfirmed && deletedSnapshots.get(light.id));
+    return snapshot && isValid(snapshot, light, state) ? snapshot : null;
+  }
+
+  /** Returns `state`, or the light's own if a sleep fade has left it dim. */
+  function getOwnState(light, state) {
+    const {dimmed} = snapshotStore.getLightMemory()[light.id] ?? {};
+    const isDimmed = dimmed && isStillDimmed(dimmed, state);
+    // The user chose the night light, so a later session returns to it.
+    if (isDimmed && !(dimmed.isNightLight && state.on)) {
+      return {...dimmed.ownState, on: state.on};
+    }
+    unmodifiedLightIds.add(light.id);
+    return state;
+  }
+
+  async function saveSnapshot(light, state) {
+    const {on, brightness, hue, saturation, colorTemperatureMireds} = state;
+    const color = {hue, saturation, colorTemperatureMireds};
+    await snapshotStore.saveSnapshots([
+      {on, brightness, ...color, lightId: light.id, takenAt: Date.now()},
+    ]);
+  }
+
+  /** Powers on a light to read the attributes that it reports only while on. */
+  async function completeSnapshot(light, isCanceled) {
+    let state = null;
+    unmodifiedLightIds.delete(light.id);
+    await client.powerOnLight(light, isCanceled);
+    const fadeDelayMs = POWER_ON_FADE_MARGIN * light.fadeMs;
+    for (const delayMs of [fadeDelayMs, ...POWER_ON_READ_DELAYS_MS]) {
+      await client.waitForDuration(delayMs);
+      state = await client.readLight(light, isCanceled);
+      if (isCanceled() || state.on) {
+        break;
+      }
+    }
+    if (state?.on) {
+      await saveSnapshot(light, {...state, on: false});
+    }
+    return state;
+  }
 
   /**
-   * Reads `light` and persists its snapshot. A stored snapshot is kept, since
-   * the light may then be showing an effect.
+   * Reads `light` and persists its snapshot. A valid earlier one is kept, since
+   * the light is then showing an effect.
    * @returns {Promise<?LightState>} The light's current state, or null if canceled.
-   * @throws The error of the read, or the store's with code `storage_failed`.
+   * @throws The error of a request, or the store's with code `storage_failed`.
    */
-  const takeSnapshot = (light, isCanceled) =>
-    enqueueTask(light, async () => {
-      const state = await requestLimiter.runRequest(light, () =>
-        isCanceled() ? null : lightsService.read(light.id),
-      );
+  const takeSnapshot = (light, {isCanceled, canPowerOn}) =>
+    enqueueTask(light.id, async () => {
+      const state = await client.readLight(light, isCanceled);
       if (isCanceled()) {
         return null;
       }
-      let snapshot = getSnapshot(light);
-      if (!snapshot) {
-        snapshot = {...state, lightId: light.id, takenAt: Date.now()};
-        unmodifiedLightIds.add(light.id);
-      }
-      // A stored snapshot is saved again in case its storage write had failed.
-      await snapshotStore.saveSnapshots([snapshot]);
-      return state;
+      const ownState =
+        findEarlierSnapshot(light, state) ?? getOwnState(light, state);
+      await saveSnapshot(light, ownState);
+      return canPowerOn && !state.on && !hasAllAttributes(light, ownState)
+        ? completeSnapshot(light, isCanceled)
+        : state;
     });
 
   /**
-   * Brings `light` to its final state. Never rejects.
-   * @param {GetFinalState} getFinalState
-   * @returns {Promise<boolean>} False if the light did not reach that state.
+   * Never rejects.
+   * @param {boolean} options.isOwnState Whether it is still the light's own state.
    */
-  const releaseLight = (light, getFinalState, {canRetry, isCanceled}) =>
-    enqueueTask(light, async () => {
-      const snapshot = getSnapshot(light);
-      const finalState = snapshot && getFinalState(snapshot, light);
-      const isRestore = finalState === snapshot;
-      if (!finalState || (isRestore && unmodifiedLightIds.has(light.id))) {
-        return true;
-      }
-      unmodifiedLightIds.delete(light.id);
-      const isReleased = await writeFinalState({
-        lightsService,
-        requestLimiter,
-        logger,
-        light,
-        finalState,
-        canRetry,
-        isCanceled,
-      });
-      if (isReleased && isRestore) {
-        unmodifiedLightIds.add(light.id);
-      }
-      return isReleased;
-    });
+  async function deleteSnapshot(lightId, {isOwnState = false} = {}) {
+    const snapshot = getSnapshot(lightId);
+    unmodifiedLightIds.delete(lightId);
+    if (!isOwnState) {
+      deletedSnapshots.delete(lightId);
+    } else if (snapshot) {
+      deletedSnapshots.set(lightId, snapshot);
+    }
+    if (snapshot) {
+      await snapshotStore
+        .deleteSnapshots([lightId])
+        .catch(error => logger.logError('snapshots.delete', error));
+    }
+  }
 
-  /**
-   * Deletes the snapshot of `light` unless its release failed. Never rejects.
-   * @param {Promise<boolean>} release The result of `releaseLight`.
-   */
-  const deleteReleasedSnapshot = (light, release) =>
-    enqueueTask(light, async () => {
-      if ((await release) && getSnapshot(light)) {
-        unmodifiedLightIds.delete(light.id);
-        await snapshotStore
-          .deleteSnapshots([light.id])
-          .catch(error => logger.logError('snapshots.delete', error));
+  /** Stores `snapshot` as it is. Never rejects. */
+  const replaceSnapshot = snapshot =>
+    snapshotStore
+      .saveSnapshots([snapshot])
+      .catch(error => logger.logError('snapshots.save', error));
+
+  /** Stores `state` as the snapshot of a light, and lets it take attributes. */
+  const prepareRestore = (light, state) =>
+    enqueueTask(light.id, async () => {
+      await saveSnapshot(light, state);
+      if (!state.on && !light.canWriteWhileOff) {
+        await client.powerOnLight(light, () => false);
       }
-    });
+    }).catch(error => logger.logError('lights.prepareRestore', error));
 
   return {
+    enqueueTask,
+    getSnapshot,
+    /** @param {?LightState} state Null if the light cannot be read. */
+    hasValidSnapshot: (light, state) =>
+      light.id in snapshotStore.getSnapshots() &&
+      isValid(getSnapshot(light.id), light, state),
+    prepareRestore,
     takeSnapshot,
-    releaseLight,
-    deleteReleasedSnapshot,
+    deleteSnapshot,
+    replaceSnapshot,
+    isModified: lightId => !unmodifiedLightIds.has(lightId),
     markModified: lightId => unmodifiedLightIds.delete(lightId),
   };
 }

@@ -15,6 +15,7 @@
  *   occupies the queue; 0 if the queue has no rate limit of its own.
  * @property {number} maxRequestCount Maximum requests in flight in the queue.
  * @property {number} fadeMs Time that the light takes to reach a written state.
+ * @property {boolean} canWriteWhileOff It stores attributes without powering on.
  * @property {number} brightnessCap Percent. The store adds this field and those
  *   below, and can override `fadeMs`.
  * @property {boolean} [enabled=true] Plays in a Program without `lightIds`.
@@ -28,7 +29,7 @@
  * What a light shows. The attributes of the inactive color mode are null.
  * @typedef {object} LightState
  * @property {boolean} on
- * @property {number} brightness Percent.
+ * @property {?number} brightness Percent. A light that is off may report none.
  * @property {?number} hue Degrees, from 0 to 360.
  * @property {?number} saturation Percent.
  * @property {?number} colorTemperatureMireds
@@ -36,7 +37,8 @@
 
 /**
  * A light's state before the engine's first write. `takenAt` is in epoch ms.
- * @typedef {LightState & {lightId: string, takenAt: number}} LightSnapshot
+ * `finalState` is the end of a sleep timer that the light has yet to reach.
+ * @typedef {LightState & {lightId: string, takenAt: number, finalState?: object}} LightSnapshot
  */
 
 /**

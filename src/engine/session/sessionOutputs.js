@@ -40,6 +40,7 @@ export function createSessionOutputs({
     logger: services.logger,
     onStateSent: frameEvents.recordLightState,
     onConnectionsChange: fields => dispatch(assignFields, fields),
+    onRestoreFailure: () => emitter.emit('restoreFailure'),
   });
   const audioAnalyzer = createAudioAnalyzer({
     onBeat: beat => playerHost.handleBeat(beat),
@@ -86,7 +87,10 @@ export function createSessionOutputs({
   async function releaseLights(getFinalState) {
     const ownControlId = controlId;
     frameEvents.discardLightStates();
-    await lightController.releaseLights(getFinalState);
+    await lightController.releaseLights(
+      getFinalState,
+      playerHost.listPauseCommands(),
+    );
     if (controlId === ownControlId) {
       dispatch(finishRestore);
     }
@@ -96,6 +100,7 @@ export function createSessionOutputs({
     const lights = selectControlledLights(state);
     const getFinalState = selectFinalState(state, wasPreviewing);
     wasPreviewing = state.preview !== null;
+    lightController.setForeground(state.isForeground);
     if (!lights) {
       lightsReleased = releaseLights(getFinalState);
       return;
@@ -106,9 +111,15 @@ export function createSessionOutputs({
       dispatch(finishRestore);
     }
     if (state.isForeground) {
-      lightController.controlLights(lights);
+      lightController.controlLights(lights, {
+        previewLightId: state.preview?.lightId,
+        canPowerOn: state.phase !== 'sleepFade',
+      });
     } else {
-      lightController.suspendLights(getFinalState);
+      lightController.suspendLights(
+        getFinalState,
+        playerHost.listPauseCommands(),
+      );
     }
   }
 
@@ -138,7 +149,7 @@ export function createSessionOutputs({
     waitUntilReleased,
     getLightStates: frameEvents.getLightStates,
     getTempoBpm: audioAnalyzer.getTempoBpm,
-    restoreStoredSnapshots: lightController.restoreStoredSnapshots,
+    lightController,
     requestNotificationPermission: sleepTimer.requestNotificationPermission,
   };
 }

@@ -47,7 +47,7 @@ function selectShuffleColors(state) {
 
 const selectCanFollowBeats = state =>
   !isBeatSession(state) ||
-  selectSessionLights(state).some(
+  selectAttachedLights(state).some(
     light =>
       canShowPattern(light, state.program.pattern) &&
       !state.unresponsiveLightIds.includes(light.id),
@@ -71,6 +71,11 @@ export const selectStatus = state => ({
   shuffleColors: selectShuffleColors(state),
   canFollowBeats: selectCanFollowBeats(state),
   unresponsiveLightIds: state.unresponsiveLightIds,
+  timedOutLightIds: state.timedOutLightIds,
+  detachedLights: state.detachedLights,
+  unrestoredLightIds: state.unrestoredLightIds,
+  dimmedLightIds: state.dimmedLightIds,
+  areWritesRefused: state.areWritesRefused,
   areLightsHeld: state.areLightsHeld,
   previewType: state.preview?.type ?? null,
 });
@@ -88,8 +93,13 @@ function selectPreviewLights({preview, lights}) {
   );
 }
 
+const selectAttachedLights = state =>
+  selectSessionLights(state).filter(
+    light => !state.detachedLights.some(({lightId}) => lightId === light.id),
+  );
+
 const selectPlaybackLights = state =>
-  state.preview ? selectPreviewLights(state) : selectSessionLights(state);
+  state.preview ? selectPreviewLights(state) : selectAttachedLights(state);
 
 /** Returns the lights that a session or a preview needs, or null if there is neither. */
 export function selectControlledLights(state) {

@@ -1,4 +1,5 @@
 import {LATENCY_MS, MIC_GAIN, SENSITIVITY} from '../../constants/limits';
+import {INITIAL_LIGHT_STATUS} from '../lights/lightStatus';
 import {
   createPendingTimer,
   discardExpiredTimer,
@@ -41,8 +42,7 @@ export const INITIAL_STATE = {
   /** Selects one of the Program's `shufflePalettes`, and wraps around. */
   shuffleIndex: 0,
   lights: [],
-  unresponsiveLightIds: [],
-  isBlockedByStorage: false,
+  ...INITIAL_LIGHT_STATUS,
   settings: {
     latencyMs: LATENCY_MS.default,
     micGain: MIC_GAIN.default,

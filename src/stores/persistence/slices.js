@@ -1,5 +1,6 @@
 import {calibrationSchema} from '../slices/calibration/schema';
 import {entitlementSchema} from '../slices/entitlement/schema';
+import {lightMemorySchema} from '../slices/lightMemory/schema';
 import {lightSelectionSchema} from '../slices/lightSelection/schema';
 import {modeSettingsSchema} from '../slices/modeSettings/schema';
 import {palettesSchema} from '../slices/palettes/schema';
@@ -50,6 +51,11 @@ export const PERSISTED_SLICES = [
     name: 'settings',
     schema: settingsSchema,
     label: 'Your settings and pinned shortcuts',
+  },
+  {
+    name: 'lightMemory',
+    schema: lightMemorySchema,
+    label: 'What Emberbeat has learnt about your bulbs',
   },
   {
     name: 'snapshots',

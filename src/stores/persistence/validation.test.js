@@ -18,7 +18,13 @@ import {RETRY_INTERVAL_MS} from './sliceWriter';
 
 const VALID_SCENE = createSavedScene({id: 'valid', createdAt: 2});
 const SOFA_SELECTION = {lightId: 'sofa', enabled: true, brightnessCap: 40};
-const SOFA_SNAPSHOT = {lightId: 'sofa', on: true, brightness: 30};
+// Not in the home, so the engine has no reading that would invalidate it.
+const PORCH_SNAPSHOT = {
+  lightId: 'porch',
+  on: true,
+  brightness: 30,
+  takenAt: Date.now(),
+};
 
 const createScenesWith = changes => ({
   ids: ['valid', 'changed'],
@@ -81,8 +87,8 @@ describe.each([
   [
     'a null snapshot',
     'snapshots',
-    {byLightId: {sofa: SOFA_SNAPSHOT, tv: null}},
-    {byLightId: {sofa: SOFA_SNAPSHOT}},
+    {byLightId: {porch: PORCH_SNAPSHOT, tv: null}},
+    {byLightId: {porch: PORCH_SNAPSHOT}},
   ],
   [
     'latencyMs out of range',

@@ -1,4 +1,3 @@
-import {createSelector} from '@reduxjs/toolkit';
 import {selectModeById} from './modes';
 
 /** @returns {Status} */
@@ -36,9 +35,3 @@ export const selectIsResumable = state =>
   selectResumableMode(state) !== undefined;
 
 export const selectSnapshots = state => state.snapshots.byLightId;
-
-/** The ids of the snapshots that remain after a crash or a failed restore. */
-export const selectUnrestoredLightIds = createSelector(
-  [state => selectSessionStatus(state).areLightsHeld, selectSnapshots],
-  (areLightsHeld, snapshots) => (areLightsHeld ? [] : Object.keys(snapshots)),
-);

@@ -1,6 +1,7 @@
 import {startDeviceSync} from './deviceSync';
 import {startEngineSync} from './engineSync';
 import {startPurchaseSync} from './purchaseSync';
+import {startRestoreSync} from './restoreSync';
 import {startSceneSync} from './sceneSync';
 import {startShortcutSync} from './shortcutSync';
 import {startSleepTimerSync} from './sleepTimerSync';
@@ -14,6 +15,7 @@ export function startStoreSync(runtime) {
     ...startEngineSync(runtime),
     ...startSleepTimerSync(runtime),
     ...startDeviceSync(runtime),
+    ...startRestoreSync(runtime),
     ...startPurchaseSync(runtime),
     ...startSceneSync(runtime),
     ...startShortcutSync(runtime),

@@ -70,6 +70,7 @@ export function createPlayerHost(playerContext) {
 
   return {
     updatePlayback,
+    listPauseCommands: () => player.listPauseCommands?.() ?? [],
     handleBeat: beat => player.handleBeat?.(beat),
     handleLevel: level => player.handleLevel?.(level),
   };

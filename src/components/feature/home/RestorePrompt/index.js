@@ -1,65 +1,74 @@
 import {useMutation} from '@tanstack/react-query';
-import {useDispatch, useSelector} from 'react-redux';
+import {useSelector} from 'react-redux';
 import {useEngine} from '../../../../context/RuntimeContext';
-import {selectLights} from '../../../../stores/selectors/lights';
-import {selectUnrestoredLightIds} from '../../../../stores/selectors/session';
-import {dismissSnapshots} from '../../../../stores/thunks/lights';
+import {
+  selectDimmedLights,
+  selectUnrestoredLights,
+} from '../../../../stores/selectors/restore';
+import {
+  getDimmedMessage,
+  getUnrestoredMessage,
+} from '../../../../utils/restoreMessages';
 import {formatCount} from '../../../../utils/text';
 import {showToast} from '../../../../utils/toast';
 import Banner from '../../../common/Banner';
 import Chip from '../../../common/Chip';
+import RestoreProgress from '../RestoreProgress';
 
-function showRestoreResult({failedLightIds}) {
-  if (failedLightIds.length === 0) {
-    showToast('Your lights are back as they were.');
-  } else {
-    showToast(
-      `Couldn't reach ${formatCount(failedLightIds.length, 'light')}. Check the power and try again.`,
-    );
-  }
-}
-
-function describeLights(lightIds, lights) {
-  if (lightIds.length > 1) {
-    return {
-      title: `${lightIds.length} lights aren't back to normal`,
-      description: "We couldn't put them back after your last show.",
-    };
-  }
-  const name = lights.find(light => light.id === lightIds[0])?.name;
-  return {
-    title: `${name ?? '1 light'} isn't back to normal`,
-    description: "We couldn't put it back after your last show.",
-  };
-}
-
-/** Offers to restore the snapshots that a crash or a failed write left behind. */
+/** Offers to restore what a crash, a failed write or a sleep timer left behind. */
 const RestorePrompt = () => {
-  const dispatch = useDispatch();
   const engine = useEngine();
-  const lightIds = useSelector(selectUnrestoredLightIds);
-  const lights = useSelector(selectLights);
+  const unrestoredLights = useSelector(selectUnrestoredLights);
+  const dimmedLights = useSelector(selectDimmedLights);
+  const lights = [...unrestoredLights, ...dimmedLights];
+
+  const showResult = ({failedLightIds}, requestedLights) => {
+    const failedCount = requestedLights.filter(light =>
+      failedLightIds.includes(light.id),
+    ).length;
+    if (failedCount > 0) {
+      showToast(
+        `Couldn't reach ${formatCount(failedCount, 'light')}. Check the power and try again.`,
+      );
+    } else if (!engine.getStatus().areLightsHeld) {
+      showToast('Your lights are back as they were.');
+    }
+  };
   const restore = useMutation({
     mutationKey: ['restoreSnapshots'],
     mutationFn: () => engine.restoreStoredSnapshots(),
-    onSuccess: showRestoreResult,
+    onSuccess: showResult,
   });
 
-  if (lightIds.length === 0) {
+  if (lights.length === 0) {
     return null;
   }
+  const bannerProps =
+    unrestoredLights.length > 0
+      ? {icon: 'backup-restore', ...getUnrestoredMessage(lights)}
+      : {
+          variant: 'info',
+          icon: 'weather-sunset-up',
+          ...getDimmedMessage(lights),
+        };
+  if (restore.isPending) {
+    const totalCount = Math.max(restore.variables.length, lights.length);
+    return (
+      <Banner {...bannerProps}>
+        <RestoreProgress
+          doneCount={totalCount - lights.length}
+          totalCount={totalCount}
+        />
+      </Banner>
+    );
+  }
   return (
-    <Banner icon="backup-restore" {...describeLights(lightIds, lights)}>
-      <Chip
-        label="Dismiss"
-        disabled={restore.isPending}
-        onPress={() => dispatch(dismissSnapshots())}
-      />
+    <Banner {...bannerProps}>
+      <Chip label="Dismiss" onPress={() => engine.dismissStoredSnapshots()} />
       <Chip
         label="Put your lights back"
         isSelected
-        disabled={restore.isPending}
-        onPress={() => restore.mutate()}
+        onPress={() => restore.mutate(lights)}
       />
     </Banner>
   );

@@ -1,0 +1,138 @@
+import fc from 'fast-check';
+import {BULB_KINDS, createLight} from '../../dev/lights.fake';
+import {
+  createBeatProgram,
+  createPresetProgram,
+} from '../../dev/testing/engine/programs';
+import {stopAndWait} from '../../dev/testing/engine/realBulbs';
+import {
+  createTestEngine,
+  getMusicSignal,
+  recordEvents,
+} from '../../dev/testing/engine/testEngine';
+import {
+  advanceTime,
+  getStoredLightIds,
+  resetClock,
+  resetClockBeforeEach,
+} from '../../dev/testing/engine/testSession';
+import {BEAT_PATTERNS} from '../constants/modes';
+import {PRESETS} from '../constants/presets';
+
+resetClockBeforeEach();
+
+const SEED = 20270109;
+const SESSION_MS = 60000;
+const TEST_TIMEOUT_MS = 120000;
+
+const SCENE_PROGRAMS = PRESETS.map(({presetKey}) =>
+  createPresetProgram(presetKey),
+);
+const BEAT_PROGRAMS = BEAT_PATTERNS.map(pattern =>
+  createBeatProgram({pattern}),
+);
+const INITIAL_STATES = {
+  white: {},
+  color: {
+    brightness: 70,
+    hue: 120,
+    saturation: 50,
+    colorTemperatureMireds: null,
+  },
+  off: {on: false, brightness: 80},
+};
+
+/** Returns an engine with one bulb of each kind; `getState(index)` is its state. */
+function createMixedHome(getState) {
+  const context = createTestEngine({
+    lights: Object.entries(BULB_KINDS).map(([id, kind], index) =>
+      createLight({id, ...kind, state: getState(index)}),
+    ),
+    ackLatencyMs: 50,
+    visibleLatencyMs: 150,
+    jitterMs: 40,
+  });
+  return {...context, statuses: recordEvents(context.engine, 'status')};
+}
+
+function expectOnlyOwnChanges(context) {
+  const {statuses, snapshotStore, originalStates, getLightStates} = context;
+  // A bulb with a color lockout can ignore the state that precedes a power-off.
+  const addKinds = states =>
+    Object.keys(BULB_KINDS).map((kind, index) => [
+      kind,
+      kind === 'colorLockout' && !states[index].on ? 'off' : states[index],
+    ]);
+  expect([
+    ...new Set(
+      statuses
+        .flatMap(status => status.detachedLights)
+        .map(({lightId}) => lightId),
+    ),
+  ]).toEqual([]);
+  expect(addKinds(getLightStates())).toEqual(addKinds(originalStates));
+  expect(getStoredLightIds(context)).toEqual([]);
+  expect(['offWhenDim']).toEqual(
+    expect.arrayContaining(Object.keys(snapshotStore.getLightMemory())),
+  );
+}
+
+test.each(
+  [...SCENE_PROGRAMS, ...BEAT_PROGRAMS].map((program, index) => [
+    program.pattern ?? program.modeId,
+    program,
+    index,
+  ]),
+)(
+  'no write of %s counts as an outside change on any kind of bulb',
+  async (name, program, programIndex) => {
+    const states = Object.values(INITIAL_STATES);
+    const context = createMixedHome(
+      index => states[(index + programIndex) % states.length],
+    );
+    context.microphone.setSignal(getMusicSignal());
+    context.engine.startSession(program);
+    await advanceTime(SESSION_MS / 2);
+    Object.keys(BULB_KINDS).forEach(id => context.lights.loseNextWrites(id, 2));
+    await advanceTime(SESSION_MS / 2);
+
+    await stopAndWait(context);
+
+    expectOnlyOwnChanges(context);
+  },
+  TEST_TIMEOUT_MS,
+);
+
+test(
+  'no sequence of restarts takes an effect for the state of a light',
+  async () => {
+    const delayArbitrary = fc.constantFrom(60, 250, 700, 2000, 3500, 9000);
+    const cycleArbitrary = fc.record({
+      program: fc.constantFrom(
+        ...SCENE_PROGRAMS.filter(program => !program.beatReactive),
+      ),
+      playMs: delayArbitrary,
+      pauseMs: delayArbitrary,
+    });
+    const property = fc.asyncProperty(
+      fc.constantFrom(...Object.values(INITIAL_STATES)),
+      fc.array(cycleArbitrary, {minLength: 1, maxLength: 5}),
+      async (state, cycles) => {
+        resetClock();
+        const context = createMixedHome(() => state);
+
+        for (const {program, playMs, pauseMs} of cycles) {
+          context.engine.startSession(program);
+          await advanceTime(playMs);
+          await stopAndWait(context, pauseMs);
+        }
+        await advanceTime(20000);
+
+        expectOnlyOwnChanges(context);
+      },
+    );
+
+    await fc.assert(property, {seed: SEED, numRuns: 60, endOnFailure: true});
+  },
+  TEST_TIMEOUT_MS,
+);

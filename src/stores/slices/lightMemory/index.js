@@ -1,0 +1,17 @@
+import {createSlice} from '@reduxjs/toolkit';
+import * as v from 'valibot';
+import {lightMemorySchema} from './schema';
+
+// What the engine has learned about each light. The user edits none of it.
+const lightMemorySlice = createSlice({
+  name: 'lightMemory',
+  initialState: v.parse(lightMemorySchema, {}),
+  reducers: {
+    updateLightMemory(state, {payload: {lightId, changes}}) {
+      state.byLightId[lightId] = {...state.byLightId[lightId], ...changes};
+    },
+  },
+});
+
+export const {updateLightMemory} = lightMemorySlice.actions;
+export default lightMemorySlice.reducer;
