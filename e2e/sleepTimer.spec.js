@@ -36,7 +36,7 @@ test('cancels a timer that was set before the session', async ({app}) => {
   await app.pressButton('Sleep Timer');
   await app.pressButton('Cancel timer');
 
-  await expect(app.getText('Off')).toBeVisible();
+  await expect(app.getControl('button', 'Sleep Timer')).toContainText('Off');
 });
 
 test('applies the stored timer options to a mode that a link starts', async ({

@@ -51,3 +51,16 @@ test('during a session', async ({app, page}) => {
   await expect(app.getText('Good night')).toBeVisible();
   await app.saveScreenshot('live-show-fading');
 });
+
+test("a scene's own timer", async ({app}) => {
+  await app.launch({
+    stored: {modeSettings: {byModeId: {campfire: {sleepMinutes: 15}}}},
+  });
+  await app.pressButton('Campfire');
+  await app.getControl('button', 'Sleep Timer for this scene').hover();
+  await app.saveScreenshot('sleep-timer-scene-row');
+
+  await app.pressButton('Sleep Timer for this scene');
+  await expect(app.getText('Save timer')).toBeInViewport();
+  await app.saveScreenshot('sleep-timer-scene');
+});

@@ -18,7 +18,7 @@ const ModeTimerRow = ({modeId}) => {
       <ListRow
         icon="timer-outline"
         title="Sleep Timer"
-        subtitle="Every time it plays"
+        subtitle="Every time it starts"
         value={value}
         aria-label="Sleep Timer for this scene"
         aria-valuetext={value}
