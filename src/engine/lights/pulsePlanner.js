@@ -12,6 +12,8 @@ const MAX_PULSE_MS = 250;
 const MAX_PULSE_FADE_MS = 130;
 // Two brightness writes, and on average half a color write.
 const MIN_SLOTS_PER_STEP = 3;
+// A rise, a color and a fall.
+const PULSE_SLOT_COUNT = 4;
 
 /**
  * Returns what a light that needs `minIntervalMs` per command can do in one
@@ -52,11 +54,18 @@ export const getPulseMs = (light, minIntervalMs, periodMs) =>
   );
 
 /** Whether a light can complete a pulse in every period. */
-export const canPulse = (light, minIntervalMs, periodMs) =>
-  !isTooFastToPulse(periodMs) &&
-  light.fadeMs <= MAX_PULSE_FADE_MS &&
-  getBeatResponse(minIntervalMs, periodMs) === 'pulse' &&
-  getExtraDelayMs(light) + TIMER_SLACK_MS <= periodMs * (1 - PULSE_DUTY_CYCLE);
+export function canPulse(light, minIntervalMs, periodMs) {
+  const queueTimeMs =
+    PULSE_SLOT_COUNT * (light.attributeIntervalMs + TIMER_SLACK_MS);
+  const maxExtraDelayMs = periodMs * (1 - PULSE_DUTY_CYCLE) - TIMER_SLACK_MS;
+  return (
+    !isTooFastToPulse(periodMs) &&
+    light.fadeMs <= MAX_PULSE_FADE_MS &&
+    getBeatResponse(minIntervalMs, periodMs) === 'pulse' &&
+    queueTimeMs <= periodMs &&
+    getExtraDelayMs(light) <= maxExtraDelayMs
+  );
+}
 
 /**
  * Returns how much earlier than `latencyMs` a light's command is sent. The two

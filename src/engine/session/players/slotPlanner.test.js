@@ -77,6 +77,21 @@ test.each([
   expect(steps.join(', ')).toBe(expectedSteps);
 });
 
+test.each([120, 174])(
+  'keeps the only light of a bridge on every beat at %i BPM',
+  async tempoBpm => {
+    const {playBeats, lights} = await startBridge({
+      lights: createLights(1, {bridgeId: 'hue'}),
+    });
+    await playBeats(4, {tempoBpm});
+    const changes = recordChanges(lights);
+
+    const beatTimesMs = await playBeats(16, {tempoBpm});
+
+    expect(getMaxOffsetMs(selectSteps(changes), beatTimesMs)).toBe(0);
+  },
+);
+
 test('changes one color a beat in Colour only', async () => {
   const {playBeats, writes} = await startBridge({
     program: createBeatProgram({pattern: 'colorOnly'}),
