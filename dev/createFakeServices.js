@@ -21,15 +21,21 @@ import {createFakeSupport} from './support.fake';
 
 /** Creates a fake of every service. `options` holds each fake's options by service name. */
 export function createFakeServices(options = {}) {
+  const appLifecycle = createFakeAppLifecycle(options.appLifecycle);
   return {
-    appLifecycle: createFakeAppLifecycle(options.appLifecycle),
+    appLifecycle,
     audioSession: createFakeAudioSession(options.audioSession),
     billing: createFakeBilling(options.billing),
     clock: createFakeClock(options.clock),
     deepLinks: createFakeDeepLinks(options.deepLinks),
     entitlementApi: createFakeEntitlementApi(options.entitlementApi),
     keepAwake: createFakeKeepAwake(),
-    lights: createFakeLights({lights: DEMO_LIGHTS, ...options.lights}),
+    lights: createFakeLights({
+      lights: DEMO_LIGHTS,
+      appLifecycle,
+      backgroundGraceMs: Infinity,
+      ...options.lights,
+    }),
     logger: createFakeLogger(),
     microphone: createFakeMicrophone(options.microphone),
     network: createFakeNetwork(options.network),

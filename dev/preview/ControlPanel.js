@@ -3,6 +3,8 @@ import {AI_AVAILABILITIES, AI_REPLY_MODES} from '../sceneai.fake';
 import {serializeSlice} from '../seeds/storedItems';
 import AudioSourceControl from './AudioSourceControl';
 import {loadFakeOptions} from './fakeOptions';
+import {applyHomeKind, HOME_KINDS, loadHomeKind} from './homeKinds';
+import OutsideChangeControl from './OutsideChangeControl';
 import {CheckboxControl, SelectControl} from './PanelControls';
 
 const ENTITLEMENT_KEY = 'persist:entitlement';
@@ -70,6 +72,12 @@ const ControlPanel = ({services}) => {
       <div className="grid">
         <AudioSourceControl microphone={microphone} />
         <SelectControl
+          label="Kind of home"
+          options={HOME_KINDS}
+          defaultValue={loadHomeKind()}
+          onSelect={homeKind => applyHomeKind(lights, homeKind)}
+        />
+        <SelectControl
           label="Home permission"
           options={['granted', 'denied', 'unavailable']}
           defaultValue={initialOptions.lights.accessStatus}
@@ -131,6 +139,7 @@ const ControlPanel = ({services}) => {
           />
         ))}
       </fieldset>
+      <OutsideChangeControl lights={lights} />
       <form onSubmit={openDeepLink}>
         <input
           name="url"

@@ -16,6 +16,7 @@ const POSITIONS = {
 
 // Below 1, so that a dim light still has a visible halo.
 const HALO_OPACITY_EXPONENT = 0.7;
+const MIN_FADE_MS = 50;
 
 function getAppearance(light, {on, brightness, hue, saturation}) {
   const color =
@@ -23,7 +24,10 @@ function getAppearance(light, {on, brightness, hue, saturation}) {
       ? COLORS.warmWhite
       : colord({h: hue, s: saturation ?? 0, v: 100}).toHex();
   const level = on && light.reachable ? (brightness ?? 100) / 100 : 0;
-  return {id: light.id, color, level};
+  const style = {
+    transitionDuration: `${Math.max(light.fadeMs, MIN_FADE_MS)}ms`,
+  };
+  return {id: light.id, color, level, style};
 }
 
 /** A drawing of the demo home whose lights follow the lights fake. */
@@ -43,10 +47,11 @@ const RoomView = ({lights}) => {
       viewBox="0 0 900 360"
       role="img"
       aria-label="The simulated home">
-      {appearances.map(({id, color, level}) => (
+      {appearances.map(({id, color, level, style}) => (
         <g
           key={id}
           className="halo"
+          style={style}
           color={color}
           opacity={level ** HALO_OPACITY_EXPONENT}>
           <radialGradient id={`room-${id}`}>
@@ -59,10 +64,11 @@ const RoomView = ({lights}) => {
         </g>
       ))}
       <image href={furnitureImage} width="900" height="360" />
-      {appearances.map(({id, color, level}) => (
+      {appearances.map(({id, color, level, style}) => (
         <circle
           key={id}
           className="bulb"
+          style={style}
           {...POSITIONS[id]}
           r="8"
           color={color}

@@ -5,6 +5,7 @@ import {createSoundscapeService} from '../../src/services/soundscape';
 import {createFakeServices} from '../createFakeServices';
 import CssLinearGradient from './CssLinearGradient';
 import {loadFakeOptions, saveFakeOptions} from './fakeOptions';
+import {applyHomeKind, loadHomeKind} from './homeKinds';
 import {createPreviewMicrophone} from './previewMicrophone';
 
 const browserStorage = {
@@ -22,6 +23,9 @@ async function loadAudioBuffer(soundKey, audioContext) {
 /** The fakes, with the browser's audio and storage and the real entitlement client. */
 export function createPreviewServices() {
   const fakes = createFakeServices(loadFakeOptions());
+  if (loadHomeKind()) {
+    applyHomeKind(fakes.lights, loadHomeKind());
+  }
   window.addEventListener('pagehide', () => saveFakeOptions(fakes));
   const logger = createLoggerService(browserStorage);
 

@@ -5,6 +5,8 @@ const FIRST_LAUNCH_LIGHTS = {
   accessStatus: 'undetermined',
   ackLatencyMs: 50,
   visibleLatencyMs: 150,
+  // An estimate: Apple does not document how long HomeKit accepts writes.
+  backgroundGraceMs: 1000,
 };
 
 /** Returns the options for `createFakeServices`; by default, a first launch. */

@@ -75,9 +75,8 @@ body {
   stroke-width: 5;
 }
 .room :is(.halo, .bulb) {
-  transition:
-    color 90ms,
-    opacity 90ms;
+  transition-property: color, opacity;
+  transition-timing-function: linear;
 }
 .panel {
   display: grid;
@@ -90,7 +89,7 @@ body {
 .panel .grid {
   display: grid;
   align-items: start;
-  grid-template-columns: repeat(3, minmax(0, 1fr));
+  grid-template-columns: repeat(4, minmax(0, 1fr));
   gap: 12px;
 }
 .panel label {

@@ -194,10 +194,14 @@ export function openLightConnection({
       return;
     }
     const wasReachable = light.reachable;
+    const hasQueueChanged = light.queueId !== nextLight.queueId;
     light = nextLight;
     if (wasReachable && !light.reachable) {
       startProbing();
-    } else if (!wasReachable && light.reachable && state === 'probing') {
+    } else if (
+      hasQueueChanged ||
+      (!wasReachable && light.reachable && state === 'probing')
+    ) {
       connectLight();
     } else {
       scheduler.updateLight(getLight());
