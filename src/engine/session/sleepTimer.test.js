@@ -14,6 +14,7 @@ import {
   getStoredLightIds,
   NO_RESOURCES,
   resetClockBeforeEach,
+  RESTORE_SETTLE_MS,
   simulateAnsweredCall,
   startTestSession,
 } from '../../../dev/testing/engine/testSession';
@@ -111,7 +112,7 @@ describe('acceptance check 4: a 5-minute timer during Campfire', () => {
   });
 
   test('releases every resource', async () => {
-    const context = await advancePastDeadline(FADE_END_MS);
+    const context = await advancePastDeadline(FADE_END_MS + RESTORE_SETTLE_MS);
 
     expect(getHeldResources(context)).toEqual(NO_RESOURCES);
   });
