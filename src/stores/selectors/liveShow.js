@@ -1,18 +1,38 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {selectEnabledLights} from './lights';
+import {selectModeLights} from './lights';
 import {selectKeepScreenDark, selectSessionStatus} from './session';
 
-/** The enabled lights, each with `isResponding`. */
+export const selectIsSessionRunning = state =>
+  selectSessionStatus(state).state === 'running';
+
+/**
+ * The session's lights. `absenceReason` is null for one that is playing,
+ * otherwise 'unresponsive' or the reason why it was detached.
+ */
 export const selectSessionLights = createSelector(
   [
-    selectEnabledLights,
+    state => selectModeLights(state, selectSessionStatus(state).modeId),
     state => selectSessionStatus(state).unresponsiveLightIds,
+    state => selectSessionStatus(state).detachedLights,
   ],
-  (lights, unresponsiveLightIds) =>
-    lights.map(light => ({
+  (lights, unresponsiveLightIds, detachedLights = []) => {
+    const reasons = new Map([
+      ...unresponsiveLightIds.map(lightId => [lightId, 'unresponsive']),
+      ...detachedLights.map(({lightId, reason}) => [lightId, reason]),
+    ]);
+    return lights.map(light => ({
       ...light,
-      isResponding: !unresponsiveLightIds.includes(light.id),
-    })),
+      absenceReason: reasons.get(light.id) ?? null,
+    }));
+  },
+);
+
+export const selectDetachedLights = createSelector(
+  [selectSessionLights],
+  lights =>
+    lights.filter(
+      ({absenceReason}) => absenceReason && absenceReason !== 'unresponsive',
+    ),
 );
 
 /** True with Keep Screen Dark on, and from the sleep fade until the screen is woken. */

@@ -1,12 +1,20 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {formatCount} from '../../utils/text';
-import {selectEnabledLightCount} from './lights';
+import {selectSessionLights} from './liveShow';
 import {selectLatestMode, selectSessionStatus} from './session';
-import {selectSettings} from './settings';
+import {selectReduceFlashing, selectSettings} from './settings';
 
 const SUMMARY_BY_AUDIO_STATE = {
   listening: {icon: 'microphone', label: 'Listening for the beat…'},
   tracking: {icon: 'waveform', label: 'In time with the music'},
+  noMusic: {
+    icon: 'account-voice',
+    label: 'Waiting for music',
+    notice: {
+      title: 'We can hear sound, but no music.',
+      description: 'Your lights glow until a beat starts.',
+    },
+  },
   silent: {
     icon: 'music-note-off',
     label: 'Waiting for music',
@@ -48,19 +56,74 @@ const FADING_SUMMARY = {
 };
 const RESTORING_SUMMARY = {icon: 'restore', label: 'Putting your lights back…'};
 const STOPPING_SUMMARY = {icon: 'stop', label: 'Stopping…'};
+const REFUSED_SUMMARY = {
+  icon: 'lightbulb-alert-outline',
+  label: 'Waiting for your lights',
+  notice: {
+    title: "Your lights aren't taking changes",
+    description: 'They may be busy. We keep trying.',
+  },
+};
+const NO_LIGHTS_SUMMARY = {
+  icon: 'lightbulb-off-outline',
+  label: 'No lights are playing',
+};
+const SWELLING_SUMMARY = {icon: 'waves', label: 'Swelling with the music'};
+const NO_BEAT_OUTPUT_SUMMARY = {
+  icon: 'waves',
+  label: 'Not following the beat',
+  notice: {
+    title: "These lights can't show the beat",
+    description: 'Try another pattern, or choose other lights.',
+  },
+};
+
+function describeLights(lights, playingCount) {
+  const countText = formatCount(lights.length, 'light');
+  return playingCount < lights.length
+    ? `${playingCount} of ${countText}`
+    : countText;
+}
+
+function summarizeBeatSync({audioState, canFollowBeats}, reduceFlashing) {
+  if (audioState === 'tracking' && !canFollowBeats) {
+    return NO_BEAT_OUTPUT_SUMMARY;
+  }
+  if (audioState === 'tracking' && reduceFlashing) {
+    return SWELLING_SUMMARY;
+  }
+  return SUMMARY_BY_AUDIO_STATE[audioState];
+}
+
+const selectRunningSummary = createSelector(
+  [
+    selectSessionStatus,
+    selectLatestMode,
+    selectSessionLights,
+    selectReduceFlashing,
+  ],
+  (status, mode, lights, reduceFlashing) => {
+    const playingCount = lights.filter(light => !light.absenceReason).length;
+    if (playingCount === 0) {
+      return NO_LIGHTS_SUMMARY;
+    }
+    if (status.areWritesRefused) {
+      return REFUSED_SUMMARY;
+    }
+    if (status.audioState !== null) {
+      return summarizeBeatSync(status, reduceFlashing);
+    }
+    return {icon: mode?.icon, label: describeLights(lights, playingCount)};
+  },
+);
 
 /**
  * The session's state in the user's words: `{icon, label, notice}`. `notice`
  * (`{title, description}`) is present when the state needs an explanation.
  */
 export const selectSessionSummary = createSelector(
-  [
-    selectSessionStatus,
-    selectLatestMode,
-    selectEnabledLightCount,
-    selectSettings,
-  ],
-  (status, mode, lightCount, {restoreOnExit}) => {
+  [selectSessionStatus, selectRunningSummary, selectSettings],
+  (status, runningSummary, {restoreOnExit}) => {
     if (status.isSleepFading) {
       return FADING_SUMMARY;
     }
@@ -71,9 +134,6 @@ export const selectSessionSummary = createSelector(
     if (status.pauseReason !== null) {
       return SUMMARY_BY_PAUSE_REASON[status.pauseReason];
     }
-    if (status.audioState !== null) {
-      return SUMMARY_BY_AUDIO_STATE[status.audioState];
-    }
-    return {icon: mode?.icon, label: formatCount(lightCount, 'light')};
+    return runningSummary;
   },
 );

@@ -5,6 +5,7 @@ import {useEngine} from '../../../../context/RuntimeContext';
 import {selectSessionSummary} from '../../../../stores/selectors/sessionSummary';
 import AppText from '../../../common/AppText';
 import Icon from '../../../common/Icon';
+import BarIndicator from './BarIndicator';
 import styles from './style';
 
 const FONT_SIZE_RATIO = 0.31;
@@ -50,6 +51,7 @@ const RingContent = ({diameter}) => {
             style={styles.unit}>
             BPM
           </AppText>
+          <BarIndicator />
         </>
       )}
     </View>

@@ -5,22 +5,25 @@ import Icon from '../../../common/Icon';
 import Touchable from '../../../common/Touchable';
 import PaletteStrip from '../../palette/PaletteStrip';
 import LevelMeter from '../../session/LevelMeter';
+import LiveLightGrid from '../LiveLightGrid';
 import PulseView from '../PulseView';
-import LiveLightList from './LiveLightList';
+import RejoinRow from '../RejoinRow';
 import styles from './style';
 
-/** The lights, the level meter and the palette. A preset has no BeatRing, so its beat indicator is here. */
+/** The lights, the level meter and the palette. A scene has no BeatRing, so its beat indicator is here. */
 const LightPanel = ({
-  mode: {type, palette},
+  mode: {id, type, palette},
+  colors,
   pulse,
   lightStates,
   onPressPalette,
 }) => (
   <Card style={styles.panel}>
-    <LiveLightList lightStates={lightStates} />
+    <LiveLightGrid modeId={id} lightStates={lightStates} />
+    <RejoinRow />
     <View style={styles.meterRow}>
       <LevelMeter />
-      {type === 'preset' && (
+      {type !== 'beat' && (
         <PulseView
           testID="beat-indicator"
           accessible
@@ -41,11 +44,7 @@ const LightPanel = ({
       <AppText variant="row" numberOfLines={1} style={styles.paletteName}>
         {palette.name}
       </AppText>
-      <PaletteStrip
-        colors={palette.colors}
-        height={10}
-        style={styles.paletteStrip}
-      />
+      <PaletteStrip colors={colors} height={10} style={styles.paletteStrip} />
       <Icon name="chevron-right" color="muted" />
     </Touchable>
   </Card>

@@ -7,10 +7,6 @@ import {
   SURFACES,
 } from '../../../../constants/theme';
 
-const LIST_PADDING = 10;
-// The screen margin, the panel's border and the list's padding.
-export const LIST_INSET = SPACING.margin + 1 + LIST_PADDING;
-
 const row = {
   flexDirection: 'row',
   alignItems: 'center',
@@ -20,11 +16,6 @@ const row = {
 
 export default StyleSheet.create({
   panel: {...SURFACES.inset, paddingVertical: SPACING.tiny},
-  lights: {
-    flexGrow: 1,
-    justifyContent: 'center',
-    paddingHorizontal: LIST_PADDING,
-  },
   meterRow: {...row, marginTop: 10},
   beatIndicator: {
     padding: SPACING.tiny,

@@ -11,7 +11,7 @@ const LightWarning = () => {
   const navigation = useNavigation();
   const lights = useSelector(selectSessionLights);
   const unresponsiveNames = lights
-    .filter(light => !light.isResponding)
+    .filter(light => light.absenceReason === 'unresponsive')
     .map(light => light.name);
   const warningText = getWarningText(unresponsiveNames, lights.length);
 

@@ -1,19 +1,18 @@
-import RowGroup from '../../../common/RowGroup';
+import Button from '../../../common/Button';
 import SectionHeader from '../../../common/SectionHeader';
 import Sheet from '../../../common/Sheet';
 import PalettePicker from '../../palette/PalettePicker';
 import SceneControls from '../../scene/SceneControls';
-import SensitivityRow from '../../session/SensitivityRow';
+import BeatControls from '../BeatControls';
 
 const LiveControlsSheet = ({mode, onClose}) => (
   <Sheet
     title="Adjust the show"
     description="Your lights change straight away."
+    footer={<Button label="Done" onPress={onClose} />}
     onClose={onClose}>
     {mode.type === 'beat' ? (
-      <RowGroup isInset>
-        <SensitivityRow />
-      </RowGroup>
+      <BeatControls mode={mode} />
     ) : (
       <SceneControls modeId={mode.id} isInset />
     )}

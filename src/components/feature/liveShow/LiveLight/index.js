@@ -4,36 +4,60 @@ import Icon from '../../../common/Icon';
 import Bulb from './Bulb';
 import styles from './style';
 
-const MAX_INDICATOR_SIZE = 64;
+const ABSENCES = {
+  unresponsive: {icon: 'lightbulb-off-outline', description: 'not responding'},
+  poweredOff: {icon: 'power', description: 'switched off elsewhere'},
+  changed: {icon: 'hand-back-right-outline', description: 'changed elsewhere'},
+};
 
-/** One of a session's lights, `width` points wide: its live state above its name. */
-const LiveLight = ({light: {id, name, isResponding}, lightStates, width}) => {
-  const size = Math.min(Math.floor(width), MAX_INDICATOR_SIZE);
-  return (
-    <View
-      accessible
-      role="img"
-      aria-label={isResponding ? name : `${name}, not responding`}
-      style={[styles.light, {width}]}>
-      <View style={[styles.indicator, {width: size, height: size}]}>
-        {isResponding ? (
-          <Bulb lightId={id} lightStates={lightStates} size={size} />
-        ) : (
-          <View style={styles.unresponsive}>
-            <Icon name="lightbulb-off-outline" size={18} color="muted" />
-          </View>
-        )}
-      </View>
-      <AppText
-        variant="small"
-        color="secondary"
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.4}
-        style={styles.name}>
-        {name}
-      </AppText>
+const LabeledIndicator = ({label, description, size, children}) => (
+  <View accessible role="img" aria-label={description} style={styles.light}>
+    <View style={[styles.indicator, {width: size, height: size}]}>
+      {children}
     </View>
+    <AppText
+      variant="small"
+      color="secondary"
+      numberOfLines={1}
+      ellipsizeMode="middle"
+      maxFontSizeMultiplier={1.2}
+      style={styles.name}>
+      {label}
+    </AppText>
+  </View>
+);
+
+/** One of `selectSessionLights`: its live state above its `shortName`. */
+const LiveLight = ({light, shortName, lightStates, size}) => {
+  const absence = ABSENCES[light.absenceReason];
+  return (
+    <LabeledIndicator
+      label={shortName}
+      description={
+        absence ? `${light.name}, ${absence.description}` : light.name
+      }
+      size={size}>
+      {absence ? (
+        <View style={styles.placeholder}>
+          <Icon name={absence.icon} size={16} color="muted" />
+        </View>
+      ) : (
+        <Bulb lightId={light.id} lightStates={lightStates} size={size} />
+      )}
+    </LabeledIndicator>
   );
 };
+
+/** Stands for the `count` lights that do not fit. */
+export const OverflowCount = ({count, size}) => (
+  <LabeledIndicator
+    label="more"
+    description={`${count} more lights`}
+    size={size}>
+    <AppText variant="row" allowFontScaling={false}>
+      +{count}
+    </AppText>
+  </LabeledIndicator>
+);
 
 export default LiveLight;

@@ -9,14 +9,14 @@ export default StyleSheet.create({
   layer: {position: 'absolute'},
   // Inset, so that no color shows past the anti-aliased edge of the mask.
   color: {width: '96%', height: '96%', borderRadius: RADII.round},
-  unresponsive: {
+  placeholder: {
     ...centered,
-    width: '54%',
-    height: '54%',
+    width: '60%',
+    height: '60%',
     borderWidth: 1,
     borderStyle: 'dashed',
     borderColor: COLORS.muted,
     borderRadius: RADII.round,
   },
-  name: {maxWidth: '100%', marginTop: -4, paddingHorizontal: 2},
+  name: {maxWidth: '100%', marginTop: -4, letterSpacing: -0.3},
 });

@@ -1,7 +1,10 @@
-import {View} from 'react-native';
-import {useDispatch} from 'react-redux';
+import {useRef} from 'react';
+import {ScrollView} from 'react-native';
+import {useDispatch, useSelector} from 'react-redux';
 import {BEAT_PATTERNS} from '../../../../constants/modes';
+import {selectReduceFlashing} from '../../../../stores/selectors/settings';
 import {updateModeSettings} from '../../../../stores/slices/modeSettings';
+import AppText from '../../../common/AppText';
 import Chip from '../../../common/Chip';
 import styles from './style';
 
@@ -10,12 +13,39 @@ const PATTERN_LABELS = {
   pulse: 'Pulse',
   chase: 'Chase',
   alternate: 'Alternate',
+  wave: 'Wave',
+  sparkle: 'Sparkle',
+  colorOnly: 'Colour only',
 };
 
 const PatternPicker = ({mode}) => {
   const dispatch = useDispatch();
+  const reduceFlashing = useSelector(selectReduceFlashing);
+  const scrollViewRef = useRef(null);
+
+  const revealSelectedPattern = () => {
+    if (BEAT_PATTERNS.indexOf(mode.pattern) >= BEAT_PATTERNS.length / 2) {
+      scrollViewRef.current?.scrollToEnd({animated: false});
+    }
+  };
+
+  if (reduceFlashing) {
+    return (
+      <AppText variant="caption" color="secondary" isCentered>
+        Patterns are off while Reduce flashing is on.
+      </AppText>
+    );
+  }
   return (
-    <View role="radiogroup" aria-label="Pattern" style={styles.patterns}>
+    <ScrollView
+      ref={scrollViewRef}
+      horizontal
+      role="radiogroup"
+      aria-label="Pattern"
+      showsHorizontalScrollIndicator={false}
+      onContentSizeChange={revealSelectedPattern}
+      style={styles.scrollView}
+      contentContainerStyle={styles.patterns}>
       {BEAT_PATTERNS.map(pattern => (
         <Chip
           key={pattern}
@@ -28,7 +58,7 @@ const PatternPicker = ({mode}) => {
           }
         />
       ))}
-    </View>
+    </ScrollView>
   );
 };
 

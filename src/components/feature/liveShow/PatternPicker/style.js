@@ -2,11 +2,15 @@ import {StyleSheet} from 'react-native';
 import {SPACING} from '../../../../constants/theme';
 
 export default StyleSheet.create({
-  patterns: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: 6,
+  scrollView: {
+    flexGrow: 0,
+    marginHorizontal: -SPACING.margin,
     marginBottom: -SPACING.tiny,
+  },
+  patterns: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: SPACING.margin,
   },
 });

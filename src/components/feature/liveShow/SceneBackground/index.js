@@ -13,11 +13,10 @@ import styles, {BOTTOM_OFFSET} from './style';
 
 const DIMMER_OPACITY = 0.55;
 const DIMMER_FADE_MS = 600;
-// Artwork drawn from a palette can be white, so its scrims cover more.
-const SCRIM_LOCATIONS_BY_TYPE = {
-  preset: {top: [0.25, 0.72, 1], bottom: [0.78, 0.9, 0.99]},
-  saved: {top: [0, 0.52, 1], bottom: [0.5, 0.82, 0.99]},
-};
+const TOP_SCRIM_LOCATIONS = [0.25, 0.72, 1];
+const BOTTOM_SCRIM_LOCATIONS = [0.78, 0.9, 0.99];
+// A taller scrim gives the mood text its contrast.
+const MOOD_SCRIM_LOCATIONS = [0.55, 0.8, 0.99];
 
 /**
  * A scene's artwork under its animated layer. It brightens with `pulse`, and
@@ -40,13 +39,15 @@ const SceneBackground = ({mode, pulse, lightStates}) => {
       <Animated.View style={[styles.dimmer, dimmerStyle]} />
       <Gradient
         colors={GRADIENTS.fadeToBackground}
-        locations={SCRIM_LOCATIONS_BY_TYPE[mode.type].top}
+        locations={TOP_SCRIM_LOCATIONS}
         direction="up"
         style={styles.headerScrim}
       />
       <Gradient
         colors={GRADIENTS.fadeToBackground}
-        locations={SCRIM_LOCATIONS_BY_TYPE[mode.type].bottom}
+        locations={
+          mode.promptText ? MOOD_SCRIM_LOCATIONS : BOTTOM_SCRIM_LOCATIONS
+        }
       />
     </View>
   );

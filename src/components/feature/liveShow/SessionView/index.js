@@ -1,14 +1,19 @@
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useSelector} from 'react-redux';
 import {SPACING} from '../../../../constants/theme';
 import {useBeatPulse} from '../../../../hooks/useBeatPulse';
 import {useLightStates} from '../../../../hooks/useLightStates';
+import {selectSessionStatus} from '../../../../stores/selectors/session';
+import LeaveNotice from '../../session/LeaveNotice';
 import BeatRing from '../BeatRing';
 import ColorField from '../ColorField';
 import LightPanel from '../LightPanel';
 import LightWarning from '../LightWarning';
+import MicrophoneHint from '../MicrophoneHint';
 import PatternPicker from '../PatternPicker';
 import SceneBackground from '../SceneBackground';
+import SceneForeground from '../SceneForeground';
 import SessionNotice from '../SessionNotice';
 import styles from './style';
 
@@ -19,7 +24,9 @@ const SessionView = ({mode, header, footer, onPressPalette}) => {
   const insets = useSafeAreaInsets();
   const pulse = useBeatPulse();
   const lightStates = useLightStates();
-  const {colors} = mode.palette;
+  const colors = useSelector(
+    state => selectSessionStatus(state).shuffleColors ?? mode.palette.colors,
+  );
 
   return (
     <View
@@ -45,13 +52,18 @@ const SessionView = ({mode, header, footer, onPressPalette}) => {
         contentContainerStyle={styles.content}>
         <LightWarning />
         <SessionNotice />
-        {mode.type === 'preset' ? (
-          <View style={styles.spacer} />
+        {mode.beatReactive && <MicrophoneHint />}
+        <LeaveNotice />
+        {mode.type === 'beat' ? (
+          <>
+            <BeatRing colors={colors} pulse={pulse} />
+            <PatternPicker mode={mode} />
+          </>
         ) : (
-          <BeatRing colors={colors} pulse={pulse} />
+          <SceneForeground mode={mode} pulse={pulse} />
         )}
-        {mode.type === 'beat' && <PatternPicker mode={mode} />}
         <LightPanel
+          colors={colors}
           mode={mode}
           pulse={pulse}
           lightStates={lightStates}

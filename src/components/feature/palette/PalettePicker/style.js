@@ -1,15 +1,19 @@
 import {StyleSheet} from 'react-native';
-import {SPACING, SURFACES} from '../../../../constants/theme';
+import {OVERLAY, SPACING, SURFACES} from '../../../../constants/theme';
 
 export default StyleSheet.create({
+  column: {gap: SPACING.small},
+  // It grows with the name, since two names can differ only at the end.
   option: {
     ...SURFACES.card,
-    width: 104,
+    minWidth: 104,
     gap: SPACING.small,
     padding: 10,
     borderRadius: 12,
   },
-  wide: {width: 148},
+  preview: {flexDirection: 'row', gap: 6, height: 22},
+  stripArea: {flex: 1},
+  strip: OVERLAY,
   inset: SURFACES.inset,
   selected: SURFACES.selected,
 });

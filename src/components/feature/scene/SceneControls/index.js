@@ -1,18 +1,15 @@
 import {useDispatch, useSelector} from 'react-redux';
-import {INTENSITY} from '../../../../constants/limits';
+import {INTENSITY, VOLUME} from '../../../../constants/limits';
 import {SOUNDSCAPES} from '../../../../constants/soundscapes';
 import {selectModeById} from '../../../../stores/selectors/modes';
 import {updateModeSettings} from '../../../../stores/slices/modeSettings';
 import RowGroup from '../../../common/RowGroup';
 import SliderRow from '../../../common/SliderRow';
 import SwitchRow from '../../../common/SwitchRow';
-import {
-  convertPositionToSpeed,
-  convertSpeedToPosition,
-  SPEED_POSITION_RANGE,
-} from './speedScale';
+import BrightnessRow from '../../session/BrightnessRow';
+import SpeedSlider from '../SpeedSlider';
 
-/** A scene's intensity, speed and soundscape. Changes apply live while it plays. */
+/** A scene's brightness, intensity, speed and soundscape. Changes apply live while it plays. */
 const SceneControls = ({modeId, isInset}) => {
   const dispatch = useDispatch();
   const mode = useSelector(state => selectModeById(state, modeId));
@@ -22,20 +19,16 @@ const SceneControls = ({modeId, isInset}) => {
   return (
     // The key ends a drag when a deep link switches the mode.
     <RowGroup key={modeId} isInset={isInset}>
+      <BrightnessRow modeId={modeId} />
       <SliderRow
         label="Intensity"
         range={INTENSITY}
         value={mode.intensity}
         onChange={intensity => saveChanges({intensity})}
       />
-      <SliderRow
-        label="Speed"
-        range={SPEED_POSITION_RANGE}
-        value={convertSpeedToPosition(mode.speed)}
-        formatValue={position => `${convertPositionToSpeed(position)}×`}
-        onChange={position =>
-          saveChanges({speed: convertPositionToSpeed(position)})
-        }
+      <SpeedSlider
+        speed={mode.speed}
+        onChange={speed => saveChanges({speed})}
       />
       <SwitchRow
         icon={mode.isSoundEnabled ? 'volume-high' : 'volume-off'}
@@ -44,6 +37,16 @@ const SceneControls = ({modeId, isInset}) => {
         isOn={mode.isSoundEnabled}
         onChange={isSoundEnabled => saveChanges({isSoundEnabled})}
       />
+      {mode.isSoundEnabled && (
+        <SliderRow
+          label="Volume"
+          range={VOLUME}
+          step={5}
+          value={mode.volume}
+          formatValue={percent => `${percent}%`}
+          onChange={volume => saveChanges({volume})}
+        />
+      )}
     </RowGroup>
   );
 };

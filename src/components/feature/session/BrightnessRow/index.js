@@ -1,0 +1,24 @@
+import {useDispatch, useSelector} from 'react-redux';
+import {BRIGHTNESS} from '../../../../constants/limits';
+import {selectModeById} from '../../../../stores/selectors/modes';
+import {updateModeSettings} from '../../../../stores/slices/modeSettings';
+import SliderRow from '../../../common/SliderRow';
+
+const BrightnessRow = ({modeId}) => {
+  const dispatch = useDispatch();
+  const value = useSelector(state => selectModeById(state, modeId).brightness);
+  return (
+    <SliderRow
+      label="Brightness"
+      range={BRIGHTNESS}
+      step={5}
+      value={value}
+      formatValue={percent => `${percent}%`}
+      onChange={brightness =>
+        dispatch(updateModeSettings({modeId, changes: {brightness}}))
+      }
+    />
+  );
+};
+
+export default BrightnessRow;
