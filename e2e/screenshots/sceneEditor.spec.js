@@ -1,3 +1,4 @@
+import {DEMO_LIGHTS} from '../../dev/seeds/lights';
 import {createNumberedScenes, createSavedScene} from '../../dev/seeds/scenes';
 import {BUILT_IN_PALETTES} from '../../src/constants/palettes';
 import {LONGEST_SCENE_NAME, openSceneEditor} from '../support/aiScenes';
@@ -41,6 +42,30 @@ test('Scene editor at the free limit', async ({app}) => {
   await app.pressButton('Replace a saved scene');
   await app.pressControl('radio', 'Velvet Jazz Bar');
   await app.saveScreenshot('scene-editor-replace');
+});
+
+test('Scene editor with no responding light', async ({app}) => {
+  const lights = DEMO_LIGHTS.map(light => ({...light, reachable: false}));
+  await app.launch({fakes: {lights: {lights}}});
+  await openSceneEditor(app);
+  await app.pressButton('Try');
+  await app.getText("Your lights aren't responding").waitFor();
+  await app.saveScreenshot('scene-editor-no-response');
+});
+
+test('A scene that awaits a purchase', async ({app}) => {
+  await app.launch({
+    stored: {scenes: createNumberedScenes(2)},
+    fakes: {billing: {outcome: 'pend'}},
+  });
+  await openSceneEditor(app);
+  await app.pressButton('Save');
+  await app.pressButton(/^Buy for/);
+  await app.getText('Waiting for approval').waitFor();
+  await app.pressButton('Close');
+  await app.pressButton('Back');
+  await app.getText(/will be saved with the unlock/).scrollIntoViewIfNeeded();
+  await app.saveScreenshot('my-scenes-pending');
 });
 
 test('Scene editor with the largest scene', async ({app}) => {

@@ -6,6 +6,7 @@ import {
   submitMood,
   waitForReply,
 } from '../../../dev/testing/aiCreate';
+import {disconnectLights} from '../../../dev/testing/myScenes';
 import {
   advanceTime,
   applyEvent,
@@ -133,6 +134,14 @@ describe('Try', () => {
     await advanceTime(LIGHT_UPDATE_DURATION_MS);
 
     expect(lights.getState('sofa')).toEqual(initialState);
+  });
+
+  test('says when no light responds', async () => {
+    const {lights} = await startPreview();
+
+    await disconnectLights(lights);
+
+    expect(screen.getByText("Your lights aren't responding")).toBeVisible();
   });
 
   test('switches to a newly generated draft', async () => {

@@ -9,6 +9,7 @@ import TextField from '../../components/common/TextField';
 import DiscardGuard from '../../components/feature/form/DiscardGuard';
 import ColorStopsEditor from '../../components/feature/palette/ColorStopsEditor';
 import PalettePreviewRow from '../../components/feature/palette/PalettePreviewRow';
+import PreviewWarning from '../../components/feature/scene/PreviewWarning';
 import {PALETTE_NAME_LENGTH} from '../../constants/limits';
 import {useColorStops} from '../../hooks/useColorStops';
 import {selectPalettes} from '../../stores/selectors/palettes';
@@ -73,7 +74,12 @@ const PaletteEditorScreen = ({navigation, route}) => {
           hasBackButton
         />
       }
-      footer={<Button label="Save" onPress={handleSubmit(saveDraft)} />}>
+      footer={
+        <>
+          <PreviewWarning />
+          <Button label="Save" onPress={handleSubmit(saveDraft)} />
+        </>
+      }>
       <TextField
         control={control}
         name="name"

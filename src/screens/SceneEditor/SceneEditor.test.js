@@ -1,6 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {createSavedScene} from '../../../dev/seeds/scenes';
 import {
+  disconnectLights,
   getRowLabels,
   openNewScene,
   readStoredScene,
@@ -172,6 +173,14 @@ describe('Try', () => {
     await advanceTime();
 
     expect(microphone.isCapturing()).toBe(true);
+  });
+
+  test('says when no light responds', async () => {
+    const {lights} = await startPreview();
+
+    await disconnectLights(lights);
+
+    expect(screen.getByText("Your lights aren't responding")).toBeVisible();
   });
 
   test('restores the lights after Save', async () => {

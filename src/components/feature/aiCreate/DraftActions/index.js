@@ -11,6 +11,7 @@ import {
   selectSceneSaveStatus,
 } from '../../../../stores/selectors/sceneSaving';
 import Button from '../../../common/Button';
+import PreviewWarning from '../../scene/PreviewWarning';
 import ReplaceSceneLink from '../../scene/ReplaceSceneLink';
 import ReplaceSceneSheet from '../../scene/ReplaceSceneSheet';
 import SaveSceneButton from '../../scene/SaveSceneButton';
@@ -43,6 +44,7 @@ const DraftActions = ({draft, generateProps, isCollapsed}) => {
     <>
       {isCollapsed && <Button {...generateProps} />}
       <View style={isCollapsed ? styles.hidden : styles.actions}>
+        <PreviewWarning />
         <View style={styles.row}>
           <TryButton mode={mode} disabled={isBusy} style={buttonStyle} />
           <Button

@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {selectIsSceneOverLimit} from '../../../../stores/selectors/sceneSaving';
 import {applyFormValues} from '../../../../utils/sceneForm';
+import PreviewWarning from '../../scene/PreviewWarning';
 import ReplaceSceneLink from '../../scene/ReplaceSceneLink';
 import ReplaceSceneSheet from '../../scene/ReplaceSceneSheet';
 import SaveSceneButton from '../../scene/SaveSceneButton';
@@ -31,6 +32,7 @@ const EditorFooter = ({
 
   return (
     <>
+      <PreviewWarning />
       <View style={styles.row}>
         <FormTryButton control={control} mode={mode} />
         <SaveSceneButton

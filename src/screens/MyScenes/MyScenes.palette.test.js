@@ -1,0 +1,56 @@
+import {screen} from '@testing-library/react-native';
+import {createUserPalette} from '../../../dev/seeds/palettes';
+import {openMyScenes} from '../../../dev/testing/myScenes';
+import {
+  advanceTime,
+  openTab,
+  pressButton,
+  pressControl,
+  relaunchApp,
+} from '../../../dev/testing/renderApp';
+
+const RESTORE_DURATION_MS = 3000;
+
+describe('a palette chosen in Live Show', () => {
+  beforeEach(async () => {
+    await openMyScenes(1);
+    await pressButton('Scene 1, Today');
+    await pressButton('Palette: Original');
+    await pressControl('radio', 'Forest');
+    await pressButton('Done');
+    await pressButton('Stop');
+    await advanceTime(RESTORE_DURATION_MS);
+    await pressButton('Scene 1, Today');
+  });
+
+  test('is kept at the next start', () => {
+    expect(screen.getByRole('button', {name: 'Palette: Forest'})).toBeVisible();
+  });
+
+  test('leaves the original colors on offer', async () => {
+    await pressButton('Palette: Forest');
+
+    expect(screen.getByRole('radio', {name: 'Original'})).not.toBeChecked();
+  });
+});
+
+test('a saved scene keeps a user palette that is deleted', async () => {
+  const palette = createUserPalette();
+  const services = await openMyScenes(1, {
+    isUnlocked: true,
+    palettes: [palette],
+    modeSettings: {byModeId: {'scene-1': {paletteId: palette.id}}},
+  });
+  await openTab('Settings');
+  await pressButton(/^Palettes/);
+  await pressButton('Delete Friday Night');
+  await pressButton('Delete');
+
+  await relaunchApp(services);
+  await openTab('My Scenes');
+  await pressButton('Scene 1, Today');
+
+  expect(
+    screen.getByRole('button', {name: 'Palette: Friday Night'}),
+  ).toBeVisible();
+});
