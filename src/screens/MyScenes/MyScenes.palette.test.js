@@ -2,24 +2,20 @@ import {screen} from '@testing-library/react-native';
 import {createUserPalette} from '../../../dev/seeds/palettes';
 import {openMyScenes} from '../../../dev/testing/myScenes';
 import {
-  advanceTime,
   openTab,
   pressButton,
   pressControl,
   relaunchApp,
 } from '../../../dev/testing/renderApp';
 
-const RESTORE_DURATION_MS = 3000;
-
 describe('a palette chosen in Live Show', () => {
   beforeEach(async () => {
-    await openMyScenes(1);
+    const services = await openMyScenes(1);
     await pressButton('Scene 1, Today');
     await pressButton('Palette: Original');
     await pressControl('radio', 'Forest');
-    await pressButton('Done');
-    await pressButton('Stop');
-    await advanceTime(RESTORE_DURATION_MS);
+    await relaunchApp(services);
+    await openTab('My Scenes');
     await pressButton('Scene 1, Today');
   });
 
