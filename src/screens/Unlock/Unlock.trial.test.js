@@ -166,6 +166,17 @@ test('asks for lights when none is selected', async () => {
   expect(screen.getByRole('heading', {name: 'Lights'})).toBeOnTheScreen();
 });
 
+test('reports that no light responds', async () => {
+  await startTrial();
+
+  for (const {id} of services.lights.getLights()) {
+    await applyEvent(() => services.lights.setReachable(id, false));
+  }
+  await advanceTime(TRIAL_DURATION_MS / 3);
+
+  expect(screen.getByText("Your lights aren't responding")).toBeOnTheScreen();
+});
+
 describe('a purchase during the trial', () => {
   test('continues the scene past TRIAL_DURATION_MS', async () => {
     await startTrial();

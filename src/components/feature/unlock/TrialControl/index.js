@@ -3,7 +3,9 @@ import {useSelector} from 'react-redux';
 import {TRIAL_DURATION_MS} from '../../../../constants/billing';
 import {ROUTES} from '../../../../constants/routes';
 import {selectModeLights} from '../../../../stores/selectors/lights';
+import {selectIsNoLightResponding} from '../../../../stores/selectors/restore';
 import AppText from '../../../common/AppText';
+import Banner from '../../../common/Banner';
 import Button from '../../../common/Button';
 import TrialCountdown from '../TrialCountdown';
 
@@ -15,16 +17,26 @@ const TrialControl = ({mode, hasSceneHeading, isActive, onToggle}) => {
   const hasLights = useSelector(
     state => selectModeLights(state, mode.id).length > 0,
   );
+  const isNoLightResponding = useSelector(selectIsNoLightResponding);
 
   if (isActive) {
     return (
-      <Button
-        variant="tinted"
-        icon="stop"
-        label="Stop"
-        background={<TrialCountdown />}
-        onPress={onToggle}
-      />
+      <>
+        <Button
+          variant="tinted"
+          icon="stop"
+          label="Stop"
+          background={<TrialCountdown />}
+          onPress={onToggle}
+        />
+        {isNoLightResponding && (
+          <Banner
+            icon="lightbulb-alert-outline"
+            title="Your lights aren't responding"
+            description="Check that they have power."
+          />
+        )}
+      </>
     );
   }
   if (!hasLights) {
