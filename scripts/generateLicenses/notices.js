@@ -14,6 +14,7 @@ export const COPYRIGHTS_BY_PACKAGE = {
   'fft.js': 'Copyright Fedor Indutny, 2017.',
   'metro-runtime': META_COPYRIGHT,
   'react-native-audio-api': 'Copyright (c) Software Mansion',
+  'react-native-sortables': 'Copyright (c) Mateusz Łopaciński',
 };
 
 /**
