@@ -1,7 +1,9 @@
+import {Platform} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {HOME_PLATFORM_TEXT} from '../../../../constants/homePlatform';
 import {selectLightListStatus} from '../../../../stores/selectors/lights';
 import {refreshHome} from '../../../../stores/slices/device';
+import {openHomeAccessSettings} from '../../../../stores/thunks/permissions';
 import Button from '../../../common/Button';
 import Card from '../../../common/Card';
 import Message from '../../../common/Message';
@@ -28,6 +30,8 @@ const MESSAGES_BY_STATUS = {
 const EmptyLightListCard = ({style}) => {
   const dispatch = useDispatch();
   const status = useSelector(selectLightListStatus);
+  // Google can report a revoked consent as granted, with a home that never loads.
+  const canReconnect = Platform.OS === 'android' && status !== 'loading';
   return (
     <Card style={style}>
       <Message {...MESSAGES_BY_STATUS[status]}>
@@ -36,6 +40,13 @@ const EmptyLightListCard = ({style}) => {
             label="Look again"
             icon="refresh"
             onPress={() => dispatch(refreshHome())}
+          />
+        )}
+        {canReconnect && (
+          <Button
+            variant="link"
+            label={HOME_PLATFORM_TEXT.deniedButtonLabel}
+            onPress={() => dispatch(openHomeAccessSettings())}
           />
         )}
       </Message>
