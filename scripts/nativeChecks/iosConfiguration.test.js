@@ -75,6 +75,28 @@ test.each(['AppIcon.appiconset', 'BootSplashLogo.imageset'])(
   },
 );
 
+describe('the privacy manifest', () => {
+  const manifest = readPropertyList('Emberbeat/PrivacyInfo.xcprivacy');
+
+  test('declares no tracking', () => {
+    expect(manifest.NSPrivacyTracking).toBe(false);
+  });
+
+  test('matches the documented App Store answers', () => {
+    const rows = readText('docs/store-review.md').matchAll(
+      /^\| ([\w ]+)\| (Yes|No) /gm,
+    );
+
+    expect(manifest.NSPrivacyCollectedDataTypes).toMatchObject(
+      [...rows].map(([, name, isLinked]) => ({
+        NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${name.replaceAll(' ', '')}`,
+        NSPrivacyCollectedDataTypeLinked: isLinked === 'Yes',
+        NSPrivacyCollectedDataTypeTracking: false,
+      })),
+    );
+  });
+});
+
 test('the StoreKit configuration sells the unlock', () => {
   expect(JSON.parse(readText('ios/Emberbeat.storekit')).products).toMatchObject(
     [{productID: UNLOCK_PRODUCT_ID, type: 'NonConsumable'}],
