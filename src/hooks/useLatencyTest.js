@@ -11,6 +11,11 @@ const IDLE_TIMEOUT_MS = 30000;
 // A user who watches the light taps once more after the last tap is counted.
 const RESTART_COOLDOWN_PERIOD_COUNT = 1.5;
 
+// `areWritesRefused` alone stays false while another light of a session responds.
+const isNoLightResponding = (status, lightIds) =>
+  status.areWritesRefused ||
+  lightIds.every(id => status.unresponsiveLightIds.includes(id));
+
 /**
  * Runs "Tap to the flash" and calls `onMeasure(measuredMs)` if it succeeds.
  * `status` is 'idle', 'running', 'succeeded', 'scattered', 'timedOut' or
@@ -74,24 +79,18 @@ export function useLatencyTest(previewFields, onMeasure) {
     'testPulse',
     pulse => {
       latestPulseRef.current = pulse;
-      if (pulse.sentAt - lastInputAtRef.current >= IDLE_TIMEOUT_MS) {
+      if (isNoLightResponding(engine.getStatus(), previewFields.lightIds)) {
+        endTest('unresponsive');
+      } else if (pulse.sentAt - lastInputAtRef.current >= IDLE_TIMEOUT_MS) {
         endTest('timedOut');
       }
     },
     result.status === 'running',
   );
 
-  useEngineEvent('status', status => {
-    if (!isRunningRef.current) {
-      return;
-    }
-    const isNoLightResponding = previewFields.lightIds.every(id =>
-      status.unresponsiveLightIds.includes(id),
-    );
-    if (status.previewType !== 'latencyTest') {
+  useEngineEvent('status', ({previewType}) => {
+    if (isRunningRef.current && previewType !== 'latencyTest') {
       endTest('idle');
-    } else if (isNoLightResponding || status.areWritesRefused) {
-      endTest('unresponsive');
     }
   });
 

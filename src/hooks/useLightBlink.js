@@ -44,11 +44,14 @@ export function useLightBlink() {
     blink?.phase === 'connecting',
   );
 
-  useEngineEvent('status', ({previewType, unresponsiveLightIds}) => {
+  useEngineEvent('status', status => {
     const light = lightRef.current;
-    if (previewType !== 'identify') {
+    const hasFailed =
+      status.unresponsiveLightIds.includes(light?.id) ||
+      (status.areWritesRefused && blink?.phase === 'blinking');
+    if (status.previewType !== 'identify') {
       setBlink(null);
-    } else if (unresponsiveLightIds.includes(light?.id)) {
+    } else if (hasFailed) {
       showToast(`${light.name} isn't responding. Check that it has power.`);
       engine.stopPreview();
     }

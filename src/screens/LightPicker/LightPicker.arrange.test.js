@@ -1,5 +1,9 @@
 import {screen} from '@testing-library/react-native';
 import {
+  getMusicSignal,
+  recordRises,
+} from '../../../dev/testing/engine/testEngine';
+import {
   advanceTime,
   performAccessibilityAction,
   pressButton,
@@ -39,6 +43,27 @@ describe('the order', () => {
       expect(listTileNames()).toEqual(expectedNames);
     },
   );
+
+  test('sets the sequence of a chase', async () => {
+    const {lights, microphone} = await renderApp({
+      stored: {modeSettings: {byModeId: {'beat-sync': {pattern: 'chase'}}}},
+    });
+    await pressButton('5 lights');
+    await pressControl('checkbox', /^TV/);
+    await pressControl('checkbox', /^Corner/);
+    await performAccessibilityAction(getTile('Shelf'), 'moveRight');
+    await pressButton('Use 3 lights');
+    microphone.setSignal(getMusicSignal());
+    await pressButton('Beat Sync');
+    await advanceTime(5000);
+    const rises = recordRises(lights, 25);
+
+    await advanceTime(3500);
+
+    expect(rises.map(rise => rise.lightId).join()).toContain(
+      'sofa,ceiling,shelf',
+    );
+  });
 
   test('ignores moveLeft for the first light', async () => {
     await openLightPicker();

@@ -80,7 +80,7 @@ const LightPicker = ({navigation, mode, shouldStart}) => {
   const listHeader =
     lightCount > 1 || areLightsMissing ? (
       <LightOrderCard
-        lights={selectedLights}
+        selectedLights={selectedLights}
         colors={mode?.palette.colors ?? BRAND_PALETTE_COLORS}
         blink={blink}
         emptyContent={

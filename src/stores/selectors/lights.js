@@ -79,7 +79,7 @@ export const selectUsedLights = createSelector(
 /** False if the platform or the engine has found that `light` does not respond. */
 export const selectIsLightResponding = (state, light) =>
   light.reachable &&
-  !selectSessionStatus(state).unresponsiveLightIds.includes(light.id);
+  !selectSessionStatus(state).timedOutLightIds.includes(light.id);
 
 export const selectEnabledLightCount = state =>
   selectEnabledLights(state).length;

@@ -6,10 +6,8 @@ import {
   selectModeLightIds,
   selectRooms,
 } from '../selectors/lights';
-import {selectSnapshots} from '../selectors/session';
 import {reorderLights, setLightsEnabled} from '../slices/lightSelection';
 import {updateModeSettings} from '../slices/modeSettings';
-import {deleteSnapshots} from '../slices/snapshots';
 
 const countReachableColorLights = room =>
   room.data.filter(light => light.reachable && light.supportsColor).length;
@@ -53,8 +51,4 @@ export const setModeLightsEnabled =
 export const setLightOrder = lightIds => (dispatch, getState) => {
   const homeLightIds = getLightIds(selectLights(getState()));
   dispatch(reorderLights({lightIds, homeLightIds}));
-};
-
-export const dismissSnapshots = () => (dispatch, getState) => {
-  dispatch(deleteSnapshots(Object.keys(selectSnapshots(getState()))));
 };

@@ -103,6 +103,18 @@ describe('during a session on light-0', () => {
     expect(context.engine.getStatus().state).toBe('running');
   });
 
+  test('returns a detached light to off', async () => {
+    const context = await startSession();
+    context.lights.setState('light-0', OFF_STATE);
+    await advanceTime(3000);
+    const rises = recordRises(context.lights, 50);
+
+    await blinkLight(context, 'light-0');
+
+    expect(rises).not.toEqual([]);
+    expect(context.lights.getState('light-0').on).toBe(false);
+  });
+
   test('keeps the snapshot of a light in the session', async () => {
     const context = await startSession();
     await blinkLight(context, 'light-0');

@@ -10,6 +10,7 @@ import {
   getHeldResources,
   NO_RESOURCES,
   resetClockBeforeEach,
+  RESTORE_SETTLE_MS,
   startTestSession,
 } from '../../../../dev/testing/engine/testSession';
 
@@ -53,6 +54,7 @@ describe.each([PALETTE, BRIGHTNESS_CAP, LATENCY_TEST, IDENTIFY, SCENE])(
       await context.engine.stopPreview();
 
       expect(context.getLightStates()).toEqual(context.originalStates);
+      await advanceTime(RESTORE_SETTLE_MS);
       expect(getHeldResources(context)).toEqual(NO_RESOURCES);
     });
   },

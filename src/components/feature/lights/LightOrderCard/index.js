@@ -1,3 +1,4 @@
+import {useDeferredValue} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 import Animated, {useAnimatedRef} from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
@@ -10,12 +11,19 @@ import DirectionLegend from './DirectionLegend';
 import OrderTile from './OrderTile';
 import styles, {getTileSize} from './style';
 
+// Enough to fill the card. The other tiles mount after the first frame.
+const INITIAL_TILE_COUNT = 9;
+
 /**
- * Shows `lights` from left to right, in `colors`, and lets the user drag them
- * into order. Its height is constant, so a change of `lights` moves no row.
+ * Shows `selectedLights` from left to right, in `colors`, for the user to drag
+ * into order. Its height is constant, so a toggle moves no row.
  * @param props.blink The result of `useLightBlink`.
  */
-const LightOrderCard = ({lights, colors, blink, emptyContent}) => {
+const LightOrderCard = ({selectedLights, colors, blink, emptyContent}) => {
+  const lights = useDeferredValue(
+    selectedLights,
+    selectedLights.slice(0, INITIAL_TILE_COUNT),
+  );
   const dispatch = useDispatch();
   const scrollRef = useAnimatedRef();
   const {fontScale} = useWindowDimensions();
