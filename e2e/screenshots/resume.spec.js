@@ -34,3 +34,9 @@ test('a scene with a sleep timer', async ({app, page}) => {
   await expect(app.getText(/sleep timer has run out/)).toBeVisible();
   await app.saveScreenshot('home-resume-timer-expired');
 });
+
+test('the first Live Show', async ({app}) => {
+  await launchCampfire(app, {settings: {hasSeenLeaveNotice: false}});
+  await expect(app.getText('Got it')).toBeInViewport();
+  await app.saveScreenshot('live-show-leave-notice');
+});
