@@ -15,7 +15,7 @@ export const selectSessionLights = createSelector(
     state => selectSessionStatus(state).unresponsiveLightIds,
     state => selectSessionStatus(state).detachedLights,
   ],
-  (lights, unresponsiveLightIds, detachedLights = []) => {
+  (lights, unresponsiveLightIds, detachedLights) => {
     const reasons = new Map([
       ...unresponsiveLightIds.map(lightId => [lightId, 'unresponsive']),
       ...detachedLights.map(({lightId, reason}) => [lightId, reason]),
