@@ -43,7 +43,7 @@ export function createAutoSelector() {
   }
 
   /**
-   * Takes every result of `countBeat`, and returns its BeatStyle.
+   * Takes every beat, and returns its BeatStyle.
    * @param {boolean} isSparse Whether a queue plays the sparse variants.
    */
   function selectStyle(beat, isSparse) {
@@ -51,7 +51,11 @@ export function createAutoSelector() {
       pattern = getNextPattern(beat, isSparse);
     }
     buildBeatCount = beat.section === 'build' ? buildBeatCount + 1 : 0;
-    return {pattern, depth: getDepth(beat.section), isUnison: beat.isDropStart};
+    return {
+      pattern,
+      depth: getDepth(beat.section),
+      isUnison: beat.section === 'drop',
+    };
   }
 
   return {selectStyle};

@@ -8,9 +8,8 @@ const MIN_CHANGE_BEAT_COUNT = 16;
 export function createBeatCounter() {
   let index = -1;
   let downbeatIndex = -Infinity;
-  let previousSection = null;
 
-  /** Returns `beat` with its `index`, `isBarStart` and `isDropStart`. */
+  /** Returns `beat` with its `index` and `isBarStart`. */
   function countBeat(beat) {
     index += 1;
     // An unconfident position is still right more often than a fixed count.
@@ -19,14 +18,7 @@ export function createBeatCounter() {
       index = BEATS_PER_BAR * Math.ceil(index / BEATS_PER_BAR);
       downbeatIndex = index;
     }
-    const isDropStart = beat.section === 'drop' && previousSection !== 'drop';
-    previousSection = beat.section;
-    return {
-      ...beat,
-      index,
-      isBarStart: index % BEATS_PER_BAR === 0,
-      isDropStart,
-    };
+    return {...beat, index, isBarStart: index % BEATS_PER_BAR === 0};
   }
 
   return {countBeat};
@@ -40,14 +32,14 @@ export function createChangeTrigger(maxBeatCount) {
   let beatCount = 0;
   let sectionAtChange = null;
 
-  /** Takes every result of `countBeat`, and returns whether a change is due. */
+  /** Takes every beat, and returns whether a change is due. */
   function addBeat(beat) {
-    const section = beat.section === 'drop' ? 'full' : beat.section;
+    const isDrop = beat.section === 'drop';
+    const section = isDrop ? 'full' : beat.section;
     sectionAtChange ??= section;
     const dueBeatCount =
       section === sectionAtChange ? maxBeatCount : MIN_CHANGE_BEAT_COUNT;
-    const isDue =
-      beat.isDropStart || (beat.isBarStart && beatCount >= dueBeatCount);
+    const isDue = isDrop || (beat.isBarStart && beatCount >= dueBeatCount);
     if (isDue) {
       beatCount = 0;
       sectionAtChange = section;

@@ -57,7 +57,7 @@ export function listSteps(beat, style, pace = 'normal') {
 }
 
 /** Returns the Step for the detector's `index`th beat, such as a clap. */
-export const createDetectedStep = ({timeMs, index, pattern, depth}) => ({
+export const createDetectedStep = ({timeMs}, {pattern, depth}, index) => ({
   pattern: pattern === 'colorOnly' ? pattern : 'pulse',
   depth,
   isUnison: pattern !== 'colorOnly',

@@ -13,7 +13,7 @@ export function createBeatDivider() {
       periodMs === null
         ? elapsedMs < MIN_PULSE_PERIOD_MS
         : isTooFast && elapsedMs < 1.5 * periodMs;
-    if (isSkipped) {
+    if (isSkipped && beat.section !== 'drop') {
       return null;
     }
     lastBeatTimeMs = timeMs;

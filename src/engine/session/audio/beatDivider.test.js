@@ -13,3 +13,11 @@ test.each([
 
   expect(beats.filter(divider.filterBeat)).toHaveLength(expectedCount);
 });
+
+test('never skips a drop', () => {
+  const {filterBeat} = createBeatDivider();
+  const drop = {timeMs: 200, periodMs: null, section: 'drop'};
+  filterBeat({timeMs: 0, periodMs: null, section: 'build'});
+
+  expect(filterBeat(drop)).toEqual(drop);
+});

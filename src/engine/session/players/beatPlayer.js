@@ -4,15 +4,14 @@ import {
   createChangeTrigger,
 } from '../../effects/beatCounter';
 import {createDetectedStep, listSteps} from '../../effects/beatSteps';
-import {DEFAULT_PERIOD_MS} from '../../effects/beatTiming';
 import {createDriftRenderer} from './driftRenderer';
 import {createPulseRenderer} from './pulseRenderer';
 import {hasSaturatedQueue} from './slotPlanner';
 import {BEAT_TIMEOUT_MS, FRAME_INTERVAL_MS} from './timing';
 
 const SHUFFLE_BEAT_COUNT = 64;
-// A detector beat this soon after a predicted one belongs to the same section.
-const SECTION_TIMEOUT_MS = 10000;
+// A beat in these states is a clap, which belongs to no section of a song.
+const NO_MUSIC_STATES = ['silent', 'noMusic'];
 
 /**
  * Plays Beat Sync. Lights follow the pattern while beats arrive, and otherwise
@@ -30,7 +29,6 @@ export function startBeatPlayer({
   const beatCounter = createBeatCounter();
   const autoSelector = createAutoSelector();
   const shuffleTrigger = createChangeTrigger(SHUFFLE_BEAT_COUNT);
-  let lastPredicted = {timeMs: -Infinity, depth: 1};
   let detectedBeatCount = 0;
   let pulsingEndsAt = -Infinity;
 
@@ -51,42 +49,35 @@ export function startBeatPlayer({
     }
   }
 
-  function playPredictedBeat(beat) {
-    const {program, lights} = getInput();
-    if (program.shufflePalettes && shuffleTrigger.addBeat(beat)) {
-      onShuffleDue();
+  function selectStyle(beat) {
+    const {program, lights, audioState} = getInput();
+    if (program.pattern !== 'auto') {
+      return {pattern: program.pattern, depth: 1, isUnison: false};
     }
-    const autoStyle = autoSelector.selectStyle(beat, hasSaturatedQueue(lights));
-    const style =
-      program.pattern === 'auto'
-        ? autoStyle
-        : {pattern: program.pattern, depth: 1, isUnison: false};
-    lastPredicted = {timeMs: beat.timeMs, depth: style.depth};
-    pulsingEndsAt = beat.timeMs + BEAT_TIMEOUT_MS;
-    renderSteps(
-      listSteps(beat, style, program.pace),
-      beat.periodMs,
-      style.depth,
-    );
+    const style = autoSelector.selectStyle(beat, hasSaturatedQueue(lights));
+    return NO_MUSIC_STATES.includes(audioState) ? {...style, depth: 1} : style;
   }
 
-  function playDetectedBeat({timeMs, section}) {
-    const isInSection =
-      section !== 'drop' && timeMs - lastPredicted.timeMs < SECTION_TIMEOUT_MS;
-    const step = createDetectedStep({
-      timeMs,
-      index: detectedBeatCount,
-      pattern: getInput().program.pattern,
-      depth: isInSection ? lastPredicted.depth : 1,
-    });
+  function playPredictedBeat(beat) {
+    const style = selectStyle(beat);
+    const steps = listSteps(beat, style, getInput().program.pace);
+    pulsingEndsAt = beat.timeMs + BEAT_TIMEOUT_MS;
+    renderSteps(steps, beat.periodMs, style.depth);
+  }
+
+  function playDetectedBeat(beat) {
+    const step = createDetectedStep(beat, selectStyle(beat), detectedBeatCount);
     detectedBeatCount += 1;
-    pulsingEndsAt = performance.now() + DEFAULT_PERIOD_MS;
+    pulsingEndsAt = performance.now() + step.periodMs;
     renderSteps([step], step.periodMs, step.depth);
   }
 
   function handleBeat(sourceBeat) {
     const isPredicted = sourceBeat.periodMs !== null;
     const beat = isPredicted ? beatCounter.countBeat(sourceBeat) : sourceBeat;
+    if (getInput().program.shufflePalettes && shuffleTrigger.addBeat(beat)) {
+      onShuffleDue();
+    }
     if (isPredicted) {
       playPredictedBeat(beat);
     } else {

@@ -118,7 +118,8 @@ describe('Auto', () => {
       await playBeats(beatCount, {section: 'build'});
       const writes = recordWrites(lights);
 
-      await playBeats(8, {section: 'drop'});
+      await playBeats(1, {section: 'drop'});
+      await playBeats(7);
 
       expect(listBrightnesses(writes)).toHaveLength(8);
     });
