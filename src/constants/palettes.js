@@ -38,6 +38,13 @@ export const BUILT_IN_PALETTES = [
   {id: 'drizzle', name: 'Drizzle', colors: ['#14476B', '#3A86C8', '#9AD0F5']},
   {id: 'polar', name: 'Polar', colors: ['#3CFFB0', '#2EC4D6', '#B05CFF']},
   {id: 'amber', name: 'Amber', colors: ['#FF8A1F', '#FFB43D']},
+  {id: 'holly', name: 'Holly', colors: ['#FF1F1F', '#12D94A', '#FFB81F']},
+  {id: 'honey', name: 'Honey', colors: ['#FF730F', '#FF9A24']},
+  {
+    id: 'pumpkin',
+    name: 'Pumpkin',
+    colors: ['#FF6A00', '#FFA41B', '#8A2BFF', '#7CFF3D'],
+  },
 ].map(palette => ({...palette, builtIn: true}));
 
 /** The colors of the bright palettes that Shuffle plays, warm and cool in turn. */

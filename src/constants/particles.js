@@ -29,6 +29,35 @@ const SPARKS = {
   },
 };
 
+const SNOW = {
+  particleCount: 10,
+  area: {left: -5, top: -5, width: 105, height: 75},
+  travel: {x: 20, y: 170},
+  swayDistance: 14,
+  durationMs: 7000,
+  particleStyle: {
+    width: 6,
+    height: 6,
+    borderRadius: RADII.round,
+    backgroundColor: '#FFFFFFD9',
+  },
+};
+
+const STARS = {
+  particleCount: 5,
+  area: {left: 4, top: 14, width: 92, height: 46},
+  travel: {x: 0, y: -16},
+  swayDistance: 3,
+  durationMs: 10000,
+  particleStyle: {
+    width: 4,
+    height: 4,
+    borderRadius: RADII.round,
+    backgroundColor: '#FFE9B8',
+    boxShadow: '0 0 8px 3px #FFB86680',
+  },
+};
+
 /**
  * The particle effects over the presets' artwork, by presetKey. Each layer's
  * `particleCount` particles start in `area` (percent of the artwork) and move
@@ -50,4 +79,6 @@ export const PARTICLE_EFFECTS = {
     travel: {x: 0, y: -130},
     durationMs: 6500,
   },
+  christmas: SNOW,
+  'night-light': STARS,
 };

@@ -6,10 +6,12 @@ import {staticMotion} from './motions/static';
 import {auroraEffect} from './presets/aurora';
 import {campfireEffect} from './presets/campfire';
 import {candlelightEffect} from './presets/candlelight';
+import {christmasEffect} from './presets/christmas';
 import {fireworksEffect} from './presets/fireworks';
 import {hauntedHouseEffect} from './presets/hauntedHouse';
 import {movieNightEffect} from './presets/movieNight';
 import {neonCityEffect} from './presets/neonCity';
+import {nightLightEffect} from './presets/nightLight';
 import {oceanWavesEffect} from './presets/oceanWaves';
 import {rainyNightEffect} from './presets/rainyNight';
 import {stormEffect} from './presets/storm';
@@ -26,10 +28,12 @@ const PRESET_EFFECTS = {
   aurora: auroraEffect,
   campfire: campfireEffect,
   candlelight: candlelightEffect,
+  christmas: christmasEffect,
   fireworks: fireworksEffect,
   'haunted-house': hauntedHouseEffect,
   'movie-night': movieNightEffect,
   'neon-city': neonCityEffect,
+  'night-light': nightLightEffect,
   'ocean-waves': oceanWavesEffect,
   'rainy-night': rainyNightEffect,
   storm: stormEffect,

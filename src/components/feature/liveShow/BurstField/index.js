@@ -15,14 +15,14 @@ import {parsePalette} from '../../../../utils/palette';
 import RadialFade from '../../../common/RadialFade';
 import styles, {BURST_SIZE} from './style';
 
-// One per palette color.
+// One per palette color, in the artwork's sky.
 const POSITIONS = [
-  {left: '27%', top: '67%'},
-  {left: '72%', top: '69%'},
-  {left: '16%', top: '29%'},
-  {left: '76%', top: '47%'},
-  {left: '50%', top: '66%'},
-  {left: '62%', top: '27%'},
+  {left: '50%', top: '35%'},
+  {left: '78%', top: '48%'},
+  {left: '20%', top: '44%'},
+  {left: '74%', top: '37%'},
+  {left: '40%', top: '50%'},
+  {left: '27%', top: '36%'},
 ];
 
 // A burst is brightest at `peakProgress`.

@@ -55,7 +55,7 @@ const ParticleLayer = memo(({effect, layer, progress}) => {
 });
 
 /**
- * Rain or sparks; `effect` is one of PARTICLE_EFFECTS. Particles are static
+ * Draws `effect`, which is one of PARTICLE_EFFECTS. Particles are static
  * children of four animated layers, so their number adds no animated node.
  */
 const ParticleField = ({effect}) => {

@@ -9,7 +9,7 @@ import styles from './style';
 
 const COLOR_FADE_MS = 900;
 
-/** The one animated layer over a scene's artwork: rain, sparks, bursts or drifting color. */
+/** The one animated layer over a scene's artwork: particles, bursts or drifting color. */
 const AnimatedLayer = ({mode: {presetKey, palette}, lightStates}) => {
   const isReduceMotionEnabled = useSelector(selectIsReduceMotionEnabled);
 
