@@ -1,5 +1,5 @@
 import {FRAME_SAMPLE_COUNT} from '../../src/constants/limits';
-import {createDemoTrack} from '../demoTrack';
+import {createDemoSong} from '../demoSong';
 
 const UNPROCESSED_AUDIO = {
   autoGainControl: false,
@@ -43,7 +43,7 @@ export function createPreviewMicrophone(fakeMicrophone) {
     if (!fakeMicrophone.isCapturing()) {
       return;
     }
-    input ??= {signal: {...createDemoTrack(), loop: true}};
+    input ??= {signal: {...createDemoSong(), loop: true}};
     context = new AudioContext();
     if (input.signal) {
       playSignal(context, input.signal);
