@@ -8,6 +8,8 @@ import Gradient from '../Gradient';
 import styles from './style';
 
 const ADJUST_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
+// The library drops a `value` of 0, which need not be the range's minimum.
+const ZERO_VALUE = Number.EPSILON;
 
 /**
  * A labeled slider over `range` (`{min, max}`). `onChange` receives every
@@ -90,7 +92,7 @@ const SliderRow = ({
             </View>
           )}
           <Slider
-            value={dragStartValueRef.current ?? value}
+            value={(dragStartValueRef.current ?? value) || ZERO_VALUE}
             minimumValue={range.min}
             maximumValue={range.max}
             step={step}

@@ -86,7 +86,7 @@ const LatencyTestStatus = ({latencyTest, successMessage, maxLatencyMs}) => {
       return (
         <Outcome
           message="No light is responding"
-          hint="Check the power, then tap to try again."
+          hint="Check the power and try again."
         />
       );
     case 'scattered':

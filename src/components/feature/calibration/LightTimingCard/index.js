@@ -4,6 +4,7 @@ import {
   EXTRA_DELAY_MS,
   FADING_LIGHT_FADE_MS,
 } from '../../../../constants/lightCalibration';
+import {useIsLargeText} from '../../../../hooks/useIsLargeText';
 import {useLatencyTest} from '../../../../hooks/useLatencyTest';
 import {selectCalibration} from '../../../../stores/selectors/settings';
 import {clamp} from '../../../../utils/math';
@@ -22,6 +23,7 @@ const EXTRA_DELAY_STEP_MS = 5;
 const LightTimingCard = ({light, onSave}) => {
   const {latencyMs} = useSelector(selectCalibration);
   const {min, max} = EXTRA_DELAY_MS;
+  const isLargeText = useIsLargeText();
   const isFading = light.fadeMs >= FADING_LIGHT_FADE_MS;
   const latencyTest = useLatencyTest(
     {lightId: light.id, lightIds: [light.id], calibration: {extraDelayMs: 0}},
@@ -44,7 +46,9 @@ const LightTimingCard = ({light, onSave}) => {
           }}
         />
         <View style={styles.prompt}>
-          <AppText variant="caption" style={styles.instruction}>
+          <AppText
+            variant="caption"
+            style={[styles.instruction, isLargeText && styles.fullWidth]}>
             Lagging behind the others? Tap each time it flashes.
           </AppText>
           {latencyTest.status === 'idle' && (

@@ -11,5 +11,6 @@ export default StyleSheet.create({
     paddingBottom: SPACING.gap,
   },
   instruction: {flexGrow: 1, flexBasis: 120},
+  fullWidth: {flexBasis: '100%'},
   button: {paddingRight: SPACING.margin},
 });
