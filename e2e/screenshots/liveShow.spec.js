@@ -48,6 +48,48 @@ test('lights not responding', async ({app}) => {
   await saveWhenVisible(app, 'All 5 lights not responding', 'all-unresponsive');
 });
 
+test('12 lights', async ({app}) => {
+  const lights = createNumberedLights(12).map((light, index) => ({
+    ...light,
+    name: `Hue color lamp ${index + 1}`,
+  }));
+  await app.launch({
+    stored: {enabledLights: lights},
+    fakes: {lights: {lights}},
+  });
+  await app.pressButton('Beat Sync');
+  await saveWhenVisible(app, 'BPM', 'twelve-lights');
+
+  for (const {id} of lights) {
+    await app.callFake('lights', 'setErrorCode', id, 'quota_exceeded');
+  }
+  await saveWhenVisible(app, 'Waiting for your lights', 'writes-refused');
+});
+
+test('a light powered off externally', async ({app, page}) => {
+  await app.launch({stored: {isUnlocked: true}});
+  await openMode(app, 'storm');
+  await page.waitForTimeout(METER_FILL_MS);
+
+  await app.callFake('lights', 'setState', 'corner', {on: false});
+  await saveWhenVisible(app, 'Rejoin', 'rejoin');
+});
+
+test('Reduce flashing', async ({app}) => {
+  await app.launch({stored: {settings: {reduceFlashing: true}}});
+  await app.pressButton('Beat Sync');
+  await saveWhenVisible(app, 'Swelling with the music', 'reduce-flashing');
+});
+
+test('a beat-reactive scene without the microphone', async ({app}) => {
+  await app.launch({
+    stored: {isUnlocked: true},
+    fakes: {microphone: {permissionStatus: 'denied'}},
+  });
+  await openMode(app, 'neon-city');
+  await saveWhenVisible(app, 'Not listening', 'not-listening');
+});
+
 test('50 lights', async ({app}) => {
   const lights = createNumberedLights(50);
   await app.launch({

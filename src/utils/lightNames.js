@@ -7,11 +7,20 @@ const isNumber = word => /^\d+$/.test(word);
 
 const hasWord = (wordSet, word) => wordSet.has(word.toLowerCase());
 
+// Every word in over half of the other names gets the same count, so that the
+// leftmost of them, usually the brand, is removed first.
+function countUses(word, otherWordSets) {
+  const useCount = otherWordSets.filter(wordSet =>
+    hasWord(wordSet, word),
+  ).length;
+  return Math.min(useCount, (otherWordSets.length + 1) / 2);
+}
+
 /** Returns `words` without the most widely shared word that is not needed, or null. */
 function removeSharedWord(words, otherWordSets) {
   const [bestCandidate] = words
     .map((word, index) => ({
-      useCount: otherWordSets.filter(wordSet => hasWord(wordSet, word)).length,
+      useCount: countUses(word, otherWordSets),
       otherWords: words.filter((_word, otherIndex) => otherIndex !== index),
     }))
     .filter(({useCount, otherWords}) => {

@@ -21,6 +21,11 @@ test.each([
     ['Lightstrip 1', 'Lightstrip 2'],
     ['Lightstrip 1', 'Lightstrip 2'],
   ],
+  [
+    'removes common words from the left',
+    ['Hue color lamp 1', 'Hue color lamp 2', 'Hue color lamp 3', 'Desk lamp'],
+    ['Lamp 1', 'Lamp 2', 'Lamp 3', 'Desk'],
+  ],
   ['keeps names that fit', ['TV left', 'TV right'], ['TV left', 'TV right']],
   [
     'keeps identical names',

@@ -6,6 +6,7 @@ import DarkScreen from '../../components/feature/liveShow/DarkScreen';
 import LiveControlsSheet from '../../components/feature/liveShow/LiveControlsSheet';
 import LiveShowFooter from '../../components/feature/liveShow/LiveShowFooter';
 import LiveShowHeader from '../../components/feature/liveShow/LiveShowHeader';
+import PaletteSheet from '../../components/feature/liveShow/PaletteSheet';
 import SessionView from '../../components/feature/liveShow/SessionView';
 import SleepTimerSheet from '../../components/feature/sleep/SleepTimerSheet';
 import {useCloseLiveShow} from '../../hooks/useCloseLiveShow';
@@ -21,10 +22,9 @@ const LiveShowScreen = () => {
   const isFocused = useIsFocused();
   const mode = useModeAppearance(selectLatestMode);
   const isSessionActive = useSelector(selectIsSessionActive);
-  /** @type {'controls'|'sleepTimer'|null} */
+  /** @type {'controls'|'palette'|'sleepTimer'|null} */
   const [sheetName, setSheetName] = useState(null);
   const closeSheet = useCallback(() => setSheetName(null), []);
-  const openControls = () => setSheetName('controls');
   const {isDark, showControls, hideControls, restartTimeout} = useDarkScreen(
     sheetName !== null,
   );
@@ -52,7 +52,10 @@ const LiveShowScreen = () => {
       <SessionView
         mode={mode}
         header={
-          <LiveShowHeader title={mode.name} onOpenControls={openControls} />
+          <LiveShowHeader
+            title={mode.name}
+            onOpenControls={() => setSheetName('controls')}
+          />
         }
         footer={
           <LiveShowFooter
@@ -60,10 +63,13 @@ const LiveShowScreen = () => {
             onOpenSleepTimer={() => setSheetName('sleepTimer')}
           />
         }
-        onPressPalette={openControls}
+        onPressPalette={() => setSheetName('palette')}
       />
       {sheetName === 'controls' && (
         <LiveControlsSheet mode={mode} onClose={closeSheet} />
+      )}
+      {sheetName === 'palette' && (
+        <PaletteSheet mode={mode} onClose={closeSheet} />
       )}
       {sheetName === 'sleepTimer' && <SleepTimerSheet onClose={closeSheet} />}
     </View>

@@ -18,5 +18,11 @@ export default StyleSheet.create({
     borderColor: COLORS.muted,
     borderRadius: RADII.round,
   },
-  name: {maxWidth: '100%', marginTop: -4, letterSpacing: -0.3},
+  name: {
+    maxWidth: '100%',
+    marginTop: -4,
+    paddingHorizontal: 1,
+    fontSize: 11,
+    letterSpacing: -0.2,
+  },
 });

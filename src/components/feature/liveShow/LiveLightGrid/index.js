@@ -11,6 +11,8 @@ import styles from './style';
 
 const MAX_COLUMN_COUNT = 6;
 const MAX_CELL_COUNT = 12;
+// Under 100, so that rounding never wraps a row early.
+const ROW_WIDTH_PERCENT = 99;
 const BULB_SIZES = {regular: 54, short: 42};
 
 /** The session's lights in one or two rows. A press opens the Light Picker. */
@@ -24,7 +26,7 @@ const LiveLightGrid = ({modeId, lightStates}) => {
   const hasOverflow = lights.length > MAX_CELL_COUNT;
   const visibleLights = hasOverflow ? lights.slice(0, cellCount - 1) : lights;
   const rowCount = Math.ceil(cellCount / MAX_COLUMN_COUNT);
-  const width = `${Math.floor(100 / Math.ceil(cellCount / rowCount))}%`;
+  const width = `${ROW_WIDTH_PERCENT / Math.ceil(cellCount / rowCount)}%`;
 
   return (
     <Touchable

@@ -3,6 +3,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useSelector} from 'react-redux';
 import {SPACING} from '../../../../constants/theme';
 import {useBeatPulse} from '../../../../hooks/useBeatPulse';
+import {useContentFrame} from '../../../../hooks/useContentFrame';
 import {useLightStates} from '../../../../hooks/useLightStates';
 import {selectSessionStatus} from '../../../../stores/selectors/session';
 import LeaveNotice from '../../session/LeaveNotice';
@@ -22,6 +23,7 @@ const BACKGROUND_FADE_MS = 220;
 /** Everything on Live Show that animates, between a fixed `header` and `footer`. */
 const SessionView = ({mode, header, footer, onPressPalette}) => {
   const insets = useSafeAreaInsets();
+  const {sideInset} = useContentFrame();
   const pulse = useBeatPulse();
   const lightStates = useLightStates();
   const colors = useSelector(
@@ -35,6 +37,7 @@ const SessionView = ({mode, header, footer, onPressPalette}) => {
         {
           paddingTop: Math.max(insets.top, SPACING.gap),
           paddingBottom: insets.bottom,
+          paddingHorizontal: sideInset,
         },
       ]}>
       {mode.type === 'beat' ? (
