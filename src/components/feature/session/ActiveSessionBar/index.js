@@ -4,7 +4,6 @@ import {openLiveShow} from '../../../../constants/routes';
 import {useEngine} from '../../../../context/RuntimeContext';
 import {useModeAppearance} from '../../../../hooks/useModeAppearance';
 import {useSleepCountdown} from '../../../../hooks/useSleepCountdown';
-import {selectModeLights} from '../../../../stores/selectors/lights';
 import {
   selectCurrentMode,
   selectSessionStatus,
@@ -14,14 +13,17 @@ import {formatCount} from '../../../../utils/text';
 import IconButton from '../../../common/IconButton';
 import SessionBar from '../SessionBar';
 
-function describeRunningSession(status, lightCount, countdown) {
+function describeRunningSession(status, stateLabel, countdown) {
   if (status.unresponsiveLightIds.length > 0) {
     return `${formatCount(status.unresponsiveLightIds.length, 'light')} not responding`;
   }
-  const lightCountText = formatCount(lightCount, 'light');
-  return countdown
-    ? `${lightCountText} · ${countdown.toLowerCase()}`
-    : lightCountText;
+  if (countdown === null) {
+    return stateLabel;
+  }
+  // Beat Sync's labels are too long to share the line with the countdown.
+  return status.audioState === null
+    ? `${stateLabel} · ${countdown.toLowerCase()}`
+    : countdown;
 }
 
 /** The minimized session, shown above the tabs. */
@@ -30,9 +32,6 @@ const ActiveSessionBar = () => {
   const engine = useEngine();
   const mode = useModeAppearance(selectCurrentMode);
   const status = useSelector(selectSessionStatus);
-  const lightCount = useSelector(
-    state => selectModeLights(state, status.modeId).length,
-  );
   const {label: stateLabel} = useSelector(selectSessionSummary);
   const countdown = useSleepCountdown();
 
@@ -46,7 +45,7 @@ const ActiveSessionBar = () => {
       title={mode.name}
       summary={
         status.state === 'running'
-          ? describeRunningSession(status, lightCount, countdown)
+          ? describeRunningSession(status, stateLabel, countdown)
           : stateLabel
       }
       action={

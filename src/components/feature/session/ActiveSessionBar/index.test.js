@@ -73,6 +73,16 @@ test('reports an unreachable light', async () => {
   expect(queryBar()).toHaveTextContent(/1 light not responding/);
 });
 
+test('excludes a light that was powered off elsewhere', async () => {
+  const {lights} = await renderMinimizedCampfire();
+  await advanceTime(5000);
+
+  await applyEvent(() => lights.setState('corner', {on: false}));
+  await advanceTime(5000);
+
+  expect(queryBar()).toHaveAccessibilityValue({text: '4 of 5 lights'});
+});
+
 test('counts down to the sleep deadline', async () => {
   await renderLiveShow('campfire');
   await pressButton('Sleep Timer');
