@@ -1,4 +1,4 @@
-import {interpolateLinear} from '../../utils/math';
+import {clamp, interpolateLinear} from '../../utils/math';
 import {createChangeTrigger} from './beatCounter';
 
 const MAX_PATTERN_BEAT_COUNT = 32;
@@ -19,7 +19,9 @@ const SPARSE_SECTION_PATTERNS = {
 // A depth is a fraction of the range from the base brightness to the maximum.
 const CALM_DEPTH = 0.25;
 const MAX_BUILD_DEPTH = 0.6;
-const BUILD_BEAT_COUNT = 16;
+const BUILD_BEAT_COUNT = 32;
+// A calm beat undoes only part of a build, since the section can flicker.
+const BUILD_INCREMENTS = {build: 1, calm: -2};
 
 /** Chooses Auto's pattern and depth from the section of the song. */
 export function createAutoSelector() {
@@ -34,11 +36,17 @@ export function createAutoSelector() {
     return patterns[(patterns.indexOf(pattern) + 1) % patterns.length];
   }
 
-  function getDepth(section) {
-    if (section !== 'calm' && section !== 'build') {
+  function updateDepth(section) {
+    if (!(section in BUILD_INCREMENTS)) {
+      buildBeatCount = 0;
       return 1;
     }
-    const progress = Math.min(1, buildBeatCount / BUILD_BEAT_COUNT);
+    buildBeatCount = clamp(
+      buildBeatCount + BUILD_INCREMENTS[section],
+      0,
+      BUILD_BEAT_COUNT,
+    );
+    const progress = buildBeatCount / BUILD_BEAT_COUNT;
     return interpolateLinear(CALM_DEPTH, MAX_BUILD_DEPTH, progress);
   }
 
@@ -50,10 +58,9 @@ export function createAutoSelector() {
     if (trigger.addBeat(beat) || pattern === null) {
       pattern = getNextPattern(beat, isSparse);
     }
-    buildBeatCount = beat.section === 'build' ? buildBeatCount + 1 : 0;
     return {
       pattern,
-      depth: getDepth(beat.section),
+      depth: updateDepth(beat.section),
       isUnison: beat.section === 'drop',
     };
   }
