@@ -64,3 +64,19 @@ test('the last of 50 lights mounts only after a scroll', async ({
     await expect(app.getText('Light 50')).toBeInViewport({timeout: 500});
   }).toPass();
 });
+
+test('Reset returns the tint to the middle of its track', async ({app}) => {
+  await openCalibration(app);
+  await openLightSheet(app, 'Sofa');
+  await app.dragSlider('Tint', 0.9);
+
+  await app.pressButton('Reset');
+
+  const slider = app.getControl('slider', 'Tint');
+  const track = await slider.boundingBox();
+  const thumb = await slider
+    .locator('[style*="z-index: 1"]')
+    .last()
+    .boundingBox();
+  expect(thumb.x + thumb.width / 2).toBeCloseTo(track.x + track.width / 2, 0);
+});
