@@ -1,6 +1,7 @@
 /**
  * The preset catalogue, in display order. `paletteId`, `intensity` and
- * `isSoundEnabled` are defaults that the user can override.
+ * `isSoundEnabled` are defaults that the user can override. `trigger`
+ * describes the button that fires the preset's event.
  */
 export const PRESETS = [
   {
@@ -34,6 +35,7 @@ export const PRESETS = [
     name: 'Storm',
     description: 'Lightning crosses the room. Thunder follows.',
     icon: 'weather-lightning-rainy',
+    trigger: {label: 'Strike', icon: 'lightning-bolt'},
     paletteId: 'thunder',
     motion: 'flash',
     intensity: 70,
@@ -47,6 +49,7 @@ export const PRESETS = [
     name: 'Haunted House',
     description: 'A lamp falters. A shadow crosses the room.',
     icon: 'ghost',
+    trigger: {label: 'Scare', icon: 'ghost'},
     paletteId: 'phantom',
     motion: 'flicker',
     intensity: 60,
@@ -60,6 +63,7 @@ export const PRESETS = [
     name: 'Fireworks',
     description: 'A rise, a burst of colour and a slow fade.',
     icon: 'firework',
+    trigger: {label: 'Launch', icon: 'rocket-launch'},
     paletteId: 'carnival',
     motion: 'flash',
     intensity: 80,

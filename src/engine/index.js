@@ -103,6 +103,7 @@ export function createSessionEngine({services, snapshotStore}) {
     stopPreview,
     startLevelMeter: () => setFields({isLevelMeterEnabled: true}),
     stopLevelMeter: () => setFields({isLevelMeterEnabled: false}),
+    triggerSceneEvent: outputs.triggerSceneEvent,
     rejoinLight: outputs.lightController.rejoinLight,
     checkStoredSnapshots: outputs.lightController.checkStoredSnapshots,
     restoreStoredSnapshots: outputs.lightController.restoreStoredSnapshots,

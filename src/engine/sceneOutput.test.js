@@ -1,6 +1,8 @@
 // Checks every preset and motion on the states that the bulbs show.
+import {recordChanges} from '../../dev/testing/engine/onBeatChange';
 import {createPresetProgram} from '../../dev/testing/engine/programs';
 import {createLights} from '../../dev/testing/engine/testEngine';
+import {startTestPlayer} from '../../dev/testing/engine/testPlayer';
 import {
   advanceTime,
   resetClock,
@@ -67,6 +69,36 @@ describe.each(PROGRAMS)('%s', (name, program) => {
       2 * getTotalVariation(slow),
     );
   });
+
+  test.each([
+    ['direct lights', createLights(2)],
+    ['bridged lights', createLights(5, {bridgeId: 'hue'})],
+    ['a slow light', createLights(1, {maxCommandsPerSecond: 1})],
+  ])(
+    'with reduceFlashing on %s, steps by at most 12 points as music starts or stops',
+    async (_name, homeLights) => {
+      resetClock();
+      const {playBeats, lights} = await startTestPlayer({
+        program: {
+          ...program,
+          beatReactive: true,
+          intensity: INTENSITY.max,
+          speed: SPEED.max,
+        },
+        lights: homeLights,
+        settings: {reduceFlashing: true},
+      });
+      const changes = recordChanges(lights);
+
+      await advanceTime(3000);
+      await playBeats(12);
+      await advanceTime(5000);
+
+      const stepSizes = changes.map(change => Math.abs(change.brightnessDelta));
+      expect(stepSizes).not.toEqual([]);
+      expect(Math.max(...stepSizes)).toBeLessThanOrEqual(12);
+    },
+  );
 
   test.each([
     [120, ['#00FF00', '#00B000']],

@@ -43,12 +43,15 @@ const PRESET_EFFECTS = {
  * @typedef {object} EffectContext
  * @property {number} timeMs Scene time: from 0, advancing at `speed` times real time.
  * @property {object} noise From `createNoiseSource`.
- * @property {number} lightCount
+ * @property {Light[]} lights From left to right.
+ * @property {number} lightCount At least 1, also when `lights` is empty.
  * @property {object[]} colors From `parsePalette`; 2-6 colors.
  * @property {number} intensity 0-100; sets contrast and event size.
  * @property {number} speed 0.25-4.
  * @property {boolean} reduceFlashing Replaces flashes with slow swells.
- * @property {?{index: number, ageMs: number, periodMs: ?number}} beat The latest beat.
+ * @property {?{index: number, ageMs: number, periodMs: ?number, steps?: Map}} beat
+ *   The latest beat. `steps` is from `planSceneSteps`.
+ * @property {{index: number, timeMs: number}[]} triggeredEvents Fired by the user.
  * @property {?string} soundscape Selects the sounds of a motion's events.
  */
 

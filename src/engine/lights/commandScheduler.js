@@ -67,9 +67,9 @@ export function createCommandScheduler(options) {
     changedQueues.forEach(queue => queue.dispatchCommand());
   }
 
-  /** Replaces the Reservation of every light. Null cancels it. */
-  function setReservation(reservation) {
-    queues.forEach(queue => queue.setReservation(reservation));
+  /** Replaces the Reservation of `queueIds`, by default all. Null cancels it. */
+  function setReservation(reservation, queueIds = [...queues.keys()]) {
+    queueIds.forEach(id => queues.get(id)?.setReservation(reservation));
   }
 
   function cancelCommands() {

@@ -147,6 +147,7 @@ export function createSessionOutputs({
   return {
     applyState,
     waitUntilReleased,
+    triggerSceneEvent: playerHost.triggerEvent,
     getLightStates: frameEvents.getLightStates,
     getTempoBpm: audioAnalyzer.getTempoBpm,
     lightController,

@@ -6,8 +6,8 @@ beforeEach(async () => {
   await openTab('Scenes');
 });
 
-test('marks eight presets as locked on the free tier', () => {
-  expect(screen.getAllByRole('button', {name: /, locked$/})).toHaveLength(8);
+test('marks ten presets as locked on the free tier', () => {
+  expect(screen.getAllByRole('button', {name: /, locked$/})).toHaveLength(10);
 });
 
 test('opens Scene Detail for a free preset', async () => {

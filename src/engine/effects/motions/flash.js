@@ -3,6 +3,7 @@ import {scaleBrightness} from '../../../utils/palette';
 import {getBeatEnvelope} from '../sceneHelpers/beatEnvelope';
 import {
   getFlashEnvelope,
+  getPeakHoldMs,
   getSlowSwellEnvelope,
   scaleByIntensity,
   SLOW_SWELL_MS,
@@ -21,14 +22,15 @@ function getTimedEnvelopes(context) {
   const envelopes = mapLights(context, () => 0);
   const flashes = listRecentEvents(context, FLASH_SCHEDULE, SLOW_SWELL_MS);
   for (const {index, ageMs} of flashes) {
-    const envelope = context.reduceFlashing
-      ? getSlowSwellEnvelope(ageMs)
-      : getFlashEnvelope(ageMs, FLASH_DECAY_MS);
     for (const lightIndex of selectLightIndices(
       context,
       index,
       FLASH_LIGHT_COUNT,
     )) {
+      const holdMs = getPeakHoldMs(context, lightIndex);
+      const envelope = context.reduceFlashing
+        ? getSlowSwellEnvelope(ageMs)
+        : getFlashEnvelope(ageMs, FLASH_DECAY_MS, holdMs);
       envelopes[lightIndex] = Math.max(envelopes[lightIndex], envelope);
     }
   }

@@ -5,6 +5,7 @@ import {
   sortByLightness,
 } from '../../../utils/palette';
 import {
+  getPeakHoldMs,
   getSlowSwellEnvelope,
   getSwellEnvelope,
   scaleByIntensity,
@@ -29,10 +30,29 @@ const getFlareStrength = (context, index) =>
   scaleByIntensity(context, 0.4, 1) *
   (0.75 + 0.25 * context.noise.getRandom('strength', index));
 
+const getMeanLevel = context => scaleByIntensity(context, 0.3, 0.48);
+
+function getFlareEnvelope(context, ageMs, holdMs) {
+  if (context.reduceFlashing) {
+    return getSlowSwellEnvelope(ageMs);
+  }
+  // A bulb's own fade replaces the attack.
+  const attackMs = Math.max(0, FLARE_ATTACK_MS - holdMs);
+  return getSwellEnvelope(ageMs, attackMs, FLARE_RELEASE_MS, holdMs);
+}
+
+function renderFlare(context, state, {color, strength, ageMs, holdMs}) {
+  // Each write restarts a bulb's fade, so a held peak excludes the flicker.
+  const brightness =
+    holdMs > 0 ? color.brightness * getMeanLevel(context) : state.brightness;
+  const peakState = mixColors({...state, brightness}, color, strength);
+  return mixColors(state, peakState, getFlareEnvelope(context, ageMs, holdMs));
+}
+
 function renderFlames(context, colors) {
   const {noise, timeMs} = context;
   const sampleFlicker = createFlickerSampler(context);
-  const meanLevel = scaleByIntensity(context, 0.3, 0.48);
+  const meanLevel = getMeanLevel(context);
   const depth = scaleByIntensity(context, 0.14, 0.55);
   return mapLights(context, lightIndex => {
     // Color follows only the slow term, so most commands carry brightness alone.
@@ -53,16 +73,18 @@ export const campfireEffect = {
 
     const flares = listRecentEvents(context, FLARE_SCHEDULE, SLOW_SWELL_MS);
     for (const {index, ageMs} of flares) {
-      const envelope = context.reduceFlashing
-        ? getSlowSwellEnvelope(ageMs)
-        : getSwellEnvelope(ageMs, FLARE_ATTACK_MS, FLARE_RELEASE_MS);
-      const fraction = envelope * getFlareStrength(context, index);
+      const strength = getFlareStrength(context, index);
       selectLightIndices(context, index, FLARE_LIGHT_WEIGHTS.length).forEach(
         (lightIndex, order) => {
-          lightStates[lightIndex] = mixColors(
+          lightStates[lightIndex] = renderFlare(
+            context,
             lightStates[lightIndex],
-            flareColor,
-            fraction * FLARE_LIGHT_WEIGHTS[order],
+            {
+              color: flareColor,
+              strength: strength * FLARE_LIGHT_WEIGHTS[order],
+              ageMs,
+              holdMs: getPeakHoldMs(context, lightIndex),
+            },
           );
         },
       );

@@ -4,6 +4,7 @@ import {
   easeInOut,
   getCosineWave,
   getFlashEnvelope,
+  getPeakHoldMs,
   getSlowSwellEnvelope,
   scaleByIntensity,
   SLOW_SWELL_MS,
@@ -28,13 +29,19 @@ const CROSSFADE_DIMMING = 0.45;
 const TWINKLE_SCHEDULE = {intervalMs: 2200, jitter: 0.5};
 const TWINKLE_DECAY_MS = 900;
 
+// With `reduceFlashing`, a higher speed does not shorten the crossfade.
+const getCrossfadeFraction = ({reduceFlashing, speed}) =>
+  CROSSFADE_FRACTION * (reduceFlashing ? Math.max(1, speed) : 1);
+
 function getBaseColor(context, lightIndex) {
   const {timeMs, colors} = context;
   const position =
     timeMs / COLOR_STEP_MS -
     TRAVEL_FRACTION * getLightPosition(context, lightIndex);
   const stepIndex = Math.floor(position);
-  const crossfade = easeInOut((position - stepIndex) / CROSSFADE_FRACTION);
+  const crossfade = easeInOut(
+    (position - stepIndex) / getCrossfadeFraction(context),
+  );
   return scaleBrightness(
     samplePalette(colors, (lightIndex + stepIndex + crossfade) / colors.length),
     1 - CROSSFADE_DIMMING * getCosineWave(crossfade),
@@ -47,7 +54,11 @@ function getTwinkleEnvelope(context, twinkle, lightIndex) {
   }
   return context.reduceFlashing
     ? getSlowSwellEnvelope(twinkle.ageMs)
-    : getFlashEnvelope(twinkle.ageMs, TWINKLE_DECAY_MS);
+    : getFlashEnvelope(
+        twinkle.ageMs,
+        TWINKLE_DECAY_MS,
+        getPeakHoldMs(context, lightIndex),
+      );
 }
 
 /**

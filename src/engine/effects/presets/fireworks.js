@@ -4,6 +4,7 @@ import {
   easeInOut,
   getCosineWave,
   getFlashEnvelope,
+  getPeakHoldMs,
   getSlowSwellEnvelope,
   scaleByIntensity,
 } from '../sceneHelpers/curves';
@@ -34,9 +35,9 @@ const ADJACENT_RISE_LEVEL = 0.04;
 const FULL_COLOR_LEVEL = 0.01;
 const FALLOFF_PER_LIGHT = 0.68;
 
-function describeShell(context, index) {
+function describeShell(context, {index, isTriggered}) {
   const {noise, colors, speed} = context;
-  const size = 0.7 + 0.3 * noise.getRandom('size', index);
+  const size = isTriggered ? 1 : 0.7 + 0.3 * noise.getRandom('size', index);
   const strength = scaleByIntensity(context, 0.45, 1) * size;
   // Each cycle uses every color once, from a random offset.
   const cycleIndex = Math.floor(index / colors.length);
@@ -54,7 +55,7 @@ function describeShell(context, index) {
   };
 }
 
-function getShellEnvelope(context, {ageMs, hasSparkle}, distance) {
+function getShellEnvelope(context, {ageMs, hasSparkle}, {distance, holdMs}) {
   if (context.reduceFlashing) {
     return 0.7 * getSlowSwellEnvelope(ageMs - distance * SPREAD_MS_PER_LIGHT);
   }
@@ -65,7 +66,7 @@ function getShellEnvelope(context, {ageMs, hasSparkle}, distance) {
       (distance === 0 ? RISE_LEVEL : ADJACENT_RISE_LEVEL)
     );
   }
-  const envelope = getFlashEnvelope(burstAgeMs, DECAY_MS);
+  const envelope = getFlashEnvelope(burstAgeMs, DECAY_MS, holdMs);
   if (!hasSparkle || distance > 0 || burstAgeMs < SPARKLE_DELAY_MS) {
     return envelope;
   }
@@ -76,11 +77,13 @@ function getShellEnvelope(context, {ageMs, hasSparkle}, distance) {
 function renderLight(context, shells, lightIndex) {
   let color = context.colors[lightIndex % context.colors.length];
   let level = 0;
+  const holdMs = getPeakHoldMs(context, lightIndex);
   for (const shell of shells) {
     const distance = Math.abs(lightIndex - shell.centerIndex);
     if (distance <= shell.radius) {
       const peakLevel = 1.15 * shell.strength * FALLOFF_PER_LIGHT ** distance;
-      const shellLevel = peakLevel * getShellEnvelope(context, shell, distance);
+      const shellLevel =
+        peakLevel * getShellEnvelope(context, shell, {distance, holdMs});
       level += shellLevel;
       color = mixColors(
         color,
@@ -92,19 +95,19 @@ function renderLight(context, shells, lightIndex) {
   return scaleBrightness(color, SKY_LEVEL + level);
 }
 
-function createLaunchEvent(context, index) {
-  const {strength} = describeShell(context, index);
+function createLaunchEvent(context, launch) {
+  const {strength} = describeShell(context, launch);
   const whistle = createSound(context, {
     oneShotName: 'whistle',
-    variantIndex: index,
+    variantIndex: launch.index,
     volume: strength,
   });
   return {type: 'launch', strength: strength * RISE_LEVEL, sounds: [whistle]};
 }
 
-function createBurstEvent(context, index) {
-  const {strength, hasSparkle} = describeShell(context, index);
-  const options = {variantIndex: index, volume: strength};
+function createBurstEvent(context, launch) {
+  const {strength, hasSparkle} = describeShell(context, launch);
+  const options = {variantIndex: launch.index, volume: strength};
   const sounds = [createSound(context, {...options, oneShotName: 'bang'})];
   if (hasSparkle) {
     sounds.push(
@@ -126,9 +129,9 @@ export const fireworksEffect = {
       LAUNCH_SCHEDULE,
       SHELL_DURATION_MS,
     );
-    const shells = launches.map(({index, ageMs}) => ({
-      ...describeShell(context, index),
-      ageMs,
+    const shells = launches.map(launch => ({
+      ...describeShell(context, launch),
+      ageMs: launch.ageMs,
     }));
     return mapLights(context, lightIndex =>
       renderLight(context, shells, lightIndex),
@@ -149,8 +152,8 @@ export const fireworksEffect = {
       context.timeMs - riseSceneMs,
     );
     return [
-      ...bursts.map(({index}) => createBurstEvent(context, index)),
-      ...launches.map(({index}) => createLaunchEvent(context, index)),
+      ...bursts.map(launch => createBurstEvent(context, launch)),
+      ...launches.map(launch => createLaunchEvent(context, launch)),
     ];
   },
 };

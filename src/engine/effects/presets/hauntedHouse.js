@@ -3,12 +3,14 @@ import {scaleBrightness} from '../../../utils/palette';
 import {
   easeInOut,
   getCosineWave,
+  getPeakHoldMs,
   getSlowSwellEnvelope,
   getSwellEnvelope,
   scaleByIntensity,
   SLOW_SWELL_MS,
 } from '../sceneHelpers/curves';
 import {
+  listGridEvents,
   listRecentEvents,
   listScheduledEvents,
 } from '../sceneHelpers/eventSchedule';
@@ -34,6 +36,8 @@ const FALTER_PATTERNS = [
   [1.8, 0.1, 1.3, 1.3, 0.1, 1.6, 0, 0, 0],
   [0, 0, 1.5, 0.1, 0.1, 0.1, 1.9, 0.3, 1.2, 0, 0],
 ];
+// In a scare, every light but the faltering one follows this pattern.
+const BLACKOUT_PATTERN = Array(10).fill(0);
 const FALTER_STEP_MS = 200;
 const FALTER_RECOVERY_MS = 900;
 // Scene time: the background holds from shortly before a falter until after it.
@@ -44,7 +48,18 @@ const SHADOW_TRAVEL_MS = 3000;
 const SHADOW_ATTACK_MS = 700;
 const SHADOW_RELEASE_MS = 1300;
 
-const isFalter = index => index % 2 === 0;
+const ONE_SHOT_NAMES = {
+  falter: ['creak'],
+  shadow: ['gust'],
+  scare: ['creak', 'gust'],
+};
+
+function getEventType({index, isTriggered}) {
+  if (isTriggered) {
+    return 'scare';
+  }
+  return index % 2 === 0 ? 'falter' : 'shadow';
+}
 
 /**
  * Returns scene time less the holds so far. While the background holds, the
@@ -53,20 +68,29 @@ const isFalter = index => index % 2 === 0;
 function getBackgroundTimeMs(context) {
   const leadTimeMs = context.timeMs + HOLD_LEAD_MS;
   const fromMs = leadTimeMs - 3 * EVENT_SCHEDULE.intervalMs;
-  const falter = listScheduledEvents(
-    context,
-    EVENT_SCHEDULE,
-    fromMs,
-    leadTimeMs,
-  )
-    .filter(({index}) => isFalter(index))
+  const falter = listGridEvents(context, EVENT_SCHEDULE, fromMs, leadTimeMs)
+    .filter(event => getEventType(event) === 'falter')
     .pop();
   const currentHoldMs = Math.min(HOLD_MS, leadTimeMs - falter.timeMs);
   return leadTimeMs - (falter.index / 2) * HOLD_MS - currentHoldMs;
 }
 
-function getFalterMultiplier(context, {index, ageMs}, lightIndex) {
-  if (lightIndex !== selectLightIndex(context, index)) {
+// A fading light plays fewer and longer steps, from the end of the pattern.
+function samplePattern(pattern, ageMs, holdMs) {
+  const stepMs = Math.max(FALTER_STEP_MS, holdMs);
+  const steps = pattern.slice(
+    -Math.ceil((pattern.length * FALTER_STEP_MS) / stepMs),
+  );
+  const recoveryAgeMs = ageMs - steps.length * stepMs;
+  return (
+    steps[Math.floor(ageMs / stepMs)] ??
+    easeInOut(recoveryAgeMs / FALTER_RECOVERY_MS)
+  );
+}
+
+function getFalterMultiplier(context, {index, ageMs, isTriggered}, lightIndex) {
+  const isFaltering = lightIndex === selectLightIndex(context, index);
+  if (!isFaltering && !isTriggered) {
     return 1;
   }
   if (context.reduceFlashing) {
@@ -75,11 +99,10 @@ function getFalterMultiplier(context, {index, ageMs}, lightIndex) {
   const patternIndex = Math.floor(
     context.noise.getRandom('pattern', index) * FALTER_PATTERNS.length,
   );
-  const pattern = FALTER_PATTERNS[patternIndex];
-  const recoveryAgeMs = ageMs - pattern.length * FALTER_STEP_MS;
-  return (
-    pattern[Math.floor(ageMs / FALTER_STEP_MS)] ??
-    easeInOut(recoveryAgeMs / FALTER_RECOVERY_MS)
+  return samplePattern(
+    isFaltering ? FALTER_PATTERNS[patternIndex] : BLACKOUT_PATTERN,
+    ageMs,
+    getPeakHoldMs(context, lightIndex),
   );
 }
 
@@ -94,18 +117,30 @@ function getShadowMultiplier(context, {index, ageMs}, lightIndex) {
   return (1 - envelope) ** 2;
 }
 
-/** Slow color changes; one light falters, then a shadow crosses the room. */
+function listVisibleEvents(context) {
+  const events = listRecentEvents(
+    context,
+    EVENT_SCHEDULE,
+    SLOW_SWELL_MS + SHADOW_TRAVEL_MS / context.speed,
+  );
+  const scareIndex = events.findLastIndex(event => event.isTriggered);
+  // A scare cancels earlier events, which would hold its light at 0. Swells overlap.
+  return context.reduceFlashing
+    ? events
+    : events.slice(Math.max(0, scareIndex));
+}
+
+/**
+ * Slow color changes; one light falters, then a shadow crosses the room. A
+ * triggered event is a scare: a falter while every other light is dark.
+ */
 export const hauntedHouseEffect = {
   renderLights(context) {
-    const {noise, colors, speed} = context;
+    const {noise, colors} = context;
     const timeMs = getBackgroundTimeMs(context);
     const meanLevel = scaleByIntensity(context, 0.28, 0.46);
     const eventDepth = scaleByIntensity(context, 0.65, 0.98);
-    const events = listRecentEvents(
-      context,
-      EVENT_SCHEDULE,
-      SLOW_SWELL_MS + SHADOW_TRAVEL_MS / speed,
-    );
+    const events = listVisibleEvents(context);
 
     return mapLights(context, lightIndex => {
       const deviation = noise.getSmooth(
@@ -115,9 +150,10 @@ export const hauntedHouseEffect = {
       );
       let level = meanLevel * (1 + 0.22 * deviation);
       for (const event of events) {
-        const multiplier = isFalter(event.index)
-          ? getFalterMultiplier(context, event, lightIndex)
-          : getShadowMultiplier(context, event, lightIndex);
+        const multiplier =
+          getEventType(event) === 'shadow'
+            ? getShadowMultiplier(context, event, lightIndex)
+            : getFalterMultiplier(context, event, lightIndex);
         level *= interpolateLinear(1, multiplier, eventDepth);
       }
       const colorPhase =
@@ -134,17 +170,15 @@ export const hauntedHouseEffect = {
   listEvents(context, previousTimeMs) {
     const strength = scaleByIntensity(context, 0.45, 1);
     const events = listScheduledEvents(context, EVENT_SCHEDULE, previousTimeMs);
-    return events.map(({index}) => {
-      const sound = createSound(context, {
-        oneShotName: isFalter(index) ? 'creak' : 'gust',
-        variantIndex: Math.floor(index / 2),
-        volume: strength,
-      });
-      return {
-        type: isFalter(index) ? 'falter' : 'shadow',
-        strength,
-        sounds: [sound],
-      };
+    return events.map(event => {
+      const type = getEventType(event);
+      const variantIndex = event.isTriggered
+        ? event.index
+        : Math.floor(event.index / 2);
+      const sounds = ONE_SHOT_NAMES[type].map(oneShotName =>
+        createSound(context, {oneShotName, variantIndex, volume: strength}),
+      );
+      return {type, strength, sounds};
     });
   },
 };

@@ -7,6 +7,7 @@ import {
 } from '../../../utils/palette';
 import {
   getFlashEnvelope,
+  getPeakHoldMs,
   getSlowSwellEnvelope,
   scaleByIntensity,
   SLOW_SWELL_MS,
@@ -34,25 +35,36 @@ const LIGHTNING_SATURATION_SCALE = 0.6;
 const NEAR_DISTANCE = 0.35;
 const THUNDER_DELAY_MS = {min: 300, max: 5000};
 
-/** `distance` is 0 overhead and 1 at the horizon; the first strike is overhead. */
-function describeStrike(context, index) {
+/** `distance` is 0 overhead and 1 at the horizon; a first or triggered strike is overhead. */
+function describeStrike(context, {index, isTriggered}) {
   const distance =
-    index === 0 ? 0 : context.noise.getRandom('distance', index) ** 1.4;
+    index === 0 || isTriggered
+      ? 0
+      : context.noise.getRandom('distance', index) ** 1.4;
   const strength = scaleByIntensity(context, 0.45, 1) * (1 - 0.55 * distance);
   return {distance, strength, isNear: distance < NEAR_DISTANCE};
 }
 
-function getStrikeEnvelope(context, ageMs, hasReturnStroke) {
+function getStrikeEnvelope(context, {ageMs, holdMs, hasReturnStroke}) {
   if (context.reduceFlashing) {
     return 0.6 * getSlowSwellEnvelope(ageMs);
   }
-  if (!hasReturnStroke || context.speed > RETURN_STROKE_MAX_SPEED) {
-    return getFlashEnvelope(ageMs, LAST_STROKE_DECAY_MS);
+  // A light with a long hold has no time to fall between two strokes.
+  if (
+    !hasReturnStroke ||
+    context.speed > RETURN_STROKE_MAX_SPEED ||
+    holdMs > STROKE_DECAY_MS
+  ) {
+    return getFlashEnvelope(ageMs, LAST_STROKE_DECAY_MS, holdMs);
   }
   return Math.max(
-    getFlashEnvelope(ageMs, STROKE_DECAY_MS),
+    getFlashEnvelope(ageMs, STROKE_DECAY_MS, holdMs),
     0.85 *
-      getFlashEnvelope(ageMs - RETURN_STROKE_DELAY_MS, LAST_STROKE_DECAY_MS),
+      getFlashEnvelope(
+        ageMs - RETURN_STROKE_DELAY_MS,
+        LAST_STROKE_DECAY_MS,
+        holdMs,
+      ),
   );
 }
 
@@ -80,19 +92,20 @@ export const stormEffect = {
     const lightStates = renderClouds(context, colors);
 
     const strikes = listRecentEvents(context, STRIKE_SCHEDULE, MAX_STRIKE_MS);
-    for (const {index, ageMs} of strikes) {
-      const {distance, strength, isNear} = describeStrike(context, index);
+    for (const strike of strikes) {
+      const {index, ageMs, isTriggered} = strike;
+      const {distance, strength, isNear} = describeStrike(context, strike);
       const lightningColor = sampleGradient(colors, 0.9 - 0.35 * distance);
       lightningColor.saturation *= LIGHTNING_SATURATION_SCALE;
       const peakState = scaleBrightness(lightningColor, 0.15 + strength);
       const lightCount = Math.ceil(strength ** 2 * MAX_STRIKE_LIGHT_COUNT);
       selectLightIndices(context, index, lightCount).forEach(
         (lightIndex, order) => {
-          const envelope = getStrikeEnvelope(
-            context,
-            ageMs - order * STROKE_TRAVEL_MS_PER_LIGHT,
-            isNear && order === 0,
-          );
+          const envelope = getStrikeEnvelope(context, {
+            ageMs: ageMs - order * STROKE_TRAVEL_MS_PER_LIGHT,
+            holdMs: getPeakHoldMs(context, lightIndex, isTriggered),
+            hasReturnStroke: isNear && order === 0,
+          });
           lightStates[lightIndex] = mixColors(
             lightStates[lightIndex],
             peakState,
@@ -110,11 +123,11 @@ export const stormEffect = {
       STRIKE_SCHEDULE,
       previousTimeMs,
     );
-    return strikes.map(({index}) => {
-      const {distance, strength, isNear} = describeStrike(context, index);
+    return strikes.map(strike => {
+      const {distance, strength, isNear} = describeStrike(context, strike);
       const thunder = createSound(context, {
         oneShotName: isNear ? 'nearThunder' : 'farThunder',
-        variantIndex: index,
+        variantIndex: strike.index,
         volume: strength,
         delayMs: interpolateLinear(
           THUNDER_DELAY_MS.min,

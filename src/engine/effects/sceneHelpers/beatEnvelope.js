@@ -1,7 +1,14 @@
 import {DEFAULT_PERIOD_MS, SWELL_BEAT_COUNT} from '../beatTiming';
-import {easeInOut, getCosineWave, getFlashEnvelope} from './curves';
+import {
+  easeInOut,
+  getCosineWave,
+  getFlashEnvelope,
+  getPeakHoldMs,
+} from './curves';
 
 const DECAY_PERIOD_FRACTION = 0.5;
+// Of the time between a light's pulses, so that it also has time to fall.
+const MAX_HOLD_FRACTION = 0.25;
 const SWELL_FADE_IN_BEAT_COUNT = 4;
 
 // A queue of 10 writes per second fits two pulses per beat at dance tempos.
@@ -29,8 +36,16 @@ export function getBeatEnvelope(context, lightIndex) {
     const fadeIn = easeInOut(beatPosition / SWELL_FADE_IN_BEAT_COUNT);
     return fadeIn * getCosineWave(phase);
   }
+  const step = beat.steps?.get(context.lights[lightIndex]?.id);
+  if (step) {
+    return step.level;
+  }
   if (lightIndex % groupCount !== beat.index % groupCount) {
     return 0;
   }
-  return getFlashEnvelope(beat.ageMs, periodMs * DECAY_PERIOD_FRACTION);
+  const holdMs = Math.min(
+    getPeakHoldMs(context, lightIndex),
+    MAX_HOLD_FRACTION * groupCount * (beat.periodMs ?? Infinity),
+  );
+  return getFlashEnvelope(beat.ageMs, periodMs * DECAY_PERIOD_FRACTION, holdMs);
 }

@@ -20,20 +20,39 @@ export function easeInOut(fraction) {
 /** Raised cosine: 0 at every integer `phase`, 1 halfway between. */
 export const getCosineWave = phase => 0.5 - 0.5 * Math.cos(2 * Math.PI * phase);
 
-/** Rises from 0 to 1 over `attackMs`, then falls to 0 over `releaseMs`. */
-export function getSwellEnvelope(ageMs, attackMs, releaseMs) {
+const getDecayFraction = (ageMs, decayMs, holdMs) =>
+  clamp((ageMs - holdMs) / Math.max(1, decayMs - holdMs), 0, 1);
+
+/**
+ * Returns the extra time for which a light must be asked for an event's peak to
+ * reach it: its fade, and for a triggered event, which has no reservation, the
+ * wait for its rate limit.
+ */
+export function getPeakHoldMs(context, lightIndex, isTriggered = false) {
+  const {fadeMs = 0, writeIntervalMs = 0} = context.lights[lightIndex] ?? {};
+  return fadeMs + (isTriggered ? writeIntervalMs : 0);
+}
+
+/**
+ * Rises from 0 to 1 over `attackMs`, then falls to 0 over `releaseMs`, of which
+ * the first `holdMs` stay at 1.
+ */
+export function getSwellEnvelope(ageMs, attackMs, releaseMs, holdMs = 0) {
   if (ageMs < attackMs) {
     return easeInOut(ageMs / attackMs);
   }
-  return 1 - easeInOut((ageMs - attackMs) / releaseMs);
+  return 1 - easeInOut(getDecayFraction(ageMs - attackMs, releaseMs, holdMs));
 }
 
-/** Steps to 1, holds for MIN_FEATURE_MS, then falls to 0 over `decayMs`. */
-export function getFlashEnvelope(ageMs, decayMs) {
+/**
+ * Steps to 1 for MIN_FEATURE_MS, then falls to 0 over `decayMs`, of which the
+ * first `holdMs` stay at 1.
+ */
+export function getFlashEnvelope(ageMs, decayMs, holdMs = 0) {
   if (ageMs < 0) {
     return 0;
   }
-  return (1 - clamp((ageMs - MIN_FEATURE_MS) / decayMs, 0, 1)) ** 2;
+  return (1 - getDecayFraction(ageMs - MIN_FEATURE_MS, decayMs, holdMs)) ** 2;
 }
 
 /** The envelope that replaces a flash when `reduceFlashing` is set. */

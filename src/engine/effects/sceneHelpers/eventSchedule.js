@@ -6,6 +6,8 @@ function getEventTimeMs(noise, {intervalMs, jitter}, index) {
   return FIRST_EVENT_MS + (index + jitter * offset) * intervalMs;
 }
 
+const getAgeMs = (context, timeMs) => (context.timeMs - timeMs) / context.speed;
+
 /**
  * Lists the events of a jittered grid with scene time in (fromMs, toMs].
  * Consecutive events are at least `(1 - jitter) * intervalMs` apart.
@@ -13,7 +15,7 @@ function getEventTimeMs(noise, {intervalMs, jitter}, index) {
  * @returns {{index: number, timeMs: number, ageMs: number}[]} Oldest first.
  *   `timeMs` is scene time; `ageMs` is the real time since the event.
  */
-export function listScheduledEvents(
+export function listGridEvents(
   context,
   schedule,
   fromMs,
@@ -30,11 +32,33 @@ export function listScheduledEvents(
   ) {
     const timeMs = getEventTimeMs(context.noise, schedule, index);
     if (timeMs > fromMs && timeMs <= toMs) {
-      const ageMs = (context.timeMs - timeMs) / context.speed;
-      events.push({index, timeMs, ageMs});
+      events.push({index, timeMs, ageMs: getAgeMs(context, timeMs)});
     }
   }
   return events;
+}
+
+/**
+ * Like `listGridEvents`, but includes `context.triggeredEvents`, which have
+ * `isTriggered` set and their own sequence of indices.
+ */
+export function listScheduledEvents(
+  context,
+  schedule,
+  fromMs,
+  toMs = context.timeMs,
+) {
+  const triggeredEvents = context.triggeredEvents
+    .filter(({timeMs}) => timeMs > fromMs && timeMs <= toMs)
+    .map(event => ({
+      ...event,
+      ageMs: getAgeMs(context, event.timeMs),
+      isTriggered: true,
+    }));
+  return [
+    ...listGridEvents(context, schedule, fromMs, toMs),
+    ...triggeredEvents,
+  ].sort((first, second) => first.timeMs - second.timeMs);
 }
 
 /** Lists the events of the last `durationMs` of real time, oldest first. */

@@ -7,7 +7,12 @@ import {
 } from './eventSchedule';
 
 const schedule = {intervalMs: 1000, jitter: 0.7};
-const context = {noise: createNoiseSource(1), timeMs: 200000, speed: 1};
+const context = {
+  noise: createNoiseSource(1),
+  timeMs: 200000,
+  speed: 1,
+  triggeredEvents: [],
+};
 
 test('lists each event once across consecutive intervals', () => {
   const events = [];

@@ -14,6 +14,7 @@ import {startSleepFadePlayer} from './sleepFadePlayer';
  * optional methods:
  * - `handleBeat(beat)`.
  * - `handleLevel(level)`: the microphone level, from 0 to 1.
+ * - `triggerEvent()`: fires a scene's event now.
  * - `listPauseCommands()`: the commands that end a flash in progress. The next
  *   player receives them as `pauseCommands`.
  */
@@ -72,6 +73,7 @@ export function createPlayerHost(playerContext) {
     updatePlayback,
     listPauseCommands: () => player.listPauseCommands?.() ?? [],
     handleBeat: beat => player.handleBeat?.(beat),
+    triggerEvent: () => player.triggerEvent?.(),
     handleLevel: level => player.handleLevel?.(level),
   };
 }

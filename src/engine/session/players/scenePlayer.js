@@ -1,29 +1,26 @@
 import {clamp} from '../../../utils/math';
 import {getMean} from '../../../utils/statistics';
-import {DEFAULT_PERIOD_MS} from '../../effects/beatTiming';
 import {createNoiseSource} from '../../effects/noiseSource';
 import {getSceneEffect} from '../../effects/sceneEffects';
 import {createCommand} from '../../lights/commands';
-import {getBeatResponse} from '../../lights/pulsePlanner';
+import {createSceneBeats} from './sceneBeats';
+import {getMaxWaitMs, getSceneLatencyMs, listEffectLights} from './sceneLights';
 import {findSceneReservation} from './sceneReservation';
-import {BEAT_TIMEOUT_MS, FRAME_INTERVAL_MS} from './timing';
+import {createSceneSender} from './sceneSender';
+import {createSceneTriggers} from './sceneTriggers';
+import {FRAME_INTERVAL_MS} from './timing';
 
 // Scene time does not jump after timers were suspended.
 const MAX_FRAME_STEP_MS = 500;
+// An event must be later than the previous frame, even in the same millisecond.
+const TRIGGER_STEP_MS = 1;
 
 // For this long after an event, its brightness changes outrank other writes.
-const EVENT_PRIORITY_MS = 250;
+const EVENT_PRIORITY_MS = 450;
 // Beats are frequent, so a longer priority would leave a queue no time for color.
 const BEAT_PRIORITY_MS = 100;
 // A pause this soon after an event returns to the frame before the event.
 const EVENT_DURATION_MS = 1000;
-
-// An event on a light that cannot dim or is not responding would be invisible.
-const listEffectLights = ({lights, unresponsiveLightIds}) =>
-  lights.filter(
-    light =>
-      light.supportsBrightness && !unresponsiveLightIds.includes(light.id),
-  );
 
 /** Plays a scene: its effect on the lights, and each event's sounds. */
 export function startScenePlayer({
@@ -35,119 +32,120 @@ export function startScenePlayer({
   playSound,
 }) {
   const noise = createNoiseSource(Date.now());
+  const {sendCommands} = createSceneSender({scheduler, timers, getInput});
+  const triggers = createSceneTriggers();
+  const beats = createSceneBeats({
+    scheduler,
+    timers,
+    getInput,
+    emitBeat,
+    onBeatDue: () => renderFrame({isBeat: true}),
+  });
   let timeMs = 0;
   let renderedAt = performance.now();
   let lastEventAt = -Infinity;
-  let lastBeat = {index: -1, startedAt: -Infinity};
-  let isBeatSkipped = false;
-  let commandsBeforeEvent = [];
+  let eventEndsAt = -Infinity;
+  // The latest frame without an event or a beat, to which a pause returns.
+  let baseCommands = [];
 
   function createContext(now) {
     const {program, colors, settings} = getInput();
-    const ageMs = now - lastBeat.startedAt;
+    const lights = listEffectLights(getInput());
     return {
       timeMs,
       noise,
-      lightCount: Math.max(1, listEffectLights(getInput()).length),
+      lights,
+      lightCount: Math.max(1, lights.length),
       colors,
       intensity: program.intensity,
       speed: program.speed,
       soundscape: program.soundscape,
       reduceFlashing: settings.reduceFlashing,
-      beat:
-        ageMs < BEAT_TIMEOUT_MS
-          ? {index: lastBeat.index, periodMs: lastBeat.periodMs, ageMs}
-          : null,
+      beat: beats.getBeat(now),
+      triggeredEvents: triggers.listEvents(),
     };
   }
 
-  // A light changes `latencyMs` after its command, so sound and screen wait.
+  // Sound and screen wait until the lights show the event.
   function playEvent({type, strength, sounds}) {
-    const {latencyMs} = getInput().settings;
+    const latencyMs = getSceneLatencyMs(getInput());
     timers.scheduleTimeout(latencyMs, () => emitBeat({type, strength}));
     for (const sound of sounds) {
       timers.scheduleTimeout(latencyMs + sound.delayMs, () => playSound(sound));
     }
   }
 
-  function sendColors(colors, now) {
-    const hasPriority =
-      now - lastEventAt < EVENT_PRIORITY_MS ||
-      now - lastBeat.startedAt < BEAT_PRIORITY_MS;
-    const effectLights = listEffectLights(getInput());
-    // The remaining lights take the first color, which powers them on.
-    const commands = getInput().lights.map(light => {
-      const color = colors[effectLights.indexOf(light)] ?? colors[0];
-      return createCommand(light, color, hasPriority ? 'event' : 'ambient');
-    });
-    scheduler.enqueueCommands(commands);
-    if (now - lastEventAt >= EVENT_DURATION_MS) {
-      commandsBeforeEvent = commands;
-    }
+  // Lights outside the effect take the first color, which powers them on.
+  const createCommands = (context, colors, type) =>
+    getInput().lights.map(light =>
+      createCommand(
+        light,
+        colors[context.lights.indexOf(light)] ?? colors[0],
+        type,
+      ),
+    );
+
+  function createBeatEndCommands(effect, context) {
+    const beat = {...context.beat, ageMs: Infinity, steps: new Map()};
+    return createCommands(context, effect.renderLights({...context, beat}));
   }
 
-  function renderFrame() {
+  function renderFrame({isBeat = false, isTriggered = false} = {}) {
     const {program, lights} = getInput();
     const now = performance.now();
     const previousTimeMs = timeMs;
     timeMs += clamp(now - renderedAt, 0, MAX_FRAME_STEP_MS) * program.speed;
     renderedAt = now;
+    if (isTriggered) {
+      timeMs += TRIGGER_STEP_MS;
+      triggers.addEvent(timeMs);
+    }
 
     const effect = getSceneEffect(program);
     const context = createContext(now);
     for (const event of effect.listEvents(context, previousTimeMs)) {
       lastEventAt = now;
+      eventEndsAt = now + EVENT_DURATION_MS + getMaxWaitMs(getInput());
       playEvent(event);
     }
-    scheduler.setReservation(
+    const hasPriority =
+      now - lastEventAt < EVENT_PRIORITY_MS ||
+      context.beat?.ageMs < BEAT_PRIORITY_MS;
+    const colors = effect.renderLights(context);
+    const commands = createCommands(
+      context,
+      colors,
+      hasPriority ? 'event' : 'ambient',
+    );
+    // A write between a light's steps would interrupt its fade or delay the next.
+    const dueCommands = commands.filter(({lightId}) => {
+      const step = context.beat?.steps.get(lightId);
+      return !step || (isBeat && step.isDue);
+    });
+    sendCommands(
+      dueCommands,
       findSceneReservation({effect, context, lights, lastEventAt, now}),
     );
-    const colors = effect.renderLights(context);
-    sendColors(colors, now);
+    if (isBeat) {
+      baseCommands = createBeatEndCommands(effect, context);
+    } else if (!context.beat && now >= eventEndsAt) {
+      baseCommands = commands;
+    }
     emitLightLevel(getMean(colors.map(color => color.brightness)) / 100);
   }
 
-  function renderBeat(periodMs) {
-    lastBeat = {
-      index: lastBeat.index + 1,
-      startedAt: performance.now(),
-      periodMs,
-    };
-    renderFrame();
+  function listPauseCommands() {
+    const now = performance.now();
+    return beats.getBeat(now) || now < eventEndsAt ? baseCommands : [];
   }
 
-  // If the fastest light cannot rise and fall within a beat, the scene follows
-  // every second beat. If it is slower than a beat, the motion stays timed.
-  function handleBeat({timeMs: audibleAt, periodMs}) {
-    const {program, settings} = getInput();
-    const response = getBeatResponse(
-      Math.min(...listEffectLights(getInput()).map(scheduler.getMinIntervalMs)),
-      periodMs ?? DEFAULT_PERIOD_MS,
-    );
-    if (!program.beatReactive || response === 'drift') {
-      return;
-    }
-    const audibleInMs = audibleAt - performance.now();
-    timers.scheduleTimeout(audibleInMs, () =>
-      emitBeat({type: 'beat', strength: 1}),
-    );
-
-    const isHalved = response === 'toggle' && periodMs !== null;
-    isBeatSkipped = isHalved && !isBeatSkipped;
-    if (!isBeatSkipped) {
-      timers.scheduleTimeout(Math.round(audibleInMs - settings.latencyMs), () =>
-        renderBeat(isHalved ? 2 * periodMs : periodMs),
-      );
+  function triggerEvent() {
+    if (triggers.canTrigger(getInput().program)) {
+      renderFrame({isTriggered: true});
     }
   }
 
   timers.scheduleInterval(FRAME_INTERVAL_MS, renderFrame);
 
-  return {
-    handleBeat,
-    listPauseCommands: () =>
-      performance.now() - lastEventAt < EVENT_DURATION_MS
-        ? commandsBeforeEvent
-        : [],
-  };
+  return {handleBeat: beats.handleBeat, triggerEvent, listPauseCommands};
 }

@@ -1,3 +1,6 @@
+import {COLOR_SLOT_COUNT} from '../../lights/commands';
+import {TIMER_SLACK_MS} from '../../lights/pulsePlanner';
+import {ON_BEAT_WRITE_COUNT} from './slotPlanner';
 import {FRAME_INTERVAL_MS} from './timing';
 
 // Effects are pure functions of time, so the events of later frames are known.
@@ -26,8 +29,9 @@ export function findSceneReservation({
   lastEventAt,
   now,
 }) {
+  const slotMs = Math.max(0, ...lights.map(light => light.attributeIntervalMs));
   const lookaheadMs = Math.max(
-    0,
+    COLOR_SLOT_COUNT * slotMs,
     ...lights.map(light => light.writeIntervalMs),
   );
   const eventDelayMs = findEventDelayMs(effect, context, lookaheadMs);
@@ -37,7 +41,12 @@ export function findSceneReservation({
   }
   if (context.beat?.periodMs) {
     const {ageMs, periodMs} = context.beat;
-    return {timeMs: now - ageMs + periodMs, maxLeadMs: periodMs / 2};
+    // A color can always follow the beat's writes, or a fast tempo would starve it.
+    const spareMs = periodMs - ON_BEAT_WRITE_COUNT * (slotMs + TIMER_SLACK_MS);
+    return {
+      timeMs: now - ageMs + periodMs,
+      maxLeadMs: Math.min(periodMs / 2, spareMs),
+    };
   }
   return null;
 }
