@@ -191,7 +191,8 @@ export function createFakeLights({
     /** Returns what is visible now, also in mid-fade. Dark is `brightness` 0. */
     sampleState: id => bulbs.get(id).sampleState(),
     /** Changes a light as another app or a wall switch does. */
-    setState: (id, command) => bulbs.get(id).deliverCommand(command),
+    setState: (id, command) =>
+      bulbs.get(id).deliverCommand(command, {isOutside: true}),
     setReachable(id, reachable) {
       bulbs.get(id).light.reachable = reachable;
       emitter.emit('change');

@@ -50,3 +50,19 @@ test('unplugging a light raises the banner', async ({app}) => {
 
   await expect(app.getText('1 light not responding')).toBeVisible();
 });
+
+test('a light that is switched off elsewhere stays off in a mixed home', async ({
+  app,
+  page,
+}) => {
+  const getState = lightId => app.callFake('lights', 'getState', lightId);
+  await page.getByLabel('Kind of home').selectOption('Mixed');
+  await expect(app.getText(/^1[12]\d$/)).toBeVisible();
+
+  await app.pressButton('Change elsewhere');
+  await app.saveScreenshot('preview-tools');
+  await app.pressButton('Stop');
+
+  await expect.poll(() => getState('shelf')).toMatchObject({hue: null});
+  expect(await getState('sofa')).toMatchObject({on: false});
+});

@@ -21,6 +21,8 @@ export const DEFAULT_BEHAVIOR = {
   reportDelayMs: 0,
   readsFromCache: true,
   sendsReports: true,
+  // HomeKit reports only the changes that others make.
+  reportsOwnWrites: true,
   // What an attribute does to a bulb that is off: 'ignored', 'stored' or
   // 'powersOn'. A light that lists `canWriteWhileOff` always stores it.
   writeWhileOff: 'ignored',
@@ -51,6 +53,7 @@ export const BULB_KINDS = {
   lateReporting: {behavior: {reportDelayMs: 3000, readsFromCache: false}},
   nonReporting: {behavior: {sendsReports: false}},
   poweredOnByWrites: {behavior: {writeWhileOff: 'powersOn'}},
+  homeKit: {fadeMs: 400, behavior: {reportsOwnWrites: false}},
   matter: {fadeMs: 100, maxCommandsPerSecond: 4, canWriteWhileOff: true},
   cloud: {
     fadeMs: 400,

@@ -72,10 +72,11 @@ export function createFakeBulb(initialState, {emitter, getJitterMs}) {
       ? {...state}
       : {...OFF_READING};
 
-  function reportState(state) {
+  function reportState(state, isNotified = true) {
     runAfter(bulb.behavior.reportDelayMs, () => {
       reportedState = state;
       if (
+        isNotified &&
         bulb.behavior.sendsReports &&
         bulb.light.reachable &&
         bulb.errorCode !== 'timeout'
@@ -103,21 +104,21 @@ export function createFakeBulb(initialState, {emitter, getJitterMs}) {
     }
   }
 
-  function claimCommand(command) {
+  function claimCommand(command, {isOutside = false} = {}) {
     claimedState = applyCommand(bulb, claimedState, command);
     if (!bulb.behavior.reportsMidFade) {
-      reportState(claimedState);
+      reportState(claimedState, isOutside || bulb.behavior.reportsOwnWrites);
     }
   }
 
-  function deliverCommand(command) {
+  function deliverCommand(command, options) {
     const state = applyCommand(bulb, appliedState, command);
     const latencyMs = bulb.behavior.visibleLatencyMs + getJitterMs();
     appliedState = state;
     // Jitter never reorders the changes of one bulb.
     visibleAt = Math.max(visibleAt, performance.now() + Math.round(latencyMs));
     runAfter(visibleAt - performance.now(), () => showState(state));
-    claimCommand(command);
+    claimCommand(command, options);
   }
 
   /**

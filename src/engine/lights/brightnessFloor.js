@@ -1,9 +1,11 @@
 import {SETTLE_MS} from './writeHistory';
 
 // The floors that are tried in turn, in percent.
-const FLOOR_STEPS = [5, 12, 20];
-// A light that is on this long after a write has tolerated its brightness.
+const FLOOR_STEPS = [5, 12, 18, 25];
+// A light that is on this long after a write has tolerated its brightness. A
+// reading that shows the newest write is not from a cache, so it needs less.
 const PROOF_DELAY_MS = 8000;
+const FRESH_PROOF_DELAY_MS = 1000;
 
 /**
  * Finds the brightness under which one bulb powers itself off. A power-off is
@@ -14,23 +16,33 @@ export function createFloorDetector() {
   let minLitBrightness = FLOOR_STEPS.at(-1);
   let floor = 1;
   let failureCount = 0;
+  let sentBrightness = null;
+  let poweredOnAt = -Infinity;
   // The time of the first write of each brightness under `minLitBrightness`.
   const untestedWrites = new Map();
 
-  function recordWrite({brightness}, now) {
+  function recordWrite({on, brightness}, now) {
+    poweredOnAt = on ? now : poweredOnAt;
+    sentBrightness = brightness ?? sentBrightness;
     if (brightness < minLitBrightness && !untestedWrites.has(brightness)) {
       untestedWrites.set(brightness, now);
     }
   }
 
   function recordLitReading(reading, now) {
+    const delayMs =
+      reading.brightness === sentBrightness
+        ? FRESH_PROOF_DELAY_MS
+        : PROOF_DELAY_MS;
     untestedWrites.forEach((sentAt, brightness) => {
-      if (brightness === reading.brightness || now - sentAt >= PROOF_DELAY_MS) {
+      // A later power-on hides what the write did.
+      const hasStayedOn = sentAt >= poweredOnAt && now - sentAt >= delayMs;
+      if (brightness === reading.brightness || hasStayedOn) {
         minLitBrightness = Math.min(minLitBrightness, brightness);
       }
     });
-    untestedWrites.forEach((_, brightness) => {
-      if (brightness >= minLitBrightness) {
+    untestedWrites.forEach((sentAt, brightness) => {
+      if (brightness >= minLitBrightness || now - sentAt >= PROOF_DELAY_MS) {
         untestedWrites.delete(brightness);
       }
     });

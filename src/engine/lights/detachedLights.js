@@ -11,9 +11,27 @@ const OVERWRITE_WINDOW_MS = 2000;
 // No fade passes through these, so a change of one is never a false alarm.
 const DISCRETE_ATTRIBUTES = ['on', 'colorTemperatureMireds'];
 
+const COLOR_ATTRIBUTES = ['hue', 'saturation', 'colorTemperatureMireds'];
+
+/** Returns `snapshot` with an outside change. The rest of `state` is an effect. */
+function applyOutsideChange(snapshot, {state, outsideChanges}) {
+  const isColorChange = outsideChanges.some(name =>
+    COLOR_ATTRIBUTES.includes(name),
+  );
+  const names = [
+    'on',
+    ...outsideChanges,
+    ...(isColorChange ? COLOR_ATTRIBUTES : []),
+  ];
+  return {
+    ...snapshot,
+    ...Object.fromEntries(names.map(name => [name, state[name]])),
+  };
+}
+
 /**
  * The lights that have left the session because someone else changed them.
- * @param {(light, snapshot) => void} options.onFalseAlarm The light shows the
+ * @param {(snapshot) => void} options.onFalseAlarm The light shows the
  *   effect again without a further write, so it should rejoin with `snapshot`.
  */
 export function createDetachedLights({client, observer, logger, onFalseAlarm}) {
@@ -27,14 +45,14 @@ export function createDetachedLights({client, observer, logger, onFalseAlarm}) {
   }
 
   /** @param {Observation} observation */
-  function detachLight(
-    {light, state, outsideChanges},
-    snapshot,
-    detachedAt = performance.now(),
-  ) {
+  function detachLight(observation, snapshot) {
+    const {light, state, outsideChanges} = observation;
+    const {ownState = snapshot, detachedAt = performance.now()} =
+      entries.get(light.id) ?? {};
     const entry = {
       status: {lightId: light.id, reason: state.on ? 'changed' : 'poweredOff'},
       attributes: state.on ? pickAttributes(light, state) : {on: false},
+      ownState: applyOutsideChange(ownState, observation),
       isDiscrete: outsideChanges.some(name =>
         DISCRETE_ATTRIBUTES.includes(name),
       ),
@@ -68,12 +86,12 @@ export function createDetachedLights({client, observer, logger, onFalseAlarm}) {
       return;
     }
     if (ageMs > OVERWRITE_WINDOW_MS || outsideChanges.length > 0) {
-      detachLight(observation, entry.snapshot, entry.detachedAt);
+      detachLight(observation, entry.snapshot);
     } else if (
       !entry.isDiscrete &&
       isMatchingState(sentState, reading, QUANTIZATION_TOLERANCES)
     ) {
-      onFalseAlarm(light, entry.snapshot);
+      onFalseAlarm(entry.snapshot);
     } else if (entry.isDiscrete || ageMs >= OVERWRITE_READ_DELAY_MS) {
       repeatOutsideChange(light, entry);
     }
@@ -90,6 +108,8 @@ export function createDetachedLights({client, observer, logger, onFalseAlarm}) {
     detachLight,
     handleObservation,
     retainLights,
+    /** Returns the snapshot for a light that rejoins. */
+    getOwnState: lightId => entries.get(lightId)?.ownState,
     removeLight: lightId => entries.delete(lightId),
     hasLight: lightId => entries.has(lightId),
     /** Returns `{lightId, reason}` for each; an unchanged one keeps its identity. */

@@ -44,10 +44,7 @@ export function createLightController({
   });
   const detachedLights = createDetachedLights({
     ...components,
-    onFalseAlarm(light, snapshot) {
-      snapshotManager.replaceSnapshot(snapshot);
-      rejoinLight(light.id);
-    },
+    onFalseAlarm: attachLight,
   });
   const publishStatus = createStatusPublisher({
     ...components,
@@ -175,8 +172,9 @@ export function createLightController({
     reportStatus();
   }
 
-  function rejoinLight(lightId) {
-    detachedLights.removeLight(lightId);
+  function attachLight(snapshot) {
+    snapshotManager.replaceSnapshot(snapshot);
+    detachedLights.removeLight(snapshot.lightId);
     if (request.lights.length > 0) {
       controlLights(request.lights, request);
     }
@@ -221,7 +219,11 @@ export function createLightController({
   return {
     scheduler,
     controlLights,
-    rejoinLight,
+    rejoinLight(lightId) {
+      if (detachedLights.hasLight(lightId)) {
+        attachLight(detachedLights.getOwnState(lightId));
+      }
+    },
     suspendLights,
     releaseLights,
     setForeground,

@@ -44,9 +44,18 @@ export function createFinalWrite({
   // The newest reading since the last acknowledged write.
   let reading = null;
   let needsRepeat = false;
+  // A write can be applied although its call fails. A light that changes to the
+  // state proves that, whereas one that always reported it may be a stale cache.
+  let hasDiffered = !isMatchingState(
+    attributes,
+    history.getLastReading() ?? attributes,
+  );
 
   const isReached = () =>
-    acknowledgedCount > 0 && (!reading || isMatchingState(attributes, reading));
+    reading
+      ? (acknowledgedCount > 0 || hasDiffered) &&
+        isMatchingState(attributes, reading)
+      : acknowledgedCount > 0;
 
   // Some bulbs have coarse steps, and some always report a stale color.
   const isNearlyReached = () =>
@@ -86,6 +95,7 @@ export function createFinalWrite({
     attemptRequests(null, async () => {
       const state = await client.readLight(light, isCanceled);
       reading = state && pickAttributes(light, state);
+      hasDiffered ||= !isMatchingState(attributes, reading ?? attributes);
     });
 
   async function sendWrites() {
@@ -99,6 +109,9 @@ export function createFinalWrite({
       currentStates,
       isRestore,
     });
+    if (acknowledgedCount === 0) {
+      reading = null;
+    }
     for (const write of writes) {
       const isFinal = write === writes.at(-1);
       await client.writeLight(light, write, {isCanceled, isFinal});

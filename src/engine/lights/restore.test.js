@@ -120,6 +120,21 @@ test('a lost write to a fading bulb is sent again', async () => {
   expectRestored(context);
 });
 
+test('a write that is applied but times out is no failure', async () => {
+  const context = await startOnBulbs();
+  const {write} = context.lights;
+  jest
+    .spyOn(context.lights, 'write')
+    .mockImplementation(async (id, attributes) => {
+      await write(id, attributes);
+      throw Object.assign(new Error('No acknowledgement'), {code: 'timeout'});
+    });
+
+  await stopAndWait(context);
+
+  expect(getStoredLightIds(context)).toEqual([]);
+});
+
 describe('a refused restore', () => {
   async function stopWithError(errorCode, durationMs) {
     const context = await startOnBulbs();
@@ -257,15 +272,21 @@ describe.each([
   );
 });
 
-test('Stop with restoreOnExit off does not leave a pulse at its peak', async () => {
-  const context = await startBeatSession({settings: {restoreOnExit: false}});
-  const getBrightness = () => context.lights.getState('light-0').brightness;
-  for (let count = 0; count < 400 && getBrightness() < 80; count += 1) {
-    await advanceTime(10);
-  }
-  expect(getBrightness()).toBeGreaterThanOrEqual(80);
+test.each(['instant', 'fading', 'bridged', 'matter'])(
+  'Stop with restoreOnExit off does not leave a pulse at its peak on a %s bulb',
+  async kind => {
+    const context = await startBeatSession({
+      lights: createLights(2, BULB_KINDS[kind]),
+      settings: {restoreOnExit: false},
+    });
+    const getBrightness = () => context.lights.getState('light-0').brightness;
+    for (let count = 0; count < 400 && getBrightness() < 80; count += 1) {
+      await advanceTime(10);
+    }
+    expect(getBrightness()).toBeGreaterThanOrEqual(80);
 
-  await stopAndWait(context, 1000);
+    await stopAndWait(context, 1000);
 
-  expect(getBrightness()).toBeLessThan(50);
-});
+    expect(getBrightness()).toBeLessThan(50);
+  },
+);

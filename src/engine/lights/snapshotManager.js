@@ -25,6 +25,8 @@ export function createSnapshotManager({
   const taskQueues = new Map();
   // Lights known to be in the state of their snapshot.
   const unmodifiedLightIds = new Set();
+  // Lights that were powered on to be read, and have shown no effect since.
+  const poweredOnLightIds = new Set();
   // Deleted snapshots, for a light whose reads may still show the last effect.
   const deletedSnapshots = new Map();
 
@@ -72,6 +74,7 @@ export function createSnapshotManager({
   async function completeSnapshot(light, isCanceled) {
     let state = null;
     unmodifiedLightIds.delete(light.id);
+    poweredOnLightIds.add(light.id);
     await client.powerOnLight(light, isCanceled);
     const fadeDelayMs = POWER_ON_FADE_MARGIN * light.fadeMs;
     for (const delayMs of [fadeDelayMs, ...POWER_ON_READ_DELAYS_MS]) {
@@ -102,7 +105,8 @@ export function createSnapshotManager({
       const ownState =
         findEarlierSnapshot(light, state) ?? getOwnState(light, state);
       await saveSnapshot(light, ownState);
-      return canPowerOn && !state.on && !hasAllAttributes(light, ownState)
+      const isWithoutEffect = !state.on || poweredOnLightIds.has(light.id);
+      return canPowerOn && isWithoutEffect && !hasAllAttributes(light, ownState)
         ? completeSnapshot(light, isCanceled)
         : state;
     });
@@ -153,6 +157,9 @@ export function createSnapshotManager({
     deleteSnapshot,
     replaceSnapshot,
     isModified: lightId => !unmodifiedLightIds.has(lightId),
-    markModified: lightId => unmodifiedLightIds.delete(lightId),
+    markModified(lightId) {
+      unmodifiedLightIds.delete(lightId);
+      poweredOnLightIds.delete(lightId);
+    },
   };
 }

@@ -6,10 +6,10 @@ import {
   selectUnrestoredLights,
 } from '../../../../stores/selectors/restore';
 import {
+  describeLights,
   getDimmedMessage,
   getUnrestoredMessage,
 } from '../../../../utils/restoreMessages';
-import {formatCount} from '../../../../utils/text';
 import {showToast} from '../../../../utils/toast';
 import Banner from '../../../common/Banner';
 import Chip from '../../../common/Chip';
@@ -23,12 +23,12 @@ const RestorePrompt = () => {
   const lights = [...unrestoredLights, ...dimmedLights];
 
   const showResult = ({failedLightIds}, requestedLights) => {
-    const failedCount = requestedLights.filter(light =>
+    const failedLights = requestedLights.filter(light =>
       failedLightIds.includes(light.id),
-    ).length;
-    if (failedCount > 0) {
+    );
+    if (failedLights.length > 0) {
       showToast(
-        `Couldn't reach ${formatCount(failedCount, 'light')}. Check the power and try again.`,
+        `Couldn't reach ${describeLights(failedLights)}. Check the power and try again.`,
       );
     } else if (!engine.getStatus().areLightsHeld) {
       showToast('Your lights are back as they were.');

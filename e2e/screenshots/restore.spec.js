@@ -1,0 +1,47 @@
+import {
+  createCrashOptions,
+  createMorningOptions,
+} from '../../dev/testing/leftoverLights';
+import {expect, test} from '../support/fixtures';
+
+const LIGHT_IDS = ['sofa', 'shelf', 'tv'];
+
+test('restore prompt', async ({app}) => {
+  await app.launch(createCrashOptions(LIGHT_IDS));
+  await expect(app.getText("3 lights aren't back to normal")).toBeVisible();
+  await app.saveScreenshot('restore-offer');
+
+  await app.callFake('lights', 'setErrorCode', 'tv', 'unreachable');
+  await app.pressButton('Put your lights back');
+  await expect(app.getText('Putting back… 2 of 3 done')).toBeVisible();
+  await app.saveScreenshot('restore-progress');
+
+  await expect(app.getText(/Couldn't reach TV/)).toBeVisible({
+    timeout: 15000,
+  });
+  await app.saveScreenshot('restore-failed');
+});
+
+test('the morning after a sleep timer', async ({app}) => {
+  await app.launch(createMorningOptions(LIGHT_IDS));
+  await expect(app.getText('3 lights are still dimmed')).toBeVisible();
+  await app.saveScreenshot('restore-morning');
+});
+
+test('a failed restore on another screen', async ({app}) => {
+  await app.launch();
+  await app.openTab('Scenes');
+  await app.pressButton('Campfire');
+  await app.pressButton('Start');
+  await expect
+    .poll(() => app.callFake('lights', 'getState', 'sofa'))
+    .toMatchObject({colorTemperatureMireds: null});
+  await app.callFake('lights', 'setReachable', 'sofa', false);
+  await expect(async () => {
+    await app.pressButton('Stop');
+    await expect(app.getText(/Couldn't put Sofa back/)).toBeVisible({
+      timeout: 2000,
+    });
+  }).toPass();
+  await app.saveScreenshot('restore-toast');
+});
