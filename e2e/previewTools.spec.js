@@ -57,7 +57,9 @@ test('a light that is switched off elsewhere stays off in a mixed home', async (
 }) => {
   const getState = lightId => app.callFake('lights', 'getState', lightId);
   await page.getByLabel('Kind of home').selectOption('Mixed');
-  await expect(app.getText(/^1[12]\d$/)).toBeVisible();
+  await expect
+    .poll(() => getState('sofa'))
+    .toMatchObject({colorTemperatureMireds: null});
 
   await app.pressButton('Change elsewhere');
   await app.saveScreenshot('preview-tools');

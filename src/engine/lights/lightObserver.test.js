@@ -9,7 +9,6 @@ import {
 import {
   createLights,
   createTestEngine,
-  recordWrites,
 } from '../../../dev/testing/engine/testEngine';
 import {connectTestLights} from '../../../dev/testing/engine/testPlayer';
 import {
