@@ -1,80 +1,130 @@
-import {convertToAmplitude} from '../../src/engine/beat/decibels';
+// An example is `{spectra, beatTimesSeconds, barPositions}` for about 20 s of
+// augmented audio. `spectra` is one flat array, to keep a data set near 1 GB.
+import {decodeAudio} from '../../bench/beats/ffmpeg';
+import {getCachedFloats} from '../../bench/beats/fileCache';
+import {
+  ANALYSIS_SAMPLE_RATE,
+  createResampler,
+  HOP_SAMPLE_COUNT,
+  HOPS_PER_STEP,
+} from '../../src/engine/beat/tracker/resampler';
 import {
   BAND_COUNT,
-  createBandSpectrum,
-} from '../../src/engine/beat/tracker/bandSpectrum';
-import {
-  createOnsetFeatures,
-  FEATURE_COUNT,
-} from '../../src/engine/beat/tracker/onsetFeatures';
-import {createResampler} from '../../src/engine/beat/tracker/resampler';
-import {interpolateLinear} from '../../src/utils/math';
-import {createLabels} from './labels';
+  createSpectra,
+  PITCH_COUNT,
+} from '../../src/engine/beat/tracker/spectra';
+import {applyRandomEnvironment} from './augmentation/environment';
+import {createSampler} from './sampling';
+import {renderIrregularSounds} from './synthesis/irregularSounds';
+import {composeSong} from './synthesis/song';
 
-const EQUALIZER_SEGMENT_COUNT = 6;
-const MAX_EQUALIZER_GAIN_DB = 10;
-// About 21 s.
-const EXCERPT_HOP_COUNT = 900;
+const EXAMPLE_SECONDS = 20;
+const ENVIRONMENT_PROBABILITY = 0.62;
+const MAX_LOG_SPEED = 0.16;
+const VALUES_PER_STEP = PITCH_COUNT + HOPS_PER_STEP * BAND_COUNT;
 
-/** Returns a gain for each band, from a random piecewise linear curve. */
-function createEqualizer(random) {
-  const gainsDb = Array.from(
-    {length: EQUALIZER_SEGMENT_COUNT + 1},
-    () => MAX_EQUALIZER_GAIN_DB * (2 * random() - 1),
+/** Returns `signal`'s samples at the analysis rate, as if played at `speed`. */
+export function resampleSignal({samples, sampleRate}, speed = 1) {
+  const outputs = new Float32Array(
+    Math.ceil((samples.length * ANALYSIS_SAMPLE_RATE) / (sampleRate * speed)),
   );
-  return Array.from({length: BAND_COUNT}, (_, band) => {
-    const position = (EQUALIZER_SEGMENT_COUNT * band) / BAND_COUNT;
-    const index = Math.floor(position);
-    return convertToAmplitude(
-      interpolateLinear(gainsDb[index], gainsDb[index + 1], position - index),
-    );
-  });
+  let outputCount = 0;
+  createResampler(sampleRate * speed, hop => {
+    outputs.set(hop, outputCount);
+    outputCount += hop.length;
+  }).addSamples(samples);
+  return outputs.subarray(0, outputCount);
 }
 
-/** Analyzes a track as if played at `speed`, through a random equalizer. */
-export function createExample(
-  {samples, sampleRate, beatTimesSeconds},
-  speed,
-  random,
-) {
-  const bandGains = createEqualizer(random);
-  const {measureBands} = createBandSpectrum();
-  const {extractFeatures} = createOnsetFeatures();
-  const featureValues = [];
-  const resampler = createResampler(sampleRate * speed, hop => {
-    const magnitudes = measureBands(hop).map(
-      (magnitude, band) => magnitude * bandGains[band],
-    );
-    featureValues.push(...extractFeatures(magnitudes));
-  });
-  resampler.addSamples(samples);
+export const countSteps = ({spectra}) => spectra.length / VALUES_PER_STEP;
+
+/** Returns views of one hop's values, in the shape that `measureSpectra` returns. */
+export function getHopSpectra(spectra, hopIndex) {
+  const hopInStep = hopIndex % HOPS_PER_STEP;
+  const pitchIndex = Math.floor(hopIndex / HOPS_PER_STEP) * VALUES_PER_STEP;
+  const bandIndex = pitchIndex + PITCH_COUNT + hopInStep * BAND_COUNT;
   return {
-    // One flat array per example keeps a whole data set in a few hundred MB.
-    featureValues: new Float32Array(featureValues),
-    beatTimesSeconds: beatTimesSeconds.map(seconds => seconds / speed),
+    bands: spectra.subarray(bandIndex, bandIndex + BAND_COUNT),
+    pitches:
+      hopInStep === 0
+        ? spectra.subarray(pitchIndex, pitchIndex + PITCH_COUNT)
+        : null,
   };
 }
 
-/** Returns the `features` and `labels` of each hop in a random excerpt. */
-export function sampleExcerpt(examples, random) {
-  const {featureValues, beatTimesSeconds} =
-    examples[Math.floor(random() * examples.length)];
-  const hopCount = featureValues.length / FEATURE_COUNT;
-  const startHop = Math.floor(
-    random() * Math.max(0, hopCount - EXCERPT_HOP_COUNT),
+export function analyzeSamples(samples) {
+  const {measureSpectra} = createSpectra();
+  const stepCount = Math.floor(
+    samples.length / HOP_SAMPLE_COUNT / HOPS_PER_STEP,
   );
-  const endHop = Math.min(hopCount, startHop + EXCERPT_HOP_COUNT);
-  const features = [];
-  for (let hop = startHop; hop < endHop; hop++) {
-    const startIndex = hop * FEATURE_COUNT;
-    features.push(
-      Array.from(
-        featureValues.subarray(startIndex, startIndex + FEATURE_COUNT),
-      ),
+  const spectra = new Float32Array(stepCount * VALUES_PER_STEP);
+  for (let hopIndex = 0; hopIndex < stepCount * HOPS_PER_STEP; hopIndex++) {
+    const startIndex = hopIndex * HOP_SAMPLE_COUNT;
+    const {bands, pitches} = measureSpectra(
+      samples.subarray(startIndex, startIndex + HOP_SAMPLE_COUNT),
     );
+    const views = getHopSpectra(spectra, hopIndex);
+    views.bands.set(bands);
+    views.pitches?.set(pitches);
   }
-  return {
-    features,
-    labels: createLabels(beatTimesSeconds, endHop).slice(startHop),
-  };
+  return spectra;
+}
+
+/** Analyzes `renderSamples()`, usually in a random environment. */
+function recordSpectra(
+  seed,
+  renderSamples,
+  {noiseNames, noises, cacheDirectory},
+) {
+  return getCachedFloats(cacheDirectory, [seed, ...noiseNames], () => {
+    const sampler = createSampler('environment', seed);
+    const samples = renderSamples();
+    return analyzeSamples(
+      sampler.drawBoolean(ENVIRONMENT_PROBABILITY)
+        ? applyRandomEnvironment(samples, noises, sampler)
+        : samples,
+    );
+  });
+}
+
+/** Returns `count` examples from random parts of `clip`, at random speeds. */
+export function createClipExamples(clip, count, context) {
+  const {samples, sampleRate} = decodeAudio(clip.filePath, context);
+  return Array.from({length: count}, (_, index) => {
+    const seed = `${clip.name} ${samples.length} ${index}`;
+    const sampler = createSampler(seed);
+    const speed = Math.exp(
+      (MAX_LOG_SPEED * (sampler.drawNoise() + sampler.drawNoise())) / 2,
+    );
+    const length = Math.round(EXAMPLE_SECONDS * sampleRate * speed);
+    const startIndex = sampler.drawIndex(Math.max(0, samples.length - length));
+    const part = samples.subarray(startIndex, startIndex + length);
+    return {
+      spectra: recordSpectra(
+        seed,
+        () => resampleSignal({samples: part, sampleRate}, speed),
+        context,
+      ),
+      beatTimesSeconds: clip.beatTimesSeconds?.map(
+        seconds => (seconds - startIndex / sampleRate) / speed,
+      ),
+      barPositions: clip.barPositions,
+    };
+  });
+}
+
+export function createIrregularExample(index, context) {
+  const seed = `irregular ${index}`;
+  const renderSamples = () =>
+    renderIrregularSounds(EXAMPLE_SECONDS, createSampler(seed));
+  return {spectra: recordSpectra(seed, renderSamples, context)};
+}
+
+export function createSongExample(index, context) {
+  const seed = `synthesized ${index}`;
+  const {renderSamples, ...annotations} = composeSong(
+    EXAMPLE_SECONDS,
+    createSampler(seed),
+  );
+  return {spectra: recordSpectra(seed, renderSamples, context), ...annotations};
 }

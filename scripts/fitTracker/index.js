@@ -1,37 +1,59 @@
 import {writeFileSync} from 'node:fs';
 import path from 'node:path';
-import Alea from 'alea';
 import {format} from 'prettier';
 import {listClips} from '../../bench/beats/clips';
 import {
   parseIntegerOption,
   parseOutputOption,
+  readJsonFile,
   runCommand,
   UsageError,
 } from '../../bench/beats/commandLine';
+import {getFoldIndex} from '../../bench/beats/folds';
+import appWeights from '../../src/engine/beat/tracker/weights.json';
 import {getMean} from '../../src/utils/statistics';
-import {augmentClip} from './augmentation';
+import {
+  createAugmentationContext,
+  listMusicExamples,
+  listNonMusicExamples,
+} from './dataSet';
+import {fitMusicWeights} from './musicGate';
+import {createSampler} from './sampling';
 import {fitWeights} from './training';
 
 const WEIGHTS_PATH = path.join(
   __dirname,
   '../../src/engine/beat/tracker/weights.json',
 );
-const DEFAULT_STEP_COUNT = 500;
+const DEFAULT_STEP_COUNT = 2500;
+const DEFAULT_FOLD_COUNT = 3;
 const REPORT_INTERVAL_STEPS = 50;
 const MIN_ANNOTATED_SECONDS = 10;
 const SIGNIFICANT_DIGIT_COUNT = 4;
 
 const USAGE = `Usage: npm run fit:tracker -- --clips DIR [options]
 
-  --clips DIR     .ogg or .wav clips, each with a .beats file
-  --steps N       Number of gradient steps (default ${DEFAULT_STEP_COUNT})
-  --output FILE   Write the weights here instead of replacing the app's
-  --cache DIR     Keep decoded audio in DIR for later runs`;
+  --clips DIR       .ogg or .wav music, each clip with a .beats file
+  --non-music DIR   Talk, crowds and other sounds that must not pulse
+  --crowds DIR      Crowd recordings to mix into the music
+  --steps N         Number of gradient steps (default ${DEFAULT_STEP_COUNT})
+  --fold N          Leave out this cross-validation fold of the songs, from 0
+  --fold-count N    Number of folds (default ${DEFAULT_FOLD_COUNT})
+  --beat-model FILE Keep the beat model of this weights file, and fit only the gate
+  --output FILE     Write the weights here instead of replacing the app's
+  --cache DIR       Keep decoded audio and spectra in DIR for later runs
+
+--clips, --non-music and --crowds may be repeated. Without --non-music, the music
+gate keeps the app's weights.`;
 
 const OPTIONS = {
-  clips: {type: 'string'},
+  clips: {type: 'string', multiple: true},
+  'non-music': {type: 'string', multiple: true, default: []},
+  crowds: {type: 'string', multiple: true, default: []},
   steps: {type: 'string', default: String(DEFAULT_STEP_COUNT)},
+  'fold-count': {type: 'string', default: String(DEFAULT_FOLD_COUNT)},
+  fold: {type: 'string'},
+  'beat-model': {type: 'string'},
   output: {type: 'string', default: WEIGHTS_PATH},
   cache: {type: 'string'},
 };
@@ -58,34 +80,69 @@ function createProgressReporter(stepCount) {
   };
 }
 
-function serializeWeights(weights) {
+function roundWeights(weights) {
   const json = JSON.stringify(weights, (_, value) =>
     typeof value === 'number'
       ? Number(value.toPrecision(SIGNIFICANT_DIGIT_COUNT))
       : value,
   );
-  return format(json, {parser: 'json'});
+  return JSON.parse(json);
+}
+
+/** Returns the annotated clips of each --clips directory, less the --fold. */
+function listTrainingClips(values) {
+  const foldCount = parseIntegerOption(values, 'fold-count', {min: 2, max: 20});
+  const foldIndex = parseIntegerOption(values, 'fold', {
+    min: 0,
+    max: foldCount - 1,
+  });
+  if (values.clips === undefined) {
+    throw new UsageError('--clips is required');
+  }
+  const clipLists = values.clips.map(directory => listClips(directory));
+  clipLists.flat().forEach(validateClip);
+  return clipLists.map(clips =>
+    clips.filter(clip => getFoldIndex(clip.name, foldCount) !== foldIndex),
+  );
 }
 
 async function fitTracker(values) {
   const stepCount = parseIntegerOption(values, 'steps', {min: 1, max: 100000});
   const outputPath = parseOutputOption(values, 'output');
-  const clips = listClips(values.clips);
-  clips.forEach(validateClip);
+  const givenWeights =
+    values['beat-model'] && readJsonFile(values['beat-model']);
+  const clipLists = listTrainingClips(values);
+  const listOptionClips = name =>
+    values[name].flatMap(directory => listClips(directory, name));
+  const nonMusicClips = listOptionClips('non-music');
 
-  console.log(`Analyzing ${clips.length} clips`);
-  const examples = clips.flatMap(clip =>
-    augmentClip(clip, {
-      random: new Alea(clip.name),
-      cacheDirectory: values.cache,
-    }),
-  );
-  const weights = fitWeights(examples, {
-    stepCount,
-    random: new Alea('fit'),
-    onStep: createProgressReporter(stepCount),
+  console.log(`Analyzing ${clipLists.flat().length} clips`);
+  const context = createAugmentationContext({
+    crowdClips: listOptionClips('crowds'),
+    nonMusicClips,
+    cacheDirectory: values.cache,
   });
-  writeFileSync(outputPath, await serializeWeights(weights));
+  const musicExamples = listMusicExamples(clipLists, context);
+  // The gate is fitted to the rounded weights, which are what the app runs.
+  const weights = roundWeights(
+    givenWeights ??
+      fitWeights(musicExamples, {
+        stepCount,
+        sampler: createSampler('fit'),
+        onStep: createProgressReporter(stepCount),
+      }),
+  );
+  delete weights.phase;
+  weights.music =
+    nonMusicClips.length === 0
+      ? appWeights.music
+      : fitMusicWeights(weights, {
+          musicExamples,
+          nonMusicExamples: listNonMusicExamples(nonMusicClips, context),
+          sampler: createSampler('gate'),
+        });
+  const json = JSON.stringify(roundWeights(weights));
+  writeFileSync(outputPath, await format(json, {parser: 'json'}));
   console.log(`Wrote ${outputPath}`);
 }
 

@@ -1,14 +1,19 @@
 import {HOP_MS} from '../../src/engine/beat/tracker/resampler';
-import {ONSET_DELAY_HOPS} from '../../src/engine/beat/tracker/stateSpace';
+import {
+  BEATS_PER_BAR,
+  STATE_DELAY_HOPS,
+} from '../../src/engine/beat/tracker/stateSpace';
 
 /**
- * Returns the annotated `{periodHops, phase}` at the end of each hop. The period
- * is the mean of three beats, and both ends of the clip are extrapolated.
- * @param {number[]} beatTimesSeconds At least two, in ascending order.
+ * Returns the annotated `{periodHops, phase, barPosition}` for each hop. The
+ * period is the mean of three beats, and both ends of the clip are extrapolated.
+ * `barPosition` is null unless the clip is annotated in four-beat bars.
  */
-export function createLabels(beatTimesSeconds, hopCount) {
+export function createLabels({beatTimesSeconds, barPositions}, hopCount) {
+  const hasFourBeatBars =
+    Math.max(...(barPositions ?? [])) === BEATS_PER_BAR - 1;
   const beatHops = beatTimesSeconds.map(
-    seconds => (1000 * seconds) / HOP_MS + ONSET_DELAY_HOPS,
+    seconds => (1000 * seconds) / HOP_MS + STATE_DELAY_HOPS,
   );
   const lastIndex = beatHops.length - 1;
   const labels = [];
@@ -24,6 +29,7 @@ export function createLabels(beatTimesSeconds, hopCount) {
       periodHops:
         (beatHops[toIndex] - beatHops[fromIndex]) / (toIndex - fromIndex),
       phase: (hop - beatHops[beatIndex]) / intervalHops,
+      barPosition: hasFourBeatBars ? barPositions[beatIndex] : null,
     });
   }
   return labels;

@@ -1,27 +1,33 @@
-import Alea from 'alea';
 import {createDemoTrack} from '../../dev/demoTrack';
 import {getSum} from '../../src/utils/statistics';
-import {createExample, sampleExcerpt} from './examples';
+import {analyzeSamples, resampleSignal} from './examples';
+import {drawExcerpt} from './excerpts';
 import {computeGradients} from './gradients/modelGradient';
+import {createSampler} from './sampling';
 import {fitWeights} from './training';
 import {createInitialWeights, mapWeights} from './weights';
 
-const example = createExample(createDemoTrack({tempoBpm: 150}), 1, new Alea(1));
-const excerpt = sampleExcerpt([example], new Alea(2));
-const initialWeights = createInitialWeights(new Alea(3));
+const track = createDemoTrack({tempoBpm: 150});
+const example = {
+  spectra: analyzeSamples(resampleSignal(track)),
+  beatTimesSeconds: track.beatTimesSeconds,
+  barPositions: track.beatTimesSeconds.map((_, index) => index % 4),
+};
+const excerpt = drawExcerpt(example, createSampler(2));
+const initialWeights = createInitialWeights(createSampler(3));
 
 const computeLoss = weights => computeGradients(weights, excerpt).loss;
 
 test.each(Object.keys(initialWeights))(
   'matches a finite difference in the gradient of the %s matrix',
   matrixName => {
-    const random = new Alea(4);
+    const {drawNoise} = createSampler(4);
     const weights = mapWeights(
-      weight => weight + 0.05 * (random() - 0.5),
+      weight => weight + 0.025 * drawNoise(),
       initialWeights,
     );
     const direction = mapWeights(
-      (_, name) => (name === matrixName ? 1e-7 * (random() - 0.5) : 0),
+      (weight, _, name) => (name === matrixName ? 1e-7 * drawNoise() : 0),
       weights,
     );
     const shiftWeights = sign =>
@@ -43,9 +49,11 @@ test.each(Object.keys(initialWeights))(
 test('lowers the loss on its training example', () => {
   const weights = fitWeights([example], {
     stepCount: 10,
-    random: new Alea(3),
+    sampler: createSampler(3),
     onStep: () => {},
   });
 
-  expect(computeLoss(weights)).toBeLessThan(0.8 * computeLoss(initialWeights));
+  expect(computeGradients(weights, excerpt).posteriorLoss).toBeLessThan(
+    0.8 * computeGradients(initialWeights, excerpt).posteriorLoss,
+  );
 });

@@ -3,16 +3,23 @@ import {createBeatSource} from '../../../src/engine/beat/beatSource';
 import {getOnBeatScore} from './onBeatScore';
 import {getDurationSeconds, splitIntoFrames} from './signals';
 
-/** Creates a beat source on Jest's fake timers. Further options are its settings. */
-export function startTestSource({burstSize = 1, ...settings} = {}) {
+/**
+ * Creates a beat source on Jest's fake timers. Further options are its settings.
+ * @param {(frame: object, index: number) => object} [options.mapFrame]
+ */
+export function startTestSource({
+  burstSize = 1,
+  mapFrame = frame => frame,
+  ...settings
+} = {}) {
   let beats = [];
   let startedAt = 0;
   const source = createBeatSource({
-    onBeat: ({timeMs, periodMs}) =>
+    onBeat: beat =>
       beats.push({
-        timeSeconds: (timeMs - startedAt) / 1000,
-        leadMs: timeMs - performance.now(),
-        periodMs,
+        ...beat,
+        timeSeconds: (beat.timeMs - startedAt) / 1000,
+        leadMs: beat.timeMs - performance.now(),
       }),
   });
   source.updateSettings(settings);
@@ -26,7 +33,7 @@ export function startTestSource({burstSize = 1, ...settings} = {}) {
       const burstCount = Math.ceil((index + 1) / burstSize);
       const arrivalMs = Math.ceil(burstCount * burstMs);
       jest.advanceTimersByTime(startedAt + arrivalMs - performance.now());
-      return source.processFrame(frame);
+      return source.processFrame(mapFrame(frame, index));
     });
     return {
       analyses,

@@ -1,64 +1,56 @@
-import {JUMP_PROBABILITY} from '../../../src/engine/beat/tracker/forwardFilter';
 import {
-  BEAT_TRANSITIONS,
-  PHASE_BIN_COUNT,
+  BINS_PER_BAR,
   STATE_COUNT,
-  STATE_PHASE_BINS,
-  TEMPOS,
+  TEMPO_COUNT,
 } from '../../../src/engine/beat/tracker/stateSpace';
-import {createZeroVector} from '../../../src/engine/beat/tracker/vectors';
+import {
+  countAdvancedBins,
+  diffuseMasses,
+  JUMP_PROBABILITY,
+} from '../../../src/engine/beat/tracker/transitions';
 
 /**
  * The backward pass of `forwardFilter.js`. The loss does not depend on the
- * posterior's scale, so the normalizing divisor counts as a constant.
+ * posterior's scale, so the normalizing divisor counts as a constant. Add the
+ * gradients of a step's own loss to `massGradients` before backpropagating it.
  */
 export function createFilterBackward() {
   const massGradients = new Float64Array(STATE_COUNT);
-  const advancedGradients = new Float64Array(STATE_COUNT);
+  const priorGradients = new Float64Array(STATE_COUNT);
 
-  function addMassGradients(gradients) {
-    gradients.forEach((gradient, index) => {
-      massGradients[index] += gradient;
-    });
-  }
-
-  function backpropagateTransitions(jumpGradient) {
-    for (const {startIndex, endIndex} of TEMPOS) {
-      massGradients[startIndex] = jumpGradient;
-      for (let index = startIndex + 1; index < endIndex; index++) {
-        massGradients[index] = jumpGradient + advancedGradients[index - 1];
-      }
-    }
-    for (const {fromIndex, toIndex, probability} of BEAT_TRANSITIONS) {
-      massGradients[fromIndex] += probability * advancedGradients[toIndex];
-    }
-  }
-
-  /** Returns the gradients of the log-likelihoods of the phases and the tempos. */
-  function backpropagateHop(
-    {activations, tempoScores, posterior},
-    previousTotalMass,
-  ) {
-    const phaseLikelihoods = activations.phaseScores.map(Math.exp);
-    const phaseGradients = createZeroVector(PHASE_BIN_COUNT);
-    const tempoGradients = createZeroVector(TEMPOS.length);
+  /** Returns the gradients of the log-likelihoods of the bins and the tempos. */
+  function backpropagateStep(modelState, stepIndex, previousTotalMass) {
+    const {binLikelihoods, tempoScores, posterior} = modelState;
+    const {masses} = posterior;
+    const binCount = BINS_PER_BAR;
+    const binGradients = new Float64Array(binCount);
+    const tempoGradients = [];
     let gradientSum = 0;
-    for (let tempoIndex = 0; tempoIndex < TEMPOS.length; tempoIndex++) {
-      const tempo = TEMPOS[tempoIndex];
+    for (let tempoIndex = 0; tempoIndex < TEMPO_COUNT; tempoIndex++) {
+      const startIndex = tempoIndex * binCount;
+      const advance = countAdvancedBins(tempoIndex, stepIndex);
       const scale = tempoScores[tempoIndex].likelihood / previousTotalMass;
-      for (let index = tempo.startIndex; index < tempo.endIndex; index++) {
-        const phaseBin = STATE_PHASE_BINS[index];
-        const logGradient = massGradients[index] * posterior.masses[index];
-        phaseGradients[phaseBin] += logGradient;
-        tempoGradients[tempoIndex] += logGradient;
-        advancedGradients[index] =
-          massGradients[index] * scale * phaseLikelihoods[phaseBin];
-        gradientSum += advancedGradients[index];
+      let tempoGradient = 0;
+      for (let bin = 0; bin < binCount; bin++) {
+        const fromBin =
+          bin < advance ? bin - advance + binCount : bin - advance;
+        const massGradient = massGradients[startIndex + bin];
+        const logGradient = massGradient * masses[startIndex + bin];
+        const priorGradient = massGradient * scale * binLikelihoods[bin];
+        binGradients[bin] += logGradient;
+        tempoGradient += logGradient;
+        priorGradients[startIndex + fromBin] = priorGradient;
+        gradientSum += priorGradient;
       }
+      tempoGradients.push(tempoGradient);
     }
-    backpropagateTransitions(JUMP_PROBABILITY * gradientSum);
-    return {phaseGradients, tempoGradients};
+    diffuseMasses(priorGradients, massGradients, stepIndex);
+    const jumpGradient = JUMP_PROBABILITY * gradientSum;
+    for (let index = 0; index < massGradients.length; index++) {
+      massGradients[index] += jumpGradient;
+    }
+    return {binGradients: Array.from(binGradients), tempoGradients};
   }
 
-  return {addMassGradients, backpropagateHop};
+  return {massGradients, backpropagateStep};
 }

@@ -1,23 +1,32 @@
 import {createBeatModel} from '../../../src/engine/beat/tracker/beatModel';
-import {HOP_MS} from '../../../src/engine/beat/tracker/resampler';
+import {
+  HOPS_PER_STEP,
+  STEP_MS,
+} from '../../../src/engine/beat/tracker/resampler';
+import {addVectors} from '../../../src/engine/beat/tracker/vectors';
 import {getMean} from '../../../src/utils/statistics';
-import {computeHopLoss} from '../loss';
+import {computePhaseLoss} from '../losses/phaseLoss';
+import {computePosteriorLoss} from '../losses/posteriorLoss';
 import {mapWeights} from '../weights';
 import {createFilterBackward} from './filterGradient';
 import {createMatrixBackward} from './matrixGradient';
 import {createNetworkBackward} from './networkGradient';
+import {backpropagatePositions} from './positionGradient';
 import {createTempoBackward} from './tempoGradient';
 
-// The tracker needs a few beats to lock, so earlier hops have no loss.
-const FIRST_LOSS_HOP = 3000 / HOP_MS;
-const LOSS_INTERVAL_HOPS = 8;
+// The tracker needs a few beats to lock, so earlier posteriors have no loss.
+const FIRST_LOSS_STEP = 1600 / STEP_MS;
+const LOSS_INTERVAL_STEPS = 4;
 
 /**
  * Runs the app's own model over an excerpt, then backpropagates through time.
- * Returns the mean `loss` and its `gradients`, in the shape of `weights`.
+ * Returns the `loss`, its `gradients` in the shape of `weights`, and
+ * `posteriorLoss`, the part of the loss that measures the tracker's output.
  */
 export function computeGradients(weights, {features, labels}) {
-  const modelStates = features.map(createBeatModel(weights).processFeatures);
+  const modelStates = [];
+  const model = createBeatModel(weights, state => modelStates.push(state));
+  features.forEach(model.addFeatures);
 
   const gradientSums = mapWeights(() => 0, weights);
   const backpropagateMatrix = createMatrixBackward(weights, gradientSums);
@@ -27,32 +36,53 @@ export function computeGradients(weights, {features, labels}) {
     weights.hidden.length,
     backpropagateMatrix,
   );
-  const losses = [];
+  const posteriorLosses = [];
+  let phaseLossSum = 0;
 
-  for (let hopIndex = modelStates.length - 1; hopIndex >= 0; hopIndex--) {
-    const state = modelStates[hopIndex];
-    if (hopIndex >= FIRST_LOSS_HOP && hopIndex % LOSS_INTERVAL_HOPS === 0) {
-      const hopLoss = computeHopLoss(state, labels[hopIndex]);
-      losses.push(hopLoss.loss);
-      filter.addMassGradients(hopLoss.massGradients);
-      tempoScorer.addSalienceGradients(hopLoss.salienceGradients);
-    }
-    const {phaseGradients, tempoGradients} = filter.backpropagateHop(
-      state,
-      modelStates[hopIndex - 1]?.posterior.totalMass ?? 1,
-    );
-    const accentGradients = tempoScorer.backpropagateHop(
-      hopIndex,
-      tempoGradients,
-    );
-    network.backpropagateHop(state, {
-      hopIndex,
-      phaseGradients,
-      accentGradients,
-    });
+  function backpropagateHop(activations, hopIndex, positionGradients) {
+    const {embedding} = activations;
+    const phaseLoss = computePhaseLoss(weights, embedding, labels[hopIndex]);
+    phaseLossSum += phaseLoss.loss;
+    const accentGradients = tempoScorer.backpropagateHop(hopIndex);
+    const embeddingGradients = [
+      positionGradients,
+      backpropagateMatrix('accent', embedding, accentGradients),
+      backpropagateMatrix('phase', embedding, phaseLoss.scoreGradients),
+    ].reduce(addVectors);
+    network.backpropagateHop(activations, hopIndex, embeddingGradients);
   }
+
+  function backpropagateStep(state, stepIndex) {
+    const firstHop = stepIndex * HOPS_PER_STEP;
+    if (stepIndex >= FIRST_LOSS_STEP && stepIndex % LOSS_INTERVAL_STEPS === 0) {
+      const label = labels[firstHop + HOPS_PER_STEP - 1];
+      const stepLoss = computePosteriorLoss(state, label, filter.massGradients);
+      posteriorLosses.push(stepLoss.loss);
+      tempoScorer.addSalienceGradients(stepLoss.salienceGradients);
+    }
+    const {binGradients, tempoGradients} = filter.backpropagateStep(
+      state,
+      stepIndex,
+      modelStates[stepIndex - 1]?.posterior.totalMass ?? 1,
+    );
+    tempoScorer.addLikelihoodGradients(tempoGradients);
+    const positionGradients = backpropagatePositions(
+      state.hops.map(hop => hop.embedding),
+      binGradients,
+      backpropagateMatrix,
+    );
+    for (let hop = HOPS_PER_STEP - 1; hop >= 0; hop--) {
+      backpropagateHop(state.hops[hop], firstHop + hop, positionGradients[hop]);
+    }
+  }
+
+  for (let index = modelStates.length - 1; index >= 0; index--) {
+    backpropagateStep(modelStates[index], index);
+  }
+  const posteriorLoss = getMean(posteriorLosses);
   return {
-    loss: getMean(losses),
-    gradients: mapWeights(sum => sum / losses.length, gradientSums),
+    posteriorLoss,
+    loss: posteriorLoss + phaseLossSum / posteriorLosses.length,
+    gradients: mapWeights(sum => sum / posteriorLosses.length, gradientSums),
   };
 }

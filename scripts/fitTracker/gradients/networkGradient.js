@@ -1,8 +1,5 @@
 import {getSmoothingRate} from '../../../src/engine/beat/tracker/runningStatistics';
-import {
-  addVectors,
-  createZeroVector,
-} from '../../../src/engine/beat/tracker/vectors';
+import {createZeroVector} from '../../../src/engine/beat/tracker/vectors';
 
 const backpropagateRelu = (outputs, gradients) =>
   outputs.map((output, index) => (output > 0 ? gradients[index] : 0));
@@ -21,15 +18,8 @@ export function createNetworkBackward(hiddenUnitCount, backpropagateMatrix) {
     return gradients.map((gradient, index) => gradient + rate * totals[index]);
   }
 
-  function backpropagateHop(
-    {features, activations},
-    {hopIndex, phaseGradients, accentGradients},
-  ) {
-    const {hidden, context, residual, embedding} = activations;
-    const embeddingGradients = addVectors(
-      backpropagateMatrix('phase', embedding, phaseGradients),
-      backpropagateMatrix('accent', embedding, accentGradients),
-    );
+  function backpropagateHop(activations, hopIndex, embeddingGradients) {
+    const {features, hidden, context, residual} = activations;
     const sumGradients = backpropagateMeanRemoval(embeddingGradients, hopIndex);
     const contextGradients = backpropagateMatrix(
       'residual',

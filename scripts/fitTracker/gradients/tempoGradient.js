@@ -1,10 +1,11 @@
 import {AUTOCORRELATION_DECAY} from '../../../src/engine/beat/tracker/autocorrelation';
-import {TEMPOS} from '../../../src/engine/beat/tracker/stateSpace';
+import {HOPS_PER_STEP} from '../../../src/engine/beat/tracker/resampler';
+import {TEMPO_COUNT} from '../../../src/engine/beat/tracker/stateSpace';
 import {
+  isTempoUpdateHop,
   LAG_COUNT,
   LAG_WINDOWS,
   TEMPO_LIKELIHOOD_SCALE,
-  TEMPO_UPDATE_INTERVAL_HOPS,
 } from '../../../src/engine/beat/tracker/tempoScorer';
 import {createZeroVector} from '../../../src/engine/beat/tracker/vectors';
 
@@ -37,17 +38,15 @@ function createAutocorrelationBackward(signal) {
 
 /** The backward pass of `tempoScorer.js`. */
 export function createTempoBackward(modelStates, backpropagateMatrix) {
-  const channels = modelStates[0].activations.accents.map((_, accentIndex) =>
+  const hops = modelStates.flatMap(state => state.hops);
+  const channels = hops[0].accents.map((_, accentIndex) =>
     createAutocorrelationBackward(
-      Float64Array.from(
-        modelStates,
-        state => state.activations.accents[accentIndex],
-      ),
+      Float64Array.from(hops, hop => hop.accents[accentIndex]),
     ),
   );
   // These sum over the hops that share one update of the scores.
-  const likelihoodGradients = createZeroVector(TEMPOS.length);
-  const salienceGradients = createZeroVector(TEMPOS.length);
+  const likelihoodGradients = createZeroVector(TEMPO_COUNT);
+  const salienceGradients = createZeroVector(TEMPO_COUNT);
 
   function backpropagateScore({features}, tempoIndex) {
     const featureGradients = backpropagateMatrix('tempo', features, [
@@ -68,11 +67,11 @@ export function createTempoBackward(modelStates, backpropagateMatrix) {
     }
   }
 
-  /** Takes the tempos' log-likelihood gradients, and returns the accents' ones. */
-  function backpropagateHop(hopIndex, tempoGradients) {
-    addScaled(likelihoodGradients, tempoGradients, TEMPO_LIKELIHOOD_SCALE);
-    if (hopIndex % TEMPO_UPDATE_INTERVAL_HOPS === 0) {
-      modelStates[hopIndex].tempoScores.forEach(backpropagateScore);
+  /** Returns the gradients of the hop's accents. */
+  function backpropagateHop(hopIndex) {
+    if (isTempoUpdateHop(hopIndex)) {
+      const {tempoScores} = modelStates[Math.floor(hopIndex / HOPS_PER_STEP)];
+      tempoScores.forEach(backpropagateScore);
       likelihoodGradients.fill(0);
       salienceGradients.fill(0);
     }
@@ -80,6 +79,8 @@ export function createTempoBackward(modelStates, backpropagateMatrix) {
   }
 
   return {
+    addLikelihoodGradients: gradients =>
+      addScaled(likelihoodGradients, gradients, TEMPO_LIKELIHOOD_SCALE),
     addSalienceGradients: gradients =>
       addScaled(salienceGradients, gradients, 1),
     backpropagateHop,

@@ -29,14 +29,24 @@ export function createBeatScheduler(onBeat) {
     );
 
   /** Replaces the pending beat, so the newest prediction is the one emitted. */
-  function schedulePredictedBeat({timeMs, periodMs}, leadMs) {
-    pendingBeat = {timeMs: Math.round(timeMs), periodMs};
+  function schedulePredictedBeat(beat, leadMs) {
+    pendingBeat = {
+      timeMs: Math.round(beat.timeMs),
+      periodMs: beat.periodMs,
+      barPosition: beat.barPosition,
+      isBarConfident: beat.isBarConfident,
+    };
     timer.startTimeout(pendingBeat.timeMs - leadMs - performance.now());
   }
 
   function handleDetectedBeat(timeMs) {
     if (timeMs - lastPredictedBeatMs > DETECTOR_FALLBACK_MS) {
-      onBeat({timeMs, periodMs: null});
+      onBeat({
+        timeMs,
+        periodMs: null,
+        barPosition: null,
+        isBarConfident: false,
+      });
     }
   }
 

@@ -6,35 +6,111 @@ import {
 } from '../../constants/limits';
 import {createBeatDetector} from './beatDetector';
 import {createBeatScheduler} from './beatScheduler';
+import {createClapFilter} from './clapFilter';
 import {createFrameClock} from './frameClock';
-import {createHighPassFilter} from './highPassFilter';
+import {createFrameMeter} from './frameMeter';
 import {createLevelMeter} from './levelMeter';
+import {createMusicAnalyzer} from './musicAnalyzer';
 import {createNoiseGate} from './noiseGate';
 import {createPredictionGate} from './predictionGate';
-import {createBeatTracker} from './tracker/beatTracker';
 
-const NO_SIGNAL = {level: 0, loudness: 0, hasSignal: false, tempoBpm: null};
+/**
+ * @typedef {object} Beat
+ * @property {number} timeMs When it is audible, on the `performance.now()` clock.
+ * @property {?number} periodMs Null for a detected beat, such as a clap.
+ * @property {number} loudness From 0 to 1; 0.5 at the level of the last 30 s.
+ * @property {?number} barPosition The best estimate, from 0 (the downbeat) to 3.
+ *   Null for a detected beat.
+ * @property {boolean} isBarConfident Whether `barPosition` is fit to show.
+ * @property {number} energy From 0 to 1, relative to this song: about 0.8 for
+ *   steady music, at most 0.6 in most breakdowns, and 1 at a drop.
+ * @property {'calm'|'build'|'drop'|'full'} section 'calm' is a breakdown or an
+ *   intro, 'build' its rising end, and 'drop' the one beat on which the music
+ *   returns. Music of steady energy is 'full'.
+ */
+
+/**
+ * @typedef {object} FrameAnalysis
+ * @property {number} level From 0 to 1, on a decibel scale.
+ * @property {boolean} hasSignal False for silence and steady noise.
+ * @property {boolean} isMusic
+ * @property {?number} tempoBpm Null while no beat is predicted.
+ */
 
 function createPipeline(sampleRate, onBeat) {
   const frameDurationMs = (1000 * FRAME_SAMPLE_COUNT) / sampleRate;
-  return {
-    sampleRate,
-    clock: createFrameClock(frameDurationMs),
-    highPassFilter: createHighPassFilter(sampleRate),
-    levelMeter: createLevelMeter(frameDurationMs),
-    noiseGate: createNoiseGate(frameDurationMs),
-    detector: createBeatDetector(frameDurationMs),
-    predictionGate: createPredictionGate(frameDurationMs),
-    tracker: createBeatTracker(sampleRate),
-    scheduler: createBeatScheduler(onBeat),
-  };
+  const clock = createFrameClock(frameDurationMs);
+  const frameMeter = createFrameMeter(sampleRate);
+  const levelMeter = createLevelMeter(frameDurationMs);
+  const noiseGate = createNoiseGate(frameDurationMs);
+  const detector = createBeatDetector(frameDurationMs);
+  const clapFilter = createClapFilter(sampleRate, frameDurationMs);
+  const predictionGate = createPredictionGate(frameDurationMs);
+  const analyzer = createMusicAnalyzer(sampleRate);
+  const scheduler = createBeatScheduler(emitBeat);
+  let levels = null;
+  let tempoBpm = null;
+
+  function emitBeat(beat) {
+    onBeat({...beat, ...analyzer.labelBeat(beat), loudness: levels.loudness});
+  }
+
+  /** Schedules the next beat, if it reaches `minProbability`. */
+  function updatePrediction(minProbability, leadMs) {
+    scheduler.cancelPredictedBeat();
+    tempoBpm = null;
+    if (minProbability === null) {
+      return;
+    }
+    const beat = analyzer.predictBeat(scheduler.getSearchStartMs(leadMs));
+    if (beat.probability >= minProbability) {
+      scheduler.schedulePredictedBeat(beat, leadMs);
+      tempoBpm = 60000 / beat.periodMs;
+    }
+  }
+
+  function processFrame(frame, {micGain, sensitivity, leadMs}) {
+    const {rms, samples} = frameMeter.measureFrame(frame.samples);
+    const timeMs = clock.timestampFrame(frame);
+    levels = levelMeter.measureFrame(micGain * rms);
+    const {hasSignal, hasIsolatedSounds} = noiseGate.classifyFrame(
+      micGain * rms,
+    );
+    const isOnset =
+      detector.detectBeat(micGain * rms, sensitivity) && hasSignal;
+    const hasNewStep = analyzer.addSamples(samples, timeMs);
+    const isMusic = hasSignal && analyzer.isMusic();
+
+    // In music every onset counts, and otherwise only a clap.
+    const clapTimeMs = clapFilter.confirmClap({
+      samples,
+      rms,
+      timeMs,
+      isOnset: isOnset && !isMusic,
+    });
+    const isDetectedBeat = (isOnset && isMusic) || clapTimeMs !== null;
+    const minProbability = predictionGate.updateThreshold({
+      hasSignal,
+      hasIsolatedSounds,
+      isMusic,
+      isDetectedBeat,
+    });
+    if (hasNewStep) {
+      updatePrediction(minProbability, leadMs);
+    }
+    if (isDetectedBeat || analyzer.isDropPending()) {
+      scheduler.handleDetectedBeat(clapTimeMs ?? timeMs);
+    }
+    return {level: levels.level, hasSignal, isMusic, tempoBpm};
+  }
+
+  return {sampleRate, processFrame, cancelBeat: scheduler.cancelPredictedBeat};
 }
 
 /**
  * Turns microphone frames into beats.
- * @param {(beat: {timeMs: number, periodMs: ?number}) => void} options.onBeat
- *   Called `leadMs` before a predicted beat that is audible at `timeMs`, or at
- *   once for a detected beat, whose `periodMs` is null.
+ * @param {(beat: Beat) => void} options.onBeat Called `leadMs` before a
+ *   predicted beat is audible, or at once for a detected beat.
  */
 export function createBeatSource({onBeat}) {
   let settings = {
@@ -44,58 +120,13 @@ export function createBeatSource({onBeat}) {
   };
   let pipeline = null;
 
-  /** Schedules and returns the next beat, if it reaches `minProbability`. */
-  function updatePrediction(minProbability) {
-    const {tracker, scheduler} = pipeline;
-    scheduler.cancelPredictedBeat();
-    if (minProbability === null) {
-      return null;
-    }
-    const beat = tracker.predictBeat(
-      scheduler.getSearchStartMs(settings.leadMs),
-    );
-    if (beat.probability < minProbability) {
-      return null;
-    }
-    scheduler.schedulePredictedBeat(beat, settings.leadMs);
-    return beat;
-  }
-
-  /**
-   * @returns {{level: number, loudness: number, hasSignal: boolean,
-   *   tempoBpm: ?number}} `tempoBpm` is null while no beat is predicted.
-   */
+  /** @returns {FrameAnalysis} */
   function processFrame(frame) {
     if (pipeline?.sampleRate !== frame.sampleRate) {
       reset();
       pipeline = createPipeline(frame.sampleRate, onBeat);
     }
-    const {clock, highPassFilter, levelMeter, noiseGate} = pipeline;
-    const {detector, predictionGate, tracker, scheduler} = pipeline;
-
-    const rms = settings.micGain * highPassFilter.measureRms(frame.samples);
-    // One non-finite sample would stay in every running average.
-    if (!Number.isFinite(rms)) {
-      reset();
-      return NO_SIGNAL;
-    }
-    const frameEndMs = clock.timestampFrame(frame);
-    const gate = noiseGate.classifyFrame(rms);
-    tracker.addSamples(frame.samples, frameEndMs);
-
-    const isDetectedBeat =
-      detector.detectBeat(rms, settings.sensitivity) && gate.hasSignal;
-    const predictedBeat = updatePrediction(
-      predictionGate.updateThreshold(gate, isDetectedBeat),
-    );
-    if (isDetectedBeat) {
-      scheduler.handleDetectedBeat(frameEndMs);
-    }
-    return {
-      ...levelMeter.measureFrame(rms),
-      hasSignal: gate.hasSignal,
-      tempoBpm: predictedBeat ? 60000 / predictedBeat.periodMs : null,
-    };
+    return pipeline.processFrame(frame, settings);
   }
 
   /** @param {{sensitivity?: number, micGain?: number, leadMs?: number}} changes */
@@ -105,7 +136,7 @@ export function createBeatSource({onBeat}) {
 
   /** Cancels the pending beat and clears all history. Settings are kept. */
   function reset() {
-    pipeline?.scheduler.cancelPredictedBeat();
+    pipeline?.cancelBeat();
     pipeline = null;
   }
 

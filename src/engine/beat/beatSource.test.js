@@ -14,6 +14,7 @@ import {
   scaleToLevel,
   STEADY_SOUND_NAMES,
 } from '../../../dev/testing/beat/signals';
+import {createSpeech} from '../../../dev/testing/beat/speech';
 import {FRAME_SAMPLE_COUNT} from '../../constants/limits';
 import {convertToAmplitude} from './decibels';
 
@@ -59,6 +60,10 @@ describe('with music', () => {
     expect(score).toBeGreaterThan(95);
   });
 
+  test('predicts the beats of sparse music at 90 BPM', () => {
+    expect(scorePredictions(createMusic({tempoBpm: 90}))).toBeGreaterThan(95);
+  });
+
   test('locks within 3 seconds', () => {
     expect(scorePredictions(music, {startSeconds: 3, endSeconds: 6})).toBe(100);
   });
@@ -72,7 +77,7 @@ describe('with music', () => {
   test('emits no detected beat while beats are predicted', () => {
     const {predictedBeats, detectedBeats} = playSignal(music);
 
-    expect(detectedBeats.at(-1).timeSeconds).toBeLessThan(
+    expect(Math.max(...listTimes(detectedBeats))).toBeLessThan(
       predictedBeats[0].timeSeconds,
     );
   });
@@ -101,6 +106,35 @@ describe('with music', () => {
     context.source.reset();
 
     expect(jest.getTimerCount()).toBe(0);
+  });
+
+  test('finds the position of each beat in its bar', () => {
+    const lateBeats = playSignal(music).beats.filter(
+      beat => beat.timeSeconds > 8,
+    );
+
+    expect(lateBeats).toMatchObject(
+      lateBeats.map(({timeSeconds}) => ({
+        barPosition: Math.round((timeSeconds * 124) / 60) % 4,
+        isBarConfident: true,
+      })),
+    );
+  });
+
+  test.each([
+    ['a NaN sample', ({samples}) => ({samples: samples.with(7, NaN)})],
+    [
+      'an infinite sample',
+      ({samples}) => ({samples: samples.with(7, Infinity)}),
+    ],
+    ['a sample of 1e30', ({samples}) => ({samples: samples.with(7, 1e30)})],
+    ['a NaN time', () => ({timeSeconds: NaN})],
+    ['an infinite time', () => ({timeSeconds: Infinity})],
+  ])('misses no beat after a frame with %s', (_, getCorruptFields) => {
+    const mapFrame = (frame, index) =>
+      index % 300 === 0 ? {...frame, ...getCorruptFields(frame)} : frame;
+
+    expect(scorePredictions(music, {mapFrame, endSeconds: 15.2})).toBe(100);
   });
 
   test('recovers from non-finite samples', () => {
@@ -135,8 +169,8 @@ describe('without music', () => {
   test('reports finite values for all-zero frames', () => {
     expect(playSignal(createSilence(3)).analyses.at(-1)).toEqual({
       level: 0,
-      loudness: 0.5,
       hasSignal: false,
+      isMusic: false,
       tempoBpm: null,
     });
   });
@@ -169,6 +203,26 @@ describe('without music', () => {
     expect(listTimes(beats)).toEqual(
       clapTimes.map(time => expect.closeTo(time, 1)),
     );
+  });
+
+  test.each([6, 10])(
+    'emits no beat for speech at sensitivity %i',
+    sensitivity => {
+      expect(playSignal(createSpeech(15), {sensitivity}).beats).toEqual([]);
+    },
+  );
+
+  test('gives a clap no bar position', () => {
+    const {beats} = playSignal(addClaps(backgroundNoise, [2]));
+
+    expect(beats).toMatchObject([
+      {
+        periodMs: null,
+        barPosition: null,
+        isBarConfident: false,
+        section: 'full',
+      },
+    ]);
   });
 
   test('predicts regular claps', () => {

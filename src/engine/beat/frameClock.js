@@ -10,12 +10,18 @@ export function createFrameClock(frameDurationMs) {
   const offsetsMs = createRollingWindow(
     Math.round(OFFSET_WINDOW_MS / frameDurationMs),
   );
+  let frameEndMs = Infinity;
 
   /** Call once per frame, on arrival. Returns the time of its end. */
   function timestampFrame({timeSeconds}) {
+    if (!Number.isFinite(timeSeconds)) {
+      frameEndMs = Math.min(frameEndMs + frameDurationMs, performance.now());
+      return frameEndMs;
+    }
     const audioEndMs = timeSeconds * 1000 + frameDurationMs;
     offsetsMs.addValue(performance.now() - audioEndMs);
-    return audioEndMs + offsetsMs.getMin();
+    frameEndMs = audioEndMs + offsetsMs.getMin();
+    return frameEndMs;
   }
 
   return {timestampFrame};

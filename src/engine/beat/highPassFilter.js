@@ -1,8 +1,6 @@
-const CUTOFF_HZ = 300;
-
 /** Second-order Butterworth high-pass (transposed direct form II biquad). */
-export function createHighPassFilter(sampleRate) {
-  const angle = (2 * Math.PI * CUTOFF_HZ) / sampleRate;
+export function createHighPassFilter(sampleRate, cutoffHz) {
+  const angle = (2 * Math.PI * cutoffHz) / sampleRate;
   const alpha = Math.sin(angle) / Math.SQRT2;
   const b0 = (1 + Math.cos(angle)) / 2 / (1 + alpha);
   const b1 = -2 * b0;
@@ -24,7 +22,7 @@ export function createHighPassFilter(sampleRate) {
       squareSum += output * output;
     }
     delayLine = [delay1, delay2];
-    return Math.sqrt(squareSum / sampleCount);
+    return Math.sqrt(squareSum / Math.max(1, sampleCount));
   }
 
   return {measureRms};

@@ -12,7 +12,7 @@ test.each([
     seconds => Math.SQRT2 * Math.sin(2 * Math.PI * frequencyHz * seconds),
   );
 
-  const rms = createHighPassFilter(sampleRate).measureRms(samples);
+  const rms = createHighPassFilter(sampleRate, 300).measureRms(samples);
 
   expect(convertToDecibels(rms)).toBeCloseTo(expectedDb, 0);
 });

@@ -11,7 +11,7 @@ const MIN_RUN_LENGTH = 4;
 const MAX_RUN_INTERVAL_MS = 1100;
 
 /**
- * Accepts predictions only after a sustained signal or a run of detected beats,
+ * Accepts predictions only after sustained music or a run of detected beats,
  * since the tracker finds a tempo in any sound, even in one clap.
  */
 export function createPredictionGate(frameDurationMs) {
@@ -34,19 +34,25 @@ export function createPredictionGate(frameDurationMs) {
    * Call once per frame. Returns the probability that a predicted beat needs, or
    * null if no prediction is accepted.
    */
-  function updateThreshold({hasSignal, hasIsolatedSounds}, isDetectedBeat) {
+  function updateThreshold({
+    hasSignal,
+    hasIsolatedSounds,
+    isMusic,
+    isDetectedBeat,
+  }) {
     updateRun(isDetectedBeat);
-    const isContinuous = hasSignal && !hasIsolatedSounds;
+    const hasRun = runLength >= MIN_RUN_LENGTH;
+    const isContinuous = hasSignal && (!hasIsolatedSounds || hasRun);
     const changeMs = isContinuous ? frameDurationMs : -frameDurationMs;
     signalMs = clamp(signalMs + changeMs, 0, MAX_SIGNAL_MS);
 
     if (!hasSignal) {
       return null;
     }
-    if (isContinuous && signalMs >= MIN_SIGNAL_MS) {
+    if (isMusic && isContinuous && signalMs >= MIN_SIGNAL_MS) {
       return MIN_PROBABILITY;
     }
-    return runLength >= MIN_RUN_LENGTH ? MIN_ISOLATED_SOUND_PROBABILITY : null;
+    return hasRun ? MIN_ISOLATED_SOUND_PROBABILITY : null;
   }
 
   return {updateThreshold};

@@ -1,29 +1,10 @@
 import FFT from 'fft.js';
 import {HOP_SAMPLE_COUNT} from './resampler';
 
-const FFT_SIZE = 2 * HOP_SAMPLE_COUNT;
-// Seven octaves up from bin 2: 43 Hz to 5.5 kHz.
-const FIRST_BIN = 2;
-const SEMITONE_COUNT = 84;
-// Keeps logarithms finite in digital silence.
-const MIN_MAGNITUDE = 1e-6;
+/** Keeps logarithms finite in digital silence. */
+export const MIN_MAGNITUDE = 1e-6;
 
-// Low semitones share an FFT bin, so they merge into one band.
-const BAND_EDGE_BINS = Array.from(
-  new Set(
-    Array.from({length: SEMITONE_COUNT + 1}, (_, semitone) =>
-      Math.round(FIRST_BIN * 2 ** (semitone / 12)),
-    ),
-  ),
-);
-export const BAND_COUNT = BAND_EDGE_BINS.length - 1;
-
-const HANN_WINDOW = Float64Array.from(
-  {length: FFT_SIZE},
-  (_, index) => Math.sin((Math.PI * index) / FFT_SIZE) ** 2,
-);
-
-function getMeanMagnitude(spectrum, startBin, endBin) {
+function getMeanMagnitude(spectrum, {startBin, endBin}) {
   let sum = 0;
   for (let bin = startBin; bin < endBin; bin++) {
     const real = spectrum[2 * bin];
@@ -33,24 +14,42 @@ function getMeanMagnitude(spectrum, startBin, endBin) {
   return sum / (endBin - startBin) + MIN_MAGNITUDE;
 }
 
-/** Short-time Fourier transform of the last two hops, in semitone bands. */
-export function createBandSpectrum() {
-  const fft = new FFT(FFT_SIZE);
-  const samples = new Float64Array(FFT_SIZE);
-  const windowedSamples = new Float64Array(FFT_SIZE);
-  const spectrum = new Float64Array(2 * FFT_SIZE);
+/**
+ * Short-time Fourier transform of the last `fftSize` samples after decimation.
+ * @param {number} options.decimation Samples of a hop that are averaged into one.
+ * @param {{startBin: number, endBin: number}[]} options.bands
+ */
+export function createBandSpectrum({fftSize, decimation, bands}) {
+  const fft = new FFT(fftSize);
+  const hannWindow = Float64Array.from(
+    {length: fftSize},
+    (_, index) => Math.sin((Math.PI * index) / fftSize) ** 2,
+  );
+  const samples = new Float64Array(fftSize);
+  const windowedSamples = new Float64Array(fftSize);
+  const spectrum = new Float64Array(2 * fftSize);
 
-  function measureBands(hop) {
-    samples.copyWithin(0, HOP_SAMPLE_COUNT);
-    samples.set(hop, HOP_SAMPLE_COUNT);
-    for (let index = 0; index < FFT_SIZE; index++) {
-      windowedSamples[index] = samples[index] * HANN_WINDOW[index];
+  function addHop(hop) {
+    const addedCount = HOP_SAMPLE_COUNT / decimation;
+    samples.copyWithin(0, addedCount);
+    let hopIndex = 0;
+    for (let index = fftSize - addedCount; index < fftSize; index++) {
+      let sum = 0;
+      for (const end = hopIndex + decimation; hopIndex < end; hopIndex++) {
+        sum += hop[hopIndex];
+      }
+      samples[index] = sum / decimation;
     }
-    fft.realTransform(spectrum, windowedSamples);
-    return BAND_EDGE_BINS.slice(1).map((endBin, band) =>
-      getMeanMagnitude(spectrum, BAND_EDGE_BINS[band], endBin),
-    );
   }
 
-  return {measureBands};
+  /** Returns the mean magnitude of each band. */
+  function measureBands() {
+    for (let index = 0; index < fftSize; index++) {
+      windowedSamples[index] = samples[index] * hannWindow[index];
+    }
+    fft.realTransform(spectrum, windowedSamples);
+    return bands.map(band => getMeanMagnitude(spectrum, band));
+  }
+
+  return {addHop, measureBands};
 }

@@ -1,80 +1,87 @@
-import {getSum} from '../../../utils/statistics';
-import {ONSET_DELAY_HOPS, TEMPOS} from './stateSpace';
-import {createZeroVector, getDotProduct} from './vectors';
+import {
+  BEATS_PER_BAR,
+  BINS_PER_BAR,
+  BINS_PER_BEAT,
+  PERIODS_HOPS,
+  STATE_COUNT,
+  STATE_DELAY_HOPS,
+} from './stateSpace';
+import {createZeroVector, findMaxIndex, getDotProduct} from './vectors';
 
 // The probability that a beat in each nearby hop is within 70 ms of the middle one.
 const TOLERANCE_WINDOW = [0.4, 0.8, 0.95, 1, 0.95, 0.8, 0.4];
-const PADDING_BIN_COUNT = (TOLERANCE_WINDOW.length - 1) / 2;
-const BIN_COUNT = Math.ceil(TEMPOS[0].periodHops) + TOLERANCE_WINDOW.length;
-const WINDOW_POSITION_COUNT = BIN_COUNT - TOLERANCE_WINDOW.length + 1;
-const MIN_STATE_PROBABILITY = 1e-5;
-const TEMPO_PEAK_RADIUS = 3;
-const PERIODS_HOPS = TEMPOS.map(tempo => tempo.periodHops);
+const PADDING_HOPS = (TOLERANCE_WINDOW.length - 1) / 2;
+const WINDOW_POSITION_COUNT = Math.ceil(PERIODS_HOPS[0]) + 1;
+const HISTOGRAM_LENGTH = WINDOW_POSITION_COUNT + 2 * PADDING_HOPS;
+// Improbable states are skipped. At least one state always exceeds this.
+const MIN_STATE_PROBABILITY = 0.5 / STATE_COUNT;
+
+const createHistogram = () => createZeroVector(HISTOGRAM_LENGTH);
 
 /**
- * Sums the states' masses by tempo, and by the delay from `earliestHops` to
- * their next beat. `delaySums` holds each bin's mass-weighted exact delays.
+ * Sums the states' salience-weighted masses by the delay from `earliestHops` to
+ * their next beat. `delaySums` holds the mass-weighted exact delays, and
+ * `positionMasses` one histogram for each bar position of that beat.
  */
-function buildHistograms({posterior, tempoScores}, earliestHops) {
-  const binMasses = createZeroVector(BIN_COUNT);
-  const delaySums = createZeroVector(BIN_COUNT);
-  const tempoMasses = createZeroVector(TEMPOS.length);
-  const {masses, totalMass} = posterior;
-  const minMass = MIN_STATE_PROBABILITY * totalMass;
+function buildHistograms({posterior, tempoScores}, earliestHops, minMass) {
+  const beatMasses = createHistogram();
+  const delaySums = createHistogram();
+  const positionMasses = Array.from({length: BEATS_PER_BAR}, createHistogram);
 
-  function addState(index, tempoIndex) {
-    const {periodHops, startIndex} = TEMPOS[tempoIndex];
-    const offset = index - startIndex - ONSET_DELAY_HOPS - earliestHops;
-    const delay = offset - periodHops * Math.floor(offset / periodHops);
-    const bin = PADDING_BIN_COUNT + Math.round(delay);
-    const mass = masses[index] * tempoScores[tempoIndex].salience;
-    binMasses[bin] += mass;
-    delaySums[bin] += mass * delay;
-    tempoMasses[tempoIndex] += mass;
+  function addState(mass, bin, periodHops) {
+    const beats =
+      bin / BINS_PER_BEAT + (STATE_DELAY_HOPS + earliestHops) / periodHops;
+    const nextBeat = Math.ceil(beats);
+    const delayHops = (nextBeat - beats) * periodHops;
+    const barPosition = (nextBeat + BEATS_PER_BAR) % BEATS_PER_BAR;
+    const index = PADDING_HOPS + Math.round(delayHops);
+    beatMasses[index] += mass;
+    delaySums[index] += mass * delayHops;
+    positionMasses[barPosition][index] += mass;
   }
 
-  TEMPOS.forEach(({startIndex, endIndex}, tempoIndex) => {
-    for (let index = startIndex; index < endIndex; index++) {
-      if (masses[index] > minMass) {
-        addState(index, tempoIndex);
+  tempoScores.forEach(({salience}, tempoIndex) => {
+    if (salience * posterior.tempoMasses[tempoIndex] < minMass) {
+      return;
+    }
+    const startIndex = tempoIndex * BINS_PER_BAR;
+    for (let bin = 0; bin < BINS_PER_BAR; bin++) {
+      const mass = salience * posterior.masses[startIndex + bin];
+      if (mass >= minMass) {
+        addState(mass, bin, PERIODS_HOPS[tempoIndex]);
       }
     }
   });
-  return {binMasses, delaySums, tempoMasses};
-}
-
-/** Interpolates the period between the most probable tempo and its neighbors. */
-function getDominantPeriod(tempoMasses) {
-  const peakIndex = tempoMasses.indexOf(Math.max(...tempoMasses));
-  const startIndex = Math.max(0, peakIndex - TEMPO_PEAK_RADIUS);
-  const peakMasses = tempoMasses.slice(
-    startIndex,
-    peakIndex + TEMPO_PEAK_RADIUS + 1,
-  );
-  return (
-    getDotProduct(peakMasses, PERIODS_HOPS, startIndex) / getSum(peakMasses)
-  );
+  return {beatMasses, delaySums, positionMasses};
 }
 
 /**
  * Returns the mode of the distribution of the first beat after `earliestHops`.
- * Times are in hops from the end of the hop that produced `modelState`.
- * @returns {{timeHops: number, periodHops: number, probability: number}}
+ * Times are in hops from the end of the step that produced `modelState`.
+ * `barProbability` is that of `barPosition`, given the beat.
+ * @returns {{timeHops: number, periodHops: number, probability: number,
+ *   barPosition: number, barProbability: number}}
  */
 export function predictNextBeat(modelState, earliestHops) {
-  const {binMasses, delaySums, tempoMasses} = buildHistograms(
+  const {totalMass} = modelState.tempoPeak;
+  const {beatMasses, delaySums, positionMasses} = buildHistograms(
     modelState,
     earliestHops,
+    MIN_STATE_PROBABILITY * totalMass,
   );
-  const windowMasses = binMasses
-    .slice(0, WINDOW_POSITION_COUNT)
-    .map((_, startBin) => getDotProduct(TOLERANCE_WINDOW, binMasses, startBin));
-  const peakMass = Math.max(...windowMasses);
-  const peakBin = windowMasses.indexOf(peakMass);
-  const peakDelaySum = getDotProduct(TOLERANCE_WINDOW, delaySums, peakBin);
+  const peakIndex = findMaxIndex(
+    Array.from({length: WINDOW_POSITION_COUNT}, (_, startIndex) =>
+      getDotProduct(TOLERANCE_WINDOW, beatMasses, startIndex),
+    ),
+  );
+  const sumPeak = values => getDotProduct(TOLERANCE_WINDOW, values, peakIndex);
+  const peakMass = sumPeak(beatMasses);
+  const barPosition = findMaxIndex(positionMasses.map(sumPeak));
   return {
-    timeHops: earliestHops + peakDelaySum / peakMass,
-    periodHops: getDominantPeriod(tempoMasses),
-    probability: peakMass / getSum(binMasses),
+    timeHops: earliestHops + sumPeak(delaySums) / peakMass,
+    periodHops: modelState.tempoPeak.periodHops,
+    probability: peakMass / totalMass,
+    barPosition,
+    barProbability: sumPeak(positionMasses[barPosition]) / peakMass,
   };
 }

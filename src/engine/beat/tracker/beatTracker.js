@@ -1,42 +1,63 @@
-import {createBandSpectrum} from './bandSpectrum';
 import {createBeatModel} from './beatModel';
 import {predictNextBeat} from './beatPrediction';
+import {createMusicFeatures} from './musicFeatures';
 import {createOnsetFeatures} from './onsetFeatures';
 import {refinePeriod} from './periodRefinement';
-import {createResampler, HOP_MS} from './resampler';
+import {HOP_MS} from './resampler';
+import {getDotProduct} from './vectors';
 import weights from './weights.json';
 
-/** Predicts beats from audio. docs/beat-tracking.md describes the steps. */
-export function createBeatTracker(sampleRate) {
-  const {measureBands} = createBandSpectrum();
+// Log-odds of music.
+const MUSIC_THRESHOLDS = {on: 1, off: -2};
+const BAR_PROBABILITY_THRESHOLDS = {on: 0.75, off: 0.5};
+
+const applyHysteresis = (isOn, value, {on, off}) => value > (isOn ? off : on);
+
+/** Predicts beats and bars. docs/beat-tracking.md describes the stages. */
+export function createBeatTracker() {
   const {extractFeatures} = createOnsetFeatures();
-  const {processFeatures, autocorrelations} = createBeatModel(weights);
+  const {addFeatures, autocorrelations} = createBeatModel(weights, handleStep);
+  const extractMusicFeatures = createMusicFeatures();
   let modelState = null;
-  let hopEndMs = 0;
+  let isMusic = false;
+  let isBarConfident = false;
 
-  const resampler = createResampler(sampleRate, hop => {
-    modelState = processFeatures(extractFeatures(measureBands(hop)));
-  });
-
-  /** Analyzes the next consecutive `samples`, whose last one was at `endMs`. */
-  function addSamples(samples, endMs) {
-    resampler.addSamples(samples);
-    hopEndMs = endMs - resampler.getPendingMs();
+  function handleStep(nextModelState) {
+    modelState = nextModelState;
+    const musicScore = getDotProduct(
+      weights.music,
+      extractMusicFeatures(modelState),
+      0,
+    );
+    isMusic = applyHysteresis(isMusic, musicScore, MUSIC_THRESHOLDS);
   }
 
   /**
-   * Returns the most probable first beat after `earliestMs`. At least one hop
-   * must have been analyzed.
-   * @returns {{timeMs: number, periodMs: number, probability: number}}
+   * Returns the most probable first beat after `earliestMs`. At least one step
+   * must have been analyzed, and `stepEndMs` is the end of the last.
+   * @returns {{timeMs: number, periodMs: number, probability: number,
+   *   barPosition: number, isBarConfident: boolean}}
    */
-  function predictBeat(earliestMs) {
-    const beat = predictNextBeat(modelState, (earliestMs - hopEndMs) / HOP_MS);
+  function predictBeat(earliestMs, stepEndMs) {
+    const beat = predictNextBeat(modelState, (earliestMs - stepEndMs) / HOP_MS);
+    isBarConfident = applyHysteresis(
+      isBarConfident,
+      beat.barProbability,
+      BAR_PROBABILITY_THRESHOLDS,
+    );
     return {
-      timeMs: hopEndMs + beat.timeHops * HOP_MS,
+      timeMs: stepEndMs + beat.timeHops * HOP_MS,
       periodMs: refinePeriod(beat.periodHops, autocorrelations) * HOP_MS,
       probability: beat.probability,
+      barPosition: beat.barPosition,
+      isBarConfident,
     };
   }
 
-  return {addSamples, predictBeat};
+  return {
+    /** Call once per hop, with the result of `measureSpectra`. */
+    addSpectra: spectra => addFeatures(extractFeatures(spectra)),
+    predictBeat,
+    isMusic: () => isMusic,
+  };
 }

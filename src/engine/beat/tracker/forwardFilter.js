@@ -1,55 +1,50 @@
+import {STATE_COUNT, TEMPO_COUNT} from './stateSpace';
 import {
-  BEAT_TRANSITIONS,
-  STATE_COUNT,
-  STATE_PHASE_BINS,
-  TEMPOS,
-} from './stateSpace';
-
-/** The probability per hop of a jump to any one state, as at a change of song. */
-export const JUMP_PROBABILITY = 1e-4 / STATE_COUNT;
-
-/** Decrements every countdown, and restarts those that were at 0. */
-function advanceStates(masses) {
-  const advancedMasses = new Float64Array(STATE_COUNT);
-  advancedMasses.set(masses.subarray(1));
-  // The shift moved each tempo's first state into the preceding tempo.
-  TEMPOS.forEach(({endIndex}) => {
-    advancedMasses[endIndex - 1] = 0;
-  });
-  BEAT_TRANSITIONS.forEach(({fromIndex, toIndex, probability}) => {
-    advancedMasses[toIndex] += probability * masses[fromIndex];
-  });
-  return advancedMasses;
-}
+  countAdvancedBins,
+  diffuseMasses,
+  JUMP_PROBABILITY,
+} from './transitions';
 
 /**
  * The forward algorithm of the hidden Markov model in `stateSpace.js`. In a
- * posterior, a state's probability is `masses[index] / totalMass`.
+ * posterior, a state's probability is `masses[index] / totalMass`, and
+ * `tempoMasses` holds the sum of each tempo's masses.
  */
 export function createForwardFilter() {
+  const diffusedMasses = new Float64Array(STATE_COUNT);
   let posterior = {
-    masses: new Float64Array(STATE_COUNT).fill(1),
-    totalMass: STATE_COUNT,
+    masses: new Float64Array(STATE_COUNT).fill(1 / STATE_COUNT),
+    totalMass: 1,
   };
+  let stepIndex = 0;
 
-  /** Call once per hop. Returns the new posterior. */
-  function updatePosterior(phaseScores, tempoScores) {
-    const phaseLikelihoods = phaseScores.map(Math.exp);
-    const masses = advanceStates(posterior.masses);
+  /** Call once per step. Returns the new posterior. */
+  function updatePosterior(binLikelihoods, tempoScores) {
+    diffuseMasses(posterior.masses, diffusedMasses, stepIndex);
     const jumpMass = JUMP_PROBABILITY * posterior.totalMass;
+    const binCount = binLikelihoods.length;
+    const masses = new Float64Array(STATE_COUNT);
+    const tempoMasses = [];
     let totalMass = 0;
-    for (let tempoIndex = 0; tempoIndex < TEMPOS.length; tempoIndex++) {
-      const {startIndex, endIndex} = TEMPOS[tempoIndex];
+    for (let tempoIndex = 0; tempoIndex < TEMPO_COUNT; tempoIndex++) {
+      const startIndex = tempoIndex * binCount;
+      const advance = countAdvancedBins(tempoIndex, stepIndex);
       // Dividing by the previous total prevents overflow and underflow.
       const scale = tempoScores[tempoIndex].likelihood / posterior.totalMass;
-      for (let index = startIndex; index < endIndex; index++) {
-        const likelihood = scale * phaseLikelihoods[STATE_PHASE_BINS[index]];
-        const mass = (masses[index] + jumpMass) * likelihood;
-        masses[index] = mass;
-        totalMass += mass;
+      let tempoMass = 0;
+      for (let bin = 0; bin < binCount; bin++) {
+        const fromBin =
+          bin < advance ? bin - advance + binCount : bin - advance;
+        const priorMass = diffusedMasses[startIndex + fromBin] + jumpMass;
+        const mass = priorMass * scale * binLikelihoods[bin];
+        masses[startIndex + bin] = mass;
+        tempoMass += mass;
       }
+      tempoMasses.push(tempoMass);
+      totalMass += tempoMass;
     }
-    posterior = {masses, totalMass};
+    stepIndex += 1;
+    posterior = {masses, tempoMasses, totalMass};
     return posterior;
   }
 

@@ -1,19 +1,36 @@
 import {getMean} from '../../../utils/statistics';
-import {BAND_COUNT} from './bandSpectrum';
+import {createPitchFeatures, PITCH_FEATURE_COUNT} from './pitchFeatures';
 import {createRunningMean, createStandardizer} from './runningStatistics';
+import {BAND_COUNT} from './spectra';
 
+const TREBLE_BAND = BAND_COUNT - 1;
 // A channel covers the bands from one edge up to the next.
-const CHANNEL_EDGES = [0, 3, 6, 12, 20, 28, 37, 46, 55, BAND_COUNT];
-const NOVELTY_CHANNEL_EDGES = [0, 5, 14, 30, 46, BAND_COUNT];
+const CHANNEL_EDGES = [
+  0,
+  3,
+  6,
+  12,
+  20,
+  28,
+  37,
+  46,
+  55,
+  TREBLE_BAND,
+  BAND_COUNT,
+];
+const NOVELTY_CHANNEL_EDGES = [0, 5, 14, 30, 46, TREBLE_BAND, BAND_COUNT];
 const NOVELTY_TIME_CONSTANT_HOPS = 16;
 // A floor that follows the signal makes every feature independent of its gain.
 const FLOOR_TO_MEAN_RATIO = 0.3;
 // Brings the levels to about the range of the z-scores.
 const LEVEL_SCALE = 2;
 
-/** A flux and a level per channel, and one value per novelty channel. */
-export const FEATURE_COUNT =
-  2 * (CHANNEL_EDGES.length - 1) + NOVELTY_CHANNEL_EDGES.length - 1;
+export const CHANNEL_COUNT = CHANNEL_EDGES.length - 1;
+/** The flux, the novelty and the pitch features come before the levels. */
+export const FIRST_LEVEL_INDEX =
+  CHANNEL_COUNT + NOVELTY_CHANNEL_EDGES.length - 1 + PITCH_FEATURE_COUNT;
+/** The last feature is 1, whose weights are the network's biases. */
+export const FEATURE_COUNT = FIRST_LEVEL_INDEX + CHANNEL_COUNT + 1;
 
 const mapChannels = (edges, measureChannel) =>
   edges.slice(1).map((endBand, index) => measureChannel(edges[index], endBand));
@@ -47,15 +64,20 @@ const measureLevels = (edges, magnitudes, references, floor) =>
 /**
  * Compares a hop's band magnitudes with three time scales: the previous hop
  * (spectral flux, for attacks), the last 0.4 s (novelty, for note changes) and
- * the last 3 s (level, for accents).
+ * the last 3 s (level, for accents). Adds the step's pitch features.
  */
 export function createOnsetFeatures() {
   const updateLongMeans = createRunningMean();
   const updateShortMeans = createRunningMean(NOVELTY_TIME_CONSTANT_HOPS);
   const standardizeValues = createStandardizer();
+  const measurePitchChanges = createPitchFeatures();
   let previousMagnitudes = null;
+  let pitchChanges = null;
 
-  function extractFeatures(magnitudes) {
+  function extractFeatures({bands: magnitudes, pitches}) {
+    if (pitches) {
+      pitchChanges = measurePitchChanges(pitches);
+    }
     const previous = previousMagnitudes ?? magnitudes;
     previousMagnitudes = magnitudes;
     const shortMeans = updateShortMeans(previous);
@@ -70,7 +92,10 @@ export function createOnsetFeatures() {
       floor,
     );
     const levels = measureLevels(CHANNEL_EDGES, magnitudes, longMeans, floor);
-    return standardizeValues(flux.concat(novelty)).concat(levels);
+    return standardizeValues(flux.concat(novelty, pitchChanges)).concat(
+      levels,
+      [1],
+    );
   }
 
   return {extractFeatures};

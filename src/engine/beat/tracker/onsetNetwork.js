@@ -5,8 +5,8 @@ const applyRelu = values => values.map(value => Math.max(0, value));
 
 /**
  * A small causal neural network: a dense ReLU layer, then a residual one over
- * the last two hops. It outputs `phaseScores`, the log-likelihood of each beat
- * phase, and `accents`, the signals whose periodicity indicates the tempo.
+ * the last two hops. It outputs an `embedding` of the hop, and `accents`, the
+ * signals whose periodicity indicates the tempo.
  */
 export function createOnsetNetwork(weights) {
   const removeMeans = createMeanRemover();
@@ -18,14 +18,14 @@ export function createOnsetNetwork(weights) {
     const context = hidden.concat(previousHidden);
     previousHidden = hidden;
     const residual = applyRelu(multiplyMatrix(weights.residual, context));
-    // With a mean of zero, a steady sound is evidence for no phase.
+    // With a mean of zero, a steady sound is evidence for no position.
     const embedding = removeMeans(addVectors(hidden, residual));
     return {
+      features,
       hidden,
       context,
       residual,
       embedding,
-      phaseScores: multiplyMatrix(weights.phase, embedding),
       accents: multiplyMatrix(weights.accent, embedding),
     };
   }

@@ -1,7 +1,5 @@
 import {getSum} from '../../../utils/statistics';
-import {TEMPO_RATIO} from './stateSpace';
-
-const BEATS_PER_BAR = 4;
+import {BEATS_PER_BAR, TEMPO_RATIO} from './stateSpace';
 
 /**
  * Refines `periodHops`, which the tempo grid biases by up to 1.4%, to the

@@ -1,12 +1,14 @@
-const ANALYSIS_SAMPLE_RATE = 11025;
+export const ANALYSIS_SAMPLE_RATE = 22050;
 /** The tracker advances in hops: blocks of samples at the analysis rate. */
-export const HOP_SAMPLE_COUNT = 256;
+export const HOP_SAMPLE_COUNT = 512;
 export const HOP_MS = (1000 * HOP_SAMPLE_COUNT) / ANALYSIS_SAMPLE_RATE;
+/** Its costly stages advance in steps of several hops. */
+export const HOPS_PER_STEP = 4;
+export const STEP_MS = HOPS_PER_STEP * HOP_MS;
 
 /**
  * Converts a stream at `sampleRate` to hops with a box filter: an output sample
- * is the mean of the input that it covers. Cymbals above the Nyquist frequency
- * alias into the top bands, so their onsets still count.
+ * is the mean of the input that it covers.
  * @param {(hop: Float32Array) => void} onHop The array is reused between calls.
  */
 export function createResampler(sampleRate, onHop) {

@@ -1,11 +1,13 @@
 import {getSum} from '../../../utils/statistics';
 import {createAutocorrelation} from './autocorrelation';
-import {TEMPO_RATIO, TEMPOS} from './stateSpace';
+import {PERIODS_HOPS, TEMPO_COUNT, TEMPO_RATIO} from './stateSpace';
 import {getDotProduct, multiplyMatrix} from './vectors';
 
-export const TEMPO_UPDATE_INTERVAL_HOPS = 8;
-/** A likelihood is applied on every hop, so its score is scaled down. */
-export const TEMPO_LIKELIHOOD_SCALE = 0.01;
+const UPDATE_INTERVAL_HOPS = 16;
+// The first and last hops of a step already have costly work.
+const FIRST_UPDATE_HOP = 2;
+/** A likelihood is applied on every step, so its score is scaled down. */
+export const TEMPO_LIKELIHOOD_SCALE = 0.04;
 const PERIOD_MULTIPLES = [1 / 4, 1 / 3, 1 / 2, 2 / 3, 3 / 4, 1, 3 / 2, 2, 3, 4];
 // Scales the log tempo to a variance of about 1.
 const LOG_TEMPO_RANGE = 3.4;
@@ -24,7 +26,7 @@ function createLagWindow(centerLag) {
 }
 
 /** For each tempo, one lag window per multiple of its period. */
-export const LAG_WINDOWS = TEMPOS.map(({periodHops}) =>
+export const LAG_WINDOWS = PERIODS_HOPS.map(periodHops =>
   PERIOD_MULTIPLES.map(multiple => createLagWindow(multiple * periodHops)),
 );
 export const LAG_COUNT = Math.max(
@@ -44,13 +46,16 @@ function listTempoFeatures(autocorrelations, tempoIndex) {
       features.push(getDotProduct(lagWeights, correlations, startLag));
     });
   });
-  const logTempo = LOG_TEMPO_RANGE * (tempoIndex / (TEMPOS.length - 1) - 0.5);
+  const logTempo = LOG_TEMPO_RANGE * (tempoIndex / (TEMPO_COUNT - 1) - 0.5);
   features.push(logTempo, logTempo ** 2);
   return features;
 }
 
 export const countTempoFeatures = accentCount =>
   accentCount * PERIOD_MULTIPLES.length + PRIOR_TERM_COUNT;
+
+export const isTempoUpdateHop = hopIndex =>
+  hopIndex % UPDATE_INTERVAL_HOPS === FIRST_UPDATE_HOP;
 
 /**
  * Scores each tempo with two log-linear models of its features. The forward
@@ -76,13 +81,13 @@ export function createTempoScorer(weights) {
     };
   }
 
-  /** Call once per hop. Returns `{features, likelihood, salience}` per tempo. */
+  /** Call once per hop. Returns `{likelihood, salience}` per tempo. */
   function scoreTempos(accents) {
     accents.forEach((accent, index) =>
       autocorrelations[index].addValue(accent),
     );
-    if (hopIndex % TEMPO_UPDATE_INTERVAL_HOPS === 0) {
-      tempoScores = TEMPOS.map((_, tempoIndex) => scoreTempo(tempoIndex));
+    if (isTempoUpdateHop(hopIndex)) {
+      tempoScores = PERIODS_HOPS.map((_, tempoIndex) => scoreTempo(tempoIndex));
     }
     hopIndex += 1;
     return tempoScores;

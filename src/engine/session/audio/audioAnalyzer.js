@@ -5,8 +5,19 @@ import {createTempoSmoother} from './tempoSmoother';
 const SILENCE_TIMEOUT_MS = 5000;
 // The noise gate reports a signal for this long after the sound has stopped.
 const NOISE_GATE_HOLD_MS = 2000;
+// Longer than the tracker needs to recognize most songs.
+const NO_MUSIC_TIMEOUT_MS = 4000;
 
-/** Turns microphone frames into beats, a level, a tempo and an audio state. */
+/**
+ * 'listening' lasts until the sound is classified, 'tracking' has a tempo,
+ * 'noMusic' is sound such as talk, and 'silent' is silence or steady noise.
+ * @typedef {'listening'|'tracking'|'noMusic'|'silent'} AudioState
+ */
+
+/**
+ * Turns microphone frames into beats, a level, a tempo and an AudioState.
+ * `onBeat` receives the Beat that beat/beatSource.js defines.
+ */
 export function createAudioAnalyzer({
   onBeat,
   onLevel,
@@ -16,25 +27,37 @@ export function createAudioAnalyzer({
   const beatSource = createBeatSource({onBeat: handleBeat});
   const beatDivider = createBeatDivider();
   let tempoSmoother = createTempoSmoother();
-  let loudness = 0;
   let lastSoundAt = 0;
+  let nonMusicMs = 0;
   let tempoBpm = null;
   let audioState = 'listening';
 
   function handleBeat(sourceBeat) {
     const beat = beatDivider.filterBeat(sourceBeat);
     if (beat) {
-      onBeat({...beat, loudness});
+      onBeat(beat);
     }
   }
 
-  function publishChanges(nextTempoBpm, isSilent) {
-    const audibleState = nextTempoBpm === null ? 'listening' : 'tracking';
-    const nextAudioState = isSilent ? 'silent' : audibleState;
+  const isSilent = () => performance.now() - lastSoundAt >= SILENCE_TIMEOUT_MS;
+
+  /** @returns {AudioState} */
+  function getAudioState() {
+    if (isSilent()) {
+      return 'silent';
+    }
+    if (tempoBpm !== null) {
+      return 'tracking';
+    }
+    return nonMusicMs >= NO_MUSIC_TIMEOUT_MS ? 'noMusic' : 'listening';
+  }
+
+  function publishChanges(nextTempoBpm) {
     if (tempoBpm !== nextTempoBpm) {
       tempoBpm = nextTempoBpm;
       onTempoChange(tempoBpm);
     }
+    const nextAudioState = getAudioState();
     if (audioState !== nextAudioState) {
       audioState = nextAudioState;
       onAudioStateChange(audioState);
@@ -44,14 +67,15 @@ export function createAudioAnalyzer({
   function processFrame(frame) {
     const now = performance.now();
     const analysis = beatSource.processFrame(frame);
-    loudness = analysis.loudness;
     if (analysis.hasSignal) {
       lastSoundAt = Math.max(lastSoundAt, now - NOISE_GATE_HOLD_MS);
     }
-    publishChanges(
-      tempoSmoother.addEstimate(analysis.tempoBpm, now),
-      now - lastSoundAt >= SILENCE_TIMEOUT_MS,
-    );
+    if (analysis.isMusic || isSilent()) {
+      nonMusicMs = 0;
+    } else if (analysis.hasSignal) {
+      nonMusicMs += (1000 * frame.samples.length) / frame.sampleRate;
+    }
+    publishChanges(tempoSmoother.addEstimate(analysis.tempoBpm, now));
     onLevel(analysis.level);
   }
 
@@ -59,7 +83,8 @@ export function createAudioAnalyzer({
     beatSource.reset();
     tempoSmoother = createTempoSmoother();
     lastSoundAt = performance.now();
-    publishChanges(null, false);
+    nonMusicMs = 0;
+    publishChanges(null);
     onLevel(0);
   }
 

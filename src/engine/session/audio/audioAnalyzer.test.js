@@ -1,4 +1,6 @@
+import {createSpeech} from '../../../../dev/testing/beat/speech';
 import {
+  getMusicSignal,
   recordBeatTimes,
   recordEvents,
   recordRises,
@@ -59,4 +61,24 @@ test('reports silence 5 s after the music stops', async () => {
   await advanceTime(1200);
 
   expect(engine.getStatus().audioState).toBe('silent');
+});
+
+test('reports noMusic when speech follows the music', async () => {
+  const {engine, microphone} = await startBeatSession();
+
+  microphone.setSignal(createSpeech(12));
+  await advanceTime(10000);
+
+  expect(engine.getStatus().audioState).toBe('noMusic');
+});
+
+test('tracks music that follows speech', async () => {
+  const {engine, microphone} = await startBeatSession();
+  microphone.setSignal(createSpeech(10));
+  await advanceTime(10000);
+
+  microphone.setSignal(getMusicSignal());
+  await advanceTime(6000);
+
+  expect(engine.getStatus().audioState).toBe('tracking');
 });

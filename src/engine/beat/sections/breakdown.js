@@ -1,0 +1,47 @@
+import {STEP_MS} from '../tracker/resampler';
+import {createRunningMean} from '../tracker/runningStatistics';
+import {BEATS_PER_BAR} from '../tracker/stateSpace';
+import {getDotProduct} from '../tracker/vectors';
+import {getWeightedMean} from './intensityMeter';
+
+// Risers and snare rolls raise the middle and the treble.
+const BUILD_WEIGHTS = [0, 0, 0.4, 0.6];
+const BUILD_TIME_CONSTANT_STEPS = 1000 / STEP_MS;
+const BUILD_RISE_DB = {on: 4, off: 1.5};
+const PHRASE_BAR_COUNT = 8;
+// A shorter breakdown is a fill.
+const MIN_DURATION_MS = 3500;
+// With a smaller rise, the breakdown ended only because the references fell.
+const MIN_DROP_RISE_DB = 6;
+
+/** Follows one breakdown from `startMs`, to find its build and its drop. */
+export function createBreakdown(startMs) {
+  const smoothLevels = createRunningMean(BUILD_TIME_CONSTANT_STEPS);
+  let minLevelDb = Infinity;
+  let minBuildDb = Infinity;
+  let isBuild = false;
+
+  /** Call once per step. */
+  function addLevels({slowDb}) {
+    const buildDb = getDotProduct(BUILD_WEIGHTS, smoothLevels(slowDb), 0);
+    minBuildDb = Math.min(minBuildDb, buildDb);
+    minLevelDb = Math.min(minLevelDb, getWeightedMean(slowDb));
+    isBuild = buildDb - minBuildDb > BUILD_RISE_DB[isBuild ? 'off' : 'on'];
+  }
+
+  /** Returns whether a return to full intensity at `timeMs` is a drop. */
+  const endsInDrop = ({fastDb}, timeMs) =>
+    timeMs - startMs > MIN_DURATION_MS &&
+    getWeightedMean(fastDb) - minLevelDb > MIN_DROP_RISE_DB;
+
+  /** Most builds end on the downbeat that completes a phrase. */
+  function isDropExpected({timeMs, periodMs, barPosition}) {
+    if (!isBuild || barPosition !== 0) {
+      return false;
+    }
+    const barCount = (timeMs - startMs) / periodMs / BEATS_PER_BAR;
+    return Math.round(barCount) % PHRASE_BAR_COUNT === 0;
+  }
+
+  return {addLevels, endsInDrop, isDropExpected, isBuild: () => isBuild};
+}

@@ -1,0 +1,42 @@
+import {createRollingWindow} from '../rollingWindow';
+import {HOP_MS} from '../tracker/resampler';
+import {BAND_COUNT} from '../tracker/spectra';
+
+// A register covers the bands from one edge up to the next: the sub-bass from
+// 43 Hz, the bass from 130 Hz, the middle from 240 Hz and the treble from 2.2 kHz.
+const REGISTER_EDGES = [0, 4, 9, 46, BAND_COUNT];
+export const MIDDLE_REGISTER_INDEX = 2;
+// Shorter than a beat, so that one kick drum shows before the next is due.
+const FAST_WINDOW_MS = 280;
+export const SLOW_WINDOW_MS = 1600;
+
+/** Measures each register's level in dB over a fast and a slow window. */
+export function createRegisterLevels() {
+  const registers = REGISTER_EDGES.slice(1).map((endBand, index) => ({
+    startBand: REGISTER_EDGES[index],
+    endBand,
+    fastWindow: createRollingWindow(Math.round(FAST_WINDOW_MS / HOP_MS)),
+    slowWindow: createRollingWindow(Math.round(SLOW_WINDOW_MS / HOP_MS)),
+  }));
+
+  /** Call once per hop with the band magnitudes. */
+  function addBands(bands) {
+    registers.forEach(({startBand, endBand, fastWindow, slowWindow}) => {
+      let power = 0;
+      for (let band = startBand; band < endBand; band++) {
+        power += bands[band] * bands[band];
+      }
+      fastWindow.addValue(power);
+      slowWindow.addValue(power);
+    });
+  }
+
+  const getLevelDb = powers => 10 * Math.log10(powers.getMean());
+
+  const getLevels = () => ({
+    fastDb: registers.map(({fastWindow}) => getLevelDb(fastWindow)),
+    slowDb: registers.map(({slowWindow}) => getLevelDb(slowWindow)),
+  });
+
+  return {addBands, getLevels};
+}
