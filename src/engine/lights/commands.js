@@ -4,9 +4,6 @@ import {getHueDifference} from '../../utils/palette';
 // Under 100, so a light that powers on far too bright dims before it changes color.
 const UNKNOWN_CHANGE_SIZE = 50;
 
-/** A color is two attributes, which are always written together. */
-export const COLOR_SLOT_COUNT = 2;
-
 /**
  * @typedef {object} Command The state that an effect requests for one light.
  * @property {string} lightId

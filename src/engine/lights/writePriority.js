@@ -1,7 +1,7 @@
-import {COLOR_SLOT_COUNT, getChangeSize, hasAttributeSlots} from './commands';
+import {getChangeSize, hasAttributeSlots} from './commands';
 
 const LARGE_CHANGE_SIZE = 15;
-const STARVATION_MS = 1200;
+const STARVATION_MS = 1300;
 
 const BEAT_COMMAND_TYPES = ['pulseStart', 'pulseEnd', 'colorStep'];
 
@@ -19,13 +19,11 @@ const isColorAttribute = name => name === 'hue' || name === 'saturation';
 
 const isStarved = ({pendingSince}, now) => now - pendingSince >= STARVATION_MS;
 
-// Once lights are starved, a color must be worth both of the slots that it takes.
-function getLargestAttribute(channel, now) {
-  const colorCost = isStarved(channel, now) ? COLOR_SLOT_COUNT : 1;
-  const getValue = name =>
-    getChangeSize(channel, name) / (isColorAttribute(name) ? colorCost : 1);
+function getLargestAttribute(channel) {
   return Object.keys(channel.changes).reduce((largest, name) =>
-    getValue(name) > getValue(largest) ? name : largest,
+    getChangeSize(channel, name) > getChangeSize(channel, largest)
+      ? name
+      : largest,
   );
 }
 
@@ -36,7 +34,13 @@ function selectMainAttribute(channel, now) {
   if (isTimeCritical(channel)) {
     return 'brightness';
   }
-  return isColorStep(channel) ? 'hue' : getLargestAttribute(channel, now);
+  if (isColorStep(channel)) {
+    return 'hue';
+  }
+  const name = getLargestAttribute(channel);
+  // While lights are starved, a small color change is not worth its two slots.
+  const isPostponed = isStarved(channel, now) && !isLargeChange(channel, name);
+  return isPostponed && 'brightness' in channel.changes ? 'brightness' : name;
 }
 
 // A queue with slots gets short writes, so no backlog builds up on the platform.

@@ -1,14 +1,12 @@
 // Shares the attribute slots of one queue among its lights' Targets.
 import {groupValues} from '../../../utils/maps';
-import {
-  COLOR_SLOT_COUNT,
-  createCommand,
-  getChangedAttributes,
-} from '../../lights/commands';
+import {createCommand, getChangedAttributes} from '../../lights/commands';
 import {TIMER_SLACK_MS} from '../../lights/pulsePlanner';
 
 /** A third write would land more than 70 ms from the beat. */
 export const ON_BEAT_WRITE_COUNT = 2;
+// A color is two attributes, which are always written together.
+const COLOR_SLOT_COUNT = 2;
 
 // In a queue of up to 12 lights, each gets a write at least every 7 steps. Each
 // further light, in any queue, adds a step.
