@@ -67,6 +67,15 @@ export const PRIVACY_POLICY_SECTIONS = [
     ],
   },
   {
+    title: 'Web links on iPhone',
+    platform: 'ios',
+    sentDataSummary:
+      "The first time, it also gets the app's App Store receipt and Apple's code for the download.",
+    paragraphs: [
+      "When you first open the app, Branch also receives the app's App Store receipt, which can show that you bought the unlock, and a code from Apple that shows whether an App Store advert led to your download. Neither holds your name or card.",
+    ],
+  },
+  {
     title: 'How long data is kept',
     paragraphs: [
       'Data on your phone stays until you delete it or the app. A backup of your phone may keep a copy.',

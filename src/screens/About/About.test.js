@@ -46,7 +46,7 @@ test('shows a toast when the share sheet fails', async () => {
 });
 
 test.each([
-  ['ios', /our server.*Branch.*first open.*tracking off\.$/],
+  ['ios', /our server.*Branch.*first open.*tracking off.*App Store receipt/],
   ['android', /Google Home.*ML Kit.*our server.*Branch/],
 ])('names each recipient of data on %s', async (os, expectedText) => {
   await renderApp();
