@@ -19,5 +19,5 @@ test('opens Scene Detail for a free preset', async () => {
 test('opens Unlock for a locked preset', async () => {
   await pressButton('Storm, locked');
 
-  expect(screen.getByText('Unlock everything')).toBeVisible();
+  expect(screen.getByRole('button', {name: /^Buy for /})).toBeVisible();
 });

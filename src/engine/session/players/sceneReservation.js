@@ -1,7 +1,14 @@
-import {COLOR_SLOT_COUNT} from '../../lights/commands';
+import {getQueueTimeMs} from '../../lights/commands';
 import {TIMER_SLACK_MS} from '../../lights/pulsePlanner';
 import {ON_BEAT_WRITE_COUNT} from './slotPlanner';
 import {FRAME_INTERVAL_MS} from './timing';
+
+// The longest time for which one write, a color, blocks the light's next.
+const getMaxBlockingMs = light =>
+  Math.max(
+    light.writeIntervalMs,
+    getQueueTimeMs(light, {hue: 0, saturation: 0}),
+  );
 
 // Effects are pure functions of time, so the events of later frames are known.
 function findEventDelayMs(effect, context, lookaheadMs) {
@@ -29,11 +36,7 @@ export function findSceneReservation({
   lastEventAt,
   now,
 }) {
-  const slotMs = Math.max(0, ...lights.map(light => light.attributeIntervalMs));
-  const lookaheadMs = Math.max(
-    COLOR_SLOT_COUNT * slotMs,
-    ...lights.map(light => light.writeIntervalMs),
-  );
+  const lookaheadMs = Math.max(0, ...lights.map(getMaxBlockingMs));
   const eventDelayMs = findEventDelayMs(effect, context, lookaheadMs);
   if (eventDelayMs !== null) {
     const eventAt = now + eventDelayMs;
@@ -41,6 +44,10 @@ export function findSceneReservation({
   }
   if (context.beat?.periodMs) {
     const {ageMs, periodMs} = context.beat;
+    const slotMs = Math.max(
+      0,
+      ...lights.map(light => light.attributeIntervalMs),
+    );
     // A color can always follow the beat's writes, or a fast tempo would starve it.
     const spareMs = periodMs - ON_BEAT_WRITE_COUNT * (slotMs + TIMER_SLACK_MS);
     return {
