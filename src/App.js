@@ -12,6 +12,7 @@ import {
 } from 'react-native-safe-area-context';
 import {Provider as StoreProvider} from 'react-redux';
 import CrashBoundary from './components/common/CrashBoundary';
+import DoubleTapGuard from './components/common/DoubleTapGuard';
 import ToastHost from './components/common/ToastHost';
 import {RuntimeContext} from './context/RuntimeContext';
 import {useRuntimeLifecycle} from './hooks/useRuntimeLifecycle';
@@ -67,12 +68,14 @@ const App = ({services}) => {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <AppInstance
-          key={restartCount}
-          isRestart={restartCount > 0}
-          services={services}
-          onRestart={() => setRestartCount(restartCount + 1)}
-        />
+        <DoubleTapGuard>
+          <AppInstance
+            key={restartCount}
+            isRestart={restartCount > 0}
+            services={services}
+            onRestart={() => setRestartCount(restartCount + 1)}
+          />
+        </DoubleTapGuard>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

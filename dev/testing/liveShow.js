@@ -5,8 +5,8 @@ import {createStartUrl} from '../../src/utils/deepLinks';
 import {getMusicSignal} from './engine/testEngine';
 import {advanceTime, applyEvent, pressButton, renderApp} from './renderApp';
 
-// The footer ignores touches for a moment after it appears.
-const FOOTER_READY_MS = 400;
+// Long enough for a session's first writes to become visible.
+const SESSION_START_MS = 400;
 const SAMPLE_INTERVAL_MS = 50;
 // Long enough for the beat tracker to find the tempo of the demo track.
 const TEMPO_LOCK_MS = 5000;
@@ -15,14 +15,11 @@ const TEMPO_LOCK_MS = 5000;
 export async function renderLiveShow(modeId, options) {
   const services = await renderApp(options);
   await applyEvent(() => services.deepLinks.openUrl(createStartUrl(modeId)));
-  await advanceTime(FOOTER_READY_MS);
+  await advanceTime(SESSION_START_MS);
   return services;
 }
 
-export async function showControls() {
-  await pressButton('Show controls');
-  await advanceTime(FOOTER_READY_MS);
-}
+export const showControls = () => pressButton('Show controls');
 
 /** Plays the demo track at 120 BPM until the tempo is known. */
 export async function playMusic({microphone}) {

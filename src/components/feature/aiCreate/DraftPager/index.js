@@ -9,6 +9,7 @@ const MAX_LABEL_SCALE = 1.2;
 const DraftPager = ({draftIndex, draftCount, onIndexChange}) => (
   <View style={styles.pager}>
     <IconButton
+      isRepeatable
       icon="chevron-left"
       label="Previous version"
       variant="plain"
@@ -23,6 +24,7 @@ const DraftPager = ({draftIndex, draftCount, onIndexChange}) => (
       {draftIndex + 1}/{draftCount}
     </AppText>
     <IconButton
+      isRepeatable
       icon="chevron-right"
       label="Next version"
       variant="plain"

@@ -40,6 +40,7 @@ const TapPad = ({isRunning, onTap}) => {
     <View style={styles.container}>
       <Animated.View style={[styles.ring, ringStyle]} />
       <Touchable
+        isRepeatable
         aria-label={TAP_PAD_LABEL}
         accessibilityHint={
           isRunning ? undefined : 'Starts flashing your lights'

@@ -2,7 +2,6 @@ import {View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {SIZES} from '../../../../constants/theme';
 import {useEngine} from '../../../../context/RuntimeContext';
-import {useHasElapsed} from '../../../../hooks/useHasElapsed';
 import {
   selectIsSessionActive,
   selectKeepScreenDark,
@@ -14,16 +13,12 @@ import IconButton from '../../../common/IconButton';
 import ExtendTimerButton from '../../sleep/ExtendTimerButton';
 import styles from './style';
 
-const DOUBLE_TAP_INTERVAL_MS = 350;
-
 const LiveShowFooter = ({onDarkenScreen, onOpenSleepTimer}) => {
   const dispatch = useDispatch();
   const engine = useEngine();
   const isSessionActive = useSelector(selectIsSessionActive);
   const keepScreenDark = useSelector(selectKeepScreenDark);
   const {sleepEndsAt, isSleepFading} = useSelector(selectSessionStatus);
-  // Stop appears where Start was, so a double tap would otherwise press both.
-  const isTouchable = useHasElapsed(DOUBLE_TAP_INTERVAL_MS);
 
   const toggleKeepScreenDark = () => {
     dispatch(setKeepScreenDark(!keepScreenDark));
@@ -44,14 +39,14 @@ const LiveShowFooter = ({onDarkenScreen, onOpenSleepTimer}) => {
 
   if (isSleepFading) {
     return (
-      <View style={[styles.footer, !isTouchable && styles.inert]}>
+      <View style={styles.footer}>
         <ExtendTimerButton />
         {stopButton}
       </View>
     );
   }
   return (
-    <View style={[styles.footer, styles.row, !isTouchable && styles.inert]}>
+    <View style={[styles.footer, styles.row]}>
       <IconButton
         role="switch"
         icon="brightness-4"

@@ -8,6 +8,5 @@ export default StyleSheet.create({
     marginVertical: SPACING.gap,
   },
   row: {flexDirection: 'row', alignItems: 'center'},
-  inert: {pointerEvents: 'box-only'},
   stopButton: {flexGrow: 1, flexShrink: 1},
 });

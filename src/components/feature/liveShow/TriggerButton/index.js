@@ -32,6 +32,7 @@ const TriggerButton = ({trigger: {label, icon}, color, pulse}) => {
         style={[styles.ring, {borderColor: fillColor}]}
       />
       <Touchable
+        isRepeatable
         aria-label={label}
         disabled={!isRunning}
         onPress={() => engine.triggerSceneEvent()}

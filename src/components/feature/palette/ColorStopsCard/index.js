@@ -42,6 +42,7 @@ const ColorStopsCard = ({
           {stops.length} of {PALETTE_COLOR_COUNT.max} colours
         </AppText>
         <Button
+          isRepeatable
           variant="link"
           label="Remove"
           aria-label={`Remove colour ${selectedIndex + 1}`}

@@ -18,6 +18,7 @@ const DurationStepper = ({minutesText, errorMessage, onStep}) => {
   return (
     <View style={styles.stepper}>
       <IconButton
+        isRepeatable
         icon="minus"
         variant="filled"
         label={`${STEP_MINUTES} minutes less`}
@@ -36,6 +37,7 @@ const DurationStepper = ({minutesText, errorMessage, onStep}) => {
         )}
       </View>
       <IconButton
+        isRepeatable
         icon="plus"
         variant="filled"
         label={`${STEP_MINUTES} minutes more`}
