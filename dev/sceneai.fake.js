@@ -2,7 +2,7 @@ import alea from 'alea';
 import {colord} from 'colord';
 import {LANDSCAPES} from '../src/constants/landscapes';
 import {MOTIONS} from '../src/constants/modes';
-import {BUILT_IN_PALETTES} from '../src/constants/palettes';
+import {getBuiltInPalette} from '../src/constants/palettes';
 
 /** While `unresponsive`, `getAvailability` never settles. */
 export const AI_AVAILABILITIES = [
@@ -52,7 +52,7 @@ const THEMES = [
 ].map(([keywords, name, paletteId, motion, soundscape]) => ({
   keywords,
   name,
-  colors: BUILT_IN_PALETTES.find(({id}) => id === paletteId).colors,
+  colors: getBuiltInPalette(paletteId).colors,
   motion,
   soundscape,
   landscape: LANDSCAPE_BY_PALETTE_ID[paletteId],

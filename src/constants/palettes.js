@@ -47,6 +47,9 @@ export const BUILT_IN_PALETTES = [
   },
 ].map(palette => ({...palette, builtIn: true}));
 
+export const getBuiltInPalette = paletteId =>
+  BUILT_IN_PALETTES.find(({id}) => id === paletteId);
+
 /** The colors of the bright palettes that Shuffle plays, warm and cool in turn. */
 export const SHUFFLED_PALETTES = [
   'carnival',
@@ -54,7 +57,7 @@ export const SHUFFLED_PALETTES = [
   'flame',
   'polar',
   'ember',
-].map(id => BUILT_IN_PALETTES.find(palette => palette.id === id).colors);
+].map(id => getBuiltInPalette(id).colors);
 
 /** Beat Sync's palette while it shuffles. */
 export const SHUFFLE_PALETTE = {

@@ -13,7 +13,7 @@ const BEAT_ENVELOPE = {attackMs: 30, releaseMs: 380, minIntervalMs: 0};
 const EVENT_ENVELOPE = {attackMs: 60, releaseMs: 800, minIntervalMs: 0};
 const SWELL_ENVELOPE = {attackMs: 1200, releaseMs: 1800, minIntervalMs: 3000};
 
-function selectEnvelope(eventType, reduceFlashing) {
+function getEnvelope(eventType, reduceFlashing) {
   if (reduceFlashing || eventType === 'swell') {
     return SWELL_ENVELOPE;
   }
@@ -30,7 +30,7 @@ export function useBeatPulse() {
   const reduceFlashing = useSelector(selectReduceFlashing);
 
   useEngineEvent('beat', ({type, strength}) => {
-    const envelope = selectEnvelope(type, reduceFlashing);
+    const envelope = getEnvelope(type, reduceFlashing);
     if (performance.now() - startedAtRef.current < envelope.minIntervalMs) {
       return;
     }

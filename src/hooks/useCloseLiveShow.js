@@ -1,11 +1,11 @@
 import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {useSelector} from 'react-redux';
-import {openHome} from '../constants/routes';
 import {
   selectHasSession,
   selectSessionStatus,
 } from '../stores/selectors/session';
+import {openHome} from '../utils/navigation';
 
 /**
  * Closes Live Show once the session has ended and `isDark` is false. Stop

@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect, useRef} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
-import {openLiveShow} from '../constants/routes';
 import {selectIsUnlocked} from '../stores/selectors/freeTier';
 import {startSession} from '../stores/thunks/session';
+import {openLiveShow} from '../utils/navigation';
 import {useCloseUnlock} from './useUnlockGate';
 
 /**

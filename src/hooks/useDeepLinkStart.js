@@ -1,10 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
-import {isRouteOnTop, ROUTES} from '../constants/routes';
+import {ROUTES} from '../constants/routes';
 import {selectStartableLink} from '../stores/selectors/device';
 import {updateDevice} from '../stores/slices/device';
 import {parseStartUrl} from '../utils/deepLinks';
+import {isRouteOnTop} from '../utils/navigation';
 import {useStartFailure} from './useStartFailure';
 import {useStartMode} from './useStartMode';
 

@@ -2,7 +2,7 @@ import {useFocusEffect} from '@react-navigation/native';
 import {useCallback, useEffect} from 'react';
 import {useSelector} from 'react-redux';
 import {useEngine} from '../context/RuntimeContext';
-import {selectSessionStatus} from '../stores/selectors/session';
+import {selectPreviewType} from '../stores/selectors/session';
 
 /**
  * Lets the user switch a preview on the real lights on and off. It ends, and
@@ -12,7 +12,7 @@ import {selectSessionStatus} from '../stores/selectors/session';
 export function usePreviewToggle(preview) {
   const engine = useEngine();
   const isPreviewing = useSelector(
-    state => selectSessionStatus(state).previewType === preview.type,
+    state => selectPreviewType(state) === preview.type,
   );
 
   useEffect(() => {

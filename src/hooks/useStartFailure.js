@@ -1,9 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {useCallback} from 'react';
 import {useStore} from 'react-redux';
-import {isRouteOnTop, openHome, ROUTES} from '../constants/routes';
+import {ROUTES} from '../constants/routes';
 import {selectIsDarkScreenEnabled} from '../stores/selectors/liveShow';
 import {selectHasSession} from '../stores/selectors/session';
+import {isRouteOnTop, openHome} from '../utils/navigation';
 import {showToast} from '../utils/toast';
 
 /**

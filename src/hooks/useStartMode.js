@@ -1,12 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {useCallback} from 'react';
 import {useStore} from 'react-redux';
-import {openLiveShow, ROUTES} from '../constants/routes';
+import {ROUTES} from '../constants/routes';
 import {selectMicrophoneStatus} from '../stores/selectors/device';
 import {selectModeLights} from '../stores/selectors/lights';
 import {selectModeById} from '../stores/selectors/modes';
 import {requestMicrophoneAccess} from '../stores/thunks/permissions';
 import {startSession} from '../stores/thunks/session';
+import {openLiveShow} from '../utils/navigation';
 import {useStartFailure} from './useStartFailure';
 import {useModeUnlockGate} from './useUnlockGate';
 

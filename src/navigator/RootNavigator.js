@@ -22,7 +22,7 @@ import SceneDetailScreen from '../screens/SceneDetail/SceneDetail.screen';
 import SceneEditorScreen from '../screens/SceneEditor/SceneEditor.screen';
 import ShortcutsScreen from '../screens/Shortcuts/Shortcuts.screen';
 import UnlockScreen from '../screens/Unlock/Unlock.screen';
-import {selectSettings} from '../stores/selectors/settings';
+import {selectHasCompletedOnboarding} from '../stores/selectors/settings';
 import HomeAccessGate from './HomeAccessGate';
 import TabNavigator from './TabNavigator';
 
@@ -81,9 +81,7 @@ const MAIN_SCREENS = (
 );
 
 const selectAvailableScreens = state =>
-  selectSettings(state).hasCompletedOnboarding
-    ? MAIN_SCREENS
-    : ONBOARDING_SCREENS;
+  selectHasCompletedOnboarding(state) ? MAIN_SCREENS : ONBOARDING_SCREENS;
 
 const RootNavigator = () => {
   const availableScreens = useSelector(selectAvailableScreens);

@@ -1,5 +1,5 @@
 import {showToast} from '../utils/toast';
-import {selectSnapshots} from './selectors/session';
+import {selectSnapshots} from './selectors/restore';
 import {updateLightMemory} from './slices/lightMemory';
 import {deleteSnapshots, saveSnapshots} from './slices/snapshots';
 

@@ -1,6 +1,6 @@
 // Converts between a scene and the values of the scene editor's form.
 import {INTENSITY, SPEED} from '../constants/limits';
-import {BUILT_IN_PALETTES} from '../constants/palettes';
+import {getBuiltInPalette} from '../constants/palettes';
 import {STARTER_SCENES} from '../constants/starterScenes';
 import {isShallowEqual} from './equality';
 import {createId} from './ids';
@@ -11,7 +11,7 @@ export function createStarterDraft(savedScenes) {
   const savedNames = new Set(savedScenes.map(scene => scene.name));
   const {paletteId, ...fields} =
     STARTER_SCENES.find(({name}) => !savedNames.has(name)) ?? STARTER_SCENES[0];
-  const {colors} = BUILT_IN_PALETTES.find(({id}) => id === paletteId);
+  const {colors} = getBuiltInPalette(paletteId);
   return {
     ...fields,
     id: createId(),

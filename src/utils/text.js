@@ -36,3 +36,5 @@ export const getComparisonKey = text =>
 /** Formats a count with a regular English noun: "1 light", "2 lights". */
 export const formatCount = (count, noun) =>
   `${count} ${noun}${count === 1 ? '' : 's'}`;
+
+export const formatPercent = percent => `${percent}%`;

@@ -6,13 +6,13 @@ import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
 import ContactRow from '../../components/feature/support/ContactRow';
 import {PRIVACY_POLICY_SECTIONS} from '../../constants/privacyPolicy';
-import {useRuntime} from '../../context/RuntimeContext';
+import {useServices} from '../../context/RuntimeContext';
 import {filterByPlatform} from '../../utils/platform';
 import {showToast} from '../../utils/toast';
 import styles from './PrivacyPolicy.style';
 
 const PrivacyPolicyScreen = () => {
-  const {support} = useRuntime().services;
+  const {support} = useServices();
   const {mutate: openWebPage} = useMutation({
     mutationKey: ['openPrivacyPolicy'],
     mutationFn: () => support.openUrl(support.privacyPolicyUrl),

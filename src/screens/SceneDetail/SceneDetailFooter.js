@@ -2,10 +2,10 @@ import {useNavigation} from '@react-navigation/native';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 import Button from '../../components/common/Button';
-import {openLiveShow} from '../../constants/routes';
 import {useEngine} from '../../context/RuntimeContext';
 import {useStartMode} from '../../hooks/useStartMode';
 import {selectSessionStatus} from '../../stores/selectors/session';
+import {openLiveShow} from '../../utils/navigation';
 import styles from './SceneDetail.style';
 
 const STATE_BUTTONS = {

@@ -16,9 +16,9 @@ import {
   SpeedField,
 } from '../../components/feature/sceneEditor/SliderFields';
 import SoundField from '../../components/feature/sceneEditor/SoundField';
-import {openMyScenes} from '../../constants/routes';
 import {useSceneForm} from '../../hooks/useSceneForm';
 import {discardDrafts} from '../../stores/thunks/scenes';
+import {openMyScenes} from '../../utils/navigation';
 import styles from './SceneEditor.style';
 
 /**

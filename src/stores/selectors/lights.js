@@ -2,6 +2,7 @@ import {createSelector} from '@reduxjs/toolkit';
 import {FADING_LIGHT_FADE_MS} from '../../constants/lightCalibration';
 import {filterLights} from '../../utils/lightFilter';
 import {groupValues} from '../../utils/maps';
+import {sortMatchesFirst} from '../../utils/sorting';
 import {DEFAULT_LIGHT_SELECTION} from '../slices/lightSelection';
 import {selectModes} from './modes';
 import {selectSessionStatus} from './session';
@@ -29,10 +30,10 @@ export const selectRooms = createSelector(
       const title = roomName || 'Other lights';
       return homeCount > 1 ? `${title} · ${homeName}` : title;
     };
-    const lights = [
-      ...homeLights.filter(light => light.isPrimaryHome),
-      ...homeLights.filter(light => !light.isPrimaryHome),
-    ].map(light => applySelection(light, selections[light.id]));
+    const lights = sortMatchesFirst(
+      homeLights,
+      light => light.isPrimaryHome,
+    ).map(light => applySelection(light, selections[light.id]));
     return groupValues(lights, getTitle).map(data => {
       const title = getTitle(data[0]);
       return {key: title, title, data};

@@ -2,9 +2,6 @@ import {createSelector} from '@reduxjs/toolkit';
 import {selectModeLights} from './lights';
 import {selectKeepScreenDark, selectSessionStatus} from './session';
 
-export const selectIsSessionRunning = state =>
-  selectSessionStatus(state).state === 'running';
-
 /**
  * The session's lights. `absenceReason` is null for one that is playing,
  * otherwise 'unresponsive' or the reason why it was detached.

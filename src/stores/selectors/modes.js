@@ -2,8 +2,8 @@ import {createSelector} from '@reduxjs/toolkit';
 import {BRIGHTNESS, SPEED, VOLUME} from '../../constants/limits';
 import {BEAT_SYNC_MODE_ID, SOUNDSCAPE_BY_MOTION} from '../../constants/modes';
 import {
-  BUILT_IN_PALETTES,
   DEFAULT_BEAT_PALETTE_ID,
+  getBuiltInPalette,
   SHUFFLE_PALETTE,
 } from '../../constants/palettes';
 import {PRESETS} from '../../constants/presets';
@@ -39,8 +39,6 @@ import {selectSavedScenes} from './scenes';
  * @property {boolean} [beatReactive]
  */
 
-const findById = (items, id) => items.find(item => item.id === id);
-
 const MODE_DEFAULTS = {
   locked: false,
   brightness: BRIGHTNESS.default,
@@ -55,7 +53,7 @@ const DEFAULT_BEAT_MODE = {
   type: 'beat',
   name: 'Beat Sync',
   icon: 'waveform',
-  palette: findById(BUILT_IN_PALETTES, DEFAULT_BEAT_PALETTE_ID),
+  palette: getBuiltInPalette(DEFAULT_BEAT_PALETTE_ID),
   pattern: 'auto',
   pace: 'normal',
 };
@@ -66,7 +64,7 @@ const convertPresetToMode = (preset, isUnlocked) => ({
   id: preset.presetKey,
   type: 'preset',
   locked: isPresetLocked(preset, isUnlocked),
-  palette: findById(BUILT_IN_PALETTES, preset.paletteId),
+  palette: getBuiltInPalette(preset.paletteId),
   speed: SPEED.default,
 });
 
@@ -117,7 +115,8 @@ function applySettings(defaultMode, settings, palettes) {
   }
   const choices = listPaletteChoices(defaultMode, palettes);
   // A deleted palette reverts to the mode's default.
-  const palette = findById(choices, settings.paletteId) ?? defaultMode.palette;
+  const palette =
+    choices.find(({id}) => id === settings.paletteId) ?? defaultMode.palette;
   return {...defaultMode, ...settings, palette};
 }
 

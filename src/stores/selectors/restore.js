@@ -16,6 +16,4 @@ export const selectUnrestoredLights =
 /** The lights that a sleep timer has left dim, once the night is over. */
 export const selectDimmedLights = createLightsSelector('dimmedLightIds');
 
-/** True while no light of the session or preview takes its writes. */
-export const selectIsNoLightResponding = state =>
-  selectSessionStatus(state).areWritesRefused;
+export const selectSnapshots = state => state.snapshots.byLightId;

@@ -3,6 +3,9 @@ import {selectModeById} from './modes';
 /** @returns {Status} */
 export const selectSessionStatus = state => state.session.status;
 
+export const selectIsSessionRunning = state =>
+  selectSessionStatus(state).state === 'running';
+
 /** True while a session is running or paused, so while it accepts live changes. */
 export const selectIsSessionActive = state =>
   ['running', 'paused'].includes(selectSessionStatus(state).state);
@@ -34,4 +37,9 @@ export const selectResumableMode = state =>
 export const selectIsResumable = state =>
   selectResumableMode(state) !== undefined;
 
-export const selectSnapshots = state => state.snapshots.byLightId;
+export const selectPreviewType = state =>
+  selectSessionStatus(state).previewType;
+
+export const selectIsPreviewFailing = state =>
+  selectPreviewType(state) !== null &&
+  selectSessionStatus(state).areWritesRefused;

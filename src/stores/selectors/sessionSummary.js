@@ -78,7 +78,7 @@ const NO_BEAT_OUTPUT_SUMMARY = {
   },
 };
 
-function describeLights(lights, playingCount) {
+function describePlayingCount(lights, playingCount) {
   const countText = formatCount(lights.length, 'light');
   return playingCount < lights.length
     ? `${playingCount} of ${countText}`
@@ -113,7 +113,10 @@ const selectRunningSummary = createSelector(
     if (status.audioState !== null) {
       return summarizeBeatSync(status, reduceFlashing);
     }
-    return {icon: mode?.icon, label: describeLights(lights, playingCount)};
+    return {
+      icon: mode?.icon,
+      label: describePlayingCount(lights, playingCount),
+    };
   },
 );
 

@@ -2,7 +2,6 @@ import {useNavigation} from '@react-navigation/native';
 import {useMemo, useState} from 'react';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
-import {openMyScenes} from '../../../../constants/routes';
 import {useIsLargeText} from '../../../../hooks/useIsLargeText';
 import {useSaveScene} from '../../../../hooks/useSaveScene';
 import {convertSceneToMode} from '../../../../stores/selectors/modes';
@@ -10,6 +9,7 @@ import {
   selectIsSceneOverLimit,
   selectSceneSaveStatus,
 } from '../../../../stores/selectors/sceneSaving';
+import {openMyScenes} from '../../../../utils/navigation';
 import Button from '../../../common/Button';
 import PreviewWarning from '../../scene/PreviewWarning';
 import ReplaceSceneLink from '../../scene/ReplaceSceneLink';

@@ -1,9 +1,9 @@
 import {useFocusEffect, useNavigation} from '@react-navigation/native';
 import {useCallback, useRef} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
-import {openMyScenes} from '../../../../constants/routes';
 import {selectSavedSceneById} from '../../../../stores/selectors/scenes';
 import {discardDrafts} from '../../../../stores/thunks/scenes';
+import {openMyScenes} from '../../../../utils/navigation';
 import DiscardGuard from '../../form/DiscardGuard';
 
 function getQuestion(unsavedDrafts) {

@@ -2,6 +2,7 @@ import {useWindowDimensions, View} from 'react-native';
 import {MIN_BRIGHTNESS} from '../../../../constants/lightCalibration';
 import {BRIGHTNESS_CAP} from '../../../../constants/limits';
 import {useContentFrame} from '../../../../hooks/useContentFrame';
+import {formatPercent} from '../../../../utils/text';
 import SliderRow from '../../../common/SliderRow';
 import SheetCard from '../SheetCard';
 import styles from './style';
@@ -14,8 +15,6 @@ const MIN_TWO_COLUMN_WIDTH = 320;
 
 const DIMMEST_COLOR = {brightness: 0};
 const BRIGHTEST_COLOR = {brightness: 100};
-
-const formatPercent = value => `${value}%`;
 
 const getHighestMinBrightness = brightnessCap =>
   Math.min(MIN_BRIGHTNESS.max, brightnessCap - MIN_RANGE_SIZE);

@@ -2,7 +2,7 @@ import {useState} from 'react';
 import {useSelector} from 'react-redux';
 import {useTestColorPreview} from '../../../../hooks/useTestColorPreview';
 import {selectUsedLights} from '../../../../stores/selectors/lights';
-import {selectSessionStatus} from '../../../../stores/selectors/session';
+import {selectPreviewType} from '../../../../stores/selectors/session';
 import {getLightIds} from '../../../../utils/lightFilter';
 import BrightnessRangeCard from '../BrightnessRangeCard';
 import ColorMatchCard from '../ColorMatchCard';
@@ -23,7 +23,7 @@ const LightControls = ({light, onSave}) => {
   const preview = useTestColorPreview(light.id);
   const usedLights = useSelector(selectUsedLights);
   const isPreviewing = useSelector(
-    state => selectSessionStatus(state).previewType === 'testColor',
+    state => selectPreviewType(state) === 'testColor',
   );
   const [isMatchingColor, setIsMatchingColor] = useState(false);
   const referenceLights = listReferenceLights(usedLights, light);

@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import {useSelector} from 'react-redux';
-import {openLiveShow} from '../../../../constants/routes';
 import {useModeAppearance} from '../../../../hooks/useModeAppearance';
 import {useStartMode} from '../../../../hooks/useStartMode';
 import {selectMicrophoneStatus} from '../../../../stores/selectors/device';
@@ -10,6 +9,7 @@ import {
   selectIsSessionActive,
   selectSessionStatus,
 } from '../../../../stores/selectors/session';
+import {openLiveShow} from '../../../../utils/navigation';
 import Button from '../../../common/Button';
 import MainCard from '../MainCard';
 

@@ -10,7 +10,7 @@ import {describeLocation} from './location';
 import styles from './style';
 
 /** Says where `modeId` plays, and opens the Light Picker for that mode. */
-const PlaysInButton = ({modeId, style}) => {
+const PlaysInButton = ({modeId}) => {
   const navigation = useNavigation();
   const location = useSelector(state =>
     describeLocation(selectModeLights(state, modeId)),
@@ -21,7 +21,7 @@ const PlaysInButton = ({modeId, style}) => {
       aria-label={`Plays in: ${location}`}
       accessibilityHint="Choose its lights"
       onPress={() => navigation.navigate(ROUTES.lightPicker, {modeId})}
-      style={[styles.button, style]}>
+      style={styles.button}>
       <Icon name="sofa" size={18} />
       <AppText
         numberOfLines={2}

@@ -1,7 +1,7 @@
 import {View} from 'react-native';
 import AppText from '../../../common/AppText';
 import Icon from '../../../common/Icon';
-import Bulb from './Bulb';
+import AnimatedBulb from './AnimatedBulb';
 import styles from './style';
 
 const ABSENCES = {
@@ -42,7 +42,11 @@ const LiveLight = ({light, shortName, lightStates, size}) => {
           <Icon name={absence.icon} size={16} color="muted" />
         </View>
       ) : (
-        <Bulb lightId={light.id} lightStates={lightStates} size={size} />
+        <AnimatedBulb
+          lightId={light.id}
+          lightStates={lightStates}
+          size={size}
+        />
       )}
     </LabeledIndicator>
   );

@@ -12,7 +12,7 @@ const DESCRIPTIONS = {
   changed: 'It was changed elsewhere.',
 };
 
-function describeLights(lights) {
+function getDetachedMessage(lights) {
   if (lights.length > 1) {
     return {
       title: `${lights.length} lights have left the show`,
@@ -28,7 +28,7 @@ function describeLights(lights) {
 
 const RejoinPrompt = ({lights}) => {
   const engine = useEngine();
-  const {title, description} = describeLights(lights);
+  const {title, description} = getDetachedMessage(lights);
   useIosAnnouncement(title);
 
   return (

@@ -3,7 +3,7 @@ import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useSelector} from 'react-redux';
 import {GRADIENTS} from '../../../../constants/theme';
-import {selectSessionStatus} from '../../../../stores/selectors/session';
+import {selectIsSessionRunning} from '../../../../stores/selectors/session';
 import {withFade} from '../../../../utils/animation';
 import Gradient from '../../../common/Gradient';
 import ModeArtwork from '../../scene/ModeArtwork';
@@ -24,9 +24,7 @@ const MOOD_SCRIM_LOCATIONS = [0.55, 0.8, 0.99];
  */
 const SceneBackground = ({mode, pulse, lightStates}) => {
   const bottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
-  const isRunning = useSelector(
-    state => selectSessionStatus(state).state === 'running',
-  );
+  const isRunning = useSelector(selectIsSessionRunning);
   const dimmerStyle = useAnimatedStyle(() => ({
     opacity: withFade(isRunning ? 0 : DIMMER_OPACITY, DIMMER_FADE_MS),
   }));

@@ -4,7 +4,7 @@ import {useSelector} from 'react-redux';
 import {COLORS} from '../../../../constants/theme';
 import {useEngine} from '../../../../context/RuntimeContext';
 import {useIsShortScreen} from '../../../../hooks/useIsShortScreen';
-import {selectIsSessionRunning} from '../../../../stores/selectors/liveShow';
+import {selectIsSessionRunning} from '../../../../stores/selectors/session';
 import AppText from '../../../common/AppText';
 import Gradient from '../../../common/Gradient';
 import Icon from '../../../common/Icon';

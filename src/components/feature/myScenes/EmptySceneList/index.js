@@ -1,12 +1,12 @@
 import {ScrollView, View} from 'react-native';
-import {BUILT_IN_PALETTES} from '../../../../constants/palettes';
+import {getBuiltInPalette} from '../../../../constants/palettes';
 import AppText from '../../../common/AppText';
 import Button from '../../../common/Button';
 import Landscape from '../../scene/Landscape';
 import styles from './style';
 
 const LandscapeTile = ({landscape, paletteId, style}) => {
-  const {colors} = BUILT_IN_PALETTES.find(({id}) => id === paletteId);
+  const {colors} = getBuiltInPalette(paletteId);
   return (
     <View style={[styles.tile, style]}>
       <Landscape landscape={landscape} colors={colors} />

@@ -1,5 +1,6 @@
 import {View} from 'react-native';
 import {PALETTE_COLOR_COUNT} from '../../../../constants/limits';
+import {formatPercent} from '../../../../utils/text';
 import AppText from '../../../common/AppText';
 import Button from '../../../common/Button';
 import Card from '../../../common/Card';
@@ -68,7 +69,7 @@ const ColorStopsCard = ({
         range={BRIGHTNESS_RANGE}
         step={BRIGHTNESS_STEP}
         value={selectedStop.brightness}
-        formatValue={brightness => `${brightness}%`}
+        formatValue={formatPercent}
         onChange={setBrightness}
       />
     </Card>

@@ -5,6 +5,7 @@ import {SHUFFLE_PALETTE} from '../../../../constants/palettes';
 import {listPaletteChoices} from '../../../../stores/selectors/modes';
 import {selectPalettes} from '../../../../stores/selectors/palettes';
 import {updateModeSettings} from '../../../../stores/slices/modeSettings';
+import {sortMatchesFirst} from '../../../../utils/sorting';
 import AppText from '../../../common/AppText';
 import Carousel from '../../../common/Carousel';
 import Icon from '../../../common/Icon';
@@ -51,10 +52,9 @@ const PalettePicker = ({mode, isInset}) => {
   const dispatch = useDispatch();
   const palettes = listPaletteChoices(mode, useSelector(selectPalettes));
   const [firstPaletteId] = useState(mode.palette.id);
-  const columns = splitIntoColumns([
-    ...palettes.filter(palette => palette.id === firstPaletteId),
-    ...palettes.filter(palette => palette.id !== firstPaletteId),
-  ]);
+  const columns = splitIntoColumns(
+    sortMatchesFirst(palettes, palette => palette.id === firstPaletteId),
+  );
 
   const choosePalette = paletteId =>
     dispatch(updateModeSettings({modeId: mode.id, changes: {paletteId}}));

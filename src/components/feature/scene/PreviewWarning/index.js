@@ -1,13 +1,7 @@
 import {useSelector} from 'react-redux';
-import {selectIsNoLightResponding} from '../../../../stores/selectors/restore';
-import {selectSessionStatus} from '../../../../stores/selectors/session';
+import {selectIsPreviewFailing} from '../../../../stores/selectors/session';
 import Banner from '../../../common/Banner';
 
-const selectIsPreviewFailing = state =>
-  selectSessionStatus(state).previewType !== null &&
-  selectIsNoLightResponding(state);
-
-/** A banner for as long as a preview runs and no light responds to it. */
 const PreviewWarning = () =>
   useSelector(selectIsPreviewFailing) && (
     <Banner

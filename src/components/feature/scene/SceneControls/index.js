@@ -3,6 +3,7 @@ import {INTENSITY, VOLUME} from '../../../../constants/limits';
 import {SOUNDSCAPES} from '../../../../constants/soundscapes';
 import {selectModeById} from '../../../../stores/selectors/modes';
 import {updateModeSettings} from '../../../../stores/slices/modeSettings';
+import {formatPercent} from '../../../../utils/text';
 import RowGroup from '../../../common/RowGroup';
 import SliderRow from '../../../common/SliderRow';
 import SwitchRow from '../../../common/SwitchRow';
@@ -43,7 +44,7 @@ const SceneControls = ({modeId, isInset}) => {
           range={VOLUME}
           step={5}
           value={mode.volume}
-          formatValue={percent => `${percent}%`}
+          formatValue={formatPercent}
           onChange={volume => saveChanges({volume})}
         />
       )}

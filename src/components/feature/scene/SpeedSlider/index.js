@@ -3,7 +3,7 @@ import {
   convertPositionToSpeed,
   convertSpeedToPosition,
   SPEED_POSITION_RANGE,
-} from '../SceneControls/speedScale';
+} from './speedScale';
 
 /** A logarithmic slider for a scene's `speed`. Other props are SliderRow's. */
 const SpeedSlider = ({speed, onChange, ...rowProps}) => (

@@ -4,6 +4,7 @@ import {useSelector} from 'react-redux';
 import {MAX_CONTROL_TEXT_SCALE} from '../../../../constants/theme';
 import {selectPalettes} from '../../../../stores/selectors/palettes';
 import {isShallowEqual} from '../../../../utils/equality';
+import {sortMatchesFirst} from '../../../../utils/sorting';
 import AppText from '../../../common/AppText';
 import Carousel from '../../../common/Carousel';
 import Gradient from '../../../common/Gradient';
@@ -20,10 +21,7 @@ function listOptions(sharedPalettes, originalPalette, firstColors) {
   const palettes = isOriginalShared
     ? sharedPalettes
     : [originalPalette, ...sharedPalettes];
-  return [
-    ...palettes.filter(palette => hasColors(palette, firstColors)),
-    ...palettes.filter(palette => !hasColors(palette, firstColors)),
-  ];
+  return sortMatchesFirst(palettes, palette => hasColors(palette, firstColors));
 }
 
 /** A row of palettes. `onChange` receives the chosen one's colors. */

@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import {useSelector} from 'react-redux';
-import {openLiveShow} from '../../../../constants/routes';
 import {useEngine} from '../../../../context/RuntimeContext';
 import {useModeAppearance} from '../../../../hooks/useModeAppearance';
 import {useSleepCountdown} from '../../../../hooks/useSleepCountdown';
@@ -9,6 +8,7 @@ import {
   selectSessionStatus,
 } from '../../../../stores/selectors/session';
 import {selectSessionSummary} from '../../../../stores/selectors/sessionSummary';
+import {openLiveShow} from '../../../../utils/navigation';
 import {formatCount} from '../../../../utils/text';
 import IconButton from '../../../common/IconButton';
 import SessionBar from '../SessionBar';

@@ -2,6 +2,7 @@ import {useDispatch, useSelector} from 'react-redux';
 import {BRIGHTNESS} from '../../../../constants/limits';
 import {selectModeById} from '../../../../stores/selectors/modes';
 import {updateModeSettings} from '../../../../stores/slices/modeSettings';
+import {formatPercent} from '../../../../utils/text';
 import SliderRow from '../../../common/SliderRow';
 
 const BrightnessRow = ({modeId}) => {
@@ -13,7 +14,7 @@ const BrightnessRow = ({modeId}) => {
       range={BRIGHTNESS}
       step={5}
       value={value}
-      formatValue={percent => `${percent}%`}
+      formatValue={formatPercent}
       onChange={brightness =>
         dispatch(updateModeSettings({modeId, changes: {brightness}}))
       }

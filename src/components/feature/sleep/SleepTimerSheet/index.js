@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import {useDispatch, useSelector} from 'react-redux';
-import {openLiveShow} from '../../../../constants/routes';
 import {useEngine} from '../../../../context/RuntimeContext';
 import {useDurationForm} from '../../../../hooks/useDurationForm';
 import {selectSessionStatus} from '../../../../stores/selectors/session';
@@ -12,6 +11,7 @@ import {
   setModeSleepMinutes,
   startSleepTimer,
 } from '../../../../stores/thunks/sleepTimer';
+import {openLiveShow} from '../../../../utils/navigation';
 import Button from '../../../common/Button';
 import Chip from '../../../common/Chip';
 import RowGroup from '../../../common/RowGroup';

@@ -1,6 +1,6 @@
 import {useMutation} from '@tanstack/react-query';
 import {useSelector} from 'react-redux';
-import {useRuntime} from '../../../../context/RuntimeContext';
+import {useServices} from '../../../../context/RuntimeContext';
 import {selectInstallId} from '../../../../stores/selectors/purchase';
 import {showToast} from '../../../../utils/toast';
 import Card from '../../../common/Card';
@@ -15,7 +15,7 @@ function createMailUrl(emailAddress, installId) {
 
 /** A card that starts an email to support. Renders nothing in a build without the address. */
 const ContactRow = () => {
-  const {support} = useRuntime().services;
+  const {support} = useServices();
   const {emailAddress} = support;
   const installId = useSelector(selectInstallId);
   const {mutate: openMailApp} = useMutation({

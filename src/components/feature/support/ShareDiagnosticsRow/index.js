@@ -1,5 +1,5 @@
 import {useMutation} from '@tanstack/react-query';
-import {useRuntime} from '../../../../context/RuntimeContext';
+import {useServices} from '../../../../context/RuntimeContext';
 import {showToast} from '../../../../utils/toast';
 import ListRow from '../../../common/ListRow';
 import {describeBuild} from '../buildDescription';
@@ -10,7 +10,7 @@ const formatReport = logEntries =>
   );
 
 const ShareDiagnosticsRow = () => {
-  const {logger, shareSheet} = useRuntime().services;
+  const {logger, shareSheet} = useServices();
   const {mutate: shareReport, isPending} = useMutation({
     mutationFn: async () =>
       shareSheet.shareText(formatReport(await logger.readLog())),

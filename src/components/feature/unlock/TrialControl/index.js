@@ -3,10 +3,9 @@ import {useSelector} from 'react-redux';
 import {TRIAL_DURATION_MS} from '../../../../constants/billing';
 import {ROUTES} from '../../../../constants/routes';
 import {selectModeLights} from '../../../../stores/selectors/lights';
-import {selectIsNoLightResponding} from '../../../../stores/selectors/restore';
 import AppText from '../../../common/AppText';
-import Banner from '../../../common/Banner';
 import Button from '../../../common/Button';
+import PreviewWarning from '../../scene/PreviewWarning';
 import TrialCountdown from '../TrialCountdown';
 
 const DURATION_LABEL = `${TRIAL_DURATION_MS / 1000} seconds`;
@@ -17,7 +16,6 @@ const TrialControl = ({mode, hasSceneHeading, isActive, onToggle}) => {
   const hasLights = useSelector(
     state => selectModeLights(state, mode.id).length > 0,
   );
-  const isNoLightResponding = useSelector(selectIsNoLightResponding);
 
   if (isActive) {
     return (
@@ -29,13 +27,7 @@ const TrialControl = ({mode, hasSceneHeading, isActive, onToggle}) => {
           background={<TrialCountdown />}
           onPress={onToggle}
         />
-        {isNoLightResponding && (
-          <Banner
-            icon="lightbulb-alert-outline"
-            title="Your lights aren't responding"
-            description="Check that they have power."
-          />
-        )}
+        <PreviewWarning />
       </>
     );
   }

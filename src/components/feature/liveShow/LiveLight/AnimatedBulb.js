@@ -39,7 +39,7 @@ function getFullBrightnessColor(state) {
  * filled with COLORS.inset. SVG gradient stops cannot be animated, so a static
  * mask in that color shapes a plain animated disc.
  */
-const Bulb = ({lightId, lightStates, size}) => {
+const AnimatedBulb = ({lightId, lightStates, size}) => {
   const colorStyle = useAnimatedStyle(() => {
     const state = lightStates.get()[lightId];
     return {
@@ -70,4 +70,4 @@ const Bulb = ({lightId, lightStates, size}) => {
   );
 };
 
-export default Bulb;
+export default AnimatedBulb;
