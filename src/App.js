@@ -50,12 +50,13 @@ const AppInstance = ({services, isRestart, onRestart}) => {
     <RuntimeContext value={runtime}>
       <StoreProvider store={runtime.store}>
         <QueryClientProvider client={queryClient}>
-          <CrashBoundary
-            fallback={<CrashScreen onRestart={onRestart} />}
-            onError={error => services.logger.logError('app.render', error)}>
-            <LaunchGate />
-          </CrashBoundary>
-          <ToastHost />
+          <ToastHost>
+            <CrashBoundary
+              fallback={<CrashScreen onRestart={onRestart} />}
+              onError={error => services.logger.logError('app.render', error)}>
+              <LaunchGate />
+            </CrashBoundary>
+          </ToastHost>
         </QueryClientProvider>
       </StoreProvider>
     </RuntimeContext>

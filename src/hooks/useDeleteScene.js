@@ -8,7 +8,7 @@ import {useSaveScene} from './useSaveScene';
 /**
  * Returns `deleteScene(scene)`. A toast offers Undo for the latest deletion, and
  * then for the one before it. Undo is a save, so the free limit applies.
- * @param {boolean} isUndoPaused True while a sheet hides the toast.
+ * @param {boolean} isUndoPaused True while a sheet is open, which dismisses the toast.
  */
 export function useDeleteScene(isUndoPaused) {
   const dispatch = useDispatch();

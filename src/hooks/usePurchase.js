@@ -1,13 +1,13 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useMutation, useMutationState, useQuery} from '@tanstack/react-query';
 import {useCallback, useRef} from 'react';
-import Toast from 'react-native-toast-message';
 import {useDispatch, useSelector} from 'react-redux';
 import {useServices} from '../context/RuntimeContext';
 import {selectIsOnline} from '../stores/selectors/device';
 import {selectPurchaseStatus} from '../stores/selectors/purchase';
 import {buyUnlock, restorePurchase} from '../stores/thunks/purchase';
 import {verifyPendingReceipt} from '../stores/thunks/purchaseVerification';
+import {hideToast} from '../utils/toast';
 import {waitForBilling} from '../utils/billingTimeout';
 
 const MUTATION_KEY = ['purchaseRequest'];
@@ -57,7 +57,7 @@ export function usePurchase() {
       return dispatch(THUNKS_BY_REQUEST_TYPE[requestType]({signal}));
     },
     // The previous request's error toast no longer applies.
-    onMutate: () => Toast.hide(),
+    onMutate: hideToast,
   });
   // Includes a request that was sent before the screen was last closed.
   const pendingRequestTypes = useMutationState({

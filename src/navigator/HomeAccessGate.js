@@ -1,12 +1,16 @@
-import {useEffect} from 'react';
+import {useContext, useEffect} from 'react';
 import {BackHandler, Keyboard, StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {OVERLAY} from '../constants/theme';
 import {useEngine} from '../context/RuntimeContext';
+import {ToastContext} from '../context/ToastContext';
 import {useAndroidBack} from '../hooks/useAndroidBack';
 import HomeAccessScreen from '../screens/HomeAccess/HomeAccess.screen';
 import {selectIsHomeAccessBlocked} from '../stores/selectors/device';
 import {selectSettings} from '../stores/selectors/settings';
+
+// A covered screen must not become the active toast slot.
+const DISABLED_TOAST_CONTEXT = {registerSlot: () => {}};
 
 const HomeAccessOverlay = () => {
   const engine = useEngine();
@@ -28,6 +32,7 @@ const HomeAccessOverlay = () => {
  * mounted, so unsaved drafts and typed text are there when access returns.
  */
 const HomeAccessGate = ({children}) => {
+  const toastContext = useContext(ToastContext);
   const isBlocked = useSelector(selectIsHomeAccessBlocked);
   const hasCompletedOnboarding = useSelector(
     state => selectSettings(state).hasCompletedOnboarding,
@@ -38,7 +43,9 @@ const HomeAccessGate = ({children}) => {
         aria-hidden={isBlocked}
         collapsable={false}
         style={isBlocked ? OVERLAY : StyleSheet.absoluteFill}>
-        {(hasCompletedOnboarding || !isBlocked) && children}
+        <ToastContext value={isBlocked ? DISABLED_TOAST_CONTEXT : toastContext}>
+          {(hasCompletedOnboarding || !isBlocked) && children}
+        </ToastContext>
       </View>
       {isBlocked && <HomeAccessOverlay />}
     </>

@@ -1,7 +1,10 @@
-import Toast from 'react-native-toast-message';
 import {createLights} from '../../dev/testing/engine/testEngine';
 import {loadRuntime, loadStoredState} from '../../dev/testing/loadRuntime';
+import {addToastListener} from '../utils/toast';
 import {startSession} from './thunks/session';
+
+const onToast = jest.fn();
+addToastListener(onToast);
 
 afterEach(() => jest.clearAllTimers());
 
@@ -25,7 +28,7 @@ test("persists a light's snapshot before its first write", async () => {
 });
 
 async function startWithFailingWrites(keyPrefix) {
-  jest.spyOn(Toast, 'show').mockClear();
+  onToast.mockClear();
   const runtime = await loadRuntime(
     {},
     {storage: {isWriteFailing: true, keyPrefix}},
@@ -47,8 +50,8 @@ describe('on a full disk', () => {
   test('shows one message that names the cause', async () => {
     await startWithFailingWrites();
 
-    expect(Toast.show.mock.calls).toMatchObject([
-      [{text1: expect.stringContaining('Free up some space')}],
+    expect(onToast.mock.calls).toMatchObject([
+      [{message: expect.stringContaining('Free up some space')}],
     ]);
   });
 
@@ -69,7 +72,7 @@ describe('on a full disk', () => {
     store.dispatch(startSession('campfire'));
     await jest.advanceTimersByTimeAsync(1000);
 
-    expect(Toast.show).toHaveBeenCalledTimes(2);
+    expect(onToast).toHaveBeenCalledTimes(2);
   });
 
   test('starts the lights once storage recovers', async () => {

@@ -1,6 +1,6 @@
-import Toast from 'react-native-toast-message';
 import {createSavedScene} from '../../../dev/seeds/scenes';
 import {loadRuntime, loadStoredState} from '../../../dev/testing/loadRuntime';
+import {addToastListener} from '../../utils/toast';
 import {startRuntime} from '..';
 import {updateCalibration} from '../slices/calibration';
 import {addScene} from '../slices/scenes';
@@ -14,7 +14,6 @@ let runtime;
 let storage;
 
 beforeEach(async () => {
-  jest.spyOn(Toast, 'show').mockClear();
   runtime = await loadRuntime();
   storage = runtime.services.storage;
 });
@@ -100,10 +99,13 @@ describe('a failed write', () => {
   );
 
   test('shows one toast for each change', async () => {
+    const onToast = jest.fn();
+    addToastListener(onToast);
+
     await dispatchDuringOutage(updateCalibration({latencyMs: 10}));
     await dispatchDuringOutage(updateCalibration({latencyMs: 20}));
 
-    expect(Toast.show).toHaveBeenCalledTimes(2);
+    expect(onToast).toHaveBeenCalledTimes(2);
   });
 
   test('is logged once', async () => {

@@ -1,15 +1,24 @@
-import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
+import {useState} from 'react';
+import {KeyboardAvoidingView, View} from 'react-native';
+import Animated, {
+  useAnimatedScrollHandler,
+  useSharedValue,
+} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {GRADIENTS, SCREEN_CONTENT, SPACING} from '../../../constants/theme';
+import {SCREEN_CONTENT, SPACING} from '../../../constants/theme';
 import {useContentFrame} from '../../../hooks/useContentFrame';
 import {useScreenContentStyle} from '../../../hooks/useScreenContentStyle';
-import Gradient from '../Gradient';
+import {useToast} from '../../../hooks/useToast';
 import HeaderGradient from '../HeaderGradient';
+import Toast from '../Toast';
+import FloatingHeader from './FloatingHeader';
 import styles from './style';
+import {useIsScreenFocused} from './useIsScreenFocused';
 
 /**
  * The frame of a screen: a fixed `header`, scrolling content and a fixed
  * `footer`, in the content column and clear of the safe areas and the keyboard.
+ * A toast shortens the scroll view, and neither the content nor the footer moves.
  * @param {boolean} props.isFullBleed The content starts with artwork that extends under the status bar and the header.
  * @param {boolean} props.isScrollable False when the content is its own list, styled with SCREEN_CONTENT or, without a footer, useScreenContentStyle.
  */
@@ -26,33 +35,55 @@ const Screen = ({
   const insetContentStyle = useScreenContentStyle();
   const contentStyle = footer ? SCREEN_CONTENT : insetContentStyle;
   const paddingTop = Math.max(insets.top, SPACING.small);
+  const toast = useToast(useIsScreenFocused());
+  const toastMarginBottom = footer
+    ? 0
+    : insetContentStyle.paddingBottom - SPACING.small;
+  const [bodyHeight, setBodyHeight] = useState(0);
+  const scrollOffset = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler(event => {
+    scrollOffset.set(event.contentOffset.y);
+  });
 
   return (
     <View style={[styles.screen, footer && {paddingBottom: insets.bottom}]}>
-      {!isFullBleed && <HeaderGradient />}
+      {header && !isFullBleed && <HeaderGradient />}
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.fill, {marginHorizontal: sideInset}]}>
-        <View style={[{paddingTop}, isFullBleed && styles.floatingHeader]}>
-          {isFullBleed && (
-            <Gradient
-              colors={GRADIENTS.statusBarScrim}
-              style={{height: paddingTop + SPACING.large}}
+        {isFullBleed ? (
+          <FloatingHeader paddingTop={paddingTop} scrollOffset={scrollOffset}>
+            {header}
+          </FloatingHeader>
+        ) : (
+          <View style={{paddingTop}}>{header}</View>
+        )}
+        <View
+          onLayout={event => setBodyHeight(event.nativeEvent.layout.height)}
+          style={styles.fill}>
+          {isScrollable ? (
+            <Animated.ScrollView
+              ref={scrollViewRef}
+              keyboardShouldPersistTaps="handled"
+              bounces={!isFullBleed}
+              onScroll={handleScroll}
+              contentContainerStyle={[
+                contentStyle,
+                styles.content,
+                toast && {minHeight: bodyHeight},
+              ]}>
+              {children}
+            </Animated.ScrollView>
+          ) : (
+            <View style={styles.fill}>{children}</View>
+          )}
+          {toast && (
+            <Toast
+              toast={toast}
+              style={[styles.toast, {marginBottom: toastMarginBottom}]}
             />
           )}
-          {header}
         </View>
-        {isScrollable ? (
-          <ScrollView
-            ref={scrollViewRef}
-            keyboardShouldPersistTaps="handled"
-            bounces={!isFullBleed}
-            contentContainerStyle={[contentStyle, styles.content]}>
-            {children}
-          </ScrollView>
-        ) : (
-          <View style={styles.fill}>{children}</View>
-        )}
         {footer && <View style={styles.footer}>{footer}</View>}
       </KeyboardAvoidingView>
     </View>

@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {COLORS, SPACING} from '../../../constants/theme';
+import {COLORS, OVERLAY, SPACING} from '../../../constants/theme';
 
 export default StyleSheet.create({
   screen: {flex: 1, backgroundColor: COLORS.background, overflow: 'hidden'},
@@ -12,6 +12,13 @@ export default StyleSheet.create({
     zIndex: 1,
     pointerEvents: 'box-none',
   },
+  headerBackground: {
+    ...OVERLAY,
+    borderBottomWidth: 1,
+    borderColor: COLORS.border,
+    backgroundColor: COLORS.background,
+  },
+  toast: {marginTop: SPACING.small, marginHorizontal: SPACING.margin},
   content: {gap: SPACING.gap},
   footer: {
     gap: SPACING.gap,

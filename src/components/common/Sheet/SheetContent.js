@@ -4,6 +4,7 @@ import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {SIZES, SPACING} from '../../../constants/theme';
 import AppText from '../AppText';
+import Toast from '../Toast';
 import styles from './style';
 
 // The height of a footer with one button, so that most sheets need no resize.
@@ -11,7 +12,7 @@ const DEFAULT_FOOTER_HEIGHT = SIZES.button + SPACING.gap;
 
 /**
  * A header between `headerIcon` and `headerAction`, then `children`. They
- * scroll under `footer`, which stays in view.
+ * scroll under `toast` and `footer`, which stay in view.
  */
 const SheetContent = ({
   title,
@@ -19,11 +20,13 @@ const SheetContent = ({
   headerIcon,
   headerAction,
   footer,
+  toast,
   onClose,
   children,
 }) => {
   const paddingBottom = useSafeAreaInsets().bottom + SPACING.gap;
   const [footerHeight, setFooterHeight] = useState(DEFAULT_FOOTER_HEIGHT);
+  const hasFooter = Boolean(footer || toast);
 
   return (
     <View
@@ -35,7 +38,7 @@ const SheetContent = ({
         <View
           style={[
             styles.content,
-            {paddingBottom: paddingBottom + (footer ? footerHeight : 0)},
+            {paddingBottom: paddingBottom + (hasFooter ? footerHeight : 0)},
           ]}>
           <View style={styles.header}>
             {headerIcon}
@@ -50,11 +53,12 @@ const SheetContent = ({
           {children}
         </View>
       </BottomSheetScrollView>
-      {footer && (
+      {hasFooter && (
         <View style={[styles.footerOverlay, {paddingBottom}]}>
           <View
             onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
             style={styles.footer}>
+            {toast && <Toast toast={toast} />}
             {footer}
           </View>
         </View>

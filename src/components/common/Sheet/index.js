@@ -6,7 +6,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {SPACING} from '../../../constants/theme';
 import {useAndroidBack} from '../../../hooks/useAndroidBack';
 import {useContentFrame} from '../../../hooks/useContentFrame';
-import {hideBottomToast} from '../../../utils/toast';
+import {useToast} from '../../../hooks/useToast';
 import SheetContent from './SheetContent';
 import styles from './style';
 import {usePresentation} from './usePresentation';
@@ -37,8 +37,9 @@ const Sheet = ({onOpen, onClose, ...contentProps}) => {
   const insets = useSafeAreaInsets();
   const {sideInset} = useContentFrame();
   const navigation = useNavigation();
+  // SheetContent stays mounted during the closing animation, so it is not the slot.
+  const toast = useToast();
 
-  useEffect(hideBottomToast, []);
   useEffect(
     () => navigation.addListener('blur', () => onClose()),
     [navigation, onClose],
@@ -62,7 +63,7 @@ const Sheet = ({onOpen, onClose, ...contentProps}) => {
       backgroundComponent={Background}
       handleComponent={Handle}
       onChange={index => index === 0 && onOpen?.()}>
-      <SheetContent onClose={onClose} {...contentProps} />
+      <SheetContent toast={toast} onClose={onClose} {...contentProps} />
     </BottomSheetModal>
   );
 };

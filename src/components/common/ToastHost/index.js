@@ -1,62 +1,48 @@
-import {View} from 'react-native';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import Toast from 'react-native-toast-message';
-import {useSelector} from 'react-redux';
-import {SIZES, SPACING} from '../../../constants/theme';
-import {useContentFrame} from '../../../hooks/useContentFrame';
-import {
-  selectHasSession,
-  selectIsResumable,
-} from '../../../stores/selectors/session';
-import AppText from '../AppText';
-import Button from '../Button';
-import styles from './style';
+import {useCallback, useLayoutEffect, useMemo, useState} from 'react';
+import {ToastContext} from '../../../context/ToastContext';
+import {addToastListener} from '../../../utils/toast';
 
-const ToastMessage = ({text1, props: {action}, position, isVisible, hide}) => {
-  const hasSessionBar = useSelector(
-    state => selectHasSession(state) || selectIsResumable(state),
+// A navigation this soon after a toast is a result of the same user action.
+export const HANDOVER_INTERVAL_MS = 700;
+
+/**
+ * Provides the current toast to the active `useToast` slot. A change of slot
+ * after HANDOVER_INTERVAL_MS dismisses it. While there is no slot, as on the
+ * dark screen, a new toast is pending and its timeout does not run.
+ */
+const ToastHost = ({children}) => {
+  const [toast, setToast] = useState(null);
+  const [slotIds, setSlotIds] = useState([]);
+  const activeSlotId = slotIds.at(-1);
+
+  useLayoutEffect(() => addToastListener(setToast), []);
+
+  useLayoutEffect(() => {
+    if (!toast || !activeSlotId) {
+      return;
+    }
+    const dismissToast = () =>
+      setToast(currentToast => (currentToast === toast ? null : currentToast));
+    const shownAt = Date.now();
+    const timeoutId = setTimeout(dismissToast, toast.durationMs);
+    return () => {
+      clearTimeout(timeoutId);
+      if (Date.now() - shownAt >= HANDOVER_INTERVAL_MS) {
+        dismissToast();
+      }
+    };
+  }, [activeSlotId, toast]);
+
+  const registerSlot = useCallback(slotId => {
+    setSlotIds(ids => [...ids, slotId]);
+    return () => setSlotIds(ids => ids.filter(id => id !== slotId));
+  }, []);
+
+  const contextValue = useMemo(
+    () => ({toast, activeSlotId, registerSlot}),
+    [activeSlotId, registerSlot, toast],
   );
-  const {sideInset} = useContentFrame();
-  // The library keeps a hidden toast mounted.
-  const isInteractive = isVisible && action;
-
-  const runAction = () => {
-    hide();
-    action.onPress();
-  };
-
-  return (
-    <View
-      aria-hidden={!isVisible}
-      style={[
-        styles.toast,
-        {marginHorizontal: sideInset + SPACING.margin},
-        position === 'bottom' && hasSessionBar && styles.aboveSessionBar,
-        !isInteractive && styles.passThrough,
-      ]}>
-      <AppText color="text" style={styles.message}>
-        {text1}
-      </AppText>
-      {action && (
-        <Button variant="link" label={action.label} onPress={runAction} />
-      )}
-    </View>
-  );
-};
-
-const TOAST_TYPES = {message: toastProps => <ToastMessage {...toastProps} />};
-
-/** Displays `showToast` messages, clear of the header and the tab bar. */
-const ToastHost = () => {
-  const insets = useSafeAreaInsets();
-  return (
-    <Toast
-      config={TOAST_TYPES}
-      type="message"
-      topOffset={insets.top + SIZES.header}
-      bottomOffset={insets.bottom + SIZES.tabBar + SPACING.margin}
-    />
-  );
+  return <ToastContext value={contextValue}>{children}</ToastContext>;
 };
 
 export default ToastHost;

@@ -5,7 +5,9 @@ import {SPACING} from '../../../../constants/theme';
 import {useBeatPulse} from '../../../../hooks/useBeatPulse';
 import {useContentFrame} from '../../../../hooks/useContentFrame';
 import {useLightStates} from '../../../../hooks/useLightStates';
+import {useToast} from '../../../../hooks/useToast';
 import {selectSessionStatus} from '../../../../stores/selectors/session';
+import Toast from '../../../common/Toast';
 import LeaveNotice from '../../session/LeaveNotice';
 import BeatRing from '../BeatRing';
 import ColorField from '../ColorField';
@@ -24,6 +26,7 @@ const BACKGROUND_FADE_MS = 220;
 const SessionView = ({mode, header, footer, onPressPalette}) => {
   const insets = useSafeAreaInsets();
   const {sideInset} = useContentFrame();
+  const toast = useToast();
   const pulse = useBeatPulse();
   const lightStates = useLightStates();
   const colors = useSelector(
@@ -50,6 +53,8 @@ const SessionView = ({mode, header, footer, onPressPalette}) => {
         <SceneBackground mode={mode} pulse={pulse} lightStates={lightStates} />
       )}
       {header}
+      {/* The controls are aligned to the bottom, so the free space is here. */}
+      {toast && <Toast toast={toast} style={styles.toast} />}
       <ScrollView
         alwaysBounceVertical={false}
         contentContainerStyle={styles.content}>

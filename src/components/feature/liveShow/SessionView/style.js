@@ -4,5 +4,5 @@ import {COLORS, SPACING} from '../../../../constants/theme';
 export default StyleSheet.create({
   container: {flex: 1, backgroundColor: COLORS.background, overflow: 'hidden'},
   content: {flexGrow: 1, gap: SPACING.small, paddingHorizontal: SPACING.margin},
-  spacer: {flexGrow: 1},
+  toast: {marginHorizontal: SPACING.margin, marginBottom: SPACING.small},
 });
