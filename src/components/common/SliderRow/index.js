@@ -2,6 +2,7 @@ import Slider from '@react-native-community/slider';
 import {useRef, useState} from 'react';
 import {View} from 'react-native';
 import {COLORS} from '../../../constants/theme';
+import {useIsLargeText} from '../../../hooks/useIsLargeText';
 import {clamp, roundToHundredths} from '../../../utils/math';
 import AppText from '../AppText';
 import Gradient from '../Gradient';
@@ -15,6 +16,7 @@ const ZERO_VALUE = Number.EPSILON;
  * A labeled slider over `range` (`{min, max}`). `onChange` receives every
  * value, and `onCommit` only the final one.
  * `trackColors` replace its track with a gradient.
+ * `isInline` puts the track between the label and the value, except with large text.
  * Values are rounded, because the native sliders report 32-bit floats.
  */
 const SliderRow = ({
@@ -24,6 +26,7 @@ const SliderRow = ({
   step = 1,
   formatValue = String,
   trackColors,
+  isInline = false,
   onChange,
   onCommit,
   children,
@@ -32,6 +35,7 @@ const SliderRow = ({
   const dragStartValueRef = useRef(null);
   const [dragValue, setDragValue] = useState(null);
   const valueText = formatValue(dragValue ?? value);
+  const isSingleLine = !useIsLargeText() && isInline;
 
   const commitValue = sliderValue => {
     const nextValue = roundToHundredths(sliderValue);
@@ -67,6 +71,34 @@ const SliderRow = ({
     commitValue(clamp(value + change, range.min, range.max));
   };
 
+  const track = (
+    <View aria-hidden style={isSingleLine && styles.fill}>
+      {trackColors && (
+        <View style={styles.gradientTrack}>
+          <Gradient colors={trackColors} direction="right" />
+        </View>
+      )}
+      <Slider
+        value={(dragStartValueRef.current ?? value) || ZERO_VALUE}
+        minimumValue={range.min}
+        maximumValue={range.max}
+        step={step}
+        tapToSeek
+        minimumTrackTintColor={
+          trackColors ? COLORS.backgroundClear : COLORS.primary
+        }
+        maximumTrackTintColor={
+          trackColors ? COLORS.backgroundClear : COLORS.inputBorder
+        }
+        thumbTintColor={COLORS.heading}
+        onSlidingStart={startDrag}
+        onValueChange={handleValueChange}
+        onSlidingComplete={finishDrag}
+        style={styles.slider}
+      />
+    </View>
+  );
+
   return (
     <View style={styles.row}>
       {/* On Fabric, the iOS slider does not receive VoiceOver's adjustments. */}
@@ -77,39 +109,18 @@ const SliderRow = ({
         aria-valuetext={valueText}
         accessibilityActions={ADJUST_ACTIONS}
         onAccessibilityAction={adjustValue}>
-        <View style={styles.labels}>
-          <AppText variant="row" style={styles.label}>
+        <View style={isSingleLine ? styles.singleLine : styles.labels}>
+          <AppText
+            variant="row"
+            style={isSingleLine ? styles.inlineLabel : styles.fill}>
             {label}
           </AppText>
-          <AppText variant="row" color="accent">
+          {isSingleLine && track}
+          <AppText variant="row" color="accent" style={styles.value}>
             {valueText}
           </AppText>
         </View>
-        <View aria-hidden>
-          {trackColors && (
-            <View style={styles.gradientTrack}>
-              <Gradient colors={trackColors} direction="right" />
-            </View>
-          )}
-          <Slider
-            value={(dragStartValueRef.current ?? value) || ZERO_VALUE}
-            minimumValue={range.min}
-            maximumValue={range.max}
-            step={step}
-            tapToSeek
-            minimumTrackTintColor={
-              trackColors ? COLORS.backgroundClear : COLORS.primary
-            }
-            maximumTrackTintColor={
-              trackColors ? COLORS.backgroundClear : COLORS.inputBorder
-            }
-            thumbTintColor={COLORS.heading}
-            onSlidingStart={startDrag}
-            onValueChange={handleValueChange}
-            onSlidingComplete={finishDrag}
-            style={styles.slider}
-          />
-        </View>
+        {!isSingleLine && track}
       </View>
       {children}
     </View>

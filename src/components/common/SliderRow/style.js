@@ -4,9 +4,23 @@ import {OVERLAY, RADII, SIZES, SPACING} from '../../../constants/theme';
 const GRADIENT_TRACK_HEIGHT = 8;
 
 export default StyleSheet.create({
-  row: {paddingHorizontal: SPACING.margin, paddingTop: 14},
-  labels: {flexDirection: 'row', gap: SPACING.gap, marginBottom: -SPACING.tiny},
-  label: {flex: 1},
+  row: {paddingHorizontal: SPACING.margin},
+  labels: {
+    flexDirection: 'row',
+    gap: SPACING.gap,
+    paddingTop: 14,
+    marginBottom: -SPACING.tiny,
+  },
+  singleLine: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.tiny,
+    paddingVertical: 2,
+  },
+  fill: {flex: 1},
+  // Fixed widths, so that an inline track keeps its length during a drag.
+  inlineLabel: {minWidth: 78},
+  value: {minWidth: 50, textAlign: 'right'},
   gradientTrack: {
     ...OVERLAY,
     marginVertical: (SIZES.touchTarget - GRADIENT_TRACK_HEIGHT) / 2,

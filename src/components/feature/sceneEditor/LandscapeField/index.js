@@ -1,7 +1,6 @@
 import {useDeferredValue} from 'react';
 import {useController, useWatch} from 'react-hook-form';
 import {View} from 'react-native';
-import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {LANDSCAPE_DETAILS, LANDSCAPES} from '../../../../constants/landscapes';
 import {GRADIENTS} from '../../../../constants/theme';
 import Gradient from '../../../common/Gradient';
@@ -9,7 +8,6 @@ import Touchable from '../../../common/Touchable';
 import Landscape from '../../scene/Landscape';
 import styles from './style';
 
-const SCREEN_HEIGHT_FRACTION = 0.36;
 const SCRIM_LOCATIONS = [0.78, 0.92, 1];
 
 /** The scene's artwork in its current colors, above a thumbnail of each landscape. */
@@ -17,9 +15,6 @@ const LandscapeField = ({control}) => {
   const {field} = useController({control, name: 'landscape'});
   // Deferred, so that seven drawings do not delay a drag on the color wheel.
   const colors = useDeferredValue(useWatch({control, name: 'colors'}));
-  const minHeight = Math.round(
-    useSafeAreaFrame().height * SCREEN_HEIGHT_FRACTION,
-  );
 
   const renderOption = landscape => (
     <Touchable
@@ -36,7 +31,7 @@ const LandscapeField = ({control}) => {
   );
 
   return (
-    <View style={[styles.container, {minHeight}]}>
+    <View style={styles.container}>
       <View aria-hidden style={styles.artwork}>
         <Landscape landscape={field.value} colors={colors} />
         <Gradient

@@ -6,6 +6,7 @@ const RING_WIDTH = 2;
 export default StyleSheet.create({
   container: {
     flexGrow: 1,
+    minHeight: 210,
     justifyContent: 'flex-end',
     marginHorizontal: -SPACING.margin,
   },

@@ -3,8 +3,8 @@ import {SPACING} from '../../../../constants/theme';
 
 export default StyleSheet.create({
   row: {
-    gap: SPACING.small,
+    gap: SPACING.tiny,
     paddingHorizontal: SPACING.margin,
-    paddingVertical: SPACING.gap,
+    paddingVertical: SPACING.small,
   },
 });

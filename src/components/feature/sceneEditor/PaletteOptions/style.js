@@ -2,7 +2,7 @@ import {StyleSheet} from 'react-native';
 import {RADII, SIZES, SPACING, SURFACES} from '../../../../constants/theme';
 
 export default StyleSheet.create({
-  container: {paddingHorizontal: SPACING.margin, paddingBottom: SPACING.gap},
+  container: {paddingHorizontal: SPACING.margin, paddingBottom: SPACING.small},
   option: {
     ...SURFACES.inset,
     minHeight: SIZES.touchTarget,

@@ -7,6 +7,7 @@ export const IntensityField = ({control}) => {
   const {field} = useController({control, name: 'intensity'});
   return (
     <SliderRow
+      isInline
       label="Intensity"
       range={INTENSITY}
       value={field.value}
@@ -17,5 +18,5 @@ export const IntensityField = ({control}) => {
 
 export const SpeedField = ({control}) => {
   const {field} = useController({control, name: 'speed'});
-  return <SpeedSlider speed={field.value} onChange={field.onChange} />;
+  return <SpeedSlider isInline speed={field.value} onChange={field.onChange} />;
 };
