@@ -22,6 +22,28 @@ test('loading lights', async ({app, page}) => {
   await app.saveScreenshot('home-loading');
 });
 
+test('an empty light list', async ({app}) => {
+  await app.launch({fakes: {lights: {lights: []}}});
+  await expect(app.getText('No lights in your home yet')).toBeVisible();
+  await app.saveScreenshot('home-empty');
+
+  await app.pressButton('0 lights');
+  await app.saveScreenshot('light-picker-empty');
+});
+
+test('a failed light list', async ({app, page}) => {
+  await app.launch({fakes: {lights: {lights: []}}});
+  await page.evaluate(() => {
+    window.fakes.lights.list = () => Promise.reject(new Error('list failed'));
+  });
+  await app.pressButton('Look again');
+  await expect(app.getText("Couldn't load your lights")).toBeVisible();
+  await app.saveScreenshot('home-failed');
+
+  await app.pressButton('0 lights');
+  await app.saveScreenshot('light-picker-failed');
+});
+
 test('microphone denied', async ({app}) => {
   await app.launch({fakes: {microphone: {permissionStatus: 'denied'}}});
   await expect(app.getText('The microphone is off')).toBeVisible();

@@ -1,5 +1,6 @@
 import {createNumberedLights} from '../../dev/seeds/lights';
 import {createSavedScene} from '../../dev/seeds/scenes';
+import {createSpeech} from '../../dev/testing/beat/speech';
 import {PRESETS} from '../../src/constants/presets';
 import {createStartUrl} from '../../src/utils/deepLinks';
 import {expect, test} from '../support/fixtures';
@@ -32,6 +33,18 @@ test('Beat Sync', async ({app, page}) => {
 
   await app.pressButton('Adjust the show');
   await saveWhenVisible(app, 'Palette', 'beat-controls');
+});
+
+test('speech without music', async ({app}) => {
+  const {samples, sampleRate} = createSpeech(12);
+  await app.launch();
+  await app.pressButton('Beat Sync');
+  await app.callFake('microphone', 'setSignal', {
+    samples,
+    sampleRate,
+    loop: true,
+  });
+  await saveWhenVisible(app, 'We can hear sound, but no music.', 'no-music');
 });
 
 test('lights not responding', async ({app}) => {

@@ -12,4 +12,7 @@ test('Scene Detail', async ({app}) => {
   await app.pressButton('Storm');
   await expect(app.getText('Intensity')).toBeVisible();
   await app.saveScreenshot('scene-detail');
+
+  await app.getControl('button', /^Sleep Timer/).scrollIntoViewIfNeeded();
+  await app.saveScreenshot('scene-detail-scrolled');
 });

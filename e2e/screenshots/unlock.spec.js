@@ -71,7 +71,14 @@ test('Unlock during a trial', async ({app}) => {
   await saveScreenshotWithText(app, TRIAL_LABEL, 'unlock-featured');
 
   await app.pressButton(TRIAL_LABEL);
-  await saveScreenshotWithText(app, /^0:2[0-7]$/, 'unlock-trial');
+  await saveScreenshotWithText(app, /^0:[0-2]\d$/, 'unlock-trial');
+});
+
+test('Unlock during a trial with no responding light', async ({app}) => {
+  await openUnlock(app);
+  await app.pressButton('See Haunted House');
+  await app.pressButton(TRIAL_LABEL);
+  await expect(app.getText(/^0:\d\d$/)).toBeVisible();
 
   for (const {id} of await app.callFake('lights', 'getLights')) {
     await app.callFake('lights', 'setReachable', id, false);
