@@ -8,6 +8,8 @@ const ARTWORK_DIRECTORY = path.join(__dirname, '../assets/artwork');
 const FULL_SIZE_PX = 1800;
 const TILE_SIZE_PX = 600;
 const LOGO_SIZE_PX = 300;
+const ILLUSTRATION_SIZE_PX = 1000;
+const ILLUSTRATION_NAMES = ['error', 'no-access', 'no-lights'];
 const JPEG_OPTIONS = {quality: 92, chromaSubsampling: '4:4:4'};
 
 const getArtworkPath = fileName => path.join(ARTWORK_DIRECTORY, fileName);
@@ -20,6 +22,12 @@ async function generateArtwork() {
   await rasterizeSource('logo', LOGO_SIZE_PX).toFile(
     getArtworkPath('logo.png'),
   );
+  await mkdir(getArtworkPath('states'), {recursive: true});
+  for (const name of ILLUSTRATION_NAMES) {
+    await rasterizeSource(`states/${name}`, ILLUSTRATION_SIZE_PX).toFile(
+      getArtworkPath(`states/${name}.png`),
+    );
+  }
   for (const {presetKey} of PRESETS) {
     await rasterizeSource(presetKey, FULL_SIZE_PX)
       .jpeg(JPEG_OPTIONS)

@@ -15,6 +15,7 @@ export const HOME_PLATFORM_TEXT = Platform.select({
     deniedDescription:
       'Turn on Home Data in Settings. We only use it to find and control your lights.',
     deniedButtonLabel: 'Open Settings',
+    settingsPath: ['Settings', 'Emberbeat', 'Home Data'],
     unavailableDescription:
       "Check that you're signed in to iCloud and that the Home app opens on this phone.",
   },

@@ -23,7 +23,7 @@ const CrashScreen = ({onRestart}) => {
 
   return (
     <MessageScreen
-      icon="alert-circle-outline"
+      illustration="error"
       title="Something went wrong"
       description="Your scenes and settings are safe. If a show was playing, your lights go back to how they were.">
       <Button

@@ -9,17 +9,21 @@ import {
   openHomeAccessSettings,
   requestHomeAccess,
 } from '../../stores/thunks/permissions';
+import SettingsPath from './SettingsPath';
 
 const CONTENT_BY_STATUS = {
   denied: {
-    icon: 'home-lock',
+    illustration: 'noAccess',
     title: "We can't see your lights",
     description: HOME_PLATFORM_TEXT.deniedDescription,
+    details: HOME_PLATFORM_TEXT.settingsPath && (
+      <SettingsPath labels={HOME_PLATFORM_TEXT.settingsPath} />
+    ),
     buttonLabel: HOME_PLATFORM_TEXT.deniedButtonLabel,
     createAction: openHomeAccessSettings,
   },
   undetermined: {
-    icon: 'home-lock',
+    illustration: 'noAccess',
     title: "We can't see your lights",
     description:
       'Allow home access again. We only use it to find and control your lights.',
@@ -27,7 +31,7 @@ const CONTENT_BY_STATUS = {
     createAction: requestHomeAccess,
   },
   unavailable: {
-    icon: 'home-alert',
+    illustration: 'error',
     title: `${HOME_PLATFORM_TEXT.appName} isn't available`,
     description: HOME_PLATFORM_TEXT.unavailableDescription,
     buttonLabel: 'Try again',

@@ -3,10 +3,8 @@ import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 import AppText from '../../components/common/AppText';
 import Button from '../../components/common/Button';
-import Card from '../../components/common/Card';
 import Icon from '../../components/common/Icon';
-import Message from '../../components/common/Message';
-import Screen from '../../components/common/Screen';
+import MessageScreen from '../../components/common/MessageScreen';
 import {useRuntime} from '../../context/RuntimeContext';
 import {useAndroidBack} from '../../hooks/useAndroidBack';
 import {useIosAnnouncement} from '../../hooks/useIosAnnouncement';
@@ -30,9 +28,26 @@ const ResetConfirmation = ({onCancel}) => {
     }
   });
 
-  // In the footer, a double tap on Start fresh cannot confirm the reset.
-  const footer = (
-    <>
+  const sliceList = (
+    <View style={styles.list}>
+      {slices.map(({name, label}) => (
+        <View key={name} style={styles.row}>
+          <Icon name="close-circle-outline" color="dangerText" />
+          <AppText color="text" style={styles.label}>
+            {label}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+
+  // Cancel is where Start fresh was, so a second tap cannot confirm the reset.
+  return (
+    <MessageScreen
+      illustration="error"
+      title={TITLE}
+      description="You'll lose what is listed here, and keep everything else. This can't be undone."
+      details={sliceList}>
       <Button
         variant="danger"
         label="Reset and continue"
@@ -45,29 +60,7 @@ const ResetConfirmation = ({onCancel}) => {
         disabled={reset.isPending}
         onPress={onCancel}
       />
-    </>
-  );
-
-  return (
-    <Screen footer={footer}>
-      <Card style={styles.card}>
-        <Message
-          icon="delete-alert-outline"
-          title={TITLE}
-          description="You'll lose what is listed here, and keep everything else. This can't be undone.">
-          <View style={styles.list}>
-            {slices.map(({name, label}) => (
-              <View key={name} style={styles.row}>
-                <Icon name="close-circle-outline" color="muted" />
-                <AppText color="text" style={styles.label}>
-                  {label}
-                </AppText>
-              </View>
-            ))}
-          </View>
-        </Message>
-      </Card>
-    </Screen>
+    </MessageScreen>
   );
 };
 

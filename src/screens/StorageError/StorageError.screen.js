@@ -33,12 +33,17 @@ const StorageErrorScreen = () => {
   const hasRetried = retry.isSuccess || retry.isError;
   return (
     <MessageScreen
-      icon="folder-alert-outline"
+      illustration="error"
       title="We can't open your saved data"
       description={
         hasRetried
           ? "That didn't work, but nothing has been deleted. Restarting your phone may help."
           : 'Nothing has been changed or deleted.'
+      }
+      details={
+        <AppText variant="caption" isCentered>
+          Starting fresh resets only what can't be opened, and asks you first.
+        </AppText>
       }>
       <Button
         label="Try again"
@@ -51,9 +56,6 @@ const StorageErrorScreen = () => {
         isBusy={retryBeforeReset.isPending}
         onPress={() => retryBeforeReset.mutate()}
       />
-      <AppText variant="caption" isCentered>
-        Starting fresh resets only what can't be opened, and asks you first.
-      </AppText>
     </MessageScreen>
   );
 };

@@ -2,12 +2,10 @@ import {StyleSheet} from 'react-native';
 import {SPACING} from '../../constants/theme';
 
 export default StyleSheet.create({
-  card: {marginVertical: 'auto'},
   list: {
     alignSelf: 'center',
     maxWidth: '100%',
     gap: SPACING.small,
-    marginBottom: SPACING.small,
   },
   row: {flexDirection: 'row', alignItems: 'center', gap: SPACING.small},
   label: {flexShrink: 1},

@@ -1,21 +1,53 @@
-import {ActivityIndicator, View} from 'react-native';
+import {ActivityIndicator, Image, View} from 'react-native';
+import {ILLUSTRATIONS} from '../../../constants/illustrations';
 import {COLORS} from '../../../constants/theme';
 import AppText from '../AppText';
-import IconBadge from '../IconBadge';
 import styles from './style';
 
-/** An empty, loading or error state. `children` are its buttons. */
-const Message = ({icon, isLoading, title, description, children}) => (
-  <View style={styles.message}>
-    {isLoading && <ActivityIndicator size="large" color={COLORS.accent} />}
-    {icon && <IconBadge icon={icon} size={72} />}
-    <View style={styles.labels}>
-      <AppText variant="heading" isCentered>
+/**
+ * A blocked, empty, loading or failed state. It fills its parent, and the
+ * illustration takes the free height. `children` are its buttons.
+ * @param {string} props.illustration A key of ILLUSTRATIONS.
+ * @param [props.details] An element under the description.
+ * @param {boolean} [props.isCompact] Smaller text, for use in a Card.
+ */
+const Message = ({
+  illustration,
+  title,
+  description,
+  details,
+  isCompact,
+  isLoading,
+  children,
+}) => (
+  <View style={[styles.message, isCompact && styles.compact]}>
+    <View style={styles.body}>
+      <View aria-hidden style={styles.illustration}>
+        <Image
+          source={ILLUSTRATIONS[illustration]}
+          resizeMode="contain"
+          style={styles.image}
+        />
+      </View>
+      <AppText variant={isCompact ? 'heading' : 'title'} isCentered>
         {title}
       </AppText>
-      <AppText isCentered>{description}</AppText>
+      <AppText
+        variant={isCompact ? 'body' : 'lead'}
+        isCentered
+        style={styles.description}>
+        {description}
+      </AppText>
+      {details}
     </View>
-    {children && <View style={styles.actions}>{children}</View>}
+    {isLoading && (
+      <ActivityIndicator
+        size="large"
+        color={COLORS.accent}
+        style={styles.spinner}
+      />
+    )}
+    {children}
   </View>
 );
 

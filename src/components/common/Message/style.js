@@ -1,13 +1,12 @@
 import {StyleSheet} from 'react-native';
-import {SPACING} from '../../../constants/theme';
+import {SIZES, SPACING} from '../../../constants/theme';
 
 export default StyleSheet.create({
-  message: {
-    alignItems: 'center',
-    gap: SPACING.gap,
-    padding: SPACING.margin,
-    paddingTop: SPACING.large,
-  },
-  labels: {gap: SPACING.tiny, marginBottom: SPACING.small},
-  actions: {alignSelf: 'stretch', gap: SPACING.gap},
+  message: {flexGrow: 1, gap: SPACING.gap},
+  compact: {padding: SPACING.margin, paddingTop: 0},
+  body: {flexGrow: 1, justifyContent: 'center', gap: SPACING.small},
+  illustration: {flexGrow: 1, minHeight: 120, maxHeight: 400},
+  image: {position: 'absolute', width: '100%', height: '100%'},
+  description: {marginBottom: SPACING.tiny, paddingHorizontal: SPACING.small},
+  spinner: {height: SIZES.button},
 });

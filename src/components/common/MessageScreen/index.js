@@ -1,14 +1,10 @@
-import Card from '../Card';
 import Message from '../Message';
 import Screen from '../Screen';
-import styles from './style';
 
-/** A screen that holds only one centered Message. */
-const MessageScreen = messageProps => (
-  <Screen>
-    <Card style={styles.card}>
-      <Message {...messageProps} />
-    </Card>
+/** A screen that holds only one Message. `children` are the buttons in its footer. */
+const MessageScreen = ({children, ...messageProps}) => (
+  <Screen footer={children}>
+    <Message {...messageProps} />
   </Screen>
 );
 

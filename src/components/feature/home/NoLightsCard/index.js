@@ -5,19 +5,25 @@ import {selectLights} from '../../../../stores/selectors/lights';
 import Button from '../../../common/Button';
 import Card from '../../../common/Card';
 import Message from '../../../common/Message';
-import EmptyLightListCard from '../../lights/EmptyLightListCard';
+import EmptyLightList from '../../lights/EmptyLightList';
+import styles from './style';
 
 const NoLightsCard = () => {
   const navigation = useNavigation();
   const hasLights = useSelector(selectLights).length > 0;
 
   if (!hasLights) {
-    return <EmptyLightListCard />;
+    return (
+      <Card style={styles.card}>
+        <EmptyLightList isCompact />
+      </Card>
+    );
   }
   return (
-    <Card>
+    <Card style={styles.card}>
       <Message
-        icon="lightbulb-off-outline"
+        isCompact
+        illustration="noLights"
         title="No lights selected"
         description="Pick the lights that should join the show.">
         <Button

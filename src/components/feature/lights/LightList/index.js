@@ -6,7 +6,7 @@ import {getLightIds} from '../../../../utils/lightFilter';
 import Button from '../../../common/Button';
 import CardSegment from '../../../common/CardSegment';
 import SectionHeader from '../../../common/SectionHeader';
-import EmptyLightListCard from '../EmptyLightListCard';
+import EmptyLightList from '../EmptyLightList';
 import LightRow from '../LightRow';
 import styles from './style';
 
@@ -77,7 +77,7 @@ const LightList = ({selection, blink, header}) => {
       stickySectionHeadersEnabled={false}
       initialNumToRender={16}
       ListHeaderComponent={rooms.length > 0 ? header : null}
-      ListEmptyComponent={<EmptyLightListCard style={styles.empty} />}
+      ListEmptyComponent={<EmptyLightList />}
       contentContainerStyle={styles.content}
     />
   );

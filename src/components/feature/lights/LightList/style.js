@@ -4,5 +4,4 @@ import {SCREEN_CONTENT} from '../../../../constants/theme';
 export default StyleSheet.create({
   content: SCREEN_CONTENT,
   roomHeader: {paddingTop: 14, paddingBottom: 12},
-  empty: {marginVertical: 'auto'},
 });

@@ -1,3 +1,0 @@
-import {StyleSheet} from 'react-native';
-
-export default StyleSheet.create({card: {marginVertical: 'auto'}});
