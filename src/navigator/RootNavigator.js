@@ -33,7 +33,7 @@ const NAVIGATION_THEME = {
   colors: {...DarkTheme.colors, background: COLORS.background},
 };
 
-// Not `presentation: 'modal'`: a native modal would cover sheets and toasts.
+// Not `presentation: 'modal'`: a native modal would cover sheets.
 const SLIDE_UP_OPTIONS = {
   animation: 'slide_from_bottom',
   gestureEnabled: false,

@@ -8,7 +8,7 @@ import Touchable from '../../../common/Touchable';
 import ModeThumbnail from '../../scene/ModeThumbnail';
 import styles from './style';
 
-// Both lines fit in SIZES.sessionBar, the height that toasts keep clear of.
+// Both lines fit in SIZES.sessionBar.
 const LABEL_PROPS = {
   color: 'black',
   numberOfLines: 1,
