@@ -1,4 +1,4 @@
-// A reload restarts the app, but the simulated phone and home keep their state.
+// Persists the fakes' state in localStorage across a reload.
 export const FAKE_OPTIONS_KEY = 'preview:fakeOptions';
 
 const FIRST_LAUNCH_LIGHTS = {

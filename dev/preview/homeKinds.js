@@ -9,7 +9,7 @@ const INSTANT_BULB = {
   canWriteWhileOff: false,
 };
 
-// The names in BULB_KINDS that the lights take in turn.
+// Keys of BULB_KINDS, assigned to the lights round-robin.
 const BULB_KIND_NAMES = {
   Instant: ['instant'],
   'Fading on a bridge': ['bridged'],
@@ -30,7 +30,7 @@ export const HOME_KINDS = Object.keys(BULB_KIND_NAMES);
 /** Returns the kind that was chosen before a reload, or null. */
 export const loadHomeKind = () => localStorage.getItem(HOME_KIND_KEY);
 
-/** Turns the bulbs of the lights fake into those of `homeKind`. They keep their state. */
+/** Applies `homeKind` to the fake lights, preserving their state. */
 export function applyHomeKind(lights, homeKind) {
   const names = BULB_KIND_NAMES[homeKind];
   localStorage.setItem(HOME_KIND_KEY, homeKind);

@@ -2,11 +2,11 @@ import {UnavailableError} from './errors.js';
 import {runWithStoreTimeout} from './storeTimeout.js';
 
 /**
- * A store's answer about one receipt.
+ * A store's verification result for one receipt.
  * @typedef {{status: 'purchased'|'refunded'|'pending', paymentId: string}
  *   | {status: 'invalid', reason: string}} StoreResult
  *
- * Rejects with UnavailableError when the store gives no usable answer.
+ * Rejects with UnavailableError if the store request fails.
  * @typedef {(token: string, signal: AbortSignal) => Promise<StoreResult>} Verifier
  */
 
@@ -21,7 +21,8 @@ export function createVerificationService({verifiers, database, logger}) {
       signal => verifiers[store](token, signal),
     );
 
-    // The app deletes a refused receipt, and this one may yet be paid.
+    // The app deletes a refused receipt, and a pending payment can still
+    // complete.
     if (status === 'pending') {
       throw new UnavailableError(`Store "${store}" reports a pending payment`);
     }

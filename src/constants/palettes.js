@@ -50,7 +50,7 @@ export const BUILT_IN_PALETTES = [
 export const getBuiltInPalette = paletteId =>
   BUILT_IN_PALETTES.find(({id}) => id === paletteId);
 
-/** The colors of the bright palettes that Shuffle plays, warm and cool in turn. */
+/** The color lists that Shuffle cycles through, alternating warm and cool. */
 export const SHUFFLED_PALETTES = [
   'carnival',
   'neon',

@@ -42,7 +42,8 @@ export function useCloseOnUnlock({
       pendingAction?.(modeId);
     }
     if (shouldContinueTrial) {
-      // Synchronous, so that the session takes the lights before they restore.
+      // Synchronous, so that the session acquires the lights before their
+      // restore.
       dispatch(startSession(modeId));
       openLiveShow(navigation);
     }

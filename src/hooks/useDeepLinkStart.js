@@ -9,7 +9,7 @@ import {isRouteOnTop} from '../utils/navigation';
 import {useStartFailure} from './useStartFailure';
 import {useStartMode} from './useStartMode';
 
-// Long enough to finish onboarding, or to grant home access in Settings.
+// Exceeds the duration of onboarding, or of granting home access in Settings.
 const LINK_LIFETIME_MS = 10 * 60 * 1000;
 
 /** Starts the mode that a pending deep link names. */

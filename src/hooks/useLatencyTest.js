@@ -8,7 +8,7 @@ import {
 import {useEngineEvent} from './useEngineEvent';
 
 const IDLE_TIMEOUT_MS = 30000;
-// A user who watches the light taps once more after the last tap is counted.
+// An extra tap within this many periods of completion starts no new test.
 const RESTART_COOLDOWN_PERIOD_COUNT = 1.5;
 
 // `areWritesRefused` alone stays false while another light of a session responds.

@@ -10,9 +10,9 @@ import {setModeLightIds, setModeLightsEnabled} from '../stores/thunks/lights';
 import {getLightIds} from '../utils/lightFilter';
 
 /**
- * Edits the lights of `modeId`, or without it the enabled lights. A change for
- * a mode gives it its own lights, so that no other mode is affected, unless no
- * light was enabled or the user has called `setHasOwnLights(false)`.
+ * Edits the `lightIds` of `modeId`. It edits the enabled lights instead without
+ * `modeId`, after `setHasOwnLights(false)`, or if the mode had neither
+ * `lightIds` nor an enabled light at mount.
  */
 export function useLightSelection(modeId) {
   const {dispatch, getState} = useStore();

@@ -5,8 +5,8 @@ import {useEngine} from '../context/RuntimeContext';
 import {selectPreviewType} from '../stores/selectors/session';
 
 /**
- * Lets the user switch a preview on the real lights on and off. It ends, and
- * the lights are restored, when the screen loses focus or the caller unmounts.
+ * Toggles `preview`. It stops, and the lights are restored, when the screen
+ * loses focus or the caller unmounts.
  * @param {object} preview A memoized engine preview; a running one follows its changes.
  */
 export function usePreviewToggle(preview) {

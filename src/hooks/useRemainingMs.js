@@ -6,7 +6,8 @@ const TICK_INTERVAL_MS = 1000;
 
 /**
  * Returns the time until the epoch time `endsAt`, or null if that is null.
- * Until then it renders its component every second, so call it from a small one.
+ * Until then it re-renders the caller every second, so use it in a leaf
+ * component.
  */
 export function useRemainingMs(endsAt) {
   const isAppActive = useSelector(selectIsAppActive);

@@ -13,13 +13,13 @@ import {selectSceneSaveStatus} from '../stores/selectors/sceneSaving';
 const FAILURE_MESSAGE = "Couldn't create that scene — try again";
 
 /**
- * Generates drafts and keeps each one, so that regenerating loses nothing.
- * `draft` is the selected one, if any. `onError` follows a failed request.
+ * Generates drafts and appends each to `drafts`. `draft` is the selected one,
+ * if any. Calls `onError` after a failed request.
  */
 export function useSceneDrafts({onError}) {
   const {sceneAi} = useServices();
   const [generatedDrafts, setGeneratedDrafts] = useState([]);
-  // A draft that was saved from the editor shows its edits.
+  // A saved or pending scene replaces the draft with the same id.
   const drafts = useSelector(
     state =>
       generatedDrafts.map(

@@ -8,7 +8,7 @@ import {useRemainingMs} from './useRemainingMs';
 
 /**
  * Returns the countdown to the sleep deadline ("Off in 28:41"), or null without
- * one. It renders its component every second, so call it from a small one.
+ * one. It re-renders the caller every second, so use it in a leaf component.
  */
 export function useSleepCountdown() {
   const remainingMs = useRemainingMs(useSelector(selectSleepEndsAt));

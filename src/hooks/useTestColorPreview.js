@@ -2,7 +2,7 @@ import {useEffect, useMemo} from 'react';
 import {useEngine} from '../context/RuntimeContext';
 import {createRestartableTimer} from '../utils/timers';
 
-// Lets a slow light show the final value before it is restored.
+// Exceeds the maximum latency, so the last write is visible before the restore.
 const RESTORE_DELAY_MS = 1500;
 
 function createTestColorPreview(engine, lightId) {

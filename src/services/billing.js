@@ -66,7 +66,8 @@ async function callStore(operation, {signal} = {}) {
 export function createBillingService(logger) {
   const emitter = createNanoEvents();
   const purchasesByReceiptId = new Map();
-  // Unsettled buy() calls. One that timed out stays, for a late payment.
+  // Unsettled buy() calls, including timed-out ones that a late payment
+  // resolves.
   const activeRequests = new Set();
 
   /** Keeps `purchase` for finishPurchase() and returns its receiptId. */

@@ -7,7 +7,7 @@ import {addNativeListener} from './nativeEvents';
 const SCHEME_PREFIX = 'emberbeat://';
 // Branch opens the app with this URL for a link that it has yet to resolve.
 const BRANCH_REDIRECT_URL = `${SCHEME_PREFIX}open`;
-// Branch reports a link after a network request, so long after Linking does.
+// Branch reports a link after a network request, so later than Linking does.
 const DUPLICATE_WINDOW_MS = 30000;
 
 /** Strips the query; returns null for a URL that only Branch can resolve. */

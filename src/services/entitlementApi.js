@@ -3,9 +3,9 @@ import Config from 'react-native-config';
 import {createEntitlementApi} from '../api/entitlement';
 
 /**
- * Creates the client for ENTITLEMENT_API_URL. With a missing address, or an
- * http one in a release build, every call rejects without a request, so that
- * nobody can pay and the rest of the app still works.
+ * Creates the client for ENTITLEMENT_API_URL. If `baseUrl` is missing, or is
+ * http in a release build, every call rejects without a request, which disables
+ * only purchases.
  */
 export function createEntitlementApiService({
   baseUrl = Config.ENTITLEMENT_API_URL,

@@ -63,7 +63,7 @@ export function createLightsService() {
 
   async function read(id) {
     const reading = await EmberbeatLights.readLight(id);
-    // A snapshot with a guessed power state could turn a lit room off.
+    // `on` has no default, because a restore would write it to the light.
     if (reading.on === null) {
       const error = new Error(`Light ${id} reported no power state`);
       throw Object.assign(error, {code: 'unreachable'});

@@ -12,8 +12,8 @@ const SAVE_ERROR_MESSAGE =
  * `code: 'storage_failed'`.
  */
 export function createSnapshotStore({store, persistence}) {
-  // The lights that wait for storage. Only the first of them shows the message.
-  const waitingLightIds = new Set();
+  // Lights whose snapshot failed to save. Only the first shows a toast.
+  const unsavedLightIds = new Set();
 
   async function persistAction(action) {
     store.dispatch(action);
@@ -22,7 +22,7 @@ export function createSnapshotStore({store, persistence}) {
       const error = new Error(`Storage write failed after ${action.type}`);
       throw Object.assign(error, {code: 'storage_failed'});
     }
-    waitingLightIds.clear();
+    unsavedLightIds.clear();
   }
 
   return {
@@ -40,16 +40,16 @@ export function createSnapshotStore({store, persistence}) {
       try {
         await persistAction(saveSnapshots(snapshots));
       } catch (error) {
-        if (waitingLightIds.size === 0) {
+        if (unsavedLightIds.size === 0) {
           showToast(SAVE_ERROR_MESSAGE);
         }
-        snapshots.forEach(({lightId}) => waitingLightIds.add(lightId));
+        snapshots.forEach(({lightId}) => unsavedLightIds.add(lightId));
         throw error;
       }
     },
 
     deleteSnapshots(lightIds) {
-      lightIds.forEach(lightId => waitingLightIds.delete(lightId));
+      lightIds.forEach(lightId => unsavedLightIds.delete(lightId));
       return persistAction(deleteSnapshots(lightIds));
     },
   };

@@ -19,7 +19,7 @@ const INVALID_TRANSACTION_ERRORS = [
   APIError.TRANSACTION_ID_NOT_FOUND,
 ];
 
-// Apple's API can lag behind a purchase that it has already signed.
+// A recently signed transaction can return TRANSACTION_ID_NOT_FOUND.
 export const MAX_PROPAGATION_DELAY_MS = 3 * 24 * 60 * 60 * 1000;
 const PROBE_TRANSACTION_ID = '0';
 
@@ -63,8 +63,8 @@ const isPropagating = (error, {signedDate}) =>
   Date.now() - signedDate < MAX_PROPAGATION_DELAY_MS;
 
 /**
- * Looks up a transaction that does not exist; only an authorized client is
- * told so.
+ * Requests a nonexistent transaction. Only an authorized client gets one of
+ * INVALID_TRANSACTION_ERRORS.
  * @returns {import('../storeHealth.js').StoreProbe}
  */
 export function createAppleProbe({apiUrls = API_URLS, ...apiKey}) {

@@ -11,7 +11,7 @@ const UNACKNOWLEDGED_STATE = 0;
 const INVALID_TOKEN_HTTP_STATUSES = [400, 404, 410];
 const PROBE_TOKEN = 'health-check';
 
-// Google does not know our package yet, which says nothing about the token.
+// This 404 means that `packageName` is unknown; the token can still be valid.
 const isApplicationNotFound = error =>
   error.response?.data?.error?.errors?.some(
     ({reason}) => reason === 'applicationNotFound',
@@ -112,7 +112,8 @@ export function createGoogleVerifier({authClient, rootUrl, logger}) {
 }
 
 /**
- * Verifies a token that does not exist; only an authorized client is told so.
+ * Verifies a nonexistent token. Only an authorized client gets one of
+ * INVALID_TOKEN_HTTP_STATUSES.
  * @returns {import('../storeHealth.js').StoreProbe}
  */
 export const createGoogleProbe = verifyGoogleToken => signal =>

@@ -2,13 +2,13 @@ import axios from 'axios';
 
 export const REQUEST_TIMEOUT_MS = 10000;
 
-/** True if the server answered with an error status, so the phone is online. */
+/** True if `error` has an HTTP response, so the phone is online. */
 export const isServiceError = error => Boolean(error.response);
 
 /**
  * Creates the entitlement server's client. Both calls reject on a network
  * error, a timeout, an error status or a body of the wrong shape, such as a
- * captive portal's page. A rejection says nothing about the purchase.
+ * captive portal's page. A rejection does not mean that the receipt is invalid.
  * @param {{baseUrl: string}} options
  */
 export function createEntitlementApi({baseUrl}) {

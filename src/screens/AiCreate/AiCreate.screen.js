@@ -43,7 +43,8 @@ const AiCreateScreen = ({navigation}) => {
   const isFormVisible =
     availability.status !== 'unsupported' || !isPreviewEmpty;
 
-  // Shows why Generate is disabled, or else the preview as a request starts and ends.
+  // Scrolls to AvailabilityNotice, or to the preview as a request starts and
+  // ends.
   useEffect(() => {
     if (!canGenerate && !isGenerating) {
       scrollViewRef.current.scrollTo({y: 0});
@@ -67,7 +68,7 @@ const AiCreateScreen = ({navigation}) => {
     }
   };
 
-  // The editor returns here if closing this screen would lose something.
+  // `shouldGoBack` keeps this screen mounted while it has unsaved state.
   const openEditor = scene =>
     navigation.navigate(ROUTES.sceneEditor, {
       scene,

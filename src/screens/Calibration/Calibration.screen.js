@@ -62,7 +62,7 @@ const CalibrationScreen = () => {
     selectUsedLights(state).find(light => light.id === openLightId),
   );
 
-  // A test ends when its controls are covered, closed or left.
+  // Opening a sheet, closing it and losing focus each stop the preview.
   const setOpenSheet = useCallback(
     lightId => {
       engine.stopPreview();

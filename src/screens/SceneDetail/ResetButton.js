@@ -6,7 +6,6 @@ import {
 } from '../../stores/slices/modeSettings';
 import {showToast} from '../../utils/toast';
 
-// A reset must not move a scene to another room or cancel its sleep timer.
 const PRESERVED_SETTING_NAMES = ['lightIds', 'sleepMinutes'];
 
 const selectOverrides = (state, modeId) =>
@@ -16,7 +15,7 @@ const selectOverrides = (state, modeId) =>
     ),
   );
 
-/** Returns a mode to its defaults, with Undo. It is hidden while the mode has them. */
+/** Deletes the overrides of `modeId`, with Undo. Hidden if there are none. */
 const ResetButton = ({modeId, name}) => {
   const dispatch = useDispatch();
   const overrides = useSelector(

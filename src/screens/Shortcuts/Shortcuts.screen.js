@@ -13,7 +13,7 @@ import {selectModes} from '../../stores/selectors/modes';
 import {selectPinnedModeIds} from '../../stores/selectors/shortcuts';
 import styles from './Shortcuts.style';
 
-// A short list keeps the guides below it within reach.
+// Limits the scroll distance to ShortcutGuides.
 const COLLAPSED_MODE_COUNT = 5;
 
 const ShortcutsScreen = () => {

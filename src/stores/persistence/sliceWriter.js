@@ -13,7 +13,7 @@ const needsBackup = ({text, error, validationError}) =>
 /**
  * Keeps the stored items of `slice` equal to its latest state, starting with
  * `loadedState`, and retries a failed write until it succeeds.
- * @param {ReadResult[]} options.readResults What is stored now.
+ * @param {ReadResult[]} options.readResults The currently stored items.
  * @param {Function} options.onChangeError Called when the first attempt to
  *   store a change fails.
  */

@@ -12,7 +12,7 @@ import {snapshotsSchema} from '../slices/snapshots/schema';
  * @typedef {object} PersistedSlice
  * @property {string} name Its key in the root state.
  * @property {object} schema
- * @property {string} label What the user loses if it is reset.
+ * @property {string} label Its name in the reset confirmation.
  * @property {string} [splitField] Its only field, whose records are each stored
  *   under their own key, so that saving one does not rewrite the others.
  * @property {boolean} [hasOwnErrorMessage] Its caller reports a failed write.

@@ -1,4 +1,4 @@
-// The free-tier rule. Every screen and deep link takes its locks from here.
+// The only source of free-tier locks, for screens and deep links.
 import {FREE_SAVED_SCENE_COUNT} from '../../constants/limits';
 import {selectSavedSceneCount} from './scenes';
 

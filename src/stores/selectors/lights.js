@@ -53,22 +53,21 @@ export const selectLights = createSelector(
   },
 );
 
-/** The "usual lights": those of every mode that has no `lightIds`. */
+/** The lights of every mode whose `lightIds` is null; "usual lights" on screen. */
 export const selectEnabledLights = createSelector([selectLights], lights =>
   filterLights(lights, null),
 );
 
-/** The ids of the lights that `modeId` has for itself, or null. */
 export const selectModeLightIds = (state, modeId) =>
   state.modeSettings.byModeId[modeId]?.lightIds ?? null;
 
-/** The lights that `modeId` plays on: its own, or else the enabled ones. */
+/** The lights in the mode's `lightIds`, or the enabled ones if that is null. */
 export const selectModeLights = createSelector(
   [state => selectLights(state), selectModeLightIds],
   filterLights,
 );
 
-/** The lights that are enabled, or that some mode has for itself. */
+/** The lights that are enabled or in any mode's `lightIds`. */
 export const selectUsedLights = createSelector(
   [selectLights, selectModes],
   (lights, modes) => {
@@ -77,7 +76,6 @@ export const selectUsedLights = createSelector(
   },
 );
 
-/** False if the platform or the engine has found that `light` does not respond. */
 export const selectIsLightResponding = (state, light) =>
   light.reachable &&
   !selectSessionStatus(state).timedOutLightIds.includes(light.id);

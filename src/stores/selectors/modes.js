@@ -22,7 +22,7 @@ import {selectSavedScenes} from './scenes';
  * @property {boolean} locked
  * @property {{id: string, name: string, colors: string[]}} palette
  * @property {number} brightness Percent.
- * @property {?string[]} lightIds Its own lights, or null for the usual ones.
+ * @property {?string[]} lightIds Null selects the enabled lights.
  * @property {?number} sleepMinutes The sleep timer that each start sets.
  * @property {object} [originalPalette] Only for 'saved': the scene's own palette.
  * @property {object} [retainedPalette] Only for 'saved': its copy of a deleted palette.

@@ -3,8 +3,8 @@ import {showToast} from '../../utils/toast';
 import {selectUnrestoredLights} from '../selectors/restore';
 
 /**
- * Checks what an earlier launch left behind, and reports a failed restore on
- * whichever screen is open. Returns unsubscribe functions.
+ * Checks the snapshots from an earlier launch, and shows a toast for a failed
+ * restore. Returns unsubscribe functions.
  */
 export function startRestoreSync({store, engine}) {
   engine.checkStoredSnapshots();

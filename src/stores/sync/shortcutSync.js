@@ -5,7 +5,7 @@ import {observeStore} from './observeStore';
 export function startShortcutSync({store, services}) {
   let publishedJson = null;
 
-  // Most mode changes, such as intensity, leave the list as it was.
+  // Most mode changes, such as intensity, do not change `shortcuts`.
   const publishShortcuts = shortcuts => {
     const json = JSON.stringify(shortcuts);
     if (json !== publishedJson) {

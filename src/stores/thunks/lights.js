@@ -30,7 +30,7 @@ export const enableDefaultRoom = () => (dispatch, getState) => {
   }
 };
 
-/** Gives a mode its own lights, or with null returns it to the enabled ones. */
+/** A null `lightIds` selects the enabled lights. */
 export const setModeLightIds = (modeId, lightIds) =>
   updateModeSettings({modeId, changes: {lightIds}});
 

@@ -40,7 +40,7 @@ export const replaceScene = (replacedSceneId, scene) => dispatch => {
   dispatch(addScene(scene));
 };
 
-/** Overwrites a saved scene, and resets the settings that would hide its new values. */
+/** Overwrites a saved scene, and resets the settings that override it. */
 export const overwriteScene = scene => (dispatch, getState) => {
   const {palette} = selectSavedSceneById(getState(), scene.id);
   const names =

@@ -3,7 +3,7 @@ import {COLORS, MAX_TEXT_SCALE} from '../../../constants/theme';
 import styles from './style';
 
 const HEADING_VARIANTS = ['display', 'title', 'heading', 'section'];
-// These start large, so they scale less before one word overflows a line.
+// Large variants have a lower maximum scale, so that one word fits a line.
 const MAX_SCALE_BY_VARIANT = {display: 1.2, title: 1.4, heading: 1.4};
 
 /**

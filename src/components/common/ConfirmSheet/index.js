@@ -1,7 +1,7 @@
 import Button from '../Button';
 import Sheet from '../Sheet';
 
-/** Asks before a destructive action. */
+/** A confirmation for a destructive action. */
 const ConfirmSheet = ({
   title,
   description,

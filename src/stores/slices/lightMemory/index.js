@@ -2,7 +2,7 @@ import {createSlice} from '@reduxjs/toolkit';
 import * as v from 'valibot';
 import {lightMemorySchema} from './schema';
 
-// What the engine has learned about each light. The user edits none of it.
+// Each light's `brightnessFloor` and `dimmed` record, written by the engine.
 const lightMemorySlice = createSlice({
   name: 'lightMemory',
   initialState: v.parse(lightMemorySchema, {}),

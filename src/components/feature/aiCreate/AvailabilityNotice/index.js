@@ -49,8 +49,8 @@ const NOTICES_BY_STATUS = {
 };
 
 /**
- * Says why Generate is disabled, and offers the editor through `onBuild`. The
- * other props are the result of `useAiAvailability`.
+ * Shows why Generate is disabled, with a row that calls `onBuild`. The other
+ * props are the result of `useAiAvailability`.
  */
 const AvailabilityNotice = ({
   status,

@@ -6,7 +6,7 @@ import {discardDrafts} from '../../../../stores/thunks/scenes';
 import {openMyScenes} from '../../../../utils/navigation';
 import DiscardGuard from '../../form/DiscardGuard';
 
-function getQuestion(unsavedDrafts) {
+function getDiscardMessage(unsavedDrafts) {
   if (unsavedDrafts.length === 0) {
     return {
       title: 'Discard your mood?',
@@ -26,8 +26,8 @@ function getQuestion(unsavedDrafts) {
 }
 
 /**
- * Opens My Scenes when the last of `drafts` is saved, unless that would lose a
- * typed mood. Asks before the screen is closed with anything unsaved.
+ * Opens My Scenes once all `drafts` are saved, unless `hasUnusedMood`. Closing
+ * the screen with `unsavedDrafts` or `hasUnusedMood` requires confirmation.
  */
 const DraftGuard = ({drafts, unsavedDrafts, hasUnusedMood}) => {
   const dispatch = useDispatch();
@@ -55,7 +55,7 @@ const DraftGuard = ({drafts, unsavedDrafts, hasUnusedMood}) => {
 
   return (
     <DiscardGuard
-      {...getQuestion(unsavedDrafts)}
+      {...getDiscardMessage(unsavedDrafts)}
       hasUnsavedChanges={hasUnusedMood || unsavedDrafts.length > 0}
       onDiscard={() => dispatch(discardDrafts(drafts.map(({id}) => id)))}
     />

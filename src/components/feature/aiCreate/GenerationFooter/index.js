@@ -4,8 +4,8 @@ import Button from '../../../common/Button';
 import DraftActions from '../DraftActions';
 
 /**
- * Generate alone until there is a `draft`, then the draft's actions. Above the
- * keyboard it is one button, which leaves the height to the mood field.
+ * The Generate button, or DraftActions once there is a `draft`. It collapses to
+ * one button while the keyboard is visible.
  */
 const GenerationFooter = ({
   draft,

@@ -7,8 +7,8 @@ import ConfirmSheet from '../../../common/ConfirmSheet';
 import styles from './style';
 
 /**
- * Example moods, wrapped or in one scrolling row. While `hasTypedMood`, it asks
- * before calling `onSelect(suggestion)`.
+ * Example moods, wrapped or in one scrolling row. While `hasTypedMood`,
+ * `onSelect(suggestion)` requires confirmation.
  */
 const MoodSuggestions = ({isWrapped, hasTypedMood, onSelect}) => {
   const [pendingSuggestion, setPendingSuggestion] = useState(null);

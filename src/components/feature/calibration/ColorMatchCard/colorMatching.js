@@ -26,7 +26,7 @@ export const TEST_COLORS = [
 
 export const DEFAULT_TEST_COLOR = TEST_COLORS[1];
 
-/** Returns the hex color that stands for a test color on screen, after the given offsets. */
+/** Returns a test color's on-screen hex value, with the offsets applied. */
 export const getScreenColor = (
   {color},
   {hueOffset = 0, saturationOffset = 0} = {},

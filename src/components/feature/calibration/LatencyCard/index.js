@@ -18,7 +18,7 @@ import styles from './style';
 
 const LATENCY_STEP_MS = 5;
 
-// A light that only one mode uses may be in another room, so it is the fallback.
+// Prefers the enabled lights, since a mode's `lightIds` can be in another room.
 const selectTestLightIds = createSelector([selectUsedLights], usedLights => {
   const lights = usedLights.filter(
     light => light.supportsBrightness && light.reachable,

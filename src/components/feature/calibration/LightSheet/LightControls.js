@@ -8,7 +8,7 @@ import BrightnessRangeCard from '../BrightnessRangeCard';
 import ColorMatchCard from '../ColorMatchCard';
 import LightTimingCard from '../LightTimingCard';
 
-/** Returns the other color lights in the room of `subject`: those in sight of it. */
+/** Returns the other color lights in the room of `subject`. */
 const listReferenceLights = (lights, subject) =>
   lights.filter(
     light =>

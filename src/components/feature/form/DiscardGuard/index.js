@@ -4,8 +4,8 @@ import {Keyboard} from 'react-native';
 import ConfirmSheet from '../../../common/ConfirmSheet';
 
 /**
- * Asks before its screen is closed while `hasUnsavedChanges`. To close the
- * screen after a save, navigate from an effect, once that prop is false.
+ * Requires confirmation to close its screen while `hasUnsavedChanges`. To close
+ * the screen after a save, navigate from an effect, once that prop is false.
  */
 const DiscardGuard = ({hasUnsavedChanges, title, description, onDiscard}) => {
   const navigation = useNavigation();

@@ -15,7 +15,7 @@ import Banner from '../../../common/Banner';
 import Chip from '../../../common/Chip';
 import RestoreProgress from '../RestoreProgress';
 
-/** Offers to restore what a crash, a failed write or a sleep timer left behind. */
+/** A banner that restores or dismisses the unrestored and dimmed lights. */
 const RestorePrompt = () => {
   const engine = useEngine();
   const unrestoredLights = useSelector(selectUnrestoredLights);

@@ -2,7 +2,7 @@ import {useId} from 'react';
 import Svg, {Circle, Defs, RadialGradient, Stop} from 'react-native-svg';
 import {COLORS} from '../../../../constants/theme';
 
-/** The glass of a lit bulb: white at its center and `color` at its edge. */
+/** A radial gradient from white at the center to `color` at the edge. */
 const BulbDisc = ({color, size}) => {
   const gradientId = useId();
   return (

@@ -9,7 +9,7 @@ import Touchable from '../../../common/Touchable';
 import {describeLocation} from './location';
 import styles from './style';
 
-/** Says where `modeId` plays, and opens the Light Picker for that mode. */
+/** Shows the rooms of the mode's lights, and opens its Light Picker. */
 const PlaysInButton = ({modeId}) => {
   const navigation = useNavigation();
   const location = useSelector(state =>

@@ -6,7 +6,7 @@ import Banner from '../../../common/Banner';
 import Chip from '../../../common/Chip';
 import {getWarningText} from './warningText';
 
-/** Names the lights that are not responding. With none left, it offers the Light Picker. */
+/** A banner for unresponsive lights. If all are, it links to the Light Picker. */
 const LightWarning = () => {
   const navigation = useNavigation();
   const lights = useSelector(selectSessionLights);

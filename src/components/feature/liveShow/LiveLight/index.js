@@ -52,7 +52,7 @@ const LiveLight = ({light, shortName, lightStates, size}) => {
   );
 };
 
-/** Stands for the `count` lights that do not fit. */
+/** Replaces the `count` lights that do not fit in the grid. */
 export const OverflowCount = ({count, size}) => (
   <LabeledIndicator
     label="more"

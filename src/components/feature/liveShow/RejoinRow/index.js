@@ -48,7 +48,7 @@ const RejoinPrompt = ({lights}) => {
   );
 };
 
-/** Offers to take back the lights that a person or an automation changed. */
+/** Lists the detached lights, with a button that calls `engine.rejoinLight`. */
 const RejoinRow = () => {
   const lights = useSelector(selectDetachedLights);
   return lights.length > 0 ? <RejoinPrompt lights={lights} /> : null;

@@ -3,7 +3,7 @@ import AppText from '../../../common/AppText';
 import TriggerButton from '../TriggerButton';
 import styles from './style';
 
-/** The free space over a scene's artwork, with its event button or its mood. */
+/** Shows the mode's `trigger` button or `promptText` over its artwork. */
 const SceneForeground = ({mode: {trigger, promptText, palette}, pulse}) => (
   <View style={styles.area}>
     {trigger && (

@@ -12,8 +12,9 @@ import Sheet from '../../../common/Sheet';
 import SceneNameField from '../../scene/SceneNameField';
 
 /**
- * Renames `scene`. Dismissing the sheet with an edited name asks first. While a
- * deep link covers the screen, the sheet is hidden and keeps the edited name.
+ * Renames `scene`. Dismissing the sheet with an edited name requires
+ * confirmation. While the screen is unfocused, the sheet is hidden and keeps
+ * its form state.
  */
 const RenameSheet = ({scene, onClose}) => {
   const dispatch = useDispatch();

@@ -7,7 +7,7 @@ import AppText from '../../../common/AppText';
 import Chip from '../../../common/Chip';
 import styles from './style';
 
-/** Says that leaving the app stops the session. Only its first mount shows it. */
+/** A one-time notice that leaving the app stops the session. */
 const LeaveNotice = () => {
   const dispatch = useDispatch();
   const {hasSeenLeaveNotice} = useSelector(selectSettings);

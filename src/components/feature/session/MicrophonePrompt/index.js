@@ -4,7 +4,6 @@ import {openMicrophoneSettings} from '../../../../stores/thunks/permissions';
 import Banner from '../../../common/Banner';
 import Chip from '../../../common/Chip';
 
-/** Shown while microphone access is denied. */
 const MicrophonePrompt = () => {
   const dispatch = useDispatch();
   const microphoneStatus = useSelector(selectMicrophoneStatus);

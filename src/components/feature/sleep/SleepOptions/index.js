@@ -35,7 +35,7 @@ const OptionGroup = controlProps => (
   </View>
 );
 
-/** How every sleep timer ends. A change is saved, and applies, at once. */
+/** Edits `endsWithNightLight` and `endsEarlyOnLeave`, also for a running timer. */
 const SleepOptions = () => {
   const dispatch = useDispatch();
   const settings = useSelector(selectSettings);

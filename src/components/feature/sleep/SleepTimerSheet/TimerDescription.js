@@ -20,8 +20,8 @@ function useCurrentMinute() {
 }
 
 /**
- * Text that says how and when the timer ends: at `endsAt` or, if that is null,
- * after `minutes` (null while invalid).
+ * The timer's final state and end time: `endsAt` or, if that is null, `minutes`
+ * from now. `minutes` is null while the input is invalid.
  */
 const TimerDescription = ({minutes, endsAt, startsNow}) => {
   const is24Hour = useServices().clock.uses24HourClock();

@@ -12,6 +12,7 @@ const formatReport = logEntries =>
 const ShareDiagnosticsRow = () => {
   const {logger, shareSheet} = useServices();
   const {mutate: shareReport, isPending} = useMutation({
+    mutationKey: ['shareDiagnostics'],
     mutationFn: async () =>
       shareSheet.shareText(formatReport(await logger.readLog())),
     onError: () => showToast("Couldn't share the diagnostics. Try again."),
