@@ -127,7 +127,10 @@ test('emits the sent light states at most 20 times a second', async () => {
 
 test('provides the sent light states until the session ends', async () => {
   const {engine} = await startTestSession();
-  expect(Object.keys(engine.getLightStates())).toEqual(['light-0', 'light-1']);
+  expect(Object.keys(engine.getLightStates()).sort()).toEqual([
+    'light-0',
+    'light-1',
+  ]);
 
   await engine.stopSession();
 
