@@ -1,5 +1,5 @@
 import {createLightController} from '../../../src/engine/lights/lightController';
-import {getMaxEarlyMs} from '../../../src/engine/lights/pulsePlanner';
+import {getMaxEarlyMs} from '../../../src/engine/lights/scheduling/pulseTiming';
 import {createPlayerHost} from '../../../src/engine/session/players/playerHost';
 import {INITIAL_STATE} from '../../../src/engine/session/sessionState';
 import {createFakeLights} from '../../lights.fake';

@@ -1,12 +1,12 @@
 import {getOrCreateValue} from '../../utils/maps';
 import {createTaskQueue} from '../../utils/taskQueue';
 import {createFlashLimiter} from '../effects/flashLimiter';
-import {createCommandScheduler} from './commandScheduler';
-import {createDimmedLights} from './dimmedLights';
-import {createLightClient} from './lightClient';
-import {createLightObserver} from './lightObserver';
-import {createRequestLimiter} from './requestLimiter';
-import {createSnapshotManager} from './snapshotManager';
+import {createLightClient} from './connection/lightClient';
+import {createRequestLimiter} from './connection/requestLimiter';
+import {createLightObserver} from './observation/lightObserver';
+import {createDimmedLights} from './restore/dimmedLights';
+import {createSnapshotManager} from './restore/snapshotManager';
+import {createCommandScheduler} from './scheduling/commandScheduler';
 
 /** Creates the objects that the parts of the light controller share. */
 export function createLightComponents({

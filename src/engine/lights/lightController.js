@@ -1,11 +1,11 @@
-import {createDetachedLights} from './detachedLights';
-import {getSnapshotState} from './finalStates';
-import {getRestingAttributes} from './finalWrites';
-import {createIdleLights} from './idleLights';
+import {openLightConnection} from './connection/lightConnection';
 import {createLightComponents} from './lightComponents';
-import {openLightConnection} from './lightConnection';
-import {createLightReleases} from './lightReleases';
 import {createStatusPublisher} from './lightStatus';
+import {createDetachedLights} from './observation/detachedLights';
+import {getSnapshotState} from './restore/finalStates';
+import {getRestingAttributes} from './restore/finalWrites';
+import {createIdleLights} from './restore/idleLights';
+import {createLightReleases} from './restore/lightReleases';
 
 /**
  * Owns the set of lights under the engine's control. Every method is

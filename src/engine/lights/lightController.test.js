@@ -10,7 +10,7 @@ import {
   resetClockBeforeEach,
   startTestSession,
 } from '../../../dev/testing/engine/testSession';
-import {getNoState, getOffState, getSnapshotState} from './finalStates';
+import {getNoState, getOffState, getSnapshotState} from './restore/finalStates';
 
 resetClockBeforeEach();
 

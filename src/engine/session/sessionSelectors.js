@@ -1,7 +1,7 @@
 import {filterLights} from '../../utils/lightFilter';
 import {canShowPattern} from '../effects/beatPatterns';
-import {getNoState, getSnapshotState} from '../lights/finalStates';
-import {getMaxEarlyMs} from '../lights/pulsePlanner';
+import {getNoState, getSnapshotState} from '../lights/restore/finalStates';
+import {getMaxEarlyMs} from '../lights/scheduling/pulseTiming';
 import {shouldEndEarly} from './sleepDeadline';
 import {selectSleepFinalState} from './sleepFinalState';
 

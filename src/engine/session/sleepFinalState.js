@@ -1,5 +1,5 @@
 import {BRIGHTNESS} from '../../constants/limits';
-import {getNightLightState, getOffState} from '../lights/finalStates';
+import {getNightLightState, getOffState} from '../lights/restore/finalStates';
 
 /**
  * Returns the GetFinalState that a sleep timer ends with. The night light is

@@ -6,7 +6,7 @@ import {
 } from '../../effects/beatLevels';
 import {canShowPattern} from '../../effects/beatPatterns';
 import {SWELL_BEAT_COUNT} from '../../effects/beatTiming';
-import {createCommand} from '../../lights/commands';
+import {createCommand} from '../../lights/scheduling/commands';
 
 // The level envelope's largest change in one frame, and its swell at level 1.
 const ENVELOPE_ATTACK = 0.06;

@@ -1,4 +1,4 @@
-import {createCommand} from '../../lights/commands';
+import {createCommand} from '../../lights/scheduling/commands';
 import {FRAME_INTERVAL_MS} from './timing';
 
 const DURATION_MS = 3600;

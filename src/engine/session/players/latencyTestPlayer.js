@@ -1,6 +1,6 @@
 import {groupValues} from '../../../utils/maps';
-import {createCommand} from '../../lights/commands';
-import {getExtraDelayMs} from '../../lights/pulsePlanner';
+import {createCommand} from '../../lights/scheduling/commands';
+import {getExtraDelayMs} from '../../lights/scheduling/pulseTiming';
 import {FRAME_INTERVAL_MS} from './timing';
 
 // Three times the highest latencyMs, so that a tap for a slower light than that

@@ -1,4 +1,4 @@
-import {createCommand} from '../../lights/commands';
+import {createCommand} from '../../lights/scheduling/commands';
 import {FRAME_INTERVAL_MS} from './timing';
 
 /** Shows the palette's colors, steadily, spread across the lights. */

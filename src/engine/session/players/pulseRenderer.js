@@ -4,7 +4,10 @@ import {
   getColorOnlyBrightness,
   getStepBrightness,
 } from '../../effects/beatLevels';
-import {createCommand, hasAttributeSlots} from '../../lights/commands';
+import {
+  createCommand,
+  hasAttributeSlots,
+} from '../../lights/scheduling/commands';
 import {createStepPlanner} from './stepPlanner';
 
 /** Sends the commands of each Step, and ends its pulses, on exact timers. */

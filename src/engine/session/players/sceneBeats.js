@@ -1,6 +1,6 @@
 import {createBeatCounter} from '../../effects/beatCounter';
 import {DEFAULT_PERIOD_MS} from '../../effects/beatTiming';
-import {getBeatResponse} from '../../lights/pulsePlanner';
+import {getBeatResponse} from '../../lights/scheduling/pulseTiming';
 import {getSceneLatencyMs, listEffectLights} from './sceneLights';
 import {planSceneSteps} from './sceneSteps';
 import {BEAT_TIMEOUT_MS} from './timing';

@@ -1,4 +1,4 @@
-import {getExtraDelayMs} from '../../lights/pulsePlanner';
+import {getExtraDelayMs} from '../../lights/scheduling/pulseTiming';
 
 /** Omits lights that cannot dim or are not responding, where an event would be invisible. */
 export const listEffectLights = ({lights, unresponsiveLightIds}) =>

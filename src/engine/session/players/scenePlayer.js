@@ -2,7 +2,7 @@ import {clamp} from '../../../utils/math';
 import {getMean} from '../../../utils/statistics';
 import {createNoiseSource} from '../../effects/noiseSource';
 import {getSceneEffect} from '../../effects/sceneEffects';
-import {createCommand} from '../../lights/commands';
+import {createCommand} from '../../lights/scheduling/commands';
 import {createSceneBeats} from './sceneBeats';
 import {getMaxWaitMs, getSceneLatencyMs, listEffectLights} from './sceneLights';
 import {findSceneReservation} from './sceneReservation';

@@ -1,5 +1,5 @@
 import {groupValues} from '../../../utils/maps';
-import {getExtraDelayMs} from '../../lights/pulsePlanner';
+import {getExtraDelayMs} from '../../lights/scheduling/pulseTiming';
 import {getMaxExtraDelayMs} from './sceneLights';
 
 /**

@@ -1,7 +1,11 @@
 import {groupValues} from '../../../utils/maps';
 import {PATTERNS} from '../../effects/beatPatterns';
 import {SPARSE_PATTERNS} from '../../effects/beatSparsePatterns';
-import {canPulse, getExtraDelayMs, getStride} from '../../lights/pulsePlanner';
+import {
+  canPulse,
+  getExtraDelayMs,
+  getStride,
+} from '../../lights/scheduling/pulseTiming';
 import {ON_BEAT_WRITE_COUNT} from './slotPlanner';
 
 // The flash limiter sees writes, so it would count an earlier pulse as a flash

@@ -1,7 +1,10 @@
 // Shares the attribute slots of one queue among its lights' Targets.
 import {groupValues} from '../../../utils/maps';
-import {createCommand, getChangedAttributes} from '../../lights/commands';
-import {TIMER_SLACK_MS} from '../../lights/pulsePlanner';
+import {
+  createCommand,
+  getChangedAttributes,
+} from '../../lights/scheduling/commands';
+import {TIMER_SLACK_MS} from '../../lights/scheduling/pulseTiming';
 
 /** A third write would land more than 70 ms from the beat. */
 export const ON_BEAT_WRITE_COUNT = 2;

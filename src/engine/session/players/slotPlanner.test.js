@@ -17,7 +17,7 @@ import {
   splitAttributeWrites,
 } from '../../../../dev/testing/engine/writeAnalysis';
 import {BEAT_PATTERNS} from '../../../constants/modes';
-import {getSnapshotState} from '../../lights/finalStates';
+import {getSnapshotState} from '../../lights/restore/finalStates';
 
 resetClockBeforeEach();
 

@@ -1,8 +1,8 @@
 import {getOrCreateValue, groupValues} from '../../../utils/maps';
 import {canShowPattern} from '../../effects/beatPatterns';
 import {isTooFastToPulse} from '../../effects/beatTiming';
-import {hasAttributeSlots} from '../../lights/commands';
-import {TIMER_SLACK_MS} from '../../lights/pulsePlanner';
+import {hasAttributeSlots} from '../../lights/scheduling/commands';
+import {TIMER_SLACK_MS} from '../../lights/scheduling/pulseTiming';
 import {planSlots} from './slotPlanner';
 import {listTargets} from './stepTargets';
 

@@ -7,7 +7,7 @@ import {
   getEarlyMs,
   getPulseMs,
   getStride,
-} from '../../lights/pulsePlanner';
+} from '../../lights/scheduling/pulseTiming';
 import {ON_BEAT_WRITE_COUNT} from './slotPlanner';
 
 const HALF_LEVEL = 0.5;

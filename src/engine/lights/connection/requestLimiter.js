@@ -1,0 +1,103 @@
+import {isBackoffError} from './backoff';
+
+/**
+ * Limits concurrent calls to the `lights` service: one per light and
+ * `maxRequestCount` per queue. It is driven by completions, so it works while
+ * timers are suspended.
+ * @param {() => void} onRefusalChange Runs when `isRefusing` may have changed.
+ */
+export function createRequestLimiter(onRefusalChange) {
+  const startTimesByLightId = new Map();
+  const requestCountsByQueueId = new Map();
+  const refusingQueueIds = new Set();
+  const spareRequestQueueIds = new Set();
+  let waitingRequests = [];
+
+  const getRequestCount = queueId => requestCountsByQueueId.get(queueId) ?? 0;
+
+  const hasCapacity = light =>
+    !startTimesByLightId.has(light.id) &&
+    getRequestCount(light.queueId) < light.maxRequestCount;
+
+  function startWaitingRequests() {
+    const requests = waitingRequests;
+    waitingRequests = [];
+    for (const request of requests) {
+      if (hasCapacity(request.light)) {
+        request.resolve(startRequest(request.light, request.task));
+      } else {
+        waitingRequests.push(request);
+      }
+    }
+  }
+
+  const addRequestCount = (queueId, count) =>
+    requestCountsByQueueId.set(queueId, getRequestCount(queueId) + count);
+
+  async function startRequest({id, queueId}, task) {
+    startTimesByLightId.set(id, performance.now());
+    addRequestCount(queueId, 1);
+    try {
+      const result = await task();
+      if (refusingQueueIds.delete(queueId)) {
+        onRefusalChange();
+      }
+      return result;
+    } catch (error) {
+      if (isBackoffError(error)) {
+        refusingQueueIds.add(queueId);
+        onRefusalChange();
+      }
+      throw error;
+    } finally {
+      startTimesByLightId.delete(id);
+      addRequestCount(queueId, -1);
+      startWaitingRequests();
+    }
+  }
+
+  const hasSpareCapacity = light =>
+    (light.maxRequestCount === 1 || hasCapacity(light)) &&
+    !spareRequestQueueIds.has(light.queueId) &&
+    !refusingQueueIds.has(light.queueId);
+
+  /**
+   * Runs `task` at once, for a light that has spare capacity. It takes one of a
+   * shared queue's requests, but never the light's own, so no write waits for it.
+   */
+  async function runSpareRequest({queueId, maxRequestCount}, task) {
+    const count = maxRequestCount > 1 ? 1 : 0;
+    spareRequestQueueIds.add(queueId);
+    addRequestCount(queueId, count);
+    try {
+      return await task();
+    } finally {
+      spareRequestQueueIds.delete(queueId);
+      addRequestCount(queueId, -count);
+      startWaitingRequests();
+    }
+  }
+
+  /** Runs `task` once `light` has capacity, in call order. Settles as it does. */
+  function runRequest(light, task) {
+    if (hasCapacity(light)) {
+      return startRequest(light, task);
+    }
+    return new Promise(resolve => waitingRequests.push({light, task, resolve}));
+  }
+
+  /** Returns the age in ms of the light's request in flight, or 0 without one. */
+  const getRequestAgeMs = light =>
+    performance.now() -
+    (startTimesByLightId.get(light.id) ?? performance.now());
+
+  return {
+    hasCapacity,
+    runRequest,
+    hasSpareCapacity,
+    runSpareRequest,
+    getRequestAgeMs,
+    /** Whether the platform has refused a request to the light's queue since its last success. */
+    isRefusing: light => refusingQueueIds.has(light.queueId),
+  };
+}
