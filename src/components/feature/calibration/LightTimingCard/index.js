@@ -45,13 +45,13 @@ const LightTimingCard = ({light, onSave}) => {
             onSave({extraDelayMs});
           }}
         />
-        <View style={styles.prompt}>
-          <AppText
-            variant="caption"
-            style={[styles.instruction, isLargeText && styles.fullWidth]}>
-            Lagging behind the others? Tap each time it flashes.
-          </AppText>
-          {latencyTest.status === 'idle' && (
+        {latencyTest.status === 'idle' ? (
+          <View style={styles.prompt}>
+            <AppText
+              variant="caption"
+              style={[styles.instruction, isLargeText && styles.fullWidth]}>
+              Lagging behind the others? Tap each time it flashes.
+            </AppText>
             <Button
               variant="secondary"
               icon="gesture-tap"
@@ -59,11 +59,11 @@ const LightTimingCard = ({light, onSave}) => {
               onPress={latencyTest.handleTap}
               style={styles.button}
             />
-          )}
-        </View>
-        {latencyTest.status !== 'idle' && (
+          </View>
+        ) : (
           <>
             <TapPad
+              isWide
               isRunning={latencyTest.status === 'running'}
               onTap={latencyTest.handleTap}
             />

@@ -18,8 +18,9 @@ const MAX_LABEL_SCALE = 1.4;
  * The latency test's button. It never pulses, or the user would follow the
  * screen instead of the light. `onTap` receives the time of the touch down, but
  * only at release, so that a scroll that starts here is not a tap.
+ * @param {boolean} [props.isWide] A full-width pill, which is shorter than the circle.
  */
-const TapPad = ({isRunning, onTap}) => {
+const TapPad = ({isRunning, isWide, onTap}) => {
   const pressedAtRef = useRef(null);
   const ringStyle = useAnimatedStyle(() => ({
     opacity: withTiming(isRunning ? RING_OPACITY : 0),
@@ -37,7 +38,7 @@ const TapPad = ({isRunning, onTap}) => {
   };
 
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isWide && styles.wideContainer]}>
       <Animated.View style={[styles.ring, ringStyle]} />
       <Touchable
         isRepeatable
@@ -47,7 +48,7 @@ const TapPad = ({isRunning, onTap}) => {
         }
         onPressIn={handlePressIn}
         onPress={handlePress}
-        style={styles.pad}>
+        style={[styles.pad, isWide ? styles.widePad : styles.roundPad]}>
         <Gradient colors={GRADIENTS.brand} />
         <Icon
           name={isRunning ? 'gesture-tap' : 'play'}
@@ -58,7 +59,8 @@ const TapPad = ({isRunning, onTap}) => {
           variant="row"
           color="black"
           isCentered
-          maxFontSizeMultiplier={MAX_LABEL_SCALE}>
+          maxFontSizeMultiplier={MAX_LABEL_SCALE}
+          style={styles.label}>
           {TAP_PAD_LABEL}
         </AppText>
       </Touchable>
