@@ -1,6 +1,7 @@
 import {ActivityIndicator, Image, View} from 'react-native';
 import {ILLUSTRATIONS} from '../../../constants/illustrations';
 import {COLORS} from '../../../constants/theme';
+import {useIsShortScreen} from '../../../hooks/useIsShortScreen';
 import AppText from '../AppText';
 import styles from './style';
 
@@ -19,36 +20,39 @@ const Message = ({
   isCompact,
   isLoading,
   children,
-}) => (
-  <View style={[styles.message, isCompact && styles.compact]}>
-    <View style={styles.body}>
-      <View aria-hidden style={styles.illustration}>
-        <Image
-          source={ILLUSTRATIONS[illustration]}
-          resizeMode="contain"
-          style={styles.image}
-        />
+}) => {
+  const isShortScreen = useIsShortScreen();
+  return (
+    <View style={[styles.message, isCompact && styles.compact]}>
+      <View style={styles.body}>
+        <View aria-hidden style={styles.illustration}>
+          <Image
+            source={ILLUSTRATIONS[illustration]}
+            resizeMode="contain"
+            style={styles.image}
+          />
+        </View>
+        <AppText variant={isCompact ? 'heading' : 'title'} isCentered>
+          {title}
+        </AppText>
+        <AppText
+          variant={isCompact || isShortScreen ? 'body' : 'lead'}
+          isCentered
+          style={styles.description}>
+          {description}
+        </AppText>
+        {details}
       </View>
-      <AppText variant={isCompact ? 'heading' : 'title'} isCentered>
-        {title}
-      </AppText>
-      <AppText
-        variant={isCompact ? 'body' : 'lead'}
-        isCentered
-        style={styles.description}>
-        {description}
-      </AppText>
-      {details}
+      {isLoading && (
+        <ActivityIndicator
+          size="large"
+          color={COLORS.accent}
+          style={styles.spinner}
+        />
+      )}
+      {children}
     </View>
-    {isLoading && (
-      <ActivityIndicator
-        size="large"
-        color={COLORS.accent}
-        style={styles.spinner}
-      />
-    )}
-    {children}
-  </View>
-);
+  );
+};
 
 export default Message;

@@ -18,7 +18,7 @@ import {useIsScreenFocused} from './useIsScreenFocused';
 /**
  * The frame of a screen: a fixed `header`, scrolling content and a fixed
  * `footer`, in the content column and clear of the safe areas and the keyboard.
- * A toast shortens the scroll view, and neither the content nor the footer moves.
+ * A toast takes its height from the scroll view, so the footer does not move.
  * @param {boolean} props.isFullBleed The content starts with artwork that extends under the status bar and the header.
  * @param {boolean} props.isScrollable False when the content is its own list, styled with SCREEN_CONTENT or, without a footer, useScreenContentStyle.
  */
@@ -70,7 +70,8 @@ const Screen = ({
               contentContainerStyle={[
                 contentStyle,
                 styles.content,
-                toast && {minHeight: bodyHeight},
+                // Otherwise the artwork shrinks, which moves the controls below it.
+                toast && isFullBleed && {minHeight: bodyHeight},
               ]}>
               {children}
             </Animated.ScrollView>
