@@ -95,6 +95,11 @@ module.exports = {
             selector: "Literal[value='web'], Property[key.name='web']",
             message: 'Production code must not branch on the web platform.',
           },
+          {
+            selector: "JSXOpeningElement[name.name='StatusBar']",
+            message:
+              "StatusBar conflicts with the navigator's statusBar options.",
+          },
         ],
       },
     },

@@ -52,3 +52,9 @@ test.each([
     expect(hasNameConflict({id: 'new', name: 'Café'}, records)).toBe(expected);
   },
 );
+
+test('ignores the stored record with the same id', () => {
+  const records = createRecords(['Café']);
+
+  expect(hasNameConflict(records[0], records)).toBe(false);
+});

@@ -180,6 +180,21 @@ describe('when storage writes fail during a purchase', () => {
   });
 });
 
+test('stores pendingReceiptId before verifyReceipt', async () => {
+  const {entitlementApi, storage} = await openUnlock();
+  storage.setFaults({writeDelayMs: 1000});
+  const storedTexts = [];
+  jest.spyOn(entitlementApi, 'verifyReceipt').mockImplementation(async () => {
+    storedTexts.push(storage.getItems()['persist:entitlement']);
+    return {unlocked: false, verifiedAt: null};
+  });
+
+  await pressButton(BUY_LABEL);
+  await advanceTime(5000);
+
+  expect(storedTexts[0]).toContain(TEST_RECEIPTS.purchased);
+});
+
 test('stores the unlock before finishPurchase', async () => {
   const {billing, storage} = await openUnlock();
   storage.setFaults({writeDelayMs: 1000});
