@@ -14,6 +14,7 @@ import {
 } from './sessionSelectors';
 import {
   advanceShuffle,
+  applyLightStatus,
   assignFields,
   expireSleepTimer,
   finishRestore,
@@ -39,7 +40,7 @@ export function createSessionOutputs({
     snapshotStore,
     logger: services.logger,
     onStateSent: frameEvents.recordLightState,
-    onConnectionsChange: fields => dispatch(assignFields, fields),
+    onConnectionsChange: lightStatus => dispatch(applyLightStatus, lightStatus),
     onRestoreFailure: () => emitter.emit('restoreFailure'),
   });
   const audioAnalyzer = createAudioAnalyzer({

@@ -186,6 +186,12 @@ export function startPreview(state, preview) {
 
 export const stopPreview = state => ({...state, preview: null});
 
+/** A preview has no paused state, so `isBlockedByStorage` ends it. */
+export const applyLightStatus = (state, lightStatus) => ({
+  ...(lightStatus.isBlockedByStorage ? stopPreview(state) : state),
+  ...lightStatus,
+});
+
 /** Releases the lights at once, because HomeKit may refuse writes a moment later. */
 export function leaveForeground(state) {
   const nextState = state.phase === 'sleepFade' ? stopSession(state) : state;
