@@ -5,6 +5,9 @@ export const selectInstallId = state => state.entitlement.installId;
 export const selectPendingReceiptId = state =>
   state.entitlement.pendingReceiptId;
 
+export const selectApprovalRequestedAt = state =>
+  state.entitlement.approvalRequestedAt;
+
 /** @returns {'unlocked'|'awaitingVerification'|'awaitingApproval'|'free'} */
 export function selectPurchaseStatus(state) {
   if (selectIsUnlocked(state)) {
@@ -13,5 +16,5 @@ export function selectPurchaseStatus(state) {
   if (selectPendingReceiptId(state)) {
     return 'awaitingVerification';
   }
-  return state.device.isPurchaseAwaitingApproval ? 'awaitingApproval' : 'free';
+  return selectApprovalRequestedAt(state) ? 'awaitingApproval' : 'free';
 }

@@ -1,6 +1,11 @@
+import {APPROVAL_TIMEOUT_MS} from '../../constants/billing';
 import {selectIsAppActive, selectIsOnline} from '../selectors/device';
 import {selectIsUnlocked} from '../selectors/freeTier';
-import {selectPendingReceiptId} from '../selectors/purchase';
+import {
+  selectApprovalRequestedAt,
+  selectPendingReceiptId,
+} from '../selectors/purchase';
+import {setApprovalRequestedAt} from '../slices/entitlement';
 import {
   submitReceipt,
   verifyPendingReceipt,
@@ -55,7 +60,15 @@ export function startPurchaseSync({store, services}) {
     }
   };
 
+  const expireApprovalRequest = () => {
+    const requestedAt = selectApprovalRequestedAt(store.getState());
+    if (requestedAt && Date.now() - requestedAt > APPROVAL_TIMEOUT_MS) {
+      store.dispatch(setApprovalRequestedAt(null));
+    }
+  };
+
   return [
+    observeStore(store, selectIsAppActive, expireApprovalRequest),
     services.appLifecycle.addChangeListener(queryPurchaseOnReturn),
     observeStore(store, selectCanVerify, retryVerification),
     observeStore(store, selectPendingReceiptId, updateRetryInterval),

@@ -4,7 +4,7 @@ import {BILLING_ERROR_CODES} from '../../constants/billing';
 import {waitForBilling} from '../../utils/billingTimeout';
 import {showToast} from '../../utils/toast';
 import {selectIsAppActive} from '../selectors/device';
-import {updateDevice} from '../slices/device';
+import {setApprovalRequestedAt} from '../slices/entitlement';
 import {getApiFailure, submitReceipt} from './purchaseVerification';
 
 const FAILURE_MESSAGES = {
@@ -26,9 +26,7 @@ const handleBillingError = (error, methodName, signal) => dispatch => {
   }
   switch (error.code) {
     case BILLING_ERROR_CODES.canceled:
-      return null;
     case BILLING_ERROR_CODES.pending:
-      dispatch(updateDevice({isPurchaseAwaitingApproval: true}));
       return null;
     case BILLING_ERROR_CODES.network:
       return 'offline';
@@ -40,7 +38,10 @@ const handleBillingError = (error, methodName, signal) => dispatch => {
   }
 };
 
-/** Calls `billing[methodName]` and submits its receipt, even after the timeout. */
+/**
+ * Calls `billing[methodName]`. Its receipt is submitted, or its request for
+ * approval recorded, even after the timeout.
+ */
 const requestReceipt =
   (methodName, signal) =>
   async (dispatch, _getState, {engine, services}) => {
@@ -48,7 +49,12 @@ const requestReceipt =
     const response = waitForBilling(request, services.appLifecycle);
     const verification = request.then(
       receiptId => receiptId && dispatch(submitReceipt(receiptId)),
-      error => services.logger.logError(`billing.${methodName}`, error),
+      error => {
+        services.logger.logError(`billing.${methodName}`, error);
+        if (error.code === BILLING_ERROR_CODES.pending) {
+          dispatch(setApprovalRequestedAt(Date.now()));
+        }
+      },
     );
 
     let receiptId;

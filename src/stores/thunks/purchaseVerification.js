@@ -4,7 +4,6 @@ import {showToast} from '../../utils/toast';
 import {selectIsOnline} from '../selectors/device';
 import {selectIsUnlocked} from '../selectors/freeTier';
 import {selectInstallId, selectPendingReceiptId} from '../selectors/purchase';
-import {updateDevice} from '../slices/device';
 import {
   deletePendingReceipt,
   grantUnlock,
@@ -83,7 +82,6 @@ export const submitReceipt =
   (receiptId, verificationOptions) =>
   async (dispatch, _getState, {persistence}) => {
     dispatch(savePendingReceipt(receiptId));
-    dispatch(updateDevice({isPurchaseAwaitingApproval: false}));
     // If this fails, the store still has the unfinished transaction.
     await persistence.persistSlice('entitlement');
     return dispatch(verifyPendingReceipt(verificationOptions));

@@ -24,7 +24,6 @@ const deviceSlice = createSlice({
     lightListRequestId: null,
     /** @type {?{url: string, receivedAt: number}} */
     pendingLink: null,
-    isPurchaseAwaitingApproval: false,
   },
   reducers: {
     updateDevice(state, {payload: changes}) {

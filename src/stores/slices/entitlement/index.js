@@ -6,8 +6,12 @@ const entitlementSlice = createSlice({
   name: 'entitlement',
   initialState: () => v.parse(entitlementSchema, {}),
   reducers: {
+    setApprovalRequestedAt(state, {payload: requestedAt}) {
+      state.approvalRequestedAt = requestedAt;
+    },
     savePendingReceipt(state, {payload: receiptId}) {
       state.pendingReceiptId = receiptId;
+      state.approvalRequestedAt = null;
     },
     deletePendingReceipt(state, {payload: receiptId}) {
       if (state.pendingReceiptId === receiptId) {
@@ -22,6 +26,10 @@ const entitlementSlice = createSlice({
   },
 });
 
-export const {savePendingReceipt, deletePendingReceipt, grantUnlock} =
-  entitlementSlice.actions;
+export const {
+  setApprovalRequestedAt,
+  savePendingReceipt,
+  deletePendingReceipt,
+  grantUnlock,
+} = entitlementSlice.actions;
 export default entitlementSlice.reducer;

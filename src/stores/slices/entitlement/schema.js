@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import {createId} from '../../../utils/ids';
-import {textSchema} from '../../persistence/fields';
+import {textSchema, timestampSchema} from '../../persistence/fields';
 
 export const entitlementSchema = v.object({
   unlocked: v.optional(v.boolean(), false),
@@ -10,4 +10,6 @@ export const entitlementSchema = v.object({
   installId: v.optional(textSchema, () => createId()),
   // The receipt of a payment that is neither refused nor stored as an unlock.
   pendingReceiptId: v.nullish(textSchema, null),
+  // When the store last reported a purchase as pending.
+  approvalRequestedAt: v.nullish(timestampSchema, null),
 });

@@ -1,0 +1,69 @@
+import {screen} from '@testing-library/react-native';
+import {
+  advanceTime,
+  applyEvent,
+  openTab,
+  pressButton,
+  queryButton,
+  relaunchApp,
+} from '../../../dev/testing/renderApp';
+import {
+  buyWithOutcome,
+  openUnlock,
+  TRIAL_LABEL,
+} from '../../../dev/testing/unlock';
+import {APPROVAL_TIMEOUT_MS, BILLING_TIMEOUT_MS} from '../../constants/billing';
+
+const WAITING_MESSAGE = 'Waiting for approval';
+
+describe('a request for approval', () => {
+  test('is still shown after a restart', async () => {
+    await relaunchApp(await buyWithOutcome('pend'));
+
+    await openTab('Settings');
+
+    expect(screen.getByText(WAITING_MESSAGE)).toBeVisible();
+  });
+
+  test('expires after APPROVAL_TIMEOUT_MS', async () => {
+    const services = await buyWithOutcome('pend');
+    jest.setSystemTime(Date.now() + APPROVAL_TIMEOUT_MS);
+
+    await relaunchApp(services);
+    await openTab('Settings');
+
+    expect(screen.getByText('Free version')).toBeVisible();
+  });
+});
+
+describe('a request for approval after the store timeout', () => {
+  beforeEach(async () => {
+    const {billing} = await buyWithOutcome('hang');
+    await advanceTime(BILLING_TIMEOUT_MS);
+    await applyEvent(() => billing.setOutcome('pend'));
+  });
+
+  test('is shown', () => {
+    expect(screen.getByText(WAITING_MESSAGE)).toBeVisible();
+  });
+});
+
+describe('a trial on a full disk', () => {
+  beforeEach(async () => {
+    const {storage} = await openUnlock();
+    storage.setFaults({isWriteFailing: true});
+    await pressButton(TRIAL_LABEL);
+  });
+
+  test('shows no countdown', () => {
+    expect(queryButton('Stop')).toBeNull();
+  });
+
+  test('names the cause on every attempt', async () => {
+    await advanceTime(20000);
+
+    await pressButton(TRIAL_LABEL);
+
+    expect(screen.getByText(/Free up some space/)).toBeOnTheScreen();
+  });
+});
