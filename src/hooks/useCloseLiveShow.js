@@ -5,11 +5,13 @@ import {
   selectHasSession,
   selectSessionStatus,
 } from '../stores/selectors/session';
-import {openHome} from '../utils/navigation';
+import {ROUTES} from '../constants/routes';
+import {isRouteOnTop, openHome} from '../utils/navigation';
 
 /**
  * Closes Live Show once the session has ended and `isDark` is false. Stop
- * returns to the previous screen, and any other ending opens Home.
+ * returns to the previous screen. Any other ending opens Home, unless that
+ * would close a screen above the tabs, which can hold unsaved work.
  */
 export function useCloseLiveShow(isDark) {
   const navigation = useNavigation();
@@ -20,7 +22,7 @@ export function useCloseLiveShow(isDark) {
   useEffect(() => {
     if (isFocused && !hasSession && !isDark) {
       navigation.goBack();
-      if (endReason !== 'stop') {
+      if (endReason !== 'stop' && isRouteOnTop(navigation, ROUTES.tabs)) {
         openHome(navigation);
       }
     }

@@ -81,6 +81,8 @@ export function useSceneForm(initialScene, {onInvalid}) {
     hasUnsavedChanges: isDirty || (hasSubmitted && saveStatus === 'unsaved'),
     createSubmitHandler,
     markSubmitted,
+    // Keeps the editor open after a purchase has saved its pending scene.
+    resumeEditing: () => setHasSubmitted(false),
     saveScene,
   };
 }

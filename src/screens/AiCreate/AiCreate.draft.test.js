@@ -1,11 +1,11 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {DeviceEventEmitter} from 'react-native';
 import {createNumberedScenes} from '../../../dev/seeds/scenes';
 import {
   openDraft,
   submitMood,
   waitForReply,
 } from '../../../dev/testing/aiCreate';
+import {emitKeyboardEvent} from '../../../dev/testing/keyboard';
 import {disconnectLights} from '../../../dev/testing/myScenes';
 import {
   advanceTime,
@@ -172,11 +172,6 @@ describe('Try', () => {
 });
 
 describe('the keyboard', () => {
-  const emitKeyboardEvent = eventName =>
-    applyEvent(() =>
-      DeviceEventEmitter.emit(eventName, {endCoordinates: {height: 250}}),
-    );
-
   afterEach(() => emitKeyboardEvent('keyboardDidHide'));
 
   test('collapses the footer to Regenerate', async () => {

@@ -2,6 +2,7 @@ import {screen} from '@testing-library/react-native';
 import {
   getRowLabels,
   openNewScene,
+  pressMenuItem,
   readStoredScene,
 } from '../../../dev/testing/myScenes';
 import {
@@ -68,6 +69,17 @@ describe('a purchase that awaits approval', () => {
     expect(getRowLabels()).toContain(NEW_ROW_LABEL);
   });
 
+  test('keeps the scene when another is saved after a restart', async () => {
+    const {billing} = await relaunchApp(await requestApproval());
+    await openTab('My Scenes');
+    await pressMenuItem('Scene 1', 'Duplicate');
+    await pressButton('Close');
+
+    await applyEvent(billing.approvePendingPurchase);
+
+    expect(getRowLabels()).toContain(NEW_ROW_LABEL);
+  });
+
   test('keeps the edits that were made in the meantime', async () => {
     const {billing} = await requestApproval();
     await typeText('Scene name', 'Later Name');
@@ -115,6 +127,16 @@ describe('after Unlock is closed with no purchase', () => {
     await pressButton('Replace a saved scene');
 
     expect(screen.getByText('Give your scene a name')).toBeVisible();
+  });
+
+  test('a purchase for single colors opens their sheet', async () => {
+    await declineUnlock();
+    await pressButton('Change colours, locked');
+
+    await pressButton(BUY_LABEL);
+    await advanceTime();
+
+    expect(screen.getByText('3 of 6 colours')).toBeOnTheScreen();
   });
 
   test('a discarded scene is not saved by a later purchase', async () => {

@@ -1,5 +1,6 @@
 import {useFocusEffect} from '@react-navigation/native';
-import {useCallback, useRef} from 'react';
+import {useCallback} from 'react';
+import {View} from 'react-native';
 import {useDispatch} from 'react-redux';
 import RowGroup from '../../components/common/RowGroup';
 import Screen from '../../components/common/Screen';
@@ -16,6 +17,7 @@ import {
   SpeedField,
 } from '../../components/feature/sceneEditor/SliderFields';
 import SoundField from '../../components/feature/sceneEditor/SoundField';
+import {useFieldScroll} from '../../hooks/useFieldScroll';
 import {useSceneForm} from '../../hooks/useSceneForm';
 import {discardDrafts} from '../../stores/thunks/scenes';
 import {openMyScenes} from '../../utils/navigation';
@@ -28,10 +30,8 @@ import styles from './SceneEditor.style';
 const SceneEditorScreen = ({navigation, route}) => {
   const {scene, shouldGoBack} = route.params ?? {};
   const dispatch = useDispatch();
-  const scrollViewRef = useRef(null);
-  const form = useSceneForm(scene, {
-    onInvalid: () => scrollViewRef.current.scrollTo({y: 0, animated: false}),
-  });
+  const {scrollViewRef, handleFieldLayout, scrollToField} = useFieldScroll();
+  const form = useSceneForm(scene, {onInvalid: scrollToField});
   const {control, mode, isComplete} = form;
 
   // An effect, so that DiscardGuard is disabled before the navigation.
@@ -55,9 +55,15 @@ const SceneEditorScreen = ({navigation, route}) => {
       header={<ScreenHeader hasBackButton />}
       footer={<EditorFooter form={form} />}>
       <LandscapeField control={control} />
-      <SceneNameField control={control} inputStyle={styles.name} />
+      <View onLayout={handleFieldLayout}>
+        <SceneNameField control={control} inputStyle={styles.name} />
+      </View>
       <RowGroup>
-        <ColorsField control={control} originalPalette={mode.originalPalette} />
+        <ColorsField
+          control={control}
+          originalPalette={mode.originalPalette}
+          onOpenSheet={form.resumeEditing}
+        />
         <MotionField control={control} />
         <SoundField control={control} />
         <IntensityField control={control} />

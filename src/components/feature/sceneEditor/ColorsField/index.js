@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useState} from 'react';
 import {useController} from 'react-hook-form';
 import {Keyboard, View} from 'react-native';
@@ -12,17 +13,22 @@ import PaletteOptions from '../PaletteOptions';
 import styles from './style';
 
 /** The scene's colors. Choosing a palette is free; editing a color needs the unlock. */
-const ColorsField = ({control, originalPalette}) => {
+const ColorsField = ({control, originalPalette, onOpenSheet}) => {
   const {field} = useController({control, name: 'colors'});
   const runWhenUnlocked = useUnlockGate();
   const isLocked = useSelector(selectIsPaletteEditingLocked);
+  // After a purchase during a trial, the sheet waits behind Live Show.
+  const isFocused = useIsFocused();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   const openSheet = () => {
     Keyboard.dismiss();
     runWhenUnlocked(
       isLocked,
-      () => setIsSheetOpen(true),
+      () => {
+        onOpenSheet();
+        setIsSheetOpen(true);
+      },
       'Changing single colours comes with the unlock.',
     );
   };
@@ -51,7 +57,7 @@ const ColorsField = ({control, originalPalette}) => {
         originalPalette={originalPalette}
         onChange={field.onChange}
       />
-      {isSheetOpen && (
+      {isSheetOpen && isFocused && (
         <ColorsSheet
           initialColors={field.value}
           onChange={field.onChange}
