@@ -26,7 +26,7 @@ test('Restore unlocks a new install', async ({app}) => {
   await expectSceneDetail(app);
 });
 
-test('a refunded receipt leaves the locks', async ({app}) => {
+test('a refunded receipt does not unlock', async ({app}) => {
   await openUnlock(app, {billing: {outcome: 'refunded'}});
 
   await app.pressButton(BUY_LABEL);
@@ -55,7 +55,7 @@ test.describe('when verification fails after payment', () => {
 test.describe('when the server cannot verify this store', () => {
   test.use({expectedConsoleError: /status of 503/});
 
-  test('Buy is held back', async ({app, page}) => {
+  test('Buy takes no payment', async ({app, page}) => {
     await page.route(/\/api\/health\?store=/, route =>
       route.fulfill({status: 503}),
     );
@@ -86,7 +86,7 @@ test.describe('a trial', () => {
     await expect.poll(() => getLightState(app)).toEqual(initialState);
   });
 
-  test('becomes a show with the original snapshot after a purchase', async ({
+  test('becomes a session with the original snapshot after a purchase', async ({
     app,
   }) => {
     await app.pressButton(BUY_LABEL);

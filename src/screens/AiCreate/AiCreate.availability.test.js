@@ -37,7 +37,7 @@ test('offers the presets on an unsupported phone', async () => {
   expect(screen.getByRole('tab', {name: 'Scenes'})).toBeSelected();
 });
 
-test('asks for no mood on an unsupported phone', async () => {
+test('hides the mood field on an unsupported phone', async () => {
   await openWithAvailability('unsupported');
 
   expect(screen.queryByLabelText('Mood')).toBeNull();
@@ -55,14 +55,17 @@ test.each([
   ['disabled', 'Apple Intelligence is off'],
   ['downloadable', 'One download to go'],
   ['downloading', "Downloading your phone's AI"],
-])('says why Generate is disabled when %s', async (availability, expected) => {
-  await openWithAvailability(availability);
+])(
+  'explains why Generate is disabled when %s',
+  async (availability, expected) => {
+    await openWithAvailability(availability);
 
-  expect(screen.getByText(expected)).toBeVisible();
-  expect(getGenerateButton()).toBeDisabled();
-});
+    expect(screen.getByText(expected)).toBeVisible();
+    expect(getGenerateButton()).toBeDisabled();
+  },
+);
 
-test('says why Generate is disabled when offline', async () => {
+test('explains why Generate is disabled when offline', async () => {
   await openAiCreate({fakes: {network: {state: 'offline'}}});
 
   expect(screen.getByText("You're offline")).toBeVisible();

@@ -75,7 +75,7 @@ describe('Save', () => {
       expect(screen.getByText('Unlock everything')).toBeVisible();
     });
 
-    test('says why Unlock opened', () => {
+    test('passes the free limit to Unlock as its reason', () => {
       expect(screen.getByText(/Unlock to save “Dusk Tide”/)).toBeVisible();
     });
 
@@ -136,7 +136,7 @@ describe('Try', () => {
     expect(lights.getState('sofa')).toEqual(initialState);
   });
 
-  test('says when no light responds', async () => {
+  test('shows a warning when no light responds', async () => {
     const {lights} = await startPreview();
 
     await disconnectLights(lights);

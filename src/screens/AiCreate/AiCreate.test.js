@@ -170,7 +170,7 @@ describe('Back', () => {
     expect(screen.queryByText('AI Create')).toBeNull();
   });
 
-  test('asks before discarding a typed mood', async () => {
+  test('requires confirmation to discard a typed mood', async () => {
     await openAiCreate();
     await typeText('Mood', 'half a thought');
 

@@ -14,7 +14,7 @@ import {
 } from '../../../dev/testing/renderApp';
 
 describe('one version', () => {
-  test('is saved with the landscape that the model chose', async () => {
+  test('is saved with the landscape from the reply', async () => {
     const {storage} = await openDraft();
     await submitMood('jazz bar');
     await waitForReply();
@@ -83,7 +83,7 @@ describe('two versions', () => {
     expect(getRowLabels()).toEqual(['Dusk Tide, Today', 'Misty Forest, Today']);
   });
 
-  test('ask before the unsaved one is lost', async () => {
+  test('require confirmation to discard the unsaved one', async () => {
     await pressButton('Save');
 
     await pressButton('Done');
@@ -93,7 +93,7 @@ describe('two versions', () => {
     ).toBeOnTheScreen();
   });
 
-  test('each put their own mood in the field', async () => {
+  test('each set the mood field to their promptText', async () => {
     await pressButton('Previous version');
 
     expect(screen.getByLabelText('Mood')).toHaveDisplayValue(

@@ -71,7 +71,7 @@ test('shows the brightness cap on the row of the light', async () => {
   expect(screen.getByText('45%')).toBeOnTheScreen();
 });
 
-test('closes when its light leaves the home', async () => {
+test('closes when its light is removed from the home', async () => {
   const {lights} = await openSofaSheet();
 
   await applyEvent(() => lights.setLights(lights.getLights().slice(1)));
@@ -146,7 +146,7 @@ describe('the tap test', () => {
     expect(lights.getState('shelf')).toEqual(ORIGINAL_STATE);
   });
 
-  test('outlasts the pending restore of a brightness preview', async () => {
+  test('is not stopped by the pending restore of a brightness preview', async () => {
     await openSofaSheet();
     await setSlider('Highest', 75);
 

@@ -37,7 +37,7 @@ describe('a light that is powered on the next morning', () => {
     return services;
   }
 
-  test('gets its own state with one tap', async () => {
+  test('is restored to its original state with one tap', async () => {
     const {lights} = await relaunchNextMorning();
 
     await pressButton('Put your lights back');
@@ -45,7 +45,7 @@ describe('a light that is powered on the next morning', () => {
     expect(lights.getState('sofa')).toMatchObject(ORIGINAL_STATE);
   });
 
-  test('gets its own state after a later session', async () => {
+  test('is restored to its original state after a later session', async () => {
     const {lights} = await relaunchNextMorning();
     await pressButton('Beat Sync');
     await advanceTime(1000);
@@ -64,7 +64,7 @@ describe('a light that is unreachable for the last seconds of the fade', () => {
     return services;
   }
 
-  test('is powered off when it answers', async () => {
+  test('is powered off once it is reachable', async () => {
     const {lights} = await finishFadeUnreachable();
 
     await applyEvent(() => lights.setReachable('sofa', true));
@@ -73,13 +73,13 @@ describe('a light that is unreachable for the last seconds of the fade', () => {
     expect(lights.getState('sofa').on).toBe(false);
   });
 
-  test('causes no toast over the black screen', async () => {
+  test('causes no toast over the dark screen', async () => {
     await finishFadeUnreachable();
 
     expect(screen.queryByText(/\w/)).toBeNull();
   });
 
-  test('is not offered its own brightness on Home', async () => {
+  test('causes no restore prompt on Home', async () => {
     await finishFadeUnreachable();
 
     await pressButton('Wake the screen');

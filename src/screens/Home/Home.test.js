@@ -20,7 +20,7 @@ test('names the room of the selected lights', async () => {
   expect(screen.getByText('Plays in: Living Room')).toBeVisible();
 });
 
-test('counts the lights that Beat Sync has for itself', async () => {
+test('counts the lightIds of Beat Sync', async () => {
   await renderApp({
     stored: {
       enabledLights: [],

@@ -40,7 +40,7 @@ test.each([
   },
 );
 
-test('says when the home platform is unavailable', async () => {
+test('reports an unavailable home platform', async () => {
   await renderWithAccess('unavailable');
 
   expect(screen.getByText("Apple Home isn't available")).toBeVisible();

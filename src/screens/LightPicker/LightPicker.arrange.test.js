@@ -103,7 +103,7 @@ describe('a blink', () => {
     expect(screen.getByText('Blinking now')).toBeOnTheScreen();
   });
 
-  test('ends by itself', async () => {
+  test('ends after its duration', async () => {
     await openLightPicker();
     await pressButton('Blink Sofa');
 

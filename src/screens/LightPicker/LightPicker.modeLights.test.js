@@ -102,7 +102,7 @@ describe('a shortcut', () => {
     },
   );
 
-  test('reports that the lights of its mode have left the home', async () => {
+  test('reports lightIds that are absent from the light list', async () => {
     const services = await renderWithCampfireLights(['removed']);
 
     await runShortcut(services, 'campfire');

@@ -76,7 +76,7 @@ test('virtualizes a list of 50 lights', async () => {
   expect(screen.getAllByRole('checkbox').length).toBeLessThan(20);
 });
 
-test('drops a light that left the home from the count', async () => {
+test('excludes a removed light from the count', async () => {
   const {lights} = await renderApp();
 
   await applyEvent(() => lights.setLights(DEMO_LIGHTS.slice(1)));

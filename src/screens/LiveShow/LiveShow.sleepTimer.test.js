@@ -68,9 +68,14 @@ test('turns the lights off at once on Stop during the fade', async () => {
   expect(lights.getState('sofa').on).toBe(false);
 });
 
+test('shows the countdown in the header', async () => {
+  await submitCustomTimer('45');
+
+  expect(screen.getByText('Off in 45:00')).toBeOnTheScreen();
+});
+
 test('counts down on the dark screen', async () => {
   await submitCustomTimer('45');
-  expect(screen.getByText('Off in 45:00')).toBeOnTheScreen();
 
   await advanceTime(5000);
 

@@ -26,16 +26,27 @@ async function relaunchFromShortcut(services) {
   );
 }
 
-test('starts the lights, volume and timer of a mode from one link', async () => {
-  const {lights, soundscape} = await renderTimedCampfire({
-    lightIds: ['tv'],
-    volume: 50,
+describe('a link to a mode with sleepMinutes', () => {
+  const SETTINGS = {lightIds: ['tv'], volume: 50};
+
+  test('applies its lightIds', async () => {
+    const {lights} = await renderTimedCampfire(SETTINGS);
+
+    expect(lights.getState('tv').colorTemperatureMireds).toBeNull();
+    expect(lights.getState('sofa')).toMatchObject({brightness: 40, hue: null});
   });
 
-  expect(lights.getState('tv').colorTemperatureMireds).toBeNull();
-  expect(lights.getState('sofa')).toMatchObject({brightness: 40, hue: null});
-  expect(soundscape.getFade().targetVolume).toBe(0.25);
-  expect(queryButton('Show controls')).toHaveTextContent(/Off in 15:00/);
+  test('applies its volume', async () => {
+    const {soundscape} = await renderTimedCampfire(SETTINGS);
+
+    expect(soundscape.getFade().targetVolume).toBe(0.25);
+  });
+
+  test('starts its timer', async () => {
+    await renderTimedCampfire(SETTINGS);
+
+    expect(queryButton('Show controls')).toHaveTextContent(/Off in 15:00/);
+  });
 });
 
 test('stores the submitted duration with the mode', async () => {

@@ -23,7 +23,7 @@ describe('a palette chosen in Live Show', () => {
     expect(screen.getByRole('button', {name: 'Palette: Forest'})).toBeVisible();
   });
 
-  test('leaves the original colors on offer', async () => {
+  test('keeps originalPalette selectable', async () => {
     await pressButton('Palette: Forest');
 
     expect(screen.getByRole('radio', {name: 'Original'})).not.toBeChecked();

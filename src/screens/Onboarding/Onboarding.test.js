@@ -121,7 +121,7 @@ test('blinks a light that is not selected', async () => {
   expect(lights.getState('bedside').brightness).toBe(100);
 });
 
-test('says where to add lights when the home has none', async () => {
+test('names the home app when the light list is empty', async () => {
   await openLightSelectionStep({lights: {lights: []}});
 
   expect(

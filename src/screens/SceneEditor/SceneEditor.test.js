@@ -164,7 +164,7 @@ describe('Try', () => {
     expect(soundscape.getLoopKey()).toBe('rain');
   });
 
-  test('asks for the microphone to follow the music', async () => {
+  test('requests the microphone when beatReactive is turned on', async () => {
     const {microphone} = await startPreview({
       fakes: {microphone: {permissionStatus: 'undetermined'}},
     });
@@ -175,7 +175,7 @@ describe('Try', () => {
     expect(microphone.isCapturing()).toBe(true);
   });
 
-  test('says when no light responds', async () => {
+  test('shows a warning when no light responds', async () => {
     const {lights} = await startPreview();
 
     await disconnectLights(lights);
@@ -212,7 +212,7 @@ describe('Back', () => {
     expect(screen.getByRole('tab', {name: 'My Scenes'})).toBeSelected();
   });
 
-  test('asks before discarding a change', async () => {
+  test('requires confirmation to discard a change', async () => {
     await openNewScene();
     await pressControl('radio', 'Stage');
 

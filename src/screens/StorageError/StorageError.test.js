@@ -78,7 +78,7 @@ test('closes when the slow read completes', async () => {
   expect(screen.queryByText(ERROR_TITLE)).toBeNull();
 });
 
-test('says so when Try again fails', async () => {
+test('reports a failed retry', async () => {
   await renderWithStorage({isReadFailing: true});
 
   await pressButton('Try again');

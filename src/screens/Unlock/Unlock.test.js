@@ -19,7 +19,7 @@ import {REQUEST_TIMEOUT_MS} from '../../api/entitlement';
 
 const getButton = name => screen.getByRole('button', {name});
 
-test('acceptance check 8: the locks stay gone after an offline restart', async () => {
+test('acceptance check 8: the unlock persists across an offline restart', async () => {
   const services = await buyWithOutcome('succeed');
   expect(countLockBadges()).toBe(0);
 
@@ -101,7 +101,7 @@ test.each([
   ['Restore purchase', 'succeed', 'No purchase found for this store account.'],
   ['Restore purchase', 'unreachable', OFFLINE_MESSAGE],
 ])(
-  '"%s" with outcome %s explains why the locks stay',
+  '"%s" with outcome %s shows an error without unlocking',
   async (buttonLabel, outcome, expectedMessage) => {
     await openUnlock({billing: {outcome}});
 
@@ -150,7 +150,7 @@ describe('reopened while the store is busy', () => {
     expect(getButton('Buying…')).toBeDisabled();
   });
 
-  test('offers Restore in case the store never answers', () => {
+  test('offers Restore in case the store never responds', () => {
     expect(getButton('Restore purchase')).toBeEnabled();
   });
 });
@@ -223,9 +223,15 @@ describe('connectivity', () => {
     },
   );
 
+  test('reports a price that failed to load', async () => {
+    await openUnlock({billing: {outcome: 'unreachable'}});
+
+    expect(screen.getByText("Couldn't get the price")).toBeOnTheScreen();
+  });
+
   test('retries a price that failed to load', async () => {
     const {billing} = await openUnlock({billing: {outcome: 'unreachable'}});
-    expect(screen.getByText("Couldn't get the price")).toBeOnTheScreen();
+
     billing.setOutcome('succeed');
 
     await pressButton('Try again');

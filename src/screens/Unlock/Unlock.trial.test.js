@@ -150,15 +150,22 @@ test('ends when the sleep timer of the playing session expires', async () => {
   expect(queryButton('Show controls')).toBeOnTheScreen();
 });
 
-test('asks for lights when none is selected', async () => {
-  await renderApp({stored: {enabledLights: []}});
-  await openTab('Scenes');
-  await pressButton('Storm, locked');
-  expect(screen.getByText('No lights are selected yet.')).toBeOnTheScreen();
+describe('with no light selected', () => {
+  beforeEach(async () => {
+    await renderApp({stored: {enabledLights: []}});
+    await openTab('Scenes');
+    await pressButton('Storm, locked');
+  });
 
-  await pressButton('Choose lights to try it');
+  test('explains why the trial is unavailable', () => {
+    expect(screen.getByText('No lights are selected yet.')).toBeOnTheScreen();
+  });
 
-  expect(screen.getByRole('heading', {name: 'Lights'})).toBeOnTheScreen();
+  test('links to the Light Picker', async () => {
+    await pressButton('Choose lights to try it');
+
+    expect(screen.getByRole('heading', {name: 'Lights'})).toBeOnTheScreen();
+  });
 });
 
 test('reports that no light responds', async () => {

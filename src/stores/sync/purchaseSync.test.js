@@ -34,13 +34,18 @@ const renderWithPendingReceipt = ({
   renderApp({stored: {isUnlocked, entitlement: {pendingReceiptId}}, fakes});
 
 describe('when verification fails after payment', () => {
+  test('the app stays locked', async () => {
+    await payDuringOutage('unreachable');
+
+    expect(countLockBadges()).toBeGreaterThan(0);
+  });
+
   test('Unlock reports the payment instead of offering Buy', async () => {
     await payDuringOutage('unreachable');
 
     expect(screen.getByText('Payment received')).toBeOnTheScreen();
     expect(screen.getByText(OFFLINE_MESSAGE)).toBeOnTheScreen();
     expect(screen.queryByText(BUY_LABEL)).toBeNull();
-    expect(countLockBadges()).toBeGreaterThan(0);
   });
 
   test('Try again unlocks without a second payment', async () => {

@@ -17,8 +17,8 @@ const TIMEOUT_MESSAGE = "The store isn't answering";
 const SERVICE_DOWN_MESSAGE = 'Our service is down';
 const HEALTH_CHECK_MS = 3000;
 
-describe('when the server answers with an error status', () => {
-  test('Buy is held back', async () => {
+describe('when the server responds with an error status', () => {
+  test('Buy takes no payment', async () => {
     const {billing} = await openUnlock({entitlementApi: {serverState: 'down'}});
 
     await pressButton(BUY_LABEL);

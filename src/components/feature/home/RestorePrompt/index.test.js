@@ -79,9 +79,14 @@ test('reports a failed restore on another screen', async () => {
 });
 
 describe('a light that a sleep timer left dim', () => {
-  test('gets its own brightness with one tap', async () => {
-    const {lights} = await renderApp(createMorningOptions(['sofa']));
+  test('is reported by name', async () => {
+    await renderApp(createMorningOptions(['sofa']));
+
     expect(screen.getByText('Sofa is still dimmed')).toBeVisible();
+  });
+
+  test('is restored to its original brightness with one tap', async () => {
+    const {lights} = await renderApp(createMorningOptions(['sofa']));
 
     await pressButton('Put your lights back');
 

@@ -75,10 +75,17 @@ test('changes a running timer', async () => {
   expect(screen.getByText('Off in 1:30:00')).toBeOnTheScreen();
 });
 
+test('shows the countdown on Home', async () => {
+  await submitCustomTimer('20');
+
+  await pressButton('Minimise');
+
+  expect(screen.getByText('Off in 20:00')).toBeOnTheScreen();
+});
+
 test('cancels a running timer from Home', async () => {
   await submitCustomTimer('20');
   await pressButton('Minimise');
-  expect(screen.getByText('Off in 20:00')).toBeOnTheScreen();
 
   await pressButton('Sleep Timer');
   await pressButton('Cancel timer');
@@ -151,7 +158,7 @@ describe('a pending timer', () => {
   test.each([
     [11, '30 min'],
     [12, 'Off'],
-  ])('after %i hours and a relaunch reads %s', async (hourCount, text) => {
+  ])('at a relaunch %i hours later reads %s', async (hourCount, text) => {
     const services = await setPendingTimer();
 
     moveWallClock(hourCount * HOUR_MS);
