@@ -1,7 +1,7 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {useMutation, useMutationState, useQuery} from '@tanstack/react-query';
-import {useCallback, useRef} from 'react';
-import {useDispatch, useSelector} from 'react-redux';
+import {useCallback, useEffect, useRef, useState} from 'react';
+import {useSelector, useStore} from 'react-redux';
 import {useServices} from '../context/RuntimeContext';
 import {selectIsOnline} from '../stores/selectors/device';
 import {selectPurchaseStatus} from '../stores/selectors/purchase';
@@ -19,17 +19,36 @@ const THUNKS_BY_REQUEST_TYPE = {
 };
 
 /** @returns {'offline'|'serviceDown'|'storeTimeout'|'priceFailed'|null} */
-function getErrorType({status, isOnline, request, priceQuery}) {
+function getErrorType({status, isOnline, request, failure, priceQuery}) {
   if (status === 'unlocked' || request.isPending) {
     return null;
   }
   if (!isOnline) {
     return 'offline';
   }
-  if (request.data && request.data !== 'refused') {
-    return request.data;
+  if (failure && failure !== 'refused') {
+    return failure;
   }
   return status === 'free' && priceQuery.isLoadingError ? 'priceFailed' : null;
+}
+
+/**
+ * Returns the PurchaseFailure of the latest request, which can date from before
+ * the screen opened. Returns null if it settled before that, or before `status`
+ * or `isOnline` changed.
+ */
+function useLatestFailure(status, isOnline) {
+  const result = useMutationState({
+    filters: {mutationKey: MUTATION_KEY},
+    select: mutation => mutation.state.data,
+  }).at(-1);
+  const [minSettledAt, setMinSettledAt] = useState(Infinity);
+
+  useEffect(() => setMinSettledAt(performance.now()), [isOnline]);
+
+  const isCurrent =
+    result?.status === status && result.settledAt >= minSettledAt;
+  return isCurrent ? result.failure : null;
 }
 
 /**
@@ -37,11 +56,12 @@ function getErrorType({status, isOnline, request, priceQuery}) {
  * Leaving the screen cancels only a request that has not reached the store.
  */
 export function usePurchase() {
-  const dispatch = useDispatch();
+  const {dispatch, getState} = useStore();
   const {appLifecycle, billing} = useServices();
   const abortControllerRef = useRef(null);
   const status = useSelector(selectPurchaseStatus);
   const isOnline = useSelector(selectIsOnline);
+  const failure = useLatestFailure(status, isOnline);
 
   const priceQuery = useQuery({
     queryKey: ['unlockPrice'],
@@ -50,11 +70,15 @@ export function usePurchase() {
   });
   const request = useMutation({
     mutationKey: MUTATION_KEY,
-    mutationFn: requestType => {
+    mutationFn: async requestType => {
       abortControllerRef.current?.abort();
       abortControllerRef.current = new AbortController();
       const {signal} = abortControllerRef.current;
-      return dispatch(THUNKS_BY_REQUEST_TYPE[requestType]({signal}));
+      return {
+        failure: await dispatch(THUNKS_BY_REQUEST_TYPE[requestType]({signal})),
+        status: selectPurchaseStatus(getState()),
+        settledAt: performance.now(),
+      };
     },
     // The previous request's error toast no longer applies.
     onMutate: hideToast,
@@ -73,8 +97,8 @@ export function usePurchase() {
     status,
     price: priceQuery.data,
     isPriceLoading: priceQuery.isLoading,
-    errorType: getErrorType({status, isOnline, request, priceQuery}),
-    hasFailed: status !== 'unlocked' && Boolean(request.data),
+    errorType: getErrorType({status, isOnline, request, failure, priceQuery}),
+    hasFailed: status !== 'unlocked' && Boolean(failure),
     isRequestPending: request.isPending,
     pendingRequestTypes,
     canSendRequest: isOnline && !request.isPending,

@@ -8,12 +8,15 @@ import {
   relaunchApp,
 } from '../../../dev/testing/renderApp';
 import {
+  BUY_LABEL,
   buyWithOutcome,
+  OFFLINE_MESSAGE,
   openUnlock,
   TRIAL_LABEL,
 } from '../../../dev/testing/unlock';
 import {APPROVAL_TIMEOUT_MS, BILLING_TIMEOUT_MS} from '../../constants/billing';
 
+const TIMEOUT_MESSAGE = "The store isn't answering";
 const WAITING_MESSAGE = 'Waiting for approval';
 
 describe('a request for approval', () => {
@@ -45,6 +48,48 @@ describe('a request for approval after the store timeout', () => {
 
   test('is shown', () => {
     expect(screen.getByText(WAITING_MESSAGE)).toBeVisible();
+  });
+
+  test('clears the timeout message', () => {
+    expect(screen.queryByText(TIMEOUT_MESSAGE)).toBeNull();
+  });
+});
+
+test('reports the timeout of a request sent before the screen was reopened', async () => {
+  await buyWithOutcome('hang');
+  await pressButton('Close');
+  await pressButton('Storm, locked');
+
+  await advanceTime(BILLING_TIMEOUT_MS);
+
+  expect(screen.getByText(TIMEOUT_MESSAGE)).toBeVisible();
+});
+
+describe('the offline message of a failed request', () => {
+  async function buyWithoutServer() {
+    const services = await openUnlock({
+      entitlementApi: {serverState: 'unreachable'},
+    });
+    await pressButton(BUY_LABEL);
+    return services;
+  }
+
+  test('is cleared on reconnect', async () => {
+    const {network} = await buyWithoutServer();
+
+    await applyEvent(() => network.setState('offline'));
+    await applyEvent(() => network.setState('online'));
+
+    expect(screen.queryByText(OFFLINE_MESSAGE)).toBeNull();
+  });
+
+  test('is cleared when the screen is reopened', async () => {
+    await buyWithoutServer();
+
+    await pressButton('Close');
+    await pressButton('Storm, locked');
+
+    expect(screen.queryByText(OFFLINE_MESSAGE)).toBeNull();
   });
 });
 
