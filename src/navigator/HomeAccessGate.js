@@ -7,7 +7,6 @@ import {ToastContext} from '../context/ToastContext';
 import {useAndroidBack} from '../hooks/useAndroidBack';
 import HomeAccessScreen from '../screens/HomeAccess/HomeAccess.screen';
 import {selectIsHomeAccessBlocked} from '../stores/selectors/device';
-import {selectSettings} from '../stores/selectors/settings';
 
 // A covered screen must not become the active toast slot.
 const DISABLED_TOAST_CONTEXT = {registerSlot: () => {}};
@@ -28,15 +27,12 @@ const HomeAccessOverlay = () => {
 };
 
 /**
- * Covers `children` while home access is blocked. After onboarding they stay
- * mounted, so unsaved drafts and typed text are there when access returns.
+ * Covers `children` while home access is blocked. They stay mounted, so
+ * unsaved drafts and typed text are there when access returns.
  */
 const HomeAccessGate = ({children}) => {
   const toastContext = useContext(ToastContext);
   const isBlocked = useSelector(selectIsHomeAccessBlocked);
-  const hasCompletedOnboarding = useSelector(
-    state => selectSettings(state).hasCompletedOnboarding,
-  );
   return (
     <>
       <View
@@ -44,7 +40,7 @@ const HomeAccessGate = ({children}) => {
         collapsable={false}
         style={isBlocked ? OVERLAY : StyleSheet.absoluteFill}>
         <ToastContext value={isBlocked ? DISABLED_TOAST_CONTEXT : toastContext}>
-          {(hasCompletedOnboarding || !isBlocked) && children}
+          {children}
         </ToastContext>
       </View>
       {isBlocked && <HomeAccessOverlay />}

@@ -22,10 +22,7 @@ const runRowAction = (sceneName, actionName) =>
 
 test('acceptance check 1: a fresh install starts empty', async () => {
   const lights = createNumberedLights(3);
-  await renderApp({
-    stored: null,
-    fakes: {lights: {lights, accessStatus: 'undetermined'}},
-  });
+  await renderApp({stored: null, fakes: {lights: {lights}}});
   await pressButton('Continue');
   await pressButton('Continue');
   await pressButton('Use 3 lights');

@@ -1,11 +1,14 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import LightIndicatorGroup from '../../components/feature/lights/LightIndicatorGroup';
 import LightSelectionStep from '../../components/feature/onboarding/LightSelectionStep';
 import MicrophoneIllustration from '../../components/feature/onboarding/MicrophoneIllustration';
 import PermissionStep from '../../components/feature/onboarding/PermissionStep';
 import {BRAND_PALETTE_COLORS} from '../../constants/palettes';
-import {selectHomeAccessStatus} from '../../stores/selectors/device';
+import {
+  selectHomeAccessStatus,
+  selectIsHomeAccessBlocked,
+} from '../../stores/selectors/device';
 import {
   requestHomeAccess,
   requestMicrophoneAccess,
@@ -15,7 +18,15 @@ import {LIGHT_POSITIONS} from './Onboarding.style';
 const OnboardingScreen = () => {
   const dispatch = useDispatch();
   const hasHomeAccess = useSelector(selectHomeAccessStatus) === 'granted';
-  const [stepIndex, setStepIndex] = useState(hasHomeAccess ? 1 : 0);
+  const isHomeAccessBlocked = useSelector(selectIsHomeAccessBlocked);
+  const [stepIndex, setStepIndex] = useState(0);
+
+  // The blocking card makes the request of step 0.
+  useEffect(() => {
+    if (isHomeAccessBlocked) {
+      setStepIndex(index => Math.max(index, 1));
+    }
+  }, [isHomeAccessBlocked]);
 
   const requestAndContinue = async (permissionRequest, nextStepIndex) => {
     await dispatch(permissionRequest);

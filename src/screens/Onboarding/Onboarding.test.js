@@ -74,6 +74,15 @@ test('continues at the microphone step once home access is granted', async () =>
   expect(screen.getByText(/Allow the microphone/)).toBeVisible();
 });
 
+test('keeps its step while home access is revoked', async () => {
+  const {lights} = await openLightSelectionStep();
+
+  await applyEvent(() => lights.setAccessStatus('denied'));
+  await applyEvent(() => lights.setAccessStatus('granted'));
+
+  expect(screen.getByText('We found 7 lights')).toBeVisible();
+});
+
 test('continues when microphone access is denied', async () => {
   await openLightSelectionStep({
     microphone: {permissionRequestResult: 'denied'},
