@@ -1,12 +1,9 @@
-import {fireEvent, screen} from '@testing-library/react-native';
-import {advanceTime, openTab, pressButton, renderApp} from './renderApp';
+import {fireEvent} from '@testing-library/react-native';
+import {advanceTime, getButton, openFromSettings, renderApp} from './renderApp';
 
 const PULSE_PERIOD_MS = 1500;
 
-export async function navigateToCalibration() {
-  await openTab('Settings');
-  await pressButton(/^Calibration/);
-}
+export const navigateToCalibration = () => openFromSettings(/^Calibration/);
 
 export async function openCalibration(options) {
   const services = await renderApp(options);
@@ -23,8 +20,8 @@ export async function tapWithOffsets(
   startLabel = 'Tap to the flash',
 ) {
   const startedAt = Date.now();
-  fireEvent.press(screen.getByRole('button', {name: startLabel}));
-  const pad = screen.getByRole('button', {name: 'Tap to the flash'});
+  fireEvent.press(getButton(startLabel));
+  const pad = getButton('Tap to the flash');
   for (const [index, offsetMs] of offsetsMs.entries()) {
     const pulseAt = startedAt + (index + 2) * PULSE_PERIOD_MS;
     await advanceTime(pulseAt + offsetMs - Date.now());

@@ -1,9 +1,9 @@
 import {screen} from '@testing-library/react-native';
 import {getAnimatedStyle} from 'react-native-reanimated';
 import {BEAT_SYNC_MODE_ID} from '../../src/constants/modes';
-import {createStartUrl} from '../../src/utils/deepLinks';
+import {openStartLink} from './deviceEvents';
 import {getMusicSignal} from './engine/testEngine';
-import {advanceTime, applyEvent, pressButton, renderApp} from './renderApp';
+import {advanceTime, pressButton, renderApp} from './renderApp';
 
 // Long enough for a session's first writes to become visible.
 const SESSION_START_MS = 400;
@@ -14,8 +14,14 @@ const TEMPO_LOCK_MS = 5000;
 /** Renders the app with `renderApp`'s `options`, starts `modeId` and returns the fakes. */
 export async function renderLiveShow(modeId, options) {
   const services = await renderApp(options);
-  await applyEvent(() => services.deepLinks.openUrl(createStartUrl(modeId)));
+  await openStartLink(services.deepLinks, modeId);
   await advanceTime(SESSION_START_MS);
+  return services;
+}
+
+export async function renderMinimizedCampfire() {
+  const services = await renderLiveShow('campfire');
+  await pressButton('Minimise');
   return services;
 }
 

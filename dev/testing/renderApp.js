@@ -58,6 +58,8 @@ export function relaunchApp(services) {
   return launchApp(services);
 }
 
+export const getButton = name => screen.getByRole('button', {name});
+
 export const queryButton = name => screen.queryByRole('button', {name});
 
 export const pressControl = (role, name) =>
@@ -66,6 +68,11 @@ export const pressControl = (role, name) =>
 export const pressButton = name => pressControl('button', name);
 
 export const openTab = name => pressControl('tab', name);
+
+export async function openFromSettings(rowName) {
+  await openTab('Settings');
+  await pressButton(rowName);
+}
 
 export const typeText = (label, text) =>
   applyEvent(() => fireEvent.changeText(screen.getByLabelText(label), text));

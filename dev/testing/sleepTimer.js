@@ -1,7 +1,9 @@
 import {renderLiveShow} from './liveShow';
-import {applyEvent, pressButton, typeText} from './renderApp';
+import {advanceTime, pressButton, typeText} from './renderApp';
 
-export const moveWallClock = jumpMs => jest.setSystemTime(Date.now() + jumpMs);
+export const TIMER_MS = 5 * 60 * 1000;
+export const FADE_MS = 40000;
+const CONTROLS_TIMEOUT_MS = 5000;
 
 /** Starts Campfire on the light `sofa` alone, and returns the fakes. */
 export const renderCampfire = stored =>
@@ -18,13 +20,9 @@ export async function submitCustomTimer(minutesText, stored) {
   return services;
 }
 
-/** Keeps the app in `appState` for `durationMs`, during which no timer runs. */
-export async function leaveAndReturn(
-  {appLifecycle},
-  durationMs = 0,
-  appState = 'background',
-) {
-  await applyEvent(() => appLifecycle.setState(appState));
-  moveWallClock(durationMs);
-  await applyEvent(() => appLifecycle.setState('active'));
+/** Advances a timer of TIMER_MS to `remainingMs` before its deadline. */
+export async function advanceToDeadline(remainingMs = 0) {
+  // The first step renders DarkScreen, so the second simulates no animation.
+  await advanceTime(CONTROLS_TIMEOUT_MS);
+  await advanceTime(TIMER_MS - CONTROLS_TIMEOUT_MS - remainingMs);
 }

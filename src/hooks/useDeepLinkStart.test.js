@@ -1,5 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {createSavedScene} from '../../dev/seeds/scenes';
+import {moveWallClock, openStartLink} from '../../dev/testing/deviceEvents';
 import {
   advanceTime,
   applyEvent,
@@ -8,7 +9,7 @@ import {
   queryButton,
   renderApp,
 } from '../../dev/testing/renderApp';
-import {moveWallClock, submitCustomTimer} from '../../dev/testing/sleepTimer';
+import {submitCustomTimer} from '../../dev/testing/sleepTimer';
 import {MINUTE_MS} from '../utils/sleepMinutes';
 
 const launchWithUrl = (initialUrl, {stored, fakes} = {}) =>
@@ -34,7 +35,7 @@ test('switches a running session to the linked mode', async () => {
     'emberbeat://start/beat-sync',
   );
 
-  await applyEvent(() => deepLinks.openUrl('emberbeat://start/campfire'));
+  await openStartLink(deepLinks, 'campfire');
 
   expect(soundscape.getLoopKey()).toBe('fire');
 });
@@ -95,7 +96,7 @@ test('waits for the active app state', async () => {
 
 test('waits for the store to load', async () => {
   const {deepLinks} = await renderApp({fakes: {storage: {readDelayMs: 1000}}});
-  await applyEvent(() => deepLinks.openUrl('emberbeat://start/campfire'));
+  await openStartLink(deepLinks, 'campfire');
 
   await advanceTime(1000);
   await advanceTime();
@@ -130,7 +131,7 @@ test('reports emberbeat://stop as not recognized', async () => {
 
 test('returns to Home after a locked link, a free link and Stop', async () => {
   const {deepLinks} = await launchWithUrl('emberbeat://start/storm');
-  await applyEvent(() => deepLinks.openUrl('emberbeat://start/campfire'));
+  await openStartLink(deepLinks, 'campfire');
   await advanceTime(400);
 
   await pressButton('Stop');

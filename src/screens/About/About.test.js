@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {Platform} from 'react-native';
 import {
+  openFromSettings,
   openTab,
   pressButton,
   queryButton,
@@ -10,8 +11,7 @@ import {version} from '../../../package.json';
 
 async function openAbout(fakes) {
   const services = await renderApp({fakes});
-  await openTab('Settings');
-  await pressButton('About');
+  await openFromSettings('About');
   return services;
 }
 

@@ -5,9 +5,11 @@ import {
   submitMood,
   waitForReply,
 } from '../../../dev/testing/aiCreate';
+import {leaveAndReturn} from '../../../dev/testing/deviceEvents';
 import {
   advanceTime,
   applyEvent,
+  getButton,
   pressButton,
 } from '../../../dev/testing/renderApp';
 import {AVAILABILITY_TIMEOUT_MS} from '../../constants/sceneAi';
@@ -15,18 +17,11 @@ import {AVAILABILITY_TIMEOUT_MS} from '../../constants/sceneAi';
 const openWithAvailability = (availability, replyMode) =>
   openAiCreate({fakes: {sceneAi: {availability, replyMode}}});
 
-const getGenerateButton = () => screen.getByRole('button', {name: 'Generate'});
-
-async function returnToApp(appLifecycle) {
-  await applyEvent(() => appLifecycle.setState('background'));
-  await applyEvent(() => appLifecycle.setState('active'));
-}
-
 test('acceptance check 6: Generate is disabled without on-device AI', async () => {
   await openWithAvailability('unsupported');
 
   expect(screen.getByText('AI Create is unavailable')).toBeVisible();
-  expect(getGenerateButton()).toBeDisabled();
+  expect(getButton('Generate')).toBeDisabled();
 });
 
 test('offers the presets on an unsupported phone', async () => {
@@ -61,7 +56,7 @@ test.each([
     await openWithAvailability(availability);
 
     expect(screen.getByText(expected)).toBeVisible();
-    expect(getGenerateButton()).toBeDisabled();
+    expect(getButton('Generate')).toBeDisabled();
   },
 );
 
@@ -69,7 +64,7 @@ test('explains why Generate is disabled when offline', async () => {
   await openAiCreate({fakes: {network: {state: 'offline'}}});
 
   expect(screen.getByText("You're offline")).toBeVisible();
-  expect(getGenerateButton()).toBeDisabled();
+  expect(getButton('Generate')).toBeDisabled();
 });
 
 test('enables Generate on reconnect', async () => {
@@ -77,7 +72,7 @@ test('enables Generate on reconnect', async () => {
 
   await applyEvent(() => network.setState('online'));
 
-  expect(getGenerateButton()).toBeEnabled();
+  expect(getButton('Generate')).toBeEnabled();
 });
 
 test('enables Generate after the download', async () => {
@@ -86,7 +81,7 @@ test('enables Generate after the download', async () => {
   await pressButton('Download');
   await advanceTime(DOWNLOAD_DURATION_MS);
 
-  expect(getGenerateButton()).toBeEnabled();
+  expect(getButton('Generate')).toBeEnabled();
 });
 
 test('offers to retry a failed download', async () => {
@@ -95,7 +90,7 @@ test('offers to retry a failed download', async () => {
   await pressButton('Download');
   await advanceTime(DOWNLOAD_DURATION_MS);
 
-  expect(screen.getByRole('button', {name: 'Download again'})).toBeEnabled();
+  expect(getButton('Download again')).toBeEnabled();
 });
 
 test('polls a download that the system started', async () => {
@@ -104,16 +99,16 @@ test('polls a download that the system started', async () => {
   sceneAi.setAvailability('available');
   await advanceTime(DOWNLOAD_DURATION_MS);
 
-  expect(getGenerateButton()).toBeEnabled();
+  expect(getButton('Generate')).toBeEnabled();
 });
 
 test('rechecks availability on return to the app', async () => {
   const {sceneAi, appLifecycle} = await openWithAvailability('disabled');
 
   sceneAi.setAvailability('available');
-  await returnToApp(appLifecycle);
+  await leaveAndReturn({appLifecycle});
 
-  expect(getGenerateButton()).toBeEnabled();
+  expect(getButton('Generate')).toBeEnabled();
 });
 
 test('rechecks availability after a failed request', async () => {
@@ -141,11 +136,11 @@ test('recovers from a failed availability check', async () => {
   jest
     .spyOn(sceneAi, 'getAvailability')
     .mockRejectedValueOnce(new Error('Service disconnected'));
-  await returnToApp(appLifecycle);
+  await leaveAndReturn({appLifecycle});
 
   await pressButton('Check again');
 
-  expect(getGenerateButton()).toBeEnabled();
+  expect(getButton('Generate')).toBeEnabled();
 });
 
 describe('an availability check that hangs', () => {
@@ -164,7 +159,7 @@ describe('an availability check that hangs', () => {
 
     await pressButton('Check again');
 
-    expect(getGenerateButton()).toBeEnabled();
+    expect(getButton('Generate')).toBeEnabled();
   });
 });
 

@@ -5,11 +5,12 @@ import {
   submitMood,
   waitForReply,
 } from '../../../dev/testing/aiCreate';
+import {disconnectLights} from '../../../dev/testing/deviceEvents';
 import {emitKeyboardEvent} from '../../../dev/testing/keyboard';
-import {disconnectLights} from '../../../dev/testing/myScenes';
 import {
   advanceTime,
   applyEvent,
+  getButton,
   openTab,
   pressButton,
   relaunchApp,
@@ -46,7 +47,7 @@ describe('Save', () => {
 
   test('saves the last free scene once on a double tap', async () => {
     await openDraftWithScenes(1);
-    const saveButton = screen.getByRole('button', {name: 'Save'});
+    const saveButton = getButton('Save');
 
     await applyEvent(() => {
       fireEvent.press(saveButton);
@@ -159,7 +160,7 @@ describe('Try', () => {
 
     await pressButton('Regenerate');
 
-    expect(screen.getByRole('button', {name: 'Try'})).toBeDisabled();
+    expect(getButton('Try')).toBeDisabled();
   });
 
   test('opens the Light Picker when no light is selected', async () => {
@@ -194,6 +195,6 @@ describe('the keyboard', () => {
     await emitKeyboardEvent('keyboardDidShow');
     await emitKeyboardEvent('keyboardDidHide');
 
-    expect(screen.getByRole('button', {name: 'Stop'})).toBeVisible();
+    expect(getButton('Stop')).toBeVisible();
   });
 });

@@ -9,6 +9,7 @@ import {
 } from '../../../dev/testing/aiCreate';
 import {
   advanceTime,
+  getButton,
   pressButton,
   typeText,
 } from '../../../dev/testing/renderApp';
@@ -194,6 +195,6 @@ describe('Back', () => {
     await pressButton('Back');
     await pressButton('Discard');
 
-    expect(screen.getByRole('button', {name: 'Create a scene'})).toBeVisible();
+    expect(getButton('Create a scene')).toBeVisible();
   });
 });

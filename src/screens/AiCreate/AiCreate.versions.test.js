@@ -5,13 +5,14 @@ import {
   submitMood,
   waitForReply,
 } from '../../../dev/testing/aiCreate';
-import {getRowLabels, readStoredScene} from '../../../dev/testing/myScenes';
+import {getRowLabels} from '../../../dev/testing/myScenes';
 import {
   applyEvent,
   pressButton,
   pressControl,
   typeText,
 } from '../../../dev/testing/renderApp';
+import {readStoredScene} from '../../../dev/testing/storedState';
 
 describe('one version', () => {
   test('is saved with the landscape from the reply', async () => {

@@ -7,9 +7,9 @@ import {
   openWithLights,
   tapWithOffsets,
 } from '../../../dev/testing/calibration';
+import {leaveAndReturn} from '../../../dev/testing/deviceEvents';
 import {
   advanceTime,
-  applyEvent,
   dragSlider,
   pressButton,
   relaunchApp,
@@ -96,8 +96,7 @@ describe('Tap to the flash', () => {
   test('restarts from zero taps after the app was left', async () => {
     const {appLifecycle} = await openCalibration();
     await tapWithOffsets([100, 100]);
-    await applyEvent(() => appLifecycle.setState('background'));
-    await applyEvent(() => appLifecycle.setState('active'));
+    await leaveAndReturn({appLifecycle});
 
     await pressButton('Tap to the flash');
 

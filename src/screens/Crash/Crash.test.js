@@ -3,6 +3,7 @@ import {DEMO_LIGHTS} from '../../../dev/seeds/lights';
 import {
   advanceTime,
   applyEvent,
+  getButton,
   pressButton,
   renderApp,
 } from '../../../dev/testing/renderApp';
@@ -36,7 +37,7 @@ test('restarts the app', async () => {
 
   await pressButton('Restart Emberbeat');
 
-  expect(screen.getByRole('button', {name: 'Beat Sync'})).toBeVisible();
+  expect(getButton('Beat Sync')).toBeVisible();
 });
 
 test('does not replay the launch link on restart', async () => {

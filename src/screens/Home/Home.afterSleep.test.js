@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {moveWallClock} from '../../../dev/testing/deviceEvents';
 import {
   advanceTime,
   applyEvent,
@@ -7,20 +8,18 @@ import {
   relaunchApp,
 } from '../../../dev/testing/renderApp';
 import {
-  moveWallClock,
+  advanceToDeadline,
+  FADE_MS,
   submitCustomTimer,
 } from '../../../dev/testing/sleepTimer';
 import {MINUTE_MS} from '../../utils/sleepMinutes';
 
-const FADE_MS = 40000;
 const ORIGINAL_STATE = {on: true, brightness: 40, hue: null};
 
 /** Runs a 5-minute timer until `remainingMs` before the end of its fade. */
 async function runTimer(remainingMs) {
   const services = await submitCustomTimer('5');
-  // In steps, so that the screen is dark and has no animation to simulate.
-  await advanceTime(5000);
-  await advanceTime(5 * MINUTE_MS - 5000);
+  await advanceToDeadline();
   await advanceTime(FADE_MS - remainingMs);
   return services;
 }

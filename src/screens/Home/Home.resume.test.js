@@ -1,20 +1,18 @@
 import {screen} from '@testing-library/react-native';
 import {ScrollView} from 'react-native';
-import {renderLiveShow} from '../../../dev/testing/liveShow';
+import {navigateToCalibration} from '../../../dev/testing/calibration';
+import {leaveAndReturn, openStartLink} from '../../../dev/testing/deviceEvents';
 import {
-  applyEvent,
+  renderLiveShow,
+  renderMinimizedCampfire,
+} from '../../../dev/testing/liveShow';
+import {
   openTab,
   pressButton,
   queryButton,
   renderApp,
 } from '../../../dev/testing/renderApp';
-import {leaveAndReturn, renderCampfire} from '../../../dev/testing/sleepTimer';
-
-async function renderMinimizedCampfire() {
-  const services = await renderCampfire();
-  await pressButton('Minimise');
-  return services;
-}
+import {renderCampfire} from '../../../dev/testing/sleepTimer';
 
 describe('the main card', () => {
   test('restarts the mode with one tap', async () => {
@@ -68,17 +66,11 @@ describe('the main card', () => {
 });
 
 describe('the bar', () => {
-  async function openCalibration() {
-    await openTab('Settings');
-    await pressButton(/Calibration/);
-  }
-
-  const openUnlock = ({deepLinks}) =>
-    applyEvent(() => deepLinks.openUrl('emberbeat://start/storm'));
+  const openUnlock = ({deepLinks}) => openStartLink(deepLinks, 'storm');
 
   test.each([
     ['Scenes', () => openTab('Scenes')],
-    ['Calibration', openCalibration],
+    ['Calibration', navigateToCalibration],
     ['Unlock', openUnlock],
   ])('restarts the mode from %s', async (_screenName, openScreen) => {
     const services = await renderMinimizedCampfire();

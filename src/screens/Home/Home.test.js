@@ -3,6 +3,7 @@ import {renderLiveShow} from '../../../dev/testing/liveShow';
 import {
   applyEvent,
   dragSlider,
+  getButton,
   performAccessibilityAction,
   pressButton,
   pressControl,
@@ -28,8 +29,8 @@ test('counts the lightIds of Beat Sync', async () => {
     },
   });
 
-  expect(screen.getByRole('button', {name: '2 lights'})).toBeVisible();
-  expect(screen.getByRole('button', {name: 'Beat Sync'})).toBeEnabled();
+  expect(getButton('2 lights')).toBeVisible();
+  expect(getButton('Beat Sync')).toBeEnabled();
 });
 
 test('reports a selected light that is unreachable', async () => {
@@ -69,7 +70,7 @@ describe('microphone permission', () => {
   test('disables Beat Sync when denied', async () => {
     await renderWithMicrophone('denied');
 
-    expect(screen.getByRole('button', {name: 'Beat Sync'})).toBeDisabled();
+    expect(getButton('Beat Sync')).toBeDisabled();
   });
 
   test('enables Beat Sync once granted in Settings', async () => {
@@ -77,7 +78,7 @@ describe('microphone permission', () => {
 
     await pressButton('Open Settings');
 
-    expect(screen.getByRole('button', {name: 'Beat Sync'})).toBeEnabled();
+    expect(getButton('Beat Sync')).toBeEnabled();
   });
 });
 

@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {
   applyEvent,
+  getButton,
   pressButton,
   renderApp,
 } from '../../../dev/testing/renderApp';
@@ -36,7 +37,7 @@ test.each([
 
     await pressButton(buttonLabel);
 
-    expect(screen.getByRole('button', {name: '5 lights'})).toBeVisible();
+    expect(getButton('5 lights')).toBeVisible();
   },
 );
 

@@ -1,13 +1,16 @@
 import {screen} from '@testing-library/react-native';
 import LICENSES from '../../../assets/licenses.json';
-import {openTab, pressButton, renderApp} from '../../../dev/testing/renderApp';
+import {
+  openFromSettings,
+  pressButton,
+  renderApp,
+} from '../../../dev/testing/renderApp';
 import {dependencies} from '../../../package.json';
 
 test('renders each paragraph of a license as its own text', async () => {
   const [{name, text}] = LICENSES;
   await renderApp();
-  await openTab('Settings');
-  await pressButton('About');
+  await openFromSettings('About');
   await pressButton('Open-source licences');
 
   await pressButton(name);

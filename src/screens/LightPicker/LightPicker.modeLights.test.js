@@ -1,8 +1,8 @@
 import {screen} from '@testing-library/react-native';
+import {openStartLink} from '../../../dev/testing/deviceEvents';
 import {recordWrites} from '../../../dev/testing/engine/testEngine';
 import {
   advanceTime,
-  applyEvent,
   pressButton,
   pressControl,
   queryButton,
@@ -21,7 +21,7 @@ async function openCampfirePicker() {
 }
 
 async function runShortcut({deepLinks}, modeId) {
-  await applyEvent(() => deepLinks.openUrl(`emberbeat://start/${modeId}`));
+  await openStartLink(deepLinks, modeId);
   await advanceTime(2000);
 }
 

@@ -3,6 +3,7 @@ import {createLight} from '../../../dev/lights.fake';
 import {createNumberedLights, DEMO_LIGHTS} from '../../../dev/seeds/lights';
 import {
   applyEvent,
+  getButton,
   pressButton,
   pressControl,
   relaunchApp,
@@ -38,7 +39,7 @@ test('saves a toggle at once', async () => {
 
   await relaunchApp(services);
 
-  expect(screen.getByRole('button', {name: 'Plays in: Bedroom'})).toBeVisible();
+  expect(getButton('Plays in: Bedroom')).toBeVisible();
 });
 
 test('selects a whole room', async () => {
@@ -81,7 +82,7 @@ test('excludes a removed light from the count', async () => {
 
   await applyEvent(() => lights.setLights(DEMO_LIGHTS.slice(1)));
 
-  expect(screen.getByRole('button', {name: '4 lights'})).toBeVisible();
+  expect(getButton('4 lights')).toBeVisible();
 });
 
 test('keeps the selection when the list is briefly empty at launch', async () => {
@@ -89,5 +90,5 @@ test('keeps the selection when the list is briefly empty at launch', async () =>
 
   await applyEvent(() => lights.setLights(DEMO_LIGHTS));
 
-  expect(screen.getByRole('button', {name: '5 lights'})).toBeVisible();
+  expect(getButton('5 lights')).toBeVisible();
 });

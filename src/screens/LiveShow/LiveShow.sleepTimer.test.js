@@ -1,26 +1,23 @@
 import {screen} from '@testing-library/react-native';
+import {
+  leaveAndReturn,
+  moveWallClock,
+  openStartLink,
+} from '../../../dev/testing/deviceEvents';
 import {showControls} from '../../../dev/testing/liveShow';
 import {
   advanceTime,
-  applyEvent,
   pressButton,
   queryButton,
 } from '../../../dev/testing/renderApp';
 import {
-  leaveAndReturn,
-  moveWallClock,
+  advanceToDeadline,
+  FADE_MS,
   submitCustomTimer,
+  TIMER_MS,
 } from '../../../dev/testing/sleepTimer';
 
-const TIMER_MS = 5 * 60 * 1000;
-const FADE_MS = 40000;
 const HOUR_MS = 60 * 60 * 1000;
-
-// In two steps, so that the screen is dark and has no animation to simulate.
-async function advanceToDeadline(remainingMs = 0) {
-  await advanceTime(5000);
-  await advanceTime(TIMER_MS - 5000 - remainingMs);
-}
 
 test('acceptance check 4: a 5-minute timer fades the session out', async () => {
   const {keepAwake, lights, soundscape} = await submitCustomTimer('5');
@@ -165,7 +162,7 @@ describe('a session that ended in the background', () => {
   test('passes its deadline to a mode that a link starts', async () => {
     const {deepLinks} = await leaveApp(60000);
 
-    await applyEvent(() => deepLinks.openUrl('emberbeat://start/movie-night'));
+    await openStartLink(deepLinks, 'movie-night');
 
     expect(queryButton('Show controls')).toHaveTextContent(/Off in 4:00/);
   });

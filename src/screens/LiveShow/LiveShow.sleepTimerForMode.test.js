@@ -1,8 +1,8 @@
 import {screen} from '@testing-library/react-native';
+import {openStartLink} from '../../../dev/testing/deviceEvents';
 import {showControls} from '../../../dev/testing/liveShow';
 import {
   advanceTime,
-  applyEvent,
   pressButton,
   pressControl,
   queryButton,
@@ -21,9 +21,7 @@ async function relaunchFromShortcut(services) {
   // The storage write is coalesced.
   await advanceTime(1000);
   await relaunchApp(services);
-  await applyEvent(() =>
-    services.deepLinks.openUrl('emberbeat://start/campfire'),
-  );
+  await openStartLink(services.deepLinks, 'campfire');
 }
 
 describe('a link to a mode with sleepMinutes', () => {

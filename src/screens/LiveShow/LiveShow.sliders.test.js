@@ -1,13 +1,9 @@
 import {screen} from '@testing-library/react-native';
 import {createSavedScene} from '../../../dev/seeds/scenes';
+import {openStartLink} from '../../../dev/testing/deviceEvents';
 import {renderLiveShow} from '../../../dev/testing/liveShow';
-import {
-  applyEvent,
-  dragSlider,
-  pressButton,
-} from '../../../dev/testing/renderApp';
+import {dragSlider, pressButton} from '../../../dev/testing/renderApp';
 import SessionView from '../../components/feature/liveShow/SessionView';
-import {createStartUrl} from '../../utils/deepLinks';
 
 const SCENE = createSavedScene({intensity: 33});
 
@@ -29,12 +25,10 @@ describe('a deep link during a drag', () => {
     const {deepLinks} = await renderLiveShow('campfire', {
       stored: {scenes: [SCENE]},
     });
-    const openLink = modeId =>
-      applyEvent(() => deepLinks.openUrl(createStartUrl(modeId)));
     await pressButton('Adjust the show');
     await dragSlider('Intensity', [90, 95]);
-    await openLink(SCENE.id);
-    return {openLink};
+    await openStartLink(deepLinks, SCENE.id);
+    return {deepLinks};
   }
 
   test('leaves the value of the new mode', async () => {
@@ -46,9 +40,9 @@ describe('a deep link during a drag', () => {
   });
 
   test('saves the dragged value to its own mode', async () => {
-    const {openLink} = await switchModeDuringDrag();
+    const {deepLinks} = await switchModeDuringDrag();
 
-    await openLink('campfire');
+    await openStartLink(deepLinks, 'campfire');
 
     expect(screen.getByLabelText('Intensity')).toHaveAccessibilityValue({
       text: '95',

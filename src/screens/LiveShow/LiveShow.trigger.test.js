@@ -1,9 +1,9 @@
-import {screen} from '@testing-library/react-native';
 import {recordRises} from '../../../dev/testing/engine/testEngine';
 import {renderLiveShow} from '../../../dev/testing/liveShow';
 import {
   advanceTime,
   applyEvent,
+  getButton,
   pressButton,
 } from '../../../dev/testing/renderApp';
 
@@ -47,5 +47,5 @@ test('disables Strike during a call', async () => {
 
   await applyEvent(() => audioSession.setInterrupted(true));
 
-  expect(screen.getByRole('button', {name: 'Strike'})).toBeDisabled();
+  expect(getButton('Strike')).toBeDisabled();
 });

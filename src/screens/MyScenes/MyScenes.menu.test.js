@@ -4,16 +4,19 @@ import {
   getRowLabels,
   openMyScenes,
   pressMenuItem,
-  readStoredField,
-  readStoredScene,
 } from '../../../dev/testing/myScenes';
 import {
   applyEvent,
+  getButton,
   pressButton,
   pressControl,
   relaunchApp,
   setSlider,
 } from '../../../dev/testing/renderApp';
+import {
+  readStoredField,
+  readStoredScene,
+} from '../../../dev/testing/storedState';
 import {BUILT_IN_PALETTES} from '../../constants/palettes';
 
 const OVERRIDES = {paletteId: 'forest', intensity: 90, lightIds: ['sofa']};
@@ -105,7 +108,7 @@ describe('Duplicate', () => {
   test('adds one copy on a double tap', async () => {
     await openMyScenes(1, {isUnlocked: true});
     await pressButton('More options for Scene 1');
-    const item = screen.getByRole('button', {name: 'Duplicate'});
+    const item = getButton('Duplicate');
 
     await applyEvent(() => {
       fireEvent.press(item);

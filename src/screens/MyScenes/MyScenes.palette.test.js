@@ -2,6 +2,8 @@ import {screen} from '@testing-library/react-native';
 import {createUserPalette} from '../../../dev/seeds/palettes';
 import {openMyScenes} from '../../../dev/testing/myScenes';
 import {
+  getButton,
+  openFromSettings,
   openTab,
   pressButton,
   pressControl,
@@ -20,7 +22,7 @@ describe('a palette chosen in Live Show', () => {
   });
 
   test('is kept at the next start', () => {
-    expect(screen.getByRole('button', {name: 'Palette: Forest'})).toBeVisible();
+    expect(getButton('Palette: Forest')).toBeVisible();
   });
 
   test('keeps originalPalette selectable', async () => {
@@ -37,8 +39,7 @@ test('a saved scene keeps a user palette that is deleted', async () => {
     palettes: [palette],
     modeSettings: {byModeId: {'scene-1': {paletteId: palette.id}}},
   });
-  await openTab('Settings');
-  await pressButton(/^Palettes/);
+  await openFromSettings(/^Palettes/);
   await pressButton('Delete Friday Night');
   await pressButton('Delete');
 
@@ -46,7 +47,5 @@ test('a saved scene keeps a user palette that is deleted', async () => {
   await openTab('My Scenes');
   await pressButton('Scene 1, Today');
 
-  expect(
-    screen.getByRole('button', {name: 'Palette: Friday Night'}),
-  ).toBeVisible();
+  expect(getButton('Palette: Friday Night')).toBeVisible();
 });

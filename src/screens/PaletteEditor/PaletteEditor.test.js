@@ -4,17 +4,19 @@ import {
   getByGestureTestId,
 } from 'react-native-gesture-handler/jest-utils';
 import {createUserPalette} from '../../../dev/seeds/palettes';
-import {openPalettes, readStoredPalettes} from '../../../dev/testing/palettes';
+import {openPalettes} from '../../../dev/testing/palettes';
 import {
   advanceTime,
   applyEvent,
   dragSlider,
+  getButton,
   performAccessibilityAction,
   pressButton,
   pressControl,
   setSlider,
   typeText,
 } from '../../../dev/testing/renderApp';
+import {readStoredPalettes} from '../../../dev/testing/storedState';
 
 const PALETTE = createUserPalette({colors: ['#FF0000', '#00FF00', '#0000FF']});
 // Points on the 210-point wheel of the mocked 320 x 640 frame.
@@ -73,7 +75,7 @@ describe('saving', () => {
     await openPalettes({palettes: []});
     await pressButton('New palette');
     await typeText('Palette name', 'Sunrise');
-    const saveButton = screen.getByRole('button', {name: 'Save'});
+    const saveButton = getButton('Save');
 
     await applyEvent(() => {
       fireEvent.press(saveButton);

@@ -1,7 +1,12 @@
 import {screen} from '@testing-library/react-native';
 import {createUserPalette} from '../../../dev/seeds/palettes';
-import {openPalettes, readStoredPalettes} from '../../../dev/testing/palettes';
-import {pressButton, pressControl} from '../../../dev/testing/renderApp';
+import {openPalettes} from '../../../dev/testing/palettes';
+import {
+  getButton,
+  pressButton,
+  pressControl,
+} from '../../../dev/testing/renderApp';
+import {readStoredPalettes} from '../../../dev/testing/storedState';
 import {BUY_LABEL} from '../../../dev/testing/unlock';
 
 const getPaletteCard = name => screen.getByRole('radio', {name});
@@ -24,7 +29,7 @@ describe('on the free tier', () => {
   ])('opens Unlock from %p', async label => {
     await pressButton(label);
 
-    expect(screen.getByRole('button', {name: BUY_LABEL})).toBeOnTheScreen();
+    expect(getButton(BUY_LABEL)).toBeOnTheScreen();
   });
 
   test('opens the editor after the purchase', async () => {

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {
-  openTab,
+  openFromSettings,
   pressButton,
   queryButton,
   renderApp,
@@ -8,8 +8,7 @@ import {
 
 async function openPrivacyPolicy(fakes) {
   const services = await renderApp({fakes});
-  await openTab('Settings');
-  await pressButton('About');
+  await openFromSettings('About');
   await pressButton('Privacy policy');
   return services;
 }

@@ -2,6 +2,7 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {
   advanceTime,
   applyEvent,
+  getButton,
   pressButton,
   pressControl,
   queryButton,
@@ -78,7 +79,7 @@ test('is replaced by Live Show on Start', async () => {
 
   await pressButton('Minimise');
 
-  expect(screen.getByRole('button', {name: 'Open Campfire'})).toBeVisible();
+  expect(getButton('Open Campfire')).toBeVisible();
 });
 
 test('opens Live Show after a microphone request', async () => {
@@ -88,7 +89,7 @@ test('opens Live Show after a microphone request', async () => {
 
   await pressButton('Start');
 
-  expect(screen.getByRole('button', {name: 'Stop'})).toBeVisible();
+  expect(getButton('Stop')).toBeVisible();
 });
 
 test('reports a sound that fails to load', async () => {

@@ -3,17 +3,18 @@ import {
   getRowLabels,
   openNewScene,
   pressMenuItem,
-  readStoredScene,
 } from '../../../dev/testing/myScenes';
 import {
   advanceTime,
   applyEvent,
+  getButton,
   openTab,
   pressButton,
   pressControl,
   relaunchApp,
   typeText,
 } from '../../../dev/testing/renderApp';
+import {readStoredScene} from '../../../dev/testing/storedState';
 import {BUY_LABEL} from '../../../dev/testing/unlock';
 
 const NEW_ROW_LABEL = 'Evening Tide, Today';
@@ -117,7 +118,7 @@ describe('after Unlock is closed with no purchase', () => {
 
     await pressButton('Replace a saved scene');
 
-    expect(screen.getByRole('button', {name: 'Replace'})).toBeDisabled();
+    expect(getButton('Replace')).toBeDisabled();
   });
 
   test('the name is still validated', async () => {

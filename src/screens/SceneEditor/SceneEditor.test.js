@@ -1,14 +1,11 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {createSavedScene} from '../../../dev/seeds/scenes';
-import {
-  disconnectLights,
-  getRowLabels,
-  openNewScene,
-  readStoredScene,
-} from '../../../dev/testing/myScenes';
+import {disconnectLights} from '../../../dev/testing/deviceEvents';
+import {getRowLabels, openNewScene} from '../../../dev/testing/myScenes';
 import {
   advanceTime,
   applyEvent,
+  getButton,
   openTab,
   pressButton,
   pressControl,
@@ -16,6 +13,7 @@ import {
   setSlider,
   typeText,
 } from '../../../dev/testing/renderApp';
+import {readStoredScene} from '../../../dev/testing/storedState';
 import {BRAND_PALETTE_COLORS} from '../../constants/palettes';
 
 const LIGHT_UPDATE_DURATION_MS = 1500;
@@ -74,7 +72,7 @@ describe('Save', () => {
 
   test('adds the last free scene once on a double tap', async () => {
     await openNewScene(1);
-    const saveButton = screen.getByRole('button', {name: 'Save'});
+    const saveButton = getButton('Save');
 
     await applyEvent(() => {
       fireEvent.press(saveButton);

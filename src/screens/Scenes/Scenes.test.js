@@ -1,5 +1,10 @@
 import {screen} from '@testing-library/react-native';
-import {openTab, pressButton, renderApp} from '../../../dev/testing/renderApp';
+import {
+  getButton,
+  openTab,
+  pressButton,
+  renderApp,
+} from '../../../dev/testing/renderApp';
 
 beforeEach(async () => {
   await renderApp();
@@ -13,11 +18,11 @@ test('marks ten presets as locked on the free tier', () => {
 test('opens Scene Detail for a free preset', async () => {
   await pressButton('Campfire');
 
-  expect(screen.getByRole('button', {name: 'Start'})).toBeVisible();
+  expect(getButton('Start')).toBeVisible();
 });
 
 test('opens Unlock for a locked preset', async () => {
   await pressButton('Storm, locked');
 
-  expect(screen.getByRole('button', {name: /^Buy for /})).toBeVisible();
+  expect(getButton(/^Buy for /)).toBeVisible();
 });

@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {createSavedScene} from '../../../dev/seeds/scenes';
 import {
-  openTab,
+  openFromSettings,
   pressButton,
   pressControl,
   renderApp,
@@ -10,8 +10,7 @@ import {BUY_LABEL} from '../../../dev/testing/unlock';
 
 async function openShortcuts(stored) {
   const {shortcuts} = await renderApp({stored});
-  await openTab('Settings');
-  await pressButton('Shortcuts');
+  await openFromSettings('Shortcuts');
   return shortcuts;
 }
 

@@ -4,6 +4,7 @@ import {createStoredItems} from '../../../dev/seeds/storedItems';
 import {loadStoredState} from '../../../dev/testing/loadRuntime';
 import {
   advanceTime,
+  getButton,
   pressButton,
   relaunchApp,
   renderApp,
@@ -44,7 +45,7 @@ test('opens the stored data when Try again succeeds', async () => {
 
   await pressButton('Try again');
 
-  expect(screen.getByRole('button', {name: '5 lights'})).toBeVisible();
+  expect(getButton('5 lights')).toBeVisible();
 });
 
 test('starts the launch link when Try again succeeds', async () => {
@@ -145,7 +146,7 @@ describe.each([
 
     // A lost entitlement would name the tile "Storm, locked".
     expect(screen.getByLabelText('Storm')).toBeOnTheScreen();
-    expect(screen.getByRole('button', {name: '5 lights'})).toBeVisible();
+    expect(getButton('5 lights')).toBeVisible();
   });
 });
 

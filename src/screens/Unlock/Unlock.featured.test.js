@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
+import {openStartLink} from '../../../dev/testing/deviceEvents';
 import {
-  applyEvent,
-  openTab,
+  openFromSettings,
   pressButton,
   queryButton,
   renderApp,
@@ -54,15 +54,14 @@ test('features the scene of a link that arrives while it is open', async () => {
   const {deepLinks} = await openUnlock();
   await pressButton('See Aurora');
 
-  await applyEvent(() => deepLinks.openUrl('emberbeat://start/fireworks'));
+  await openStartLink(deepLinks, 'fireworks');
 
   expect(getHeading('Fireworks')).toBeOnTheScreen();
 });
 
 test('offers a trial when opened from Settings', async () => {
   const {soundscape} = await renderApp();
-  await openTab('Settings');
-  await pressButton('Free version');
+  await openFromSettings('Free version');
 
   await pressButton('Try Storm for 30 seconds');
 

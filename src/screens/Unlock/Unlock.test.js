@@ -1,9 +1,11 @@
 import {screen} from '@testing-library/react-native';
 import {createFakeServices} from '../../../dev/createFakeServices';
 import {createStoredItems} from '../../../dev/seeds/storedItems';
+import {openStartLink} from '../../../dev/testing/deviceEvents';
 import {
   advanceTime,
   applyEvent,
+  getButton,
   pressButton,
   relaunchApp,
   renderApp,
@@ -16,8 +18,6 @@ import {
   openUnlock,
 } from '../../../dev/testing/unlock';
 import {REQUEST_TIMEOUT_MS} from '../../api/entitlement';
-
-const getButton = name => screen.getByRole('button', {name});
 
 test('acceptance check 8: the unlock persists across an offline restart', async () => {
   const services = await buyWithOutcome('succeed');
@@ -159,8 +159,8 @@ test('keeps a session running behind the store dialog', async () => {
   const {appLifecycle, deepLinks, keepAwake} = await renderApp({
     fakes: {billing: {outcome: 'hang'}},
   });
-  await applyEvent(() => deepLinks.openUrl('emberbeat://start/movie-night'));
-  await applyEvent(() => deepLinks.openUrl('emberbeat://start/storm'));
+  await openStartLink(deepLinks, 'movie-night');
+  await openStartLink(deepLinks, 'storm');
   await pressButton(BUY_LABEL);
 
   await applyEvent(() => appLifecycle.setState('inactive'));

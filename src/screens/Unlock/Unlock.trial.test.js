@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {openStartLink} from '../../../dev/testing/deviceEvents';
 import {
   advanceTime,
   applyEvent,
@@ -20,9 +21,6 @@ let initialLightStates;
 const listLightStates = () =>
   services.lights.getLights().map(({id}) => services.lights.getState(id));
 
-const openLink = modeId =>
-  applyEvent(() => services.deepLinks.openUrl(`emberbeat://start/${modeId}`));
-
 const setAppState = appState =>
   applyEvent(() => services.appLifecycle.setState(appState));
 
@@ -34,8 +32,8 @@ async function startTrial({outcome, playingModeId} = {}) {
   });
   initialLightStates = listLightStates();
   if (playingModeId) {
-    await openLink(playingModeId);
-    await openLink('storm');
+    await openStartLink(services.deepLinks, playingModeId);
+    await openStartLink(services.deepLinks, 'storm');
   } else {
     await pressButton('Storm, locked');
   }
@@ -80,7 +78,10 @@ test.each([
   ['Stop', () => pressButton('Stop')],
   ['Close', () => pressButton('Close')],
   ['another tile', () => pressButton('See Aurora')],
-  ['a link to another locked scene', () => openLink('aurora')],
+  [
+    'a link to another locked scene',
+    () => openStartLink(services.deepLinks, 'aurora'),
+  ],
   [
     'a call',
     () => applyEvent(() => services.audioSession.setInterrupted(true)),
@@ -95,7 +96,10 @@ test.each([
 });
 
 test.each([
-  ['a link to the same scene', () => openLink('storm')],
+  [
+    'a link to the same scene',
+    () => openStartLink(services.deepLinks, 'storm'),
+  ],
   [
     'a store sheet that hangs',
     async () => {
@@ -137,8 +141,8 @@ test('ends when the sleep timer of the playing session expires', async () => {
   services = await renderApp({
     stored: {modeSettings: {byModeId: {'movie-night': {sleepMinutes: 5}}}},
   });
-  await openLink('movie-night');
-  await openLink('storm');
+  await openStartLink(services.deepLinks, 'movie-night');
+  await openStartLink(services.deepLinks, 'storm');
   await advanceTime(5 * MINUTE_MS - TRANSITION_MS);
   await pressButton(TRIAL_LABEL);
   expect(services.soundscape.getLoopKey()).toBe('storm');

@@ -3,6 +3,7 @@ import {loadStoredState} from '../../../dev/testing/loadRuntime';
 import {
   advanceTime,
   applyEvent,
+  getButton,
   pressButton,
   relaunchApp,
   renderApp,
@@ -115,7 +116,7 @@ describe('a stored pending receipt', () => {
 
     await pressButton('Storm, locked');
 
-    expect(screen.getByRole('button', {name: BUY_LABEL})).toBeEnabled();
+    expect(getButton(BUY_LABEL)).toBeEnabled();
   });
 
   test('does not remove an unlock when the server refuses it', async () => {

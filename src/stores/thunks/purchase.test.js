@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {openStartLink} from '../../../dev/testing/deviceEvents';
 import {
   advanceTime,
   applyEvent,
@@ -55,11 +56,7 @@ test.each(['fail', 'refunded', 'unverifiable'])(
 
 test.each([
   ['Close', () => pressButton('Close')],
-  [
-    'a link',
-    ({deepLinks}) =>
-      applyEvent(() => deepLinks.openUrl('emberbeat://start/movie-night')),
-  ],
+  ['a link', ({deepLinks}) => openStartLink(deepLinks, 'movie-night')],
   [
     'leaving the app',
     ({appLifecycle}) => applyEvent(() => appLifecycle.setState('background')),
@@ -125,7 +122,7 @@ test('restores a later session in the background while the store hangs', async (
   const {appLifecycle, deepLinks, lights} = await buyWithOutcome('hang');
   const expectedState = lights.getState('sofa');
   await pressButton('Close');
-  await applyEvent(() => deepLinks.openUrl('emberbeat://start/movie-night'));
+  await openStartLink(deepLinks, 'movie-night');
   await advanceTime(2000);
   expect(lights.getState('sofa')).not.toEqual(expectedState);
 

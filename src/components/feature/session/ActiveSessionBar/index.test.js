@@ -1,5 +1,8 @@
 import {screen} from '@testing-library/react-native';
-import {renderLiveShow} from '../../../../../dev/testing/liveShow';
+import {
+  renderLiveShow,
+  renderMinimizedCampfire,
+} from '../../../../../dev/testing/liveShow';
 import {
   advanceTime,
   applyEvent,
@@ -7,12 +10,6 @@ import {
   pressButton,
   queryButton,
 } from '../../../../../dev/testing/renderApp';
-
-async function renderMinimizedCampfire() {
-  const services = await renderLiveShow('campfire');
-  await pressButton('Minimise');
-  return services;
-}
 
 const queryBar = () => queryButton('Open Campfire');
 

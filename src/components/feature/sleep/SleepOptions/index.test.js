@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {leaveAndReturn} from '../../../../../dev/testing/deviceEvents';
 import {
   advanceTime,
   applyEvent,
@@ -8,10 +9,7 @@ import {
   relaunchApp,
   renderApp,
 } from '../../../../../dev/testing/renderApp';
-import {
-  leaveAndReturn,
-  submitCustomTimer,
-} from '../../../../../dev/testing/sleepTimer';
+import {submitCustomTimer} from '../../../../../dev/testing/sleepTimer';
 
 const END_EARLY = {endsEarlyOnLeave: true};
 

@@ -1,4 +1,8 @@
 import {screen} from '@testing-library/react-native';
+import {
+  leaveAndReturn,
+  moveWallClock,
+} from '../../../../../dev/testing/deviceEvents';
 import {renderLiveShow} from '../../../../../dev/testing/liveShow';
 import {
   advanceTime,
@@ -10,8 +14,6 @@ import {
   typeText,
 } from '../../../../../dev/testing/renderApp';
 import {
-  leaveAndReturn,
-  moveWallClock,
   renderCampfire,
   submitCustomTimer,
 } from '../../../../../dev/testing/sleepTimer';
