@@ -1,11 +1,11 @@
 import alea from 'alea';
 import {createNanoEvents} from 'nanoevents';
 import {addLightLimits} from '../src/services/lightLimits';
+import {splitAttributes} from './lights/attributes';
 import {DEFAULT_BEHAVIOR} from './lights/behaviors';
 import {createFakeBridge} from './lights/bridge';
 import {createFakeBulb} from './lights/bulb';
-import {splitCommand} from './lights/commands';
-import {runAfter, waitMs} from './lights/timers';
+import {runAfterDelay, waitForDuration} from './lights/timers';
 
 export {BULB_KINDS} from './lights/behaviors';
 export {createLight} from './lights/bulb';
@@ -98,7 +98,7 @@ export function createFakeLights({
     }
     const {errorCode} = bulb;
     if (errorCode) {
-      await waitMs(
+      await waitForDuration(
         errorCode === 'timeout' ? timeoutMs : bulb.behavior.ackLatencyMs,
       );
       throw createError(errorCode, id);
@@ -118,7 +118,9 @@ export function createFakeLights({
 
   const read = id =>
     serveRequest(id, async (bulb, bridge) => {
-      await waitMs(bulb.behavior.ackLatencyMs + (bridge?.getBacklogMs() ?? 0));
+      await waitForDuration(
+        bulb.behavior.ackLatencyMs + (bridge?.getBacklogMs() ?? 0),
+      );
       return bulb.getReading();
     });
 
@@ -128,11 +130,14 @@ export function createFakeLights({
       bulb.lostWriteCount -= 1;
       return 0;
     }
-    const {command, deliver} = bulb.acceptWrite(attributes);
+    const {acceptedAttributes, deliver} = bulb.acceptWrite(attributes);
     let queueDelayMs = 0;
-    for (const part of bridge ? splitCommand(command) : [command]) {
+    const parts = bridge
+      ? splitAttributes(acceptedAttributes)
+      : [acceptedAttributes];
+    for (const part of parts) {
       queueDelayMs = bridge?.enqueueAttribute() ?? 0;
-      runAfter(queueDelayMs, () => deliver(part));
+      runAfterDelay(queueDelayMs, () => deliver(part));
     }
     return queueDelayMs;
   }
@@ -147,7 +152,7 @@ export function createFakeLights({
     await serveRequest(id, (bulb, bridge) => {
       emitter.emit('write', id, attributes);
       const queueDelayMs = deliverWrite(bulb, bridge, attributes);
-      return waitMs(
+      return waitForDuration(
         bulb.behavior.ackLatencyMs +
           (bridgeAck === 'delivery' ? queueDelayMs : 0),
       );
@@ -178,7 +183,7 @@ export function createFakeLights({
     addReportListener: listener => emitter.on('report', listener),
     // Every simulated bulb reports, whether or not it is observed.
     setObservedLights() {},
-    waitForDuration: waitMs,
+    waitForDuration,
 
     getLights,
     setLights,
@@ -188,11 +193,11 @@ export function createFakeLights({
     },
     /** Returns the state that a light shows, or has begun to fade to. */
     getState: id => bulbs.get(id).getState(),
-    /** Returns what is visible now, also in mid-fade. Dark is `brightness` 0. */
+    /** Returns the visible state, also in mid-fade. `brightness` is 0 when off. */
     sampleState: id => bulbs.get(id).sampleState(),
-    /** Changes a light as another app or a wall switch does. */
-    setState: (id, command) =>
-      bulbs.get(id).deliverCommand(command, {isOutside: true}),
+    /** Makes an outside change, as another app or a wall switch does. */
+    setState: (id, attributes) =>
+      bulbs.get(id).deliverAttributes(attributes, {isOutside: true}),
     setReachable(id, reachable) {
       bulbs.get(id).light.reachable = reachable;
       emitter.emit('change');
@@ -210,7 +215,7 @@ export function createFakeLights({
      * begins to be visible. `fromState` is the sample at that time.
      */
     addStateListener: listener => emitter.on('state', listener),
-    /** `listener(id, command)` runs when a write is accepted. */
+    /** `listener(id, attributes)` runs when a write is accepted. */
     addWriteListener: listener => emitter.on('write', listener),
   };
 }

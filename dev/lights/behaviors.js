@@ -1,4 +1,4 @@
-/** How a simulated bulb behaves. The app cannot see any of these options. */
+/** The options of a simulated bulb. `lights.list()` exposes none of them. */
 export const DEFAULT_BEHAVIOR = {
   // Time until `read` or `write` resolves.
   ackLatencyMs: 0,

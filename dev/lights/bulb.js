@@ -1,7 +1,7 @@
 import {isShallowEqual} from '../../src/utils/equality';
-import {applyCommand} from './commands';
+import {applyAttributes} from './attributes';
 import {createFade} from './fade';
-import {runAfter} from './timers';
+import {runAfterDelay} from './timers';
 
 const COLOR_ATTRIBUTES = ['hue', 'saturation', 'colorTemperatureMireds'];
 const OFF_READING = {
@@ -55,7 +55,7 @@ export function createFakeBulb(initialState, {emitter, getJitterMs}) {
   const fade = createFade(initialState);
   let appliedState = initialState;
   // Differs from `appliedState` after a write that the bulb ignored.
-  let claimedState = initialState;
+  let acknowledgedState = initialState;
   let reportedState = initialState;
   let visibleAt = 0;
   let lockoutEndsAt = 0;
@@ -67,13 +67,13 @@ export function createFakeBulb(initialState, {emitter, getJitterMs}) {
       : fade.getTargetState();
   }
 
-  const toReading = state =>
+  const createReading = state =>
     state.on || bulb.behavior.reportsAttributesWhileOff
       ? {...state}
       : {...OFF_READING};
 
   function reportState(state, isNotified = true) {
-    runAfter(bulb.behavior.reportDelayMs, () => {
+    runAfterDelay(bulb.behavior.reportDelayMs, () => {
       reportedState = state;
       if (
         isNotified &&
@@ -83,7 +83,7 @@ export function createFakeBulb(initialState, {emitter, getJitterMs}) {
       ) {
         // A platform never reports from inside the call that made the change.
         Promise.resolve().then(() =>
-          emitter.emit('report', bulb.light.id, toReading(state)),
+          emitter.emit('report', bulb.light.id, createReading(state)),
         );
       }
     });
@@ -99,56 +99,61 @@ export function createFakeBulb(initialState, {emitter, getJitterMs}) {
     emitter.emit('state', bulb.light.id, state, {fromState, fadeMs});
     if (bulb.behavior.reportsMidFade) {
       [fadeMs / 2, fadeMs].forEach(delayMs =>
-        runAfter(delayMs, () => reportState(sampleMidFadeState())),
+        runAfterDelay(delayMs, () => reportState(sampleMidFadeState())),
       );
     }
   }
 
-  function claimCommand(command, {isOutside = false} = {}) {
-    claimedState = applyCommand(bulb, claimedState, command);
+  function acknowledgeAttributes(attributes, {isOutside = false} = {}) {
+    acknowledgedState = applyAttributes(bulb, acknowledgedState, attributes);
     if (!bulb.behavior.reportsMidFade) {
-      reportState(claimedState, isOutside || bulb.behavior.reportsOwnWrites);
+      reportState(
+        acknowledgedState,
+        isOutside || bulb.behavior.reportsOwnWrites,
+      );
     }
   }
 
-  function deliverCommand(command, options) {
-    const state = applyCommand(bulb, appliedState, command);
+  function deliverAttributes(attributes, options) {
+    const state = applyAttributes(bulb, appliedState, attributes);
     const latencyMs = bulb.behavior.visibleLatencyMs + getJitterMs();
     appliedState = state;
     // Jitter never reorders the changes of one bulb.
     visibleAt = Math.max(visibleAt, performance.now() + Math.round(latencyMs));
-    runAfter(visibleAt - performance.now(), () => showState(state));
-    claimCommand(command, options);
+    runAfterDelay(visibleAt - performance.now(), () => showState(state));
+    acknowledgeAttributes(attributes, options);
   }
 
   /**
-   * Returns the part of a write that the bulb understands as `command`, and
-   * the `deliver` function for that command or its attributes.
+   * Returns the `acceptedAttributes` of a write, and the `deliver` function that
+   * applies some or all of them.
    */
   function acceptWrite(attributes) {
     const {requiresHueWithSaturation, colorLockoutMs} = bulb.behavior;
     const {hue, saturation, ...otherAttributes} = attributes;
     const isUnpaired = Number.isFinite(hue) !== Number.isFinite(saturation);
-    const command =
+    const acceptedAttributes =
       requiresHueWithSaturation && isUnpaired ? otherAttributes : attributes;
     if (performance.now() < lockoutEndsAt) {
-      return {command, deliver: claimCommand};
+      return {acceptedAttributes, deliver: acknowledgeAttributes};
     }
-    if (COLOR_ATTRIBUTES.some(name => Number.isFinite(command[name]))) {
+    if (
+      COLOR_ATTRIBUTES.some(name => Number.isFinite(acceptedAttributes[name]))
+    ) {
       lockoutEndsAt = performance.now() + colorLockoutMs;
     }
-    return {command, deliver: deliverCommand};
+    return {acceptedAttributes, deliver: deliverAttributes};
   }
 
   function getReading() {
     const {reportsMidFade, readsFromCache} = bulb.behavior;
-    const state = readsFromCache ? reportedState : claimedState;
-    return toReading(reportsMidFade ? sampleMidFadeState() : state);
+    const state = readsFromCache ? reportedState : acknowledgedState;
+    return createReading(reportsMidFade ? sampleMidFadeState() : state);
   }
 
   return Object.assign(bulb, {
     acceptWrite,
-    deliverCommand,
+    deliverAttributes,
     getReading,
     getState: () => ({...fade.getTargetState()}),
     sampleState: fade.sampleState,

@@ -7,7 +7,7 @@ const getFadedValues = ({on, brightness, hue, saturation}) => ({
   saturation,
 });
 
-/** Fades each attribute linearly from its current value, on its own schedule. */
+/** Fades each attribute linearly from its current value, independently. */
 export function createFade(initialState) {
   let targetState = initialState;
   const segments = {};
@@ -36,7 +36,7 @@ export function createFade(initialState) {
     targetState = state;
   }
 
-  /** Returns what is visible now. `brightness` is 0 once the bulb is dark. */
+  /** Returns the visible state. `brightness` is 0 after a fade to off. */
   function sampleState() {
     const brightness = sampleValue('brightness');
     return {

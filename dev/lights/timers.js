@@ -1,5 +1,5 @@
 /** A delay of 0 uses no timer, so the default fake works with timers suspended. */
-export function runAfter(delayMs, callback) {
+export function runAfterDelay(delayMs, callback) {
   if (delayMs > 0) {
     setTimeout(callback, delayMs);
   } else {
@@ -7,5 +7,5 @@ export function runAfter(delayMs, callback) {
   }
 }
 
-export const waitMs = delayMs =>
-  new Promise(resolve => runAfter(delayMs, resolve));
+export const waitForDuration = delayMs =>
+  new Promise(resolve => runAfterDelay(delayMs, resolve));

@@ -40,7 +40,7 @@ export const createMorningOptions = lightIds => ({
   stored: {
     lightMemory: createRecords(lightIds, lightId => ({
       dimmed: {
-        ownState: createSnapshot(lightId),
+        originalState: createSnapshot(lightId),
         brightness: 1,
         isNightLight: false,
         dimmedAt: Date.now(),

@@ -63,10 +63,11 @@ const ACTIONS = {
   setSleepTimer: ({engine}) => engine.setSleepTimer(2000),
   cancelSleepTimer: ({engine}) => engine.setSleepTimer(null),
   emitFrame: ({microphone}) => microphone.emitFrame(SILENT_FRAME),
-  unplugLight: ({lights}, lightId) => lights.setReachable(lightId, false),
-  refuseCalls: ({lights}, lightId) => lights.setErrorCode(lightId, 'busy'),
-  timeOutCalls: ({lights}, lightId) => lights.setErrorCode(lightId, 'timeout'),
-  repairLight({lights}, lightId) {
+  setUnreachable: ({lights}, lightId) => lights.setReachable(lightId, false),
+  refuseRequests: ({lights}, lightId) => lights.setErrorCode(lightId, 'busy'),
+  timeOutRequests: ({lights}, lightId) =>
+    lights.setErrorCode(lightId, 'timeout'),
+  clearFaults({lights}, lightId) {
     lights.setErrorCode(lightId, null);
     lights.setReachable(lightId, true);
   },
@@ -75,7 +76,11 @@ const ACTIONS = {
       listEnabledLights().filter(light => light.id !== lightId),
     ),
 };
-const FAULT_ACTION_NAMES = ['unplugLight', 'refuseCalls', 'timeOutCalls'];
+const FAULT_ACTION_NAMES = [
+  'setUnreachable',
+  'refuseRequests',
+  'timeOutRequests',
+];
 
 const stepArbitrary = fc.record({
   actionName: fc.constantFrom(...Object.keys(ACTIONS), 'enterActive'),
@@ -130,7 +135,7 @@ test('any sequence of events ends with the lights restored, holding no resource'
       expect(faultyIds).toEqual(
         expect.arrayContaining(getStoredLightIds(context)),
       );
-      faultyIds.forEach(lightId => ACTIONS.repairLight(context, lightId));
+      faultyIds.forEach(lightId => ACTIONS.clearFaults(context, lightId));
       ACTIONS.enterActive(context);
       await advanceTime(25000);
 

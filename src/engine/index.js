@@ -13,8 +13,7 @@ export const INITIAL_STATUS = selectStatus(transitions.INITIAL_STATE);
 /**
  * Creates the engine that runs sessions and previews. docs/engine.md lists its
  * methods and events.
- * @param {object} options.snapshotStore Has `getSnapshots()`, and the async
- *   `saveSnapshots(snapshots)` and `deleteSnapshots(lightIds)`.
+ * @param {SnapshotStore} options.snapshotStore
  */
 export function createSessionEngine({services, snapshotStore}) {
   const emitter = createNanoEvents();

@@ -28,7 +28,10 @@ test('is idle before the first session', () => {
     ...INITIAL_STATUS,
     state: 'idle',
   });
-  expect(getHeldResources(context)).toEqual(NO_RESOURCES);
+});
+
+test('holds no resource before the first session', () => {
+  expect(getHeldResources(createTestEngine())).toEqual(NO_RESOURCES);
 });
 
 test('publishes each state of a session once', async () => {
@@ -77,13 +80,20 @@ test.each([
   expect(read).not.toHaveBeenCalled();
 });
 
-test('leaves the lights as they are with restoreOnExit off', async () => {
+test('keeps the effect states after Stop with restoreOnExit off', async () => {
   const context = await startTestSession({settings: {restoreOnExit: false}});
   const effectStates = context.getLightStates();
 
   await context.engine.stopSession();
 
   expect(context.getLightStates()).toEqual(effectStates);
+});
+
+test('deletes the snapshots on Stop with restoreOnExit off', async () => {
+  const context = await startTestSession({settings: {restoreOnExit: false}});
+
+  await context.engine.stopSession();
+
   expect(getStoredLightIds(context)).toEqual([]);
 });
 

@@ -5,6 +5,7 @@ import {
 } from '../../dev/testing/engine/testEngine';
 import {
   advanceTime,
+  getStoredLightIds,
   resetClockBeforeEach,
 } from '../../dev/testing/engine/testSession';
 
@@ -24,9 +25,6 @@ async function startOnLights({engine}, lightIds) {
   await advanceTime(2000);
 }
 
-const listSnapshotIds = ({snapshotStore}) =>
-  Object.keys(snapshotStore.getSnapshots());
-
 test.each([
   [null, ['light-0']],
   [
@@ -39,7 +37,7 @@ test.each([
 
   await startOnLights(context, lightIds);
 
-  expect(listSnapshotIds(context)).toEqual(expectedIds);
+  expect(getStoredLightIds(context)).toEqual(expectedIds);
 });
 
 test('reads no enabled light during a switch between two other sets', async () => {
@@ -60,7 +58,7 @@ test('restores the lights that leave on a switch of mode', async () => {
   await startOnLights(context, ['light-1']);
 
   expect(context.getLightStates()[0]).toEqual(context.originalStates[0]);
-  expect(listSnapshotIds(context)).toEqual(['light-1']);
+  expect(getStoredLightIds(context)).toEqual(['light-1']);
 });
 
 test('applies a change of lightIds to a running session', async () => {
@@ -70,5 +68,5 @@ test('applies a change of lightIds to a running session', async () => {
   context.engine.updateProgram({lightIds: ['light-2']});
   await advanceTime(2000);
 
-  expect(listSnapshotIds(context)).toEqual(['light-2']);
+  expect(getStoredLightIds(context)).toEqual(['light-2']);
 });

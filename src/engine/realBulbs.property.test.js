@@ -43,7 +43,7 @@ const INITIAL_STATES = {
 };
 
 /** Returns an engine with one bulb of each kind; `getState(index)` is its state. */
-function createMixedHome(getState) {
+function createEngineWithEveryKind(getState) {
   const context = createTestEngine({
     lights: Object.entries(BULB_KINDS).map(([id, kind], index) =>
       createLight({id, ...kind, state: getState(index)}),
@@ -55,7 +55,7 @@ function createMixedHome(getState) {
   return {...context, statuses: recordEvents(context.engine, 'status')};
 }
 
-function expectOnlyOwnChanges(context) {
+function expectNoOutsideChange(context) {
   const {statuses, snapshotStore, originalStates, getLightStates} = context;
   // A bulb with a color lockout can ignore the state that precedes a power-off.
   const addKinds = states =>
@@ -87,7 +87,7 @@ test.each(
   'no write of %s counts as an outside change on any kind of bulb',
   async (name, program, programIndex) => {
     const states = Object.values(INITIAL_STATES);
-    const context = createMixedHome(
+    const context = createEngineWithEveryKind(
       index => states[(index + programIndex) % states.length],
     );
     context.microphone.setSignal(getMusicSignal());
@@ -98,13 +98,13 @@ test.each(
 
     await stopAndWait(context);
 
-    expectOnlyOwnChanges(context);
+    expectNoOutsideChange(context);
   },
   TEST_TIMEOUT_MS,
 );
 
 test(
-  'no sequence of restarts takes an effect for the state of a light',
+  'no sequence of restarts stores an effect state as a snapshot',
   async () => {
     const delayArbitrary = fc.constantFrom(60, 250, 700, 2000, 3500, 9000);
     const cycleArbitrary = fc.record({
@@ -119,7 +119,7 @@ test(
       fc.array(cycleArbitrary, {minLength: 1, maxLength: 5}),
       async (state, cycles) => {
         resetClock();
-        const context = createMixedHome(() => state);
+        const context = createEngineWithEveryKind(() => state);
 
         for (const {program, playMs, pauseMs} of cycles) {
           context.engine.startSession(program);
@@ -128,7 +128,7 @@ test(
         }
         await advanceTime(20000);
 
-        expectOnlyOwnChanges(context);
+        expectNoOutsideChange(context);
       },
     );
 

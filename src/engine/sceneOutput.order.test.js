@@ -65,7 +65,7 @@ test('the first haunted-house shadow travels in one direction', async () => {
     durationMs: 12900,
   });
 
-  // The first falter has ended after 5 s.
+  // The first flicker has ended after 5 s.
   const directions = listDirections(
     series.map(values => values.slice(5000 / SAMPLE_INTERVAL_MS)),
   );

@@ -1,5 +1,5 @@
 /**
- * What the engine plays: the fields of a Mode that affect lights and sound.
+ * The fields of a Mode that affect lights and sound.
  * @typedef {object} Program
  * @property {string} modeId
  * @property {'beat'|'preset'|'saved'} type The type of its Mode.
@@ -33,7 +33,7 @@
  */
 
 /**
- * What the engine publishes about its current or most recent session. A session
+ * The published state of the current or most recent session. A session
  * is "active" while it is running or paused. Times are epoch milliseconds.
  * @typedef {object} Status
  * @property {?string} id The session's id.
@@ -47,19 +47,19 @@
  * @property {boolean} isSleepFading
  * @property {boolean} isResumable Ended in the background, and not dismissed.
  * @property {?number} resumeSleepEndsAt The resumable session's sleep deadline.
- * @property {?('listening'|'tracking'|'silent')} audioState Only in Beat Sync.
+ * @property {?AudioState} audioState Only in Beat Sync.
  * @property {?string[]} shuffleColors The entry of `shufflePalettes` in use.
  * @property {boolean} canFollowBeats False in Beat Sync if no responding light
  *   can show the pattern.
  * @property {string[]} unresponsiveLightIds Of the session or preview.
- * @property {string[]} timedOutLightIds Those, and each released light that has
- *   not answered since.
+ * @property {string[]} timedOutLightIds `unresponsiveLightIds`, and each released
+ *   light that has not responded since.
  * @property {{lightId: string, reason: 'poweredOff'|'changed'}[]} detachedLights
- *   Changed by someone else, so out of the session until `rejoinLight`.
- * @property {string[]} unrestoredLightIds Left in an effect by a crash or a
- *   failed restore.
- * @property {string[]} dimmedLightIds Left dim by a sleep timer that is over.
- * @property {boolean} areWritesRefused No light takes writes, for any reason.
- * @property {boolean} areLightsHeld A session or preview has not released them.
+ *   Excluded from the session after an outside change, until `rejoinLight`.
+ * @property {string[]} unrestoredLightIds Have a valid snapshot after a crash or
+ *   a failed restore.
+ * @property {string[]} dimmedLightIds Have a restorable DimmedRecord.
+ * @property {boolean} areWritesRefused Every light is refused or unresponsive.
+ * @property {boolean} areLightsHeld A session or preview has unreleased lights.
  * @property {?string} previewType
  */

@@ -21,7 +21,7 @@ function getMaxChange(samples, eventAt) {
 }
 
 /**
- * Plays on for `durationMs`, and returns the mean depth of the `beat` events of
+ * Advances by `durationMs`, and returns the mean depth of the `beat` events of
  * `eventType`: the largest visible change of any light, in brightness points.
  * @param {(durationMs: number) => Promise} options.advanceTime
  */

@@ -6,7 +6,7 @@ import {advanceTime, startTestSession} from './testSession';
 export const GREEN = {hue: 120, saturation: 100};
 
 /**
- * Plays a preset for 6 s on bulbs of one of BULB_KINDS, with a home's latencies.
+ * Plays a preset for 6 s on bulbs of one of BULB_KINDS, with typical latencies.
  * Further options go to `startTestSession`.
  */
 export async function startOnBulbs({
@@ -33,12 +33,16 @@ export async function stopAndWait({engine}, durationMs = 15000) {
 }
 
 /** Changes `light-0` as another app does, and waits for its report. */
-export async function changeElsewhere({lights}, command, durationMs = 5000) {
-  lights.setState('light-0', command);
+export async function simulateOutsideChange(
+  {lights},
+  attributes,
+  durationMs = 5000,
+) {
+  lights.setState('light-0', attributes);
   await advanceTime(durationMs);
 }
 
-/** Kills the app, and returns the context of a launch `delayMs` later. */
+/** Simulates a crash, and returns the context of a launch `delayMs` later. */
 export function relaunchEngine(context, {delayMs = 0, kind} = {}) {
   const {lights, snapshotStore, originalStates} = context;
   jest.clearAllTimers();

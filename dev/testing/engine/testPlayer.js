@@ -21,8 +21,8 @@ function createTestController({
     snapshotStore,
     logger: createFakeLogger(),
     onStateSent: () => {},
-    onConnectionsChange(report) {
-      unresponsiveLightIds = report.unresponsiveLightIds;
+    onConnectionsChange(status) {
+      unresponsiveLightIds = status.unresponsiveLightIds;
     },
   });
   const enabledLights = lightsService

@@ -29,7 +29,7 @@ export function delayTimersBeforeEach() {
   });
 }
 
-/** Starts `program`, by default Campfire, and lets it run for one second. */
+/** Starts `program`, by default Campfire, and advances time by 1 s. */
 export async function startTestSession({
   program = createPresetProgram('campfire'),
   settings = {},
@@ -42,7 +42,7 @@ export async function startTestSession({
   return context;
 }
 
-/** Starts Beat Sync, and lets it listen to music at 120 BPM for 8 seconds. */
+/** Starts Beat Sync, and supplies music at 120 BPM for 8 s. */
 export async function startBeatSession(options) {
   const context = await startTestSession({
     program: createBeatProgram(),
@@ -65,7 +65,7 @@ export const NO_RESOURCES = {
   timerCount: 0,
 };
 
-/** Returns what the engine holds, for comparison with NO_RESOURCES. */
+/** Returns the engine's held resources, for comparison with NO_RESOURCES. */
 export const getHeldResources = context => ({
   isCapturing: context.microphone.isCapturing(),
   loopKey: context.soundscape.getLoopKey(),

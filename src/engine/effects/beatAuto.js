@@ -2,7 +2,7 @@ import {clamp, interpolateLinear} from '../../utils/math';
 import {createChangeTrigger} from './beatCounter';
 
 const MAX_PATTERN_BEAT_COUNT = 32;
-// Each section plays its patterns in turn. Those of 'full' move every light on
+// Each section plays its patterns in turn. Those of 'full' change every light on
 // every beat.
 const SECTION_PATTERNS = {
   calm: ['wave', 'sparkle'],
@@ -20,7 +20,7 @@ const SPARSE_SECTION_PATTERNS = {
 const CALM_DEPTH = 0.25;
 const MAX_BUILD_DEPTH = 0.6;
 const BUILD_BEAT_COUNT = 32;
-// A calm beat undoes only part of a build, since the section can flicker.
+// A calm beat undoes only part of a build, since the section estimate is noisy.
 const BUILD_INCREMENTS = {build: 1, calm: -2};
 
 /** Chooses Auto's pattern and depth from the section of the song. */
@@ -51,7 +51,7 @@ export function createAutoSelector() {
   }
 
   /**
-   * Takes every beat, and returns its BeatStyle.
+   * Returns the BeatStyle of `beat`. Must be called for every beat.
    * @param {boolean} isSparse Whether a queue plays the sparse variants.
    */
   function selectStyle(beat, isSparse) {

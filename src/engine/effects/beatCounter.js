@@ -12,7 +12,7 @@ export function createBeatCounter() {
   /** Returns `beat` with its `index` and `isBarStart`. */
   function countBeat(beat) {
     index += 1;
-    // An unconfident position is still right more often than a fixed count.
+    // Even without `isBarConfident`, this is more accurate than a fixed count.
     const isDownbeat = beat.barPosition === 0;
     if (isDownbeat && index - downbeatIndex >= MIN_BAR_BEAT_COUNT) {
       index = BEATS_PER_BAR * Math.ceil(index / BEATS_PER_BAR);
@@ -32,7 +32,7 @@ export function createChangeTrigger(maxBeatCount) {
   let beatCount = 0;
   let sectionAtChange = null;
 
-  /** Takes every beat, and returns whether a change is due. */
+  /** Returns whether a change is due. Must be called for every beat. */
   function addBeat(beat) {
     const isDrop = beat.section === 'drop';
     const section = isDrop ? 'full' : beat.section;

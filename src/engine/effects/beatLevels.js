@@ -16,7 +16,7 @@ const DRIFT_CYCLE_MS = 60000;
 // Stepping the drift saves writes; a step changes the hue by about 2 degrees.
 const DRIFT_STEP_MS = 500;
 
-// Low levels follow the darkest color, so that a pulse in any color is a rise.
+// Low levels scale with the darkest color, so that a pulse in any color is a rise.
 const getMinBrightness = colors =>
   Math.max(
     MIN_COLOR_BRIGHTNESS,

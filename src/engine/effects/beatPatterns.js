@@ -8,7 +8,7 @@ const MIN_SPARKLE_GROUP_COUNT = 3;
 const MAX_SPARKLE_GROUP_COUNT = 4;
 
 /**
- * Where one light is in a pattern. Lights are indexed from left to right.
+ * One light's position in a pattern. Lights are indexed from left to right.
  * @typedef {object} PatternPosition
  * @property {number} stepIndex
  * @property {number} stepsPerBar
@@ -31,14 +31,14 @@ const getPulseLevel = ({stepIndex, canPulse}) =>
 const getAlternateLevel = ({stepIndex, lightIndex}) =>
   Number(lightIndex % 2 === stepIndex % 2);
 
-// One peak travels to the right. A large room gets one for every four lights.
+// One peak travels to the right. From 7 lights, there is one per four lights.
 function getChaseLevel({stepIndex, lightIndex, lightCount}) {
   const offset = wrapIndex(lightIndex - stepIndex, lightCount);
   const maxOffset = Math.max(0, lightCount - MIN_CHASE_SPACING);
   return Number(offset % BEATS_PER_BAR === 0 && offset <= maxOffset);
 }
 
-// One period of a cosine spans the room and travels to the right.
+// One period of a cosine spans the lights and travels to the right.
 function getWaveLevel({stepIndex, lightIndex, lightCount}) {
   const phase =
     stepIndex / clamp(lightCount, BEATS_PER_BAR, MAX_WAVE_STEP_COUNT) -

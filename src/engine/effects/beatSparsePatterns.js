@@ -21,7 +21,7 @@ function getHeldLevel({stepIndex, queueCount}, isRising) {
   return 0;
 }
 
-// Two lights, half the room apart, rise together on every second step.
+// Two lights, `queueCount / 2` apart, rise together on every second step.
 function getPulseLevel(position) {
   const {queueIndex, queueCount} = position;
   return getHeldLevel(position, stepIndex => {
@@ -39,7 +39,7 @@ function getChaseLevel(position) {
   );
 }
 
-// The left and right halves of the room take turns, from the outside inward.
+// The left and right halves of the queue alternate, from the outside inward.
 function getAlternateLevel(position) {
   const {queueIndex, queueCount} = position;
   return getHeldLevel(position, stepIndex => {

@@ -8,7 +8,7 @@ const UNACCENTED_DEPTH = 0.8;
  * @typedef {object} BeatStyle
  * @property {string} pattern One of BEAT_PATTERNS, but not 'auto'.
  * @property {number} depth From 0 to 1; scales the pattern's levels.
- * @property {boolean} isUnison Every light rises, whatever the pattern says.
+ * @property {boolean} isUnison Overrides the pattern with level 1 on every light.
  */
 
 /**

@@ -12,7 +12,7 @@ import {
 } from '../../../dev/testing/sceneRecording';
 import {INTENSITY, PALETTE_COLOR_COUNT, SPEED} from '../../constants/limits';
 import {getSum} from '../../utils/statistics';
-import {createFlashLimiter} from './flashLimiter';
+import {createFlashLimiter} from '../lights/scheduling/flashLimiter';
 
 const EVENT_EFFECT_NAMES = [
   'campfire',

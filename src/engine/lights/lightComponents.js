@@ -1,14 +1,14 @@
 import {getOrCreateValue} from '../../utils/maps';
 import {createTaskQueue} from '../../utils/taskQueue';
-import {createFlashLimiter} from '../effects/flashLimiter';
 import {createLightClient} from './connection/lightClient';
 import {createRequestLimiter} from './connection/requestLimiter';
 import {createLightObserver} from './observation/lightObserver';
 import {createDimmedLights} from './restore/dimmedLights';
 import {createSnapshotManager} from './restore/snapshotManager';
 import {createCommandScheduler} from './scheduling/commandScheduler';
+import {createFlashLimiter} from './scheduling/flashLimiter';
 
-/** Creates the objects that the parts of the light controller share. */
+/** Creates the dependencies that the light controller's modules share. */
 export function createLightComponents({
   lightsService,
   snapshotStore,
@@ -18,7 +18,7 @@ export function createLightComponents({
   onRefusalChange,
 }) {
   const observer = createLightObserver({snapshotStore, onObservation});
-  const base = {
+  const dependencies = {
     lightsService,
     snapshotStore,
     logger,
@@ -26,23 +26,27 @@ export function createLightComponents({
     requestLimiter: createRequestLimiter(onRefusalChange),
     flashLimiter: createFlashLimiter(),
   };
-  const client = createLightClient(base);
-  const snapshotManager = createSnapshotManager({...base, client});
+  const client = createLightClient(dependencies);
+  const dimmedLights = createDimmedLights(dependencies);
+  const snapshotManager = createSnapshotManager({
+    ...dependencies,
+    client,
+    dimmedLights,
+  });
   const scheduler = createCommandScheduler({
-    ...base,
+    ...dependencies,
     onStateSent(light, state, attributes) {
       snapshotManager.markModified(light.id);
       observer.recordWrite(light, attributes);
       onStateSent(light, state);
     },
   });
-  const dimmedLights = createDimmedLights(base);
   // Concurrent probes that time out would take all of a queue's capacity.
   const probeQueues = new Map();
   const enqueueProbe = (light, task) =>
     getOrCreateValue(probeQueues, light.queueId, createTaskQueue)(task);
   return {
-    ...base,
+    ...dependencies,
     client,
     snapshotManager,
     scheduler,

@@ -3,9 +3,10 @@ import {createLightComponents} from './lightComponents';
 import {createStatusPublisher} from './lightStatus';
 import {createDetachedLights} from './observation/detachedLights';
 import {getSnapshotState} from './restore/finalStates';
-import {getRestingAttributes} from './restore/finalWrites';
+import {getPauseAttributes} from './restore/finalWrites';
 import {createIdleLights} from './restore/idleLights';
 import {createLightReleases} from './restore/lightReleases';
+import {createManualRestore} from './restore/manualRestore';
 
 /**
  * Owns the set of lights under the engine's control. Every method is
@@ -22,29 +23,32 @@ export function createLightController({
   const components = createLightComponents({
     ...options,
     onObservation: handleObservation,
-    onRefusalChange: reportStatus,
+    onRefusalChange: updateStatus,
   });
   const {client, snapshotManager, scheduler} = components;
   const connections = new Map();
   const pendingWrites = new Set();
-  let request = {lights: []};
+  // The arguments of the latest `controlLights` call.
+  let selection = {lights: []};
   let isForeground = true;
 
   const releases = createLightReleases({
     ...components,
     isForeground: () => isForeground,
     onFailure: handleReleaseFailure,
-    onChange: reportStatus,
+    onChange: updateStatus,
   });
-  const idleLights = createIdleLights({
+  const idleOptions = {
     ...components,
     releases,
     isControlled: lightId => connections.has(lightId),
-    onChange: reportStatus,
-  });
+    onChange: updateStatus,
+  };
+  const idleLights = createIdleLights(idleOptions);
+  const manualRestore = createManualRestore({...idleOptions, idleLights});
   const detachedLights = createDetachedLights({
     ...components,
-    onFalseAlarm: attachLight,
+    onFalsePositive: attachLight,
   });
   const publishStatus = createStatusPublisher({
     ...components,
@@ -57,8 +61,8 @@ export function createLightController({
     () => isForeground && idleLights.checkLights(),
   );
 
-  function reportStatus() {
-    const lightIds = request.lights.map(light => light.id);
+  function updateStatus() {
+    const lightIds = selection.lights.map(light => light.id);
     client.observeLights([...lightIds, ...idleLights.listLightIds()]);
     publishStatus();
   }
@@ -68,7 +72,7 @@ export function createLightController({
     if (result === 'unanswered') {
       idleLights.markTimedOut(light.id);
     }
-    reportStatus();
+    updateStatus();
     if (isNewFailure) {
       onRestoreFailure?.();
     }
@@ -77,7 +81,7 @@ export function createLightController({
   function handleObservation(observation) {
     const {light, outsideChanges} = observation;
     const connection = connections.get(light.id);
-    if (connection?.hasPlayed()) {
+    if (connection?.hasConnected()) {
       if (connection.acceptObservation(observation)) {
         return;
       }
@@ -95,7 +99,7 @@ export function createLightController({
       snapshotManager.deleteSnapshot(light.id);
     }
     idleLights.handleObservation(observation);
-    reportStatus();
+    updateStatus();
   }
 
   function openConnection(light) {
@@ -104,8 +108,8 @@ export function createLightController({
     const connection = openLightConnection({
       ...components,
       light,
-      canPowerOn: () => request.canPowerOn,
-      onStateChange: reportStatus,
+      canPowerOn: () => selection.canPowerOn,
+      onStateChange: updateStatus,
     });
     connections.set(light.id, connection);
   }
@@ -123,7 +127,7 @@ export function createLightController({
     for (const connection of sortedConnections) {
       const light = connection.getLight();
       const isResponding = connection.isResponding();
-      const restingAttributes = getRestingAttributes(
+      const pauseAttributes = getPauseAttributes(
         light,
         scheduler.getSentState(light.id),
         pauseCommands.find(command => command.lightId === light.id),
@@ -132,7 +136,7 @@ export function createLightController({
       connections.delete(light.id);
       const {written} = releases.startRelease(light, getFinalState, {
         isResponding,
-        restingAttributes,
+        pauseAttributes,
       });
       // A session does not wait for the timeout of a light that is not responding.
       if (isResponding) {
@@ -145,23 +149,23 @@ export function createLightController({
   }
 
   /**
-   * Takes control of exactly `lights`, apart from the detached ones. Any other
-   * controlled light is restored.
+   * Connects each of `lights` that is not detached, and restores every other
+   * controlled light.
    * @param {string} [options.previewLightId] Controlled even if it is detached.
    * @param {boolean} [options.canPowerOn] False if lights that are off stay off.
    */
   function controlLights(lights, {previewLightId, canPowerOn = true} = {}) {
-    request = {lights, previewLightId, canPowerOn};
+    selection = {lights, previewLightId, canPowerOn};
     detachedLights.retainLights(lights.map(light => light.id));
-    const playingLights = lights.filter(
+    const attachedLights = lights.filter(
       ({id}) => id === previewLightId || !detachedLights.hasLight(id),
     );
     const removedConnections = [...connections.values()].filter(
       connection =>
-        !playingLights.some(light => light.id === connection.getLight().id),
+        !attachedLights.some(light => light.id === connection.getLight().id),
     );
     closeConnections(removedConnections, getSnapshotState);
-    for (const light of playingLights) {
+    for (const light of attachedLights) {
       if (connections.has(light.id)) {
         connections.get(light.id).updateLight(light);
       } else {
@@ -169,31 +173,31 @@ export function createLightController({
       }
     }
     releases.setSuspended(false);
-    reportStatus();
+    updateStatus();
   }
 
   function attachLight(snapshot) {
     snapshotManager.replaceSnapshot(snapshot);
     detachedLights.removeLight(snapshot.lightId);
-    if (request.lights.length > 0) {
-      controlLights(request.lights, request);
+    if (selection.lights.length > 0) {
+      controlLights(selection.lights, selection);
     }
-    reportStatus();
+    updateStatus();
   }
 
   /**
-   * Gives each controlled light its final state, for a session that may resume.
+   * Releases each controlled light, for a session that may resume.
    * @param {GetFinalState} getFinalState
-   * @param {Command[]} [pauseCommands] End a flash on a light with no final state.
+   * @param {Command[]} [pauseCommands] End a flash if the final state is null.
    */
   function suspendLights(getFinalState, pauseCommands) {
-    request = {lights: []};
+    selection = {lights: []};
     releases.setSuspended(true);
     closeConnections(connections.values(), getFinalState, pauseCommands);
-    reportStatus();
+    updateStatus();
   }
 
-  /** Like `suspendLights`, but final. Resolves once the writes are made. */
+  /** Like `suspendLights`, for a session that ends. Resolves after the writes. */
   async function releaseLights(getFinalState, pauseCommands) {
     detachedLights.retainLights([]);
     suspendLights(getFinalState, pauseCommands);
@@ -221,15 +225,15 @@ export function createLightController({
     controlLights,
     rejoinLight(lightId) {
       if (detachedLights.hasLight(lightId)) {
-        attachLight(detachedLights.getOwnState(lightId));
+        attachLight(detachedLights.getOriginalState(lightId));
       }
     },
     suspendLights,
     releaseLights,
     setForeground,
     checkStoredSnapshots: idleLights.checkLights,
-    restoreStoredSnapshots: idleLights.restoreLights,
-    dismissStoredSnapshots: idleLights.dismissLights,
+    restoreStoredSnapshots: manualRestore.restoreLights,
+    dismissStoredSnapshots: manualRestore.dismissLights,
     dispose,
   };
 }

@@ -10,7 +10,11 @@ import {
   resetClockBeforeEach,
   startTestSession,
 } from '../../../dev/testing/engine/testSession';
-import {getNoState, getOffState, getSnapshotState} from './restore/finalStates';
+import {
+  getNullState,
+  getOffState,
+  getSnapshotState,
+} from './restore/finalStates';
 
 resetClockBeforeEach();
 
@@ -38,7 +42,7 @@ describe('release', () => {
       snapshot => ({...snapshot, brightness: 3}),
       [{on: true, brightness: 3, colorTemperatureMireds: 370}],
     ],
-    ['null', getNoState, []],
+    ['null', getNullState, []],
   ])(
     'applies a final state that is %s',
     async (name, getFinalState, expectedWrites) => {
@@ -70,7 +74,7 @@ describe('release', () => {
     context.lights.setErrorCode('light-0', 'unreachable');
     context.controller.suspendLights(getSnapshotState);
 
-    await context.controller.releaseLights(getNoState);
+    await context.controller.releaseLights(getNullState);
 
     expect(getStoredLightIds(context)).toEqual(['light-0']);
   });
@@ -114,7 +118,7 @@ describe('when snapshots cannot be persisted', () => {
     return {...context, failingLightIds};
   }
 
-  test('pauses the session with no light reported as not responding', async () => {
+  test('pauses the session with pauseReason storage', async () => {
     const {engine} = await startWithFailingStorage();
 
     expect(engine.getStatus()).toMatchObject({
@@ -140,7 +144,7 @@ describe('when snapshots cannot be persisted', () => {
     expect(context.getLightStates()).not.toEqual(context.originalStates);
   });
 
-  test('keeps running while another light plays', async () => {
+  test('keeps running while another light is connected', async () => {
     const {engine} = await startWithFailingStorage(['light-0']);
 
     expect(engine.getStatus().state).toBe('running');
@@ -152,6 +156,13 @@ describe('when snapshots cannot be persisted', () => {
     await context.engine.stopSession();
 
     expect(getHeldResources(context)).toEqual(NO_RESOURCES);
+  });
+
+  test('keeps no snapshot after Stop', async () => {
+    const context = await startWithFailingStorage();
+
+    await context.engine.stopSession();
+
     expect(getStoredLightIds(context)).toEqual([]);
   });
 });

@@ -1,6 +1,6 @@
 import {getHueDifference} from '../../utils/palette';
 
-/** Platforms convert units, so a reading never equals what was written. */
+/** Platforms convert units, so a reading can differ from the written value. */
 export const ROUNDING_TOLERANCES = {
   brightness: 1,
   hue: 2,
@@ -20,6 +20,8 @@ const NUMERIC_ATTRIBUTES = Object.keys(ROUNDING_TOLERANCES);
 // Near white, a bulb can report any hue.
 const MIN_SATURATION_WITH_HUE = 10;
 
+export const getMinBrightness = light => light.minBrightness ?? 1;
+
 export const hasColor = ({hue, colorTemperatureMireds}) =>
   Number.isFinite(hue) || Number.isFinite(colorTemperatureMireds);
 
@@ -36,6 +38,7 @@ export function pickColor({hue, saturation, colorTemperatureMireds}) {
 /**
  * Returns the known attributes of `state` that the engine can change on
  * `light`. It never changes the color temperature of a white-only light.
+ * @returns {LightAttributes}
  */
 export function pickAttributes(light, state) {
   const {on, brightness} = state;
@@ -68,8 +71,9 @@ export const isAttributeEqual = (name, first, second, tolerances) =>
 
 /**
  * Returns the names of the attributes of `expected` that differ in `actual`.
- * Both are results of `pickAttributes`. A light that is off may report stale
- * values, so only its power is compared.
+ * A light that is off may report stale values, so only `on` is compared.
+ * @param {LightAttributes} expected
+ * @param {LightAttributes} actual
  */
 export function listMismatches(
   expected,

@@ -1,7 +1,7 @@
 import {isShallowEqual} from '../../utils/equality';
 import {createRestartableTimer} from '../../utils/timers';
 
-// A shorter refusal is an ordinary backoff.
+// Minimum duration of a refusal that sets `areWritesRefused`.
 const REFUSAL_DELAY_MS = 3000;
 
 /** The fields of the engine's state that describe its lights; see Status. */
@@ -12,13 +12,13 @@ export const INITIAL_LIGHT_STATUS = {
   unrestoredLightIds: [],
   dimmedLightIds: [],
   areWritesRefused: false,
-  /** No light can play until a snapshot is persisted. */
+  /** A light is `unsaved` and none is `connected`. */
   isBlockedByStorage: false,
 };
 
 /**
- * Returns a function that calls `onChange` with those fields. An array keeps
- * its identity until its elements change.
+ * Returns a function that calls `onChange` with the fields of
+ * INITIAL_LIGHT_STATUS. An array keeps its identity until its elements change.
  */
 export function createStatusPublisher({
   connections,
@@ -69,7 +69,7 @@ export function createStatusPublisher({
       ],
       detachedLights: detachedLights.listStatuses(),
       unrestoredLightIds: idleLights.listUnrestoredLightIds(),
-      dimmedLightIds: dimmedLights.listOfferedLightIds(),
+      dimmedLightIds: dimmedLights.listRestorableLightIds(),
       areWritesRefused: updateRefusal(openConnections),
       isBlockedByStorage:
         states.includes('unsaved') && !states.includes('connected'),

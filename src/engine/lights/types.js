@@ -18,7 +18,7 @@
  * @property {boolean} canWriteWhileOff It stores attributes without powering on.
  * @property {number} brightnessCap Percent. The store adds this field and those
  *   below, and can override `fadeMs`.
- * @property {boolean} [enabled=true] Plays in a Program without `lightIds`.
+ * @property {boolean} [enabled=true] Selected by a Program without `lightIds`.
  * @property {number} [minBrightness=1] Percent.
  * @property {number} [extraDelayMs=0] Its latency in excess of `latencyMs`.
  * @property {number} [hueOffset=0] Degrees.
@@ -26,7 +26,7 @@
  */
 
 /**
- * What a light shows. The attributes of the inactive color mode are null.
+ * A light's attributes. Those of the inactive color mode are null.
  * @typedef {object} LightState
  * @property {boolean} on
  * @property {?number} brightness Percent. A light that is off may report none.
@@ -36,15 +36,34 @@
  */
 
 /**
- * A light's state before the engine's first write. `takenAt` is in epoch ms.
- * `finalState` is the end of a sleep timer that the light has yet to reach.
- * @typedef {LightState & {lightId: string, takenAt: number, finalState?: object}} LightSnapshot
+ * The part of a LightState that is written or compared. An unknown or
+ * unsupported attribute is omitted.
+ * @typedef {Partial<LightState>} LightAttributes
  */
 
 /**
- * Returns the state to leave a released light in, or null for no write.
+ * A light's original state: its state before the engine's first write.
+ * `takenAt` is in epoch ms. `finalState` is set while the final write of a
+ * sleep timer is unconfirmed.
+ * @typedef {LightState & {lightId: string, takenAt: number, finalState?: LightAttributes}} LightSnapshot
+ */
+
+/**
+ * Returns the state to write to a released light, or null for no write.
  * @callback GetFinalState
  * @param {LightSnapshot} snapshot
  * @param {Light} light
- * @returns {?Partial<LightState>}
+ * @returns {?LightAttributes}
+ */
+
+/**
+ * The engine's persistent storage; stores/snapshotStore.js implements it.
+ * @typedef {object} SnapshotStore
+ * @property {() => Object<string, LightSnapshot>} getSnapshots By light id.
+ * @property {(snapshots) => Promise} saveSnapshots Resolves once persisted, or
+ *   rejects with the code `storage_failed`.
+ * @property {(lightIds) => Promise} deleteSnapshots
+ * @property {() => object} getLightMemory By light id, its `brightnessFloor` and
+ *   its DimmedRecord, `dimmed`.
+ * @property {(lightId, changes) => void} updateLightMemory
  */

@@ -1,6 +1,9 @@
 import {createSlidingWindowLimit} from '../../utils/rateLimit';
 import {createRestartableTimer} from '../../utils/timers';
-import {FLASH_WINDOW_MS, MAX_FLASH_COUNT} from '../effects/flashLimiter';
+import {
+  FLASH_WINDOW_MS,
+  MAX_FLASH_COUNT,
+} from '../lights/scheduling/flashLimiter';
 
 const MIN_LIGHTS_EVENT_INTERVAL_MS = 50;
 

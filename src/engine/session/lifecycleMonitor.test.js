@@ -50,7 +50,7 @@ describe('interruption', () => {
     expect(context.getLightStates()).not.toEqual(context.originalStates);
   });
 
-  test('does not hold a lightning strike', async () => {
+  test('ends a strike in progress', async () => {
     const {engine, audioSession, lights} = createTestEngine({
       lights: createLights(1),
     });
@@ -92,7 +92,7 @@ describe('background', () => {
     );
   });
 
-  test('ends the session through restoring, with no time passing', async () => {
+  test('ends the session through restoring without a timer', async () => {
     const {engine, appLifecycle} = await startTestSession();
     const statuses = recordEvents(engine, 'status');
 

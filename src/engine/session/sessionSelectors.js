@@ -1,6 +1,6 @@
 import {filterLights} from '../../utils/lightFilter';
 import {canShowPattern} from '../effects/beatPatterns';
-import {getNoState, getSnapshotState} from '../lights/restore/finalStates';
+import {getNullState, getSnapshotState} from '../lights/restore/finalStates';
 import {getMaxEarlyMs} from '../lights/scheduling/pulseTiming';
 import {shouldEndEarly} from './sleepDeadline';
 import {selectSleepFinalState} from './sleepFinalState';
@@ -127,10 +127,10 @@ export function selectFinalState(state, wasPreviewing) {
   if (endReason === 'sleep') {
     return selectSleepFinalState(state);
   }
-  return settings.restoreOnExit ? getSnapshotState : getNoState;
+  return settings.restoreOnExit ? getSnapshotState : getNullState;
 }
 
-/** Returns what drives the lights now, for `updatePlayback`, or null. */
+/** Returns the player's name and input for `updatePlayback`, or null. */
 export function selectPlayback(state) {
   const {preview, program, settings, unresponsiveLightIds} = state;
   const lights = selectPlaybackLights(state);
@@ -193,7 +193,7 @@ export function selectAudioTarget(state) {
   };
 }
 
-// Auto-lock would end the session, or cut its restore short.
+// Auto-lock would end the session, or interrupt its restore.
 export const selectIsKeepAwakeEnabled = state =>
   isActiveOrFading(state) || state.phase === 'restoring';
 

@@ -79,32 +79,38 @@ describe('a program with sleepMinutes', () => {
   test.each([
     ['keeps its deadline', 5 * MINUTE_MS, 15 * MINUTE_MS - 1000],
     ['sets a new deadline', 24 * HOUR_MS, 20 * MINUTE_MS],
-  ])('%s when resumed after %i ms', async (_title, awayMs, expectedMs) => {
-    const context = await startTestSession({program: TIMED_PROGRAM});
-    await setAppState(context, 'background', 0);
-    moveWallClock(awayMs);
-    await setAppState(context, 'active', 0);
+  ])(
+    '%s when resumed after %i ms',
+    async (_title, backgroundMs, expectedMs) => {
+      const context = await startTestSession({program: TIMED_PROGRAM});
+      await setAppState(context, 'background', 0);
+      moveWallClock(backgroundMs);
+      await setAppState(context, 'active', 0);
 
-    context.engine.startSession(TIMED_PROGRAM);
+      context.engine.startSession(TIMED_PROGRAM);
 
-    expect(getRemainingMs(context.engine)).toBe(expectedMs);
-  });
+      expect(getRemainingMs(context.engine)).toBe(expectedMs);
+    },
+  );
 });
 
 describe('a deadline that passes outside the foreground', () => {
   test.each([
     ['inactive', false],
     ['background', true],
-  ])('turns the lights off after 5 s %s', async (appState, isCall) => {
-    const context = await startWithTimer(2000);
-    context.audioSession.setInterrupted(isCall);
-    await setAppState(context, appState, 5000);
+  ])(
+    'turns the lights off after 5 s in the %s state',
+    async (appState, isCall) => {
+      const context = await startWithTimer(2000);
+      context.audioSession.setInterrupted(isCall);
+      await setAppState(context, appState, 5000);
 
-    context.audioSession.setInterrupted(false);
-    await setAppState(context, 'active', FADE_END_MS);
+      context.audioSession.setInterrupted(false);
+      await setAppState(context, 'active', FADE_END_MS);
 
-    expect(listPowerStates(context)).toEqual([false, false]);
-  });
+      expect(listPowerStates(context)).toEqual([false, false]);
+    },
+  );
 
   test('dims from the restored brightness 9 minutes later', async () => {
     const context = await startWithTimer(MINUTE_MS);

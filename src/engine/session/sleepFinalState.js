@@ -1,9 +1,10 @@
 import {BRIGHTNESS} from '../../constants/limits';
+import {getMinBrightness} from '../lights/lightStates';
 import {getNightLightState, getOffState} from '../lights/restore/finalStates';
 
 /**
  * Returns the GetFinalState that a sleep timer ends with. The night light is
- * scaled by the Program's brightness, so that it is no brighter than a dimmed scene.
+ * scaled by `program.brightness`, so that it is no brighter than the scene.
  */
 export function selectSleepFinalState({settings, program}) {
   if (!settings.endsWithNightLight) {
@@ -18,7 +19,7 @@ export function selectSleepFinalState({settings, program}) {
     const brightness = Math.round(scale * state.brightness);
     return {
       ...state,
-      brightness: Math.max(brightness, light.minBrightness ?? 1),
+      brightness: Math.max(brightness, getMinBrightness(light)),
     };
   };
 }

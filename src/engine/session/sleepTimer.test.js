@@ -200,7 +200,7 @@ describe('deadline', () => {
     expect(context.engine.getStatus().isSleepFading).toBe(true);
   });
 
-  test('ends the session with no sound or write when 11 minutes overdue on return', async () => {
+  test('ends the session without output when 11 minutes overdue on return', async () => {
     const context = await startWithTimer(15 * MINUTE_MS);
     const playLoop = jest.spyOn(context.soundscape, 'playLoop');
 
@@ -245,7 +245,7 @@ describe('fade', () => {
     ['Stop', ({engine}) => engine.stopSession()],
     ['inactive', ({appLifecycle}) => appLifecycle.setState('inactive')],
     ['background', ({appLifecycle}) => appLifecycle.setState('background')],
-  ])('turns the lights off at once on %s', async (name, interruptFade) => {
+  ])('turns the lights off immediately on %s', async (name, interruptFade) => {
     const context = await startFade();
 
     interruptFade(context);

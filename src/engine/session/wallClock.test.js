@@ -28,7 +28,7 @@ describe.each([
   ['forward', HOUR_MS],
   ['back', -HOUR_MS],
 ])('setting the clock %s an hour in the foreground', (direction, jumpMs) => {
-  test('leaves the sleep timer to expire after its duration', async () => {
+  test('does not change the duration of the sleep timer', async () => {
     const {engine} = await startWithTimer(MINUTE_MS);
 
     moveWallClock(jumpMs);
@@ -58,7 +58,7 @@ describe.each([
     expect(getRemainingMs(context)).toBe(59000);
   });
 
-  test('leaves the timer to count a later suspension', async () => {
+  test('does not stop the timer from counting a later suspension', async () => {
     const context = await startWithTimer(15 * MINUTE_MS);
 
     moveWallClock(jumpMs);
@@ -95,7 +95,7 @@ describe.each([
   );
 });
 
-test('setting the clock back outside the app does not extend the timer', async () => {
+test('setting the clock back in the background does not extend the timer', async () => {
   const context = await startWithTimer(MINUTE_MS);
 
   await simulateAnsweredCall(context, -HOUR_MS);

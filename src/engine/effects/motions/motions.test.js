@@ -57,7 +57,7 @@ test('drift changes brightness by under 2 points per frame', () => {
   expect(getMaxBrightnessStep(recordScene('drift'))).toBeLessThan(2);
 });
 
-test('flicker changes every light visibly within 2 s', () => {
+test('flicker varies every light by over 10 points within 2 s', () => {
   const ranges = recordScene('flicker')
     .getBrightnessSeries(0, 2000)
     .map(getRange);

@@ -14,7 +14,7 @@ test('moves its brightest point along the lights', () => {
   expect(Math.min(...listDifferences(lightIndices))).toBeGreaterThan(0);
 });
 
-test('shows green beside violet most of the time', () => {
+test('shows green beside violet in over 70% of frames', () => {
   const twoColorFrames = frames.filter(
     frame =>
       frame.some(({hue}) => hue < 165) && frame.some(({hue}) => hue > 260),

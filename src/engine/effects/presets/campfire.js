@@ -22,9 +22,9 @@ import {mapLights, selectLightIndices} from '../sceneHelpers/lightLayout';
 const FLARE_SCHEDULE = {intervalMs: 5200, jitter: 0.7};
 const FLARE_ATTACK_MS = 140;
 const FLARE_RELEASE_MS = 1300;
-// The share of a flare on its own light and on the next one.
+// The weights of a flare on its target light and on the next one.
 const FLARE_LIGHT_WEIGHTS = [1, 0.45];
-const HEAT_PERIOD_MS = 8000;
+const COLOR_PERIOD_MS = 8000;
 
 const getFlareStrength = (context, index) =>
   scaleByIntensity(context, 0.4, 1) *
@@ -49,17 +49,22 @@ function renderFlare(context, state, {color, strength, ageMs, holdMs}) {
   return mixColors(state, peakState, getFlareEnvelope(context, ageMs, holdMs));
 }
 
-function renderFlames(context, colors) {
+function renderBackground(context, colors) {
   const {noise, timeMs} = context;
   const sampleFlicker = createFlickerSampler(context);
   const meanLevel = getMeanLevel(context);
   const depth = scaleByIntensity(context, 0.14, 0.55);
   return mapLights(context, lightIndex => {
-    // Color follows only the slow term, so most commands carry brightness alone.
-    const heat = noise.getSmooth('heat', timeMs / HEAT_PERIOD_MS, lightIndex);
+    // Color follows only `slowNoise`, so most commands carry brightness alone.
+    const slowNoise = noise.getSmooth(
+      'heat',
+      timeMs / COLOR_PERIOD_MS,
+      lightIndex,
+    );
     return scaleBrightness(
-      sampleGradient(colors, 0.33 + 0.36 * heat),
-      meanLevel * Math.exp(depth * (sampleFlicker(lightIndex) + 0.5 * heat)),
+      sampleGradient(colors, 0.33 + 0.36 * slowNoise),
+      meanLevel *
+        Math.exp(depth * (sampleFlicker(lightIndex) + 0.5 * slowNoise)),
     );
   });
 }
@@ -69,7 +74,7 @@ export const campfireEffect = {
   renderLights(context) {
     const colors = sortByLightness(context.colors);
     const flareColor = colors[colors.length - 1];
-    const lightStates = renderFlames(context, colors);
+    const lightStates = renderBackground(context, colors);
 
     const flares = listRecentEvents(context, FLARE_SCHEDULE, SLOW_SWELL_MS);
     for (const {index, ageMs} of flares) {

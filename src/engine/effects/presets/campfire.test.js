@@ -3,11 +3,11 @@ import {getRange, recordScene} from '../../../../dev/testing/sceneRecording';
 const {frames, events, getBrightnessSeries, getBrightnessValues} =
   recordScene('campfire');
 
-test('stays between red and amber', () => {
+test('keeps every hue under 40', () => {
   expect(Math.max(...frames.flat().map(state => state.hue))).toBeLessThan(40);
 });
 
-test('flickers deeply on every light', () => {
+test('varies every light by over 15 points in 5 s', () => {
   expect(
     Math.min(...getBrightnessSeries(0, 5000).map(getRange)),
   ).toBeGreaterThan(15);

@@ -3,14 +3,14 @@ import {easeInOut, scaleByIntensity} from '../sceneHelpers/curves';
 import {createFlickerSampler} from '../sceneHelpers/flickerNoise';
 import {mapLights} from '../sceneHelpers/lightLayout';
 
-const DRAFT_PERIOD_MS = 9000;
-// A draft starts at this noise value and is at full strength DRAFT_RANGE above.
-const DRAFT_THRESHOLD = 0.25;
-const DRAFT_RANGE = 0.45;
-const STILL_FLICKER_SCALE = 0.38;
-const DRAFT_DIMMING = 0.55;
+const MODULATION_PERIOD_MS = 9000;
+// The modulation rises from 0 at this noise value to 1 at MODULATION_RANGE above.
+const MODULATION_THRESHOLD = 0.25;
+const MODULATION_RANGE = 0.45;
+const MIN_FLICKER_SCALE = 0.38;
+const MODULATION_DIMMING = 0.55;
 
-/** Each light is one nearly still flame, which a draft sometimes disturbs. */
+/** Shallow flicker on each light, which slow noise intermittently deepens and dims. */
 export const candlelightEffect = {
   renderLights(context) {
     const {noise, timeMs, colors} = context;
@@ -18,17 +18,19 @@ export const candlelightEffect = {
     const meanLevel = scaleByIntensity(context, 0.22, 0.42);
     const depth = scaleByIntensity(context, 0.18, 0.48);
     return mapLights(context, lightIndex => {
-      const airflow = noise.getSmooth(
+      const slowNoise = noise.getSmooth(
         'draft',
-        timeMs / DRAFT_PERIOD_MS,
+        timeMs / MODULATION_PERIOD_MS,
         lightIndex,
       );
-      const draft = easeInOut((airflow - DRAFT_THRESHOLD) / DRAFT_RANGE);
+      const modulation = easeInOut(
+        (slowNoise - MODULATION_THRESHOLD) / MODULATION_RANGE,
+      );
       const flicker =
-        sampleFlicker(lightIndex) * Math.max(STILL_FLICKER_SCALE, draft);
+        sampleFlicker(lightIndex) * Math.max(MIN_FLICKER_SCALE, modulation);
       return scaleBrightness(
         sampleGradient(colors, noise.getRandom('color', lightIndex)),
-        meanLevel * (1 + depth * (flicker - DRAFT_DIMMING * draft)),
+        meanLevel * (1 + depth * (flicker - MODULATION_DIMMING * modulation)),
       );
     });
   },

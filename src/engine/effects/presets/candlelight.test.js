@@ -9,7 +9,7 @@ test('keeps a light on one amber hue', () => {
   expect(Math.abs(hues[0] - 33)).toBeLessThan(6);
 });
 
-test('flickers within a small range', () => {
+test('varies each light by 8 to 25 points', () => {
   const ranges = getBrightnessSeries().map(getRange);
 
   expect(Math.min(...ranges)).toBeGreaterThan(8);

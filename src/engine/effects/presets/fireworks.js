@@ -27,7 +27,7 @@ const SPARKLE_PERIOD_MS = 450;
 const SPARKLE_MAX_SPEED = 1.5;
 const SPARKLE_PROBABILITY = 0.45;
 
-const SKY_LEVEL = 0.035;
+const BACKGROUND_LEVEL = 0.035;
 const RISE_LEVEL = 0.26;
 // Adjacent lights take the shell's color during the rise, while they are dim,
 // so the burst needs only brightness writes.
@@ -35,7 +35,7 @@ const ADJACENT_RISE_LEVEL = 0.04;
 const FULL_COLOR_LEVEL = 0.01;
 const FALLOFF_PER_LIGHT = 0.68;
 
-function describeShell(context, {index, isTriggered}) {
+function getShellParameters(context, {index, isTriggered}) {
   const {noise, colors, speed} = context;
   const size = isTriggered ? 1 : 0.7 + 0.3 * noise.getRandom('size', index);
   const strength = scaleByIntensity(context, 0.45, 1) * size;
@@ -92,11 +92,11 @@ function renderLight(context, shells, lightIndex) {
       );
     }
   }
-  return scaleBrightness(color, SKY_LEVEL + level);
+  return scaleBrightness(color, BACKGROUND_LEVEL + level);
 }
 
 function createLaunchEvent(context, launch) {
-  const {strength} = describeShell(context, launch);
+  const {strength} = getShellParameters(context, launch);
   const whistle = createSound(context, {
     oneShotName: 'whistle',
     variantIndex: launch.index,
@@ -106,7 +106,7 @@ function createLaunchEvent(context, launch) {
 }
 
 function createBurstEvent(context, launch) {
-  const {strength, hasSparkle} = describeShell(context, launch);
+  const {strength, hasSparkle} = getShellParameters(context, launch);
   const options = {variantIndex: launch.index, volume: strength};
   const sounds = [createSound(context, {...options, oneShotName: 'bang'})];
   if (hasSparkle) {
@@ -121,7 +121,7 @@ function createBurstEvent(context, launch) {
   return {type: 'burst', strength, sounds};
 }
 
-/** In a dark room, a shell rises on one light, bursts in one color and decays. */
+/** Over a dim background, each shell rises on one light, bursts and decays. */
 export const fireworksEffect = {
   renderLights(context) {
     const launches = listRecentEvents(
@@ -130,7 +130,7 @@ export const fireworksEffect = {
       SHELL_DURATION_MS,
     );
     const shells = launches.map(launch => ({
-      ...describeShell(context, launch),
+      ...getShellParameters(context, launch),
       ageMs: launch.ageMs,
     }));
     return mapLights(context, lightIndex =>

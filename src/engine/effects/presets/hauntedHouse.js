@@ -22,7 +22,7 @@ import {
 } from '../sceneHelpers/lightLayout';
 import {sampleSteppedGradient} from '../sceneHelpers/steppedGradient';
 
-// Falters and shadows alternate on one schedule.
+// Flickers and shadows alternate on one schedule.
 const EVENT_SCHEDULE = {intervalMs: 7000, jitter: 0.5};
 const COLOR_PERIOD_MS = 34000;
 const LEVEL_PERIOD_MS = 11000;
@@ -31,16 +31,16 @@ const COLOR_PHASE_STEP = 0.618;
 
 // Brightness multipliers, one per step of real time, so at most 2.5 flashes
 // per second. The light then recovers from the last value.
-const FALTER_PATTERNS = [
+const FLICKER_PATTERNS = [
   [0.1, 1.7, 0.1, 0.1, 1.4, 0.2, 1.9, 0, 0, 0],
   [1.8, 0.1, 1.3, 1.3, 0.1, 1.6, 0, 0, 0],
   [0, 0, 1.5, 0.1, 0.1, 0.1, 1.9, 0.3, 1.2, 0, 0],
 ];
-// In a scare, every light but the faltering one follows this pattern.
+// In a blackout, every light but the flickering one follows this pattern.
 const BLACKOUT_PATTERN = Array(10).fill(0);
-const FALTER_STEP_MS = 200;
-const FALTER_RECOVERY_MS = 900;
-// Scene time: the background holds from shortly before a falter until after it.
+const FLICKER_STEP_MS = 200;
+const FLICKER_RECOVERY_MS = 900;
+// Scene time: the background holds from shortly before a flicker until after it.
 const HOLD_LEAD_MS = 2000;
 const HOLD_MS = 4400;
 
@@ -49,58 +49,62 @@ const SHADOW_ATTACK_MS = 700;
 const SHADOW_RELEASE_MS = 1300;
 
 const ONE_SHOT_NAMES = {
-  falter: ['creak'],
+  flicker: ['creak'],
   shadow: ['gust'],
-  scare: ['creak', 'gust'],
+  blackout: ['creak', 'gust'],
 };
 
 function getEventType({index, isTriggered}) {
   if (isTriggered) {
-    return 'scare';
+    return 'blackout';
   }
-  return index % 2 === 0 ? 'falter' : 'shadow';
+  return index % 2 === 0 ? 'flicker' : 'shadow';
 }
 
 /**
  * Returns scene time less the holds so far. While the background holds, the
- * faltering light has all of its queue's write capacity.
+ * flickering light has all of its queue's write capacity.
  */
 function getBackgroundTimeMs(context) {
   const leadTimeMs = context.timeMs + HOLD_LEAD_MS;
   const fromMs = leadTimeMs - 3 * EVENT_SCHEDULE.intervalMs;
-  const falter = listGridEvents(context, EVENT_SCHEDULE, fromMs, leadTimeMs)
-    .filter(event => getEventType(event) === 'falter')
+  const flicker = listGridEvents(context, EVENT_SCHEDULE, fromMs, leadTimeMs)
+    .filter(event => getEventType(event) === 'flicker')
     .pop();
-  const currentHoldMs = Math.min(HOLD_MS, leadTimeMs - falter.timeMs);
-  return leadTimeMs - (falter.index / 2) * HOLD_MS - currentHoldMs;
+  const currentHoldMs = Math.min(HOLD_MS, leadTimeMs - flicker.timeMs);
+  return leadTimeMs - (flicker.index / 2) * HOLD_MS - currentHoldMs;
 }
 
 // A fading light plays fewer and longer steps, from the end of the pattern.
 function samplePattern(pattern, ageMs, holdMs) {
-  const stepMs = Math.max(FALTER_STEP_MS, holdMs);
+  const stepMs = Math.max(FLICKER_STEP_MS, holdMs);
   const steps = pattern.slice(
-    -Math.ceil((pattern.length * FALTER_STEP_MS) / stepMs),
+    -Math.ceil((pattern.length * FLICKER_STEP_MS) / stepMs),
   );
   const recoveryAgeMs = ageMs - steps.length * stepMs;
   return (
     steps[Math.floor(ageMs / stepMs)] ??
-    easeInOut(recoveryAgeMs / FALTER_RECOVERY_MS)
+    easeInOut(recoveryAgeMs / FLICKER_RECOVERY_MS)
   );
 }
 
-function getFalterMultiplier(context, {index, ageMs, isTriggered}, lightIndex) {
-  const isFaltering = lightIndex === selectLightIndex(context, index);
-  if (!isFaltering && !isTriggered) {
+function getFlickerMultiplier(
+  context,
+  {index, ageMs, isTriggered},
+  lightIndex,
+) {
+  const isEventLight = lightIndex === selectLightIndex(context, index);
+  if (!isEventLight && !isTriggered) {
     return 1;
   }
   if (context.reduceFlashing) {
     return 1 - getSlowSwellEnvelope(ageMs);
   }
   const patternIndex = Math.floor(
-    context.noise.getRandom('pattern', index) * FALTER_PATTERNS.length,
+    context.noise.getRandom('pattern', index) * FLICKER_PATTERNS.length,
   );
   return samplePattern(
-    isFaltering ? FALTER_PATTERNS[patternIndex] : BLACKOUT_PATTERN,
+    isEventLight ? FLICKER_PATTERNS[patternIndex] : BLACKOUT_PATTERN,
     ageMs,
     getPeakHoldMs(context, lightIndex),
   );
@@ -123,16 +127,18 @@ function listVisibleEvents(context) {
     EVENT_SCHEDULE,
     SLOW_SWELL_MS + SHADOW_TRAVEL_MS / context.speed,
   );
-  const scareIndex = events.findLastIndex(event => event.isTriggered);
-  // A scare cancels earlier events, which would hold its light at 0. Swells overlap.
+  const blackoutIndex = events.findLastIndex(event => event.isTriggered);
+  // A blackout cancels earlier events, which could hold its flickering light at
+  // 0. With `reduceFlashing` they overlap, since canceling one would be a step.
   return context.reduceFlashing
     ? events
-    : events.slice(Math.max(0, scareIndex));
+    : events.slice(Math.max(0, blackoutIndex));
 }
 
 /**
- * Slow color changes; one light falters, then a shadow crosses the room. A
- * triggered event is a scare: a falter while every other light is dark.
+ * Slow color changes; one light flickers, then a shadow (a dip in brightness)
+ * travels across the lights. A triggered event is a blackout: a flicker while
+ * every other light is dark.
  */
 export const hauntedHouseEffect = {
   renderLights(context) {
@@ -153,7 +159,7 @@ export const hauntedHouseEffect = {
         const multiplier =
           getEventType(event) === 'shadow'
             ? getShadowMultiplier(context, event, lightIndex)
-            : getFalterMultiplier(context, event, lightIndex);
+            : getFlickerMultiplier(context, event, lightIndex);
         level *= interpolateLinear(1, multiplier, eventDepth);
       }
       const colorPhase =

@@ -5,7 +5,7 @@ import {
 } from '../../../../dev/testing/sceneRecording';
 
 const {events, getFrame, getBrightnessSeries} = recordScene('haunted-house');
-const [falter, shadow] = events;
+const [flicker, shadow] = events;
 
 test('shows green beside violet', () => {
   const hues = getFrame(0).map(state => state.hue);
@@ -14,29 +14,29 @@ test('shows green beside violet', () => {
   expect(Math.max(...hues)).toBeGreaterThan(260);
 });
 
-test('makes exactly one light falter', () => {
+test('flickers exactly one light', () => {
   const countDrops = series =>
     listDifferences(series).filter(step => step < -10).length;
 
   const dropCounts = getBrightnessSeries(
-    falter.timeMs,
-    falter.timeMs + 2500,
+    flicker.timeMs,
+    flicker.timeMs + 2500,
   ).map(countDrops);
 
   expect(dropCounts.filter(count => count > 0)).toHaveLength(1);
   expect(Math.max(...dropCounts)).toBeGreaterThanOrEqual(3);
 });
 
-test('holds the other lights constant during a falter', () => {
-  const {timeMs} = events.findLast(event => event.type === 'falter');
+test('holds the other lights constant during a flicker', () => {
+  const {timeMs} = events.findLast(event => event.type === 'flicker');
 
   const ranges = getBrightnessSeries(timeMs, timeMs + 2000).map(getRange);
 
   expect(ranges.filter(range => range > 0.001)).toHaveLength(1);
 });
 
-test('plays a creak with a falter', () => {
-  expect(falter.sounds[0].soundKey).toMatch(/^creak_/);
+test('plays a creak with a flicker', () => {
+  expect(flicker.sounds[0].soundKey).toMatch(/^creak_/);
 });
 
 test('moves a shadow across the lights in order', () => {

@@ -22,7 +22,7 @@ function getTimedBeat(context) {
   return step ? {...step, periodMs: intervalMs / context.speed} : null;
 }
 
-function getSignColor(context, lightIndex) {
+function getLightColor(context, lightIndex) {
   const {noise, timeMs, colors, speed} = context;
   const holdMs = interpolateLinear(
     COLOR_HOLD_MS.min,
@@ -41,8 +41,8 @@ function getSignColor(context, lightIndex) {
 }
 
 /**
- * Each light is a sign that cuts between palette colors at its own rate. A
- * chase runs across the signs, on the beat when there is one.
+ * Each light switches between palette colors at its own rate. A chase runs
+ * across the lights, on the beat when there is one.
  */
 export const neonCityEffect = {
   renderLights(context) {
@@ -54,7 +54,7 @@ export const neonCityEffect = {
     };
     return mapLights(context, lightIndex =>
       scaleBrightness(
-        getSignColor(context, lightIndex),
+        getLightColor(context, lightIndex),
         interpolateLinear(
           minLevel,
           maxLevel,

@@ -16,7 +16,7 @@ const RIPPLE_PERIOD_MS = 5000;
 const REDUCED_FLASHING_RISE_MS = 1400;
 const CREST_HEIGHT = 0.62;
 const CREST_COLOR_FRACTION = 0.85;
-const FOAM_COLOR = {hue: 0, saturation: 0, brightness: 100};
+const WHITE = {hue: 0, saturation: 0, brightness: 100};
 
 const getSwellHeight = (context, index) =>
   0.65 + 0.35 * context.noise.getRandom('height', index);
@@ -28,15 +28,15 @@ function getRiseMs({reduceFlashing, speed}) {
 }
 
 /**
- * The water is the first color and the swell the second. High crests take
- * white and the remaining colors in turn.
+ * Mixes the first two colors by `height`. Above CREST_HEIGHT, it adds white or
+ * one of the remaining colors, selected by `swellIndex`.
  */
-function getWaterColor(colors, height, swellIndex) {
+function getSwellColor(colors, height, swellIndex) {
   const color = mixColors(colors[0], colors[1], height);
   if (height <= CREST_HEIGHT) {
     return color;
   }
-  const crestColors = [FOAM_COLOR, ...colors.slice(2)];
+  const crestColors = [WHITE, ...colors.slice(2)];
   const {hue, saturation} = crestColors[swellIndex % crestColors.length];
   const fraction = (height - CREST_HEIGHT) / (1 - CREST_HEIGHT);
   return mixColors(
@@ -81,14 +81,14 @@ export const oceanWavesEffect = {
         lightIndex,
       );
       return scaleBrightness(
-        getWaterColor(colors, height, swellIndex),
+        getSwellColor(colors, height, swellIndex),
         interpolateLinear(minLevel, maxLevel, height) + 0.04 * ripple,
       );
     });
   },
 
   listEvents(context, previousTimeMs) {
-    // The surf peaks when the crest reaches the middle of the room.
+    // The surf peaks when the crest reaches the middle light.
     const crestDelayMs = (getRiseMs(context) + TRAVEL_MS / 2) / context.speed;
     const swells = listScheduledEvents(context, SWELL_SCHEDULE, previousTimeMs);
     return swells.map(({index}) => {

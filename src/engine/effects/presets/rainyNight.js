@@ -2,22 +2,23 @@ import {sampleGradient, scaleBrightness} from '../../../utils/palette';
 import {scaleByIntensity} from '../sceneHelpers/curves';
 import {mapLights} from '../sceneHelpers/lightLayout';
 
-const SHIMMER_PERIOD_MS = 3400;
+const LEVEL_PERIOD_MS = 3400;
 const COLOR_PERIOD_MS = 19000;
-const SHOWER_PERIOD_MS = 27000;
+const MODULATION_PERIOD_MS = 27000;
 
-/** A shallow shimmer on every light, which a shared slow shower deepens. */
+/** Shallow noise on each light, with a shared slow modulation of mean and depth. */
 export const rainyNightEffect = {
   renderLights(context) {
     const {noise, timeMs, colors} = context;
-    const shower = noise.getSmooth('shower', timeMs / SHOWER_PERIOD_MS);
+    const modulation = noise.getSmooth('shower', timeMs / MODULATION_PERIOD_MS);
     const meanLevel =
-      scaleByIntensity(context, 0.2, 0.36) * (1 + 0.12 * shower);
-    const depth = scaleByIntensity(context, 0.18, 0.42) * (1 + 0.3 * shower);
+      scaleByIntensity(context, 0.2, 0.36) * (1 + 0.12 * modulation);
+    const depth =
+      scaleByIntensity(context, 0.18, 0.42) * (1 + 0.3 * modulation);
     return mapLights(context, lightIndex => {
-      const shimmer = noise.getSmooth(
+      const deviation = noise.getSmooth(
         'shimmer',
-        timeMs / SHIMMER_PERIOD_MS,
+        timeMs / LEVEL_PERIOD_MS,
         lightIndex,
       );
       const colorOffset = noise.getSmooth(
@@ -27,7 +28,7 @@ export const rainyNightEffect = {
       );
       return scaleBrightness(
         sampleGradient(colors, 0.45 + 0.35 * colorOffset),
-        meanLevel * (1 + depth * shimmer),
+        meanLevel * (1 + depth * deviation),
       );
     });
   },

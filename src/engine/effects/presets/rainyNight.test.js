@@ -6,12 +6,12 @@ import {
 
 const recording = recordScene('rainy-night');
 
-test('shimmers visibly on every light', () => {
+test('varies every light by over 10 points', () => {
   expect(
     Math.min(...recording.getBrightnessSeries().map(getRange)),
   ).toBeGreaterThan(10);
 });
 
-test('changes too slowly to flash', () => {
+test('changes brightness by under 1 point per frame', () => {
   expect(getMaxBrightnessStep(recording)).toBeLessThan(1);
 });

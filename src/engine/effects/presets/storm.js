@@ -20,7 +20,7 @@ import {createSound} from '../sceneHelpers/eventSounds';
 import {mapLights, selectLightIndices} from '../sceneHelpers/lightLayout';
 
 const STRIKE_SCHEDULE = {intervalMs: 7500, jitter: 0.7};
-const CLOUD_PERIOD_MS = 9000;
+const LEVEL_PERIOD_MS = 9000;
 const MAX_STRIKE_LIGHT_COUNT = 3;
 // One frame apart, so that a stroke reaches each of its lights in a shared queue.
 const STROKE_TRAVEL_MS_PER_LIGHT = 100;
@@ -35,8 +35,8 @@ const LIGHTNING_SATURATION_SCALE = 0.6;
 const NEAR_DISTANCE = 0.35;
 const THUNDER_DELAY_MS = {min: 300, max: 5000};
 
-/** `distance` is 0 overhead and 1 at the horizon; a first or triggered strike is overhead. */
-function describeStrike(context, {index, isTriggered}) {
+/** `distance` is from 0 to 1. It is 0 for the first strike and triggered ones. */
+function getStrikeParameters(context, {index, isTriggered}) {
   const distance =
     index === 0 || isTriggered
       ? 0
@@ -68,33 +68,33 @@ function getStrikeEnvelope(context, {ageMs, holdMs, hasReturnStroke}) {
   );
 }
 
-function renderClouds(context, [darkColor, lightColor]) {
+function renderBackground(context, [darkColor, lightColor]) {
   const {noise, timeMs} = context;
   const depth = scaleByIntensity(context, 0.03, 0.09);
   return mapLights(context, lightIndex => {
-    const cloud = noise.getSmooth(
+    const deviation = noise.getSmooth(
       'cloud',
-      timeMs / CLOUD_PERIOD_MS,
+      timeMs / LEVEL_PERIOD_MS,
       lightIndex,
     );
     const colorFraction = 0.1 + 0.5 * noise.getRandom('color', lightIndex);
     return scaleBrightness(
       mixColors(darkColor, lightColor, colorFraction),
-      0.21 + depth * cloud,
+      0.21 + depth * deviation,
     );
   });
 }
 
-/** Dim clouds in the darkest colors; lightning in the lightest. */
+/** A dim background in the two darkest colors, with strikes in the lightest. */
 export const stormEffect = {
   renderLights(context) {
     const colors = sortByLightness(context.colors);
-    const lightStates = renderClouds(context, colors);
+    const lightStates = renderBackground(context, colors);
 
     const strikes = listRecentEvents(context, STRIKE_SCHEDULE, MAX_STRIKE_MS);
     for (const strike of strikes) {
       const {index, ageMs, isTriggered} = strike;
-      const {distance, strength, isNear} = describeStrike(context, strike);
+      const {distance, strength, isNear} = getStrikeParameters(context, strike);
       const lightningColor = sampleGradient(colors, 0.9 - 0.35 * distance);
       lightningColor.saturation *= LIGHTNING_SATURATION_SCALE;
       const peakState = scaleBrightness(lightningColor, 0.15 + strength);
@@ -124,7 +124,7 @@ export const stormEffect = {
       previousTimeMs,
     );
     return strikes.map(strike => {
-      const {distance, strength, isNear} = describeStrike(context, strike);
+      const {distance, strength, isNear} = getStrikeParameters(context, strike);
       const thunder = createSound(context, {
         oneShotName: isNear ? 'nearThunder' : 'farThunder',
         variantIndex: strike.index,

@@ -7,7 +7,7 @@ import {
 } from './curves';
 
 const DECAY_PERIOD_FRACTION = 0.5;
-// Of the time between a light's pulses, so that it also has time to fall.
+// A fraction of the time between a light's pulses, so that it also has time to fall.
 const MAX_HOLD_FRACTION = 0.25;
 const SWELL_FADE_IN_BEAT_COUNT = 4;
 
@@ -20,7 +20,7 @@ const getBeatGroupCount = context =>
   Math.min(MAX_GROUP_COUNT, Math.ceil(context.lightCount / GROUP_LIGHT_COUNT));
 
 /**
- * Returns a light's response to `context.beat`, 0-1; 0 when there is no beat.
+ * Returns a light's envelope for `context.beat`, 0-1; 0 when there is no beat.
  * With `reduceFlashing` it is one swell per SWELL_BEAT_COUNT beats.
  */
 export function getBeatEnvelope(context, lightIndex) {

@@ -24,9 +24,9 @@ const getDecayFraction = (ageMs, decayMs, holdMs) =>
   clamp((ageMs - holdMs) / Math.max(1, decayMs - holdMs), 0, 1);
 
 /**
- * Returns the extra time for which a light must be asked for an event's peak to
- * reach it: its fade, and for a triggered event, which has no reservation, the
- * wait for its rate limit.
+ * Returns the extra time for which an event's peak is held so that the light
+ * reaches it: `fadeMs`, plus `writeIntervalMs` for a triggered event, which has
+ * no Reservation.
  */
 export function getPeakHoldMs(context, lightIndex, isTriggered = false) {
   const {fadeMs = 0, writeIntervalMs = 0} = context.lights[lightIndex] ?? {};

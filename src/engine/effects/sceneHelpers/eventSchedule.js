@@ -28,7 +28,7 @@ export function listGridEvents(
   for (
     let index = Math.max(0, getGridIndex(fromMs));
     index <= lastIndex;
-    index++
+    index += 1
   ) {
     const timeMs = getEventTimeMs(context.noise, schedule, index);
     if (timeMs > fromMs && timeMs <= toMs) {

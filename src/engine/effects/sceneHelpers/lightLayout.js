@@ -1,7 +1,7 @@
 /** Returns the results of `renderLight(lightIndex)` for every light. */
 export function mapLights(context, renderLight) {
   const lightStates = [];
-  for (let lightIndex = 0; lightIndex < context.lightCount; lightIndex++) {
+  for (let lightIndex = 0; lightIndex < context.lightCount; lightIndex += 1) {
     lightStates.push(renderLight(lightIndex));
   }
   return lightStates;

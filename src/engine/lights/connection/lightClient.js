@@ -1,12 +1,12 @@
 import {isShallowEqual} from '../../../utils/equality';
 
-// What a light shows when it powers on is unknown, so the worst is assumed.
+// The power-on brightness is unknown, so the flash limiter assumes the maximum.
 const POWER_ON_STATE = {on: true, brightness: 100};
 
 /**
  * Makes the requests that do not come from an effect, and passes each to the
  * observer and the flash limiter. A request whose `isCanceled()` is true when
- * its turn comes is not sent, and resolves to null.
+ * it is dequeued is not sent, and resolves to null.
  */
 export function createLightClient({
   lightsService,
@@ -15,7 +15,7 @@ export function createLightClient({
   observer,
   logger,
 }) {
-  // A report is of use only for a light that has been read.
+  // Reports are ignored until a light's first read.
   const knownLights = new Map();
   let observedLightIds = [];
 
@@ -39,7 +39,7 @@ export function createLightClient({
 
   /** Resolves to the lights of the home that have one of `lightIds`. */
   async function findLights(lightIds) {
-    // Listing can ask the user for access, so it is never done for nothing.
+    // `list` can open the access dialog.
     if (lightIds.length === 0) {
       return [];
     }
@@ -63,7 +63,7 @@ export function createLightClient({
   const readLight = (light, isCanceled) =>
     sendRequest(light, isCanceled, () => readState(light));
 
-  /** Writes at once, since a release cannot wait for the flash limit. */
+  /** Bypasses the flash limit, which only counts the write. */
   const writeLight = (light, attributes, {isCanceled, isFinal}) =>
     sendRequest(light, isCanceled, () => {
       observer.recordWrite(light, attributes, isFinal);

@@ -1,7 +1,7 @@
 import {createRestartableTimer} from '../../../utils/timers';
-import {getNextBackoffMs, isBackoffError} from './backoff';
+import {getNextBackoffMs, isRefusalError} from './backoff';
 import {createLightPolling} from './lightPolling';
-import {getInitialState, getMissedAttributes} from './sentState';
+import {getInitialState, getLostAttributes} from './sentState';
 
 const MAX_FAILURE_COUNT = 3;
 const REQUEST_TIMEOUT_MS = 2000;
@@ -43,7 +43,7 @@ export function openLightConnection({
   const polling = createLightPolling({getLight, client, observer, scheduler});
   /** @type {ConnectionState} */
   let state = 'connecting';
-  let hasPlayed = false;
+  let hasConnected = false;
   let failureCount = 0;
   let hasLastWriteFailed = false;
   let backoffMs = 0;
@@ -79,7 +79,7 @@ export function openLightConnection({
   }
 
   function recordFailure(error) {
-    if (!isBackoffError(error)) {
+    if (!isRefusalError(error)) {
       failureCount += 1;
     }
     if (failureCount >= MAX_FAILURE_COUNT) {
@@ -96,7 +96,7 @@ export function openLightConnection({
     }
   }
 
-  // A native call can take much longer than 2 s to time out by itself.
+  // A native call can take much longer than REQUEST_TIMEOUT_MS to reject.
   function checkForTimeout() {
     timeoutTimer.startTimeout(REQUEST_TIMEOUT_MS);
     if (
@@ -111,7 +111,7 @@ export function openLightConnection({
     const initialState = getInitialState(light, lightState, history);
     const isVerifying = !isResponding() && hasLastWriteFailed;
     backoffMs = 0;
-    hasPlayed = true;
+    hasConnected = true;
     // A platform can answer reads from a cache, so an unknown power state
     // forces a write.
     scheduler.addLight(
@@ -128,8 +128,8 @@ export function openLightConnection({
   }
 
   /**
-   * Has the writes that the light missed sent again. Returns false if someone
-   * else has changed it.
+   * Resends the attributes of lost writes. Returns false if the light must be
+   * detached because of an outside change.
    * @param {Observation} observation
    */
   function acceptObservation(observation) {
@@ -139,7 +139,7 @@ export function openLightConnection({
     }
     const sentState = scheduler.getSentState(light.id);
     const attributes =
-      sentState && getMissedAttributes(observation, sentState, history);
+      sentState && getLostAttributes(observation, sentState, history);
     if (attributes) {
       scheduler.correctState(getLight(), attributes);
     }
@@ -219,7 +219,7 @@ export function openLightConnection({
     close: disconnectLight,
     getLight,
     acceptObservation,
-    hasPlayed: () => hasPlayed,
+    hasConnected: () => hasConnected,
     getState: () => state,
     isResponding,
   };

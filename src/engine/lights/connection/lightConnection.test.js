@@ -31,7 +31,7 @@ function startWithTimeouts(options) {
   return {...context, writes: recordWrites(context.lights)};
 }
 
-test('acceptance check 10: the others keep playing while one light is reported as not responding', async () => {
+test('acceptance check 10: the session continues with one light in unresponsiveLightIds', async () => {
   const context = await startTestSession();
   const writes = recordWrites(context.lights);
 
@@ -45,7 +45,7 @@ test('acceptance check 10: the others keep playing while one light is reported a
   expect(selectLight(writes, 'light-1').length).toBeGreaterThan(10);
 });
 
-test('reports a light after 3 consecutive failed writes', async () => {
+test('marks a light unresponsive after 3 consecutive failed writes', async () => {
   const context = await connectTestLights();
   context.lights.setErrorCode('light-0', 'unreachable');
 
@@ -57,7 +57,7 @@ test('reports a light after 3 consecutive failed writes', async () => {
   expect(context.getUnresponsiveLightIds()).toEqual(['light-0']);
 });
 
-test('reports a light whose native call outlasts three 2 s timeouts', async () => {
+test('marks a light unresponsive when one request is pending for 6 s', async () => {
   const context = startWithTimeouts({timeoutMs: 60000});
 
   await advanceTime(6000);
@@ -65,7 +65,7 @@ test('reports a light whose native call outlasts three 2 s timeouts', async () =
   expect(getUnresponsiveIds(context)).toEqual(['light-0']);
 });
 
-test('starts the other lights at once while one times out', async () => {
+test('writes to the other lights within 100 ms while one times out', async () => {
   const {writes} = startWithTimeouts();
 
   await advanceTime(100);
@@ -77,7 +77,7 @@ test('starts the other lights at once while one times out', async () => {
   ]);
 });
 
-test('keeps the rate of the other lights while one times out', async () => {
+test('keeps the write rate of the other lights while one times out', async () => {
   const {writes} = startWithTimeouts();
 
   await advanceTime(60000);
@@ -86,7 +86,7 @@ test('keeps the rate of the other lights while one times out', async () => {
   expect(selectLight(writes, 'light-1').length).toBeGreaterThan(540);
 });
 
-test('snapshots a light that returns after 60 s before it rejoins', async () => {
+test('connects a light with its snapshot after 60 s of timeouts', async () => {
   const context = startWithTimeouts();
   await advanceTime(60000);
 
@@ -100,7 +100,7 @@ test('snapshots a light that returns after 60 s before it rejoins', async () => 
   );
 });
 
-test('probes a light that is not responding every 10 s', async () => {
+test('probes an unresponsive light every 10 s', async () => {
   const {lights} = await startTestSession({lights: createLights(1)});
   const read = jest.spyOn(lights, 'read');
 
@@ -110,7 +110,7 @@ test('probes a light that is not responding every 10 s', async () => {
   expect(read).toHaveBeenCalledTimes(3);
 });
 
-describe('a light that answers reads but refuses writes', () => {
+describe('a light whose reads succeed while its writes fail', () => {
   async function startWithRefusedWrites() {
     const context = await startTestSession({lights: createLights(1)});
     const write = jest
@@ -120,7 +120,7 @@ describe('a light that answers reads but refuses writes', () => {
     return {...context, write};
   }
 
-  test('stays reported through its probes', async () => {
+  test('stays unresponsive after a successful probe', async () => {
     const context = await startWithRefusedWrites();
     const statuses = recordEvents(context.engine, 'status');
 
@@ -130,7 +130,7 @@ describe('a light that answers reads but refuses writes', () => {
     expect(statuses).toEqual([]);
   });
 
-  test('rejoins once a write succeeds', async () => {
+  test('reconnects once a write succeeds', async () => {
     const context = await startWithRefusedWrites();
 
     context.write.mockRestore();
@@ -140,7 +140,7 @@ describe('a light that answers reads but refuses writes', () => {
   });
 });
 
-test('keeps a bridge playing while five of its lights time out on probes', async () => {
+test('keeps writing to a bridge while five of its lights time out on probes', async () => {
   const {lights} = await startTestSession({
     lights: createLights(6, {bridgeId: 'hue'}),
   });
@@ -156,7 +156,7 @@ test('keeps a bridge playing while five of its lights time out on probes', async
   expect(writes.length).toBeGreaterThan(200);
 });
 
-test('rejoins at once when the platform reports a light as reachable', async () => {
+test('reconnects within 100 ms when the platform reports a light as reachable', async () => {
   const context = await startTestSession({
     lights: createLights(1, {reachable: false}),
   });
@@ -168,7 +168,7 @@ test('rejoins at once when the platform reports a light as reachable', async () 
   expect(context.getLightStates()).not.toEqual(context.originalStates);
 });
 
-test('stops reporting a light that is removed from the home', async () => {
+test('removes an unlisted light from unresponsiveLightIds', async () => {
   const context = await startTestSession();
   context.lights.setReachable('light-1', false);
 
@@ -177,7 +177,7 @@ test('stops reporting a light that is removed from the home', async () => {
   expect(getUnresponsiveIds(context)).toEqual([]);
 });
 
-test('keeps the snapshots while the light list is empty for a moment', async () => {
+test('keeps the snapshots while the light list is empty for 1 s', async () => {
   const context = await startTestSession();
 
   context.lights.setLights([]);
@@ -186,7 +186,7 @@ test('keeps the snapshots while the light list is empty for a moment', async () 
   expect(getStoredLightIds(context)).toEqual(['light-0', 'light-1']);
 });
 
-test('ends a session without waiting for a light that is not responding', async () => {
+test('ends a session without waiting for an unresponsive light', async () => {
   const context = startWithTimeouts({timeoutMs: 60000});
   await advanceTime(10000);
 

@@ -1,14 +1,14 @@
 import {createRestartableTimer} from '../../../utils/timers';
 
 const SHORT_INTERVAL_MS = 3000;
-// One read for this many possible writes keeps reads a small part of a quota.
+// The poll interval in multiples of `writeIntervalMs`, which limits quota use.
 const WRITES_PER_READ = 120;
 // Not a divisor of a beat or frame period, so the retries try every phase.
 const CAPACITY_RETRY_MS = 130;
 
 /**
- * Reads one playing light now and then, since a report can be missing. Reads
- * are frequent only at the start, and while a dim write may have powered it off.
+ * Polls one connected light, since a report can be missing. SHORT_INTERVAL_MS
+ * applies to the first read, and while the floor detector has untested writes.
  */
 export function createLightPolling({getLight, client, observer, scheduler}) {
   const timer = createRestartableTimer(pollLight);
@@ -26,7 +26,7 @@ export function createLightPolling({getLight, client, observer, scheduler}) {
     timer.startTimeout(SHORT_INTERVAL_MS);
     if (isDue) {
       polledAt = performance.now();
-      // Only writes decide whether a light is responding.
+      // A failed poll does not count as a failure of the connection.
       client.pollLight(light).catch(() => {});
     }
   }

@@ -1,4 +1,4 @@
-import {isBackoffError} from './backoff';
+import {isRefusalError} from './backoff';
 
 /**
  * Limits concurrent calls to the `lights` service: one per light and
@@ -44,7 +44,7 @@ export function createRequestLimiter(onRefusalChange) {
       }
       return result;
     } catch (error) {
-      if (isBackoffError(error)) {
+      if (isRefusalError(error)) {
         refusingQueueIds.add(queueId);
         onRefusalChange();
       }
@@ -62,8 +62,8 @@ export function createRequestLimiter(onRefusalChange) {
     !refusingQueueIds.has(light.queueId);
 
   /**
-   * Runs `task` at once, for a light that has spare capacity. It takes one of a
-   * shared queue's requests, but never the light's own, so no write waits for it.
+   * Runs `task` immediately; requires `hasSpareCapacity`. It counts toward a
+   * shared queue's limit but not the light's, so it never delays that light.
    */
   async function runSpareRequest({queueId, maxRequestCount}, task) {
     const count = maxRequestCount > 1 ? 1 : 0;
@@ -78,7 +78,7 @@ export function createRequestLimiter(onRefusalChange) {
     }
   }
 
-  /** Runs `task` once `light` has capacity, in call order. Settles as it does. */
+  /** Runs `task` once `light` has capacity, in call order. Returns its result. */
   function runRequest(light, task) {
     if (hasCapacity(light)) {
       return startRequest(light, task);
@@ -97,7 +97,7 @@ export function createRequestLimiter(onRefusalChange) {
     hasSpareCapacity,
     runSpareRequest,
     getRequestAgeMs,
-    /** Whether the platform has refused a request to the light's queue since its last success. */
+    /** Whether the light's queue has had a refusal since its last success. */
     isRefusing: light => refusingQueueIds.has(light.queueId),
   };
 }

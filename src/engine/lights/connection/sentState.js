@@ -1,11 +1,11 @@
-// Reconciles the state that the scheduler believes a light has with its readings.
+// Reconciles the scheduler's sent state of a light with its readings.
 import {listMismatches, pickAttributes} from '../lightStates';
 
-const UNKNOWN_LEVELS = {brightness: null, hue: null, saturation: null};
+const UNKNOWN_ATTRIBUTES = {brightness: null, hue: null, saturation: null};
 
 // While a light is off, it can ignore the other attributes.
 const pickValues = (names, getValue) => ({
-  ...(names.includes('on') && UNKNOWN_LEVELS),
+  ...(names.includes('on') && UNKNOWN_ATTRIBUTES),
   ...Object.fromEntries(names.map(name => [name, getValue(name)])),
 });
 
@@ -22,11 +22,11 @@ export function getInitialState(light, state, history) {
 }
 
 /**
- * Returns the reported value of each attribute whose write the light has
- * missed, or null if there is none.
+ * Returns the reported value of each attribute whose write was lost, or null
+ * if there is none.
  * @param {Observation} observation
  */
-export function getMissedAttributes(observation, sentState, history) {
+export function getLostAttributes(observation, sentState, history) {
   const {light, state, isBelowFloor} = observation;
   const names = listMismatches(
     pickAttributes(light, sentState),

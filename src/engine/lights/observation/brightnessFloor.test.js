@@ -24,7 +24,7 @@ describe('a bulb that powers off under 12%', () => {
   ];
 
   describe.each([true, false])('with sendsReports: %s', sendsReports => {
-    test.each(PROGRAMS)('is lit in $modeId after 15 s', async program => {
+    test.each(PROGRAMS)('is on in $modeId after 15 s', async program => {
       const context = await startOnBulbs({
         kind: 'offWhenDim',
         program,
@@ -38,7 +38,7 @@ describe('a bulb that powers off under 12%', () => {
     });
   });
 
-  test('gets no lower brightness after a relaunch', async () => {
+  test('gets no brightness under 12 after a relaunch', async () => {
     const context = await startOnBulbs({kind: 'offWhenDim'});
     await advanceTime(15000);
     await stopAndWait(context);
@@ -62,7 +62,7 @@ describe.each([3, 10, 25])(
       'midFadeReporting',
       'cloud',
       'noAttributesWhileOff',
-    ])('settles in Movie Night if it is also %s', async kind => {
+    ])('is on after 30 s of Movie Night if it is also %s', async kind => {
       const {engine, lights} = await startOnBulbs({
         kind,
         state: {on: false},

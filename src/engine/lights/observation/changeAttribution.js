@@ -7,13 +7,13 @@ import {
 
 /**
  * @typedef {object} ReadingChange
- * @property {object} previous The light's previous reading.
- * @property {object} reading
+ * @property {LightAttributes} previous The light's previous reading.
+ * @property {LightAttributes} reading
  */
 
-/** Whether a write that requested `state` accounts for attribute `name`. */
+/** Whether attribute `name` of `reading` matches the written `state`. */
 export function isWrittenValue(name, {previous, reading}, state) {
-  // On entering color mode, a bulb can report a stale half of the color.
+  // On entering color mode, a bulb can report a stale hue or saturation.
   const isNewColorMode =
     (name === 'hue' || name === 'saturation') && previous.hue === undefined;
   return isNewColorMode
@@ -30,7 +30,7 @@ function isBetween(name, from, to, value) {
 }
 
 /**
- * Whether attribute `name` can be on its way to one of `states`, from another
+ * Whether attribute `name` can be in a fade to one of `states`, from another
  * of them or from the previous reading.
  * @param {ReadingChange} change
  */
@@ -39,7 +39,7 @@ export function isTransientValue(name, change, states) {
   if (name === 'on') {
     return false;
   }
-  // A bulb fades to dark before it reports that it is off.
+  // A bulb fades to brightness 0 before it reports `on: false`.
   const targets = states.some(state => !state.on)
     ? [...states, {brightness: 0}]
     : states;

@@ -4,16 +4,16 @@ import {
   QUANTIZATION_TOLERANCES,
 } from '../lightStates';
 
-// A write that was sent before an outside change was reported can undo it.
-// Its own report, or this read, shows that within the window.
+// A write that was sent before an outside change was reported can overwrite it.
+// A report, or a read after this delay, detects that within the window.
 const OVERWRITE_READ_DELAY_MS = 1200;
 const OVERWRITE_WINDOW_MS = 2000;
-// No fade passes through these, so a change of one is never a false alarm.
+// These have no mid-fade values, so a change of one is never a false positive.
 const DISCRETE_ATTRIBUTES = ['on', 'colorTemperatureMireds'];
 
 const COLOR_ATTRIBUTES = ['hue', 'saturation', 'colorTemperatureMireds'];
 
-/** Returns `snapshot` with an outside change. The rest of `state` is an effect. */
+/** Copies `outsideChanges` into `snapshot`. The rest of `state` is an effect's. */
 function applyOutsideChange(snapshot, {state, outsideChanges}) {
   const isColorChange = outsideChanges.some(name =>
     COLOR_ATTRIBUTES.includes(name),
@@ -30,11 +30,16 @@ function applyOutsideChange(snapshot, {state, outsideChanges}) {
 }
 
 /**
- * The lights that have left the session because someone else changed them.
- * @param {(snapshot) => void} options.onFalseAlarm The light shows the
- *   effect again without a further write, so it should rejoin with `snapshot`.
+ * Tracks the lights that an outside change has removed from the session.
+ * @param {(snapshot) => void} options.onFalsePositive The light reports the
+ *   last written state again, so it should rejoin with `snapshot`.
  */
-export function createDetachedLights({client, observer, logger, onFalseAlarm}) {
+export function createDetachedLights({
+  client,
+  observer,
+  logger,
+  onFalsePositive,
+}) {
   const entries = new Map();
 
   async function readAfterDelay(light, isCanceled) {
@@ -47,12 +52,12 @@ export function createDetachedLights({client, observer, logger, onFalseAlarm}) {
   /** @param {Observation} observation */
   function detachLight(observation, snapshot) {
     const {light, state, outsideChanges} = observation;
-    const {ownState = snapshot, detachedAt = performance.now()} =
+    const {originalState = snapshot, detachedAt = performance.now()} =
       entries.get(light.id) ?? {};
     const entry = {
       status: {lightId: light.id, reason: state.on ? 'changed' : 'poweredOff'},
       attributes: state.on ? pickAttributes(light, state) : {on: false},
-      ownState: applyOutsideChange(ownState, observation),
+      originalState: applyOutsideChange(originalState, observation),
       isDiscrete: outsideChanges.some(name =>
         DISCRETE_ATTRIBUTES.includes(name),
       ),
@@ -68,7 +73,7 @@ export function createDetachedLights({client, observer, logger, onFalseAlarm}) {
 
   function repeatOutsideChange(light, entry) {
     const {attributes, isCanceled} = entry;
-    // Closes the window, so that it is repeated only once.
+    // Closes the window, so that the change is written only once.
     entry.detachedAt = -Infinity;
     client
       .writeLight(light, attributes, {isCanceled, isFinal: true})
@@ -91,13 +96,13 @@ export function createDetachedLights({client, observer, logger, onFalseAlarm}) {
       !entry.isDiscrete &&
       isMatchingState(sentState, reading, QUANTIZATION_TOLERANCES)
     ) {
-      onFalseAlarm(entry.snapshot);
+      onFalsePositive(entry.snapshot);
     } else if (entry.isDiscrete || ageMs >= OVERWRITE_READ_DELAY_MS) {
       repeatOutsideChange(light, entry);
     }
   }
 
-  /** Forgets each light that is not in `lightIds`. */
+  /** Removes each light that is not in `lightIds`. */
   function retainLights(lightIds) {
     [...entries.keys()]
       .filter(lightId => !lightIds.includes(lightId))
@@ -109,7 +114,7 @@ export function createDetachedLights({client, observer, logger, onFalseAlarm}) {
     handleObservation,
     retainLights,
     /** Returns the snapshot for a light that rejoins. */
-    getOwnState: lightId => entries.get(lightId)?.ownState,
+    getOriginalState: lightId => entries.get(lightId)?.originalState,
     removeLight: lightId => entries.delete(lightId),
     hasLight: lightId => entries.has(lightId),
     /** Returns `{lightId, reason}` for each; an unchanged one keeps its identity. */

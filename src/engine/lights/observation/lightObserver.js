@@ -1,19 +1,19 @@
 import {getOrCreateValue} from '../../../utils/maps';
-import {hasColor, pickAttributes} from '../lightStates';
+import {getMinBrightness, hasColor, pickAttributes} from '../lightStates';
 import {createFloorDetector} from './brightnessFloor';
 import {createWriteHistory} from './writeHistory';
 
 /**
- * What one read or report says about a light.
+ * The result of comparing one read or report with the write history.
  * @typedef {object} Observation
  * @property {Light} light
  * @property {LightState} state
- * @property {string[]} outsideChanges The attributes that someone else changed.
- * @property {boolean} isBelowFloor A dim write of the engine powered it off.
+ * @property {string[]} outsideChanges Attributes changed outside the engine.
+ * @property {boolean} isBelowFloor A write under its brightness floor powered it off.
  */
 
 /**
- * Compares what each light reports with what the engine wrote to it.
+ * Compares each light's readings with the engine's writes to it.
  * @param {(observation: Observation) => void} options.onObservation
  */
 export function createLightObserver({snapshotStore, onObservation}) {
@@ -48,9 +48,9 @@ export function createLightObserver({snapshotStore, onObservation}) {
   function recordReading(light, state, {isReport = false} = {}) {
     const {history, floorDetector} = getRecord(light.id);
     const now = performance.now();
-    const wasLit = history.getLastReading()?.on ?? false;
+    const wasOn = history.getLastReading()?.on ?? false;
     const isExpectedOn = history.getUnconfirmedState()?.on ?? false;
-    const names = history.recordReading(
+    const changedNames = history.recordReading(
       pickAttributes(light, state),
       now,
       isReport,
@@ -59,25 +59,25 @@ export function createLightObserver({snapshotStore, onObservation}) {
     if (!isExpectedOn) {
       floorDetector.discardUntestedWrites();
     } else if (state.on) {
-      floorDetector.recordLitReading(state, now);
-    } else if (!wasLit || names.length > 0) {
-      isBelowFloor = floorDetector.recordOffReading(wasLit, now);
+      floorDetector.recordOnReading(state, now);
+    } else if (!wasOn || changedNames.length > 0) {
+      isBelowFloor = floorDetector.recordOffReading(wasOn, now);
     }
     const brightnessFloor = floorDetector.getFloor();
     if (state.on && brightnessFloor > getStoredFloor(light.id)) {
       snapshotStore.updateLightMemory(light.id, {brightnessFloor});
     }
-    const outsideChanges = isBelowFloor ? [] : names;
+    const outsideChanges = isBelowFloor ? [] : changedNames;
     onObservation({light, state, outsideChanges, isBelowFloor});
   }
 
-  /** Returns `light` with its `minBrightness` raised to its learned floor. */
+  /** Returns `light` with its `minBrightness` raised to its detected floor. */
   function applyFloor(light) {
     const floor = Math.max(
       getStoredFloor(light.id),
       getRecord(light.id).floorDetector.getFloor(),
     );
-    return floor > (light.minBrightness ?? 1)
+    return floor > getMinBrightness(light)
       ? {...light, minBrightness: floor}
       : light;
   }

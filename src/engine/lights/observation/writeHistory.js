@@ -9,13 +9,13 @@ const STALE_STATE_MS = 5000;
 const MAX_WRITE_COUNT = 500;
 
 /**
- * Tells the effects of the engine's writes to one light from outside changes.
- * An outside change is an attribute that has moved since the previous reading,
- * to a value that neither a recent write nor a fade accounts for. A light that
- * missed a write has not moved. Readings are results of `pickAttributes`.
+ * Distinguishes the engine's writes to one light from outside changes. An
+ * outside change is an attribute that differs from the previous reading, and
+ * matches neither a recent write nor a fade. A lost write is therefore not one.
+ * Readings and states are LightAttributes.
  */
 export function createWriteHistory() {
-  // Each is `{state, sentAt, isFinal}`, where `state` is the whole result.
+  // Each is `{state, sentAt, isFinal}`, where `state` includes the earlier writes.
   let writes = [];
   // Each is `{state, expiresAt}`: a past state that a late report can still carry.
   let staleStates = [];
@@ -52,19 +52,19 @@ export function createWriteHistory() {
   function listOutsideChanges(reading, now) {
     const change = {previous: lastReading, reading};
     const unsettledStates = listUnsettledStates(now);
-    const movedNames = listMismatches(reading, lastReading);
-    const names = movedNames.filter(
+    const changedNames = listMismatches(reading, lastReading);
+    const names = changedNames.filter(
       name => !isTransientValue(name, change, unsettledStates),
     );
-    const isOwnChange =
+    const isEngineChange =
       names.length === 0 ||
       writes.some(({state}) =>
         names.every(name => isWrittenValue(name, change, state)),
       );
-    return isOwnChange ? [] : movedNames;
+    return isEngineChange ? [] : changedNames;
   }
 
-  /** A light that has reached a final state is done with the writes before it. */
+  /** Discards expired writes, and those up to a final write that `reading` matches. */
   function discardWrites(reading, now, isReport) {
     const index = writes.findIndex(
       ({state, isFinal}) => isFinal && isMatchingState(state, reading),
@@ -81,7 +81,7 @@ export function createWriteHistory() {
     writes = writes.filter(({sentAt}) => now - sentAt <= MAX_REPORT_DELAY_MS);
   }
 
-  /** Returns the names of the attributes that someone else has changed. */
+  /** Returns the names of the attributes that have an outside change. */
   function recordReading(reading, now, isReport) {
     lastReading ??= reading;
     staleStates = staleStates.filter(({expiresAt}) => now < expiresAt);

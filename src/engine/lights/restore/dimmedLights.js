@@ -1,19 +1,28 @@
-import {isStillDimmed} from './snapshotValidity';
+import {ROUNDING_TOLERANCES} from '../lightStates';
 
-// Restoring a light that is off makes it blink, so that is not offered at night.
-const NIGHT_DURATION_MS = 4 * 60 * 60 * 1000;
+// Restoring a light that is off powers it on briefly, so its prompt is delayed.
+const RESTORE_PROMPT_DELAY_MS = 4 * 60 * 60 * 1000;
 
 /**
- * What a sleep timer took from a light that cannot be written while it is off.
+ * Stored for a light that a sleep timer left below its original brightness.
  * @typedef {object} DimmedRecord
- * @property {LightSnapshot} ownState
- * @property {number} brightness The highest that the light was left with.
+ * @property {LightSnapshot} originalState
+ * @property {number} brightness Its brightness after the timer, in percent.
  * @property {boolean} isNightLight
  * @property {number} dimmedAt Epoch ms.
  * @property {boolean} isDismissed
  */
 
-/** Remembers the own state of each light that a sleep timer has left dim. */
+/**
+ * Whether `state` still has the brightness of `record`. The comparisons are
+ * negated because a light that is off can report no brightness.
+ * @param {DimmedRecord} record
+ */
+const isStillDimmed = (record, state) =>
+  !(state.brightness > record.brightness + ROUNDING_TOLERANCES.brightness) &&
+  !(state.brightness >= record.originalState.brightness);
+
+/** Maintains each light's DimmedRecord. */
 export function createDimmedLights({snapshotStore, observer}) {
   const getRecord = lightId =>
     snapshotStore.getLightMemory()[lightId]?.dimmed ?? null;
@@ -27,19 +36,19 @@ export function createDimmedLights({snapshotStore, observer}) {
   const listLightIds = () =>
     Object.keys(snapshotStore.getLightMemory()).filter(getRecord);
 
-  // A bulb with coarse steps, or one that missed the last writes, is brighter.
-  const getLeftBrightness = (lightId, finalState) =>
+  // A bulb with coarse steps, or one whose last writes were lost, is brighter.
+  const getFinalBrightness = (lightId, finalState) =>
     Math.max(finalState.brightness, getLastReading(lightId)?.brightness ?? 0);
 
-  function recordFinalState(lightId, ownState, finalState) {
+  function recordFinalState(lightId, originalState, finalState) {
     const record = {
-      ownState,
-      brightness: getLeftBrightness(lightId, finalState),
+      originalState,
+      brightness: getFinalBrightness(lightId, finalState),
       isNightLight: finalState.on,
       dimmedAt: Date.now(),
       isDismissed: false,
     };
-    const isDimmed = finalState.brightness < ownState.brightness;
+    const isDimmed = finalState.brightness < originalState.brightness;
     setRecord(lightId, isDimmed ? record : null);
   }
 
@@ -49,15 +58,26 @@ export function createDimmedLights({snapshotStore, observer}) {
     }
   }
 
-  /** Forgets a light whose `state` is no longer the dim one. */
-  function reviewLight(lightId, state) {
+  /** Returns the recorded original state if `state` is still dimmed, else null. */
+  function findOriginalState(lightId, state) {
+    const record = getRecord(lightId);
+    if (!record || !isStillDimmed(record, state)) {
+      return null;
+    }
+    // A night light that is on is the user's choice, so a session restores it.
+    return record.isNightLight && state.on
+      ? null
+      : {...record.originalState, on: state.on};
+  }
+
+  function discardStaleRecord(lightId, state) {
     if (getRecord(lightId) && !isStillDimmed(getRecord(lightId), state)) {
       setRecord(lightId, null);
     }
   }
 
-  /** Whether the user is offered the light's own state. */
-  function isOffered(lightId) {
+  /** Whether the light belongs in the status's `dimmedLightIds`. */
+  function isRestorable(lightId) {
     const {isNightLight, dimmedAt, isDismissed} = getRecord(lightId);
     const reading = getLastReading(lightId);
     if (isDismissed || !reading || lightId in snapshotStore.getSnapshots()) {
@@ -65,21 +85,23 @@ export function createDimmedLights({snapshotStore, observer}) {
     }
     return (
       (reading.on && !isNightLight) ||
-      Date.now() - dimmedAt >= NIGHT_DURATION_MS
+      Date.now() - dimmedAt >= RESTORE_PROMPT_DELAY_MS
     );
   }
 
   return {
     listLightIds,
-    listOfferedLightIds: () => listLightIds().filter(isOffered),
+    listRestorableLightIds: () => listLightIds().filter(isRestorable),
     getRecord,
-    getOwnState: snapshot => getRecord(snapshot.lightId)?.ownState ?? snapshot,
+    getOriginalState: snapshot =>
+      getRecord(snapshot.lightId)?.originalState ?? snapshot,
+    findOriginalState,
     recordFinalState,
     recordReportedBrightness: (lightId, finalState) =>
       updateRecord(lightId, {
-        brightness: getLeftBrightness(lightId, finalState),
+        brightness: getFinalBrightness(lightId, finalState),
       }),
-    reviewLight,
+    discardStaleRecord,
     dismissLight: lightId => updateRecord(lightId, {isDismissed: true}),
   };
 }

@@ -1,5 +1,5 @@
 import {
-  changeElsewhere,
+  simulateOutsideChange,
   relaunchEngine,
   startOnBulbs,
   stopAndWait,
@@ -14,8 +14,8 @@ import {getNightLightState, getSnapshotState} from './finalStates';
 
 resetClockBeforeEach();
 
-const NIGHT_MS = 9 * 3600000;
-const OWN_STATE = {brightness: 40, colorTemperatureMireds: 370};
+const RELAUNCH_DELAY_MS = 9 * 3600000;
+const ORIGINAL_STATE = {brightness: 40, colorTemperatureMireds: 370};
 const KINDS = [
   'instant',
   'bridged',
@@ -42,7 +42,7 @@ async function finishSleepFade(kind) {
 }
 
 test.each([...KINDS, 'offWhenDim'])(
-  'a %s bulb only gets darker at the end of a sleep fade',
+  'the brightness of a %s bulb never rises at the end of a sleep fade',
   async kind => {
     const {lights} = await startSleepFade(kind);
     const levels = [];
@@ -57,52 +57,58 @@ test.each([...KINDS, 'offWhenDim'])(
   },
 );
 
-test.each(KINDS)('a %s bulb has its own color the next morning', async kind => {
-  const {lights} = await finishSleepFade(kind);
+test.each(KINDS)(
+  'a %s bulb has its original color after a sleep fade',
+  async kind => {
+    const {lights} = await finishSleepFade(kind);
 
-  expect(lights.getState('light-0').colorTemperatureMireds).toBe(370);
-});
+    expect(lights.getState('light-0').colorTemperatureMireds).toBe(370);
+  },
+);
 
-test('a light with canWriteWhileOff also has its own brightness', async () => {
+test('a light with canWriteWhileOff also has its original brightness', async () => {
   const context = await finishSleepFade('matter');
 
-  await changeElsewhere(context, {on: true});
+  await simulateOutsideChange(context, {on: true});
 
-  expect(context.lights.getState('light-0')).toMatchObject(OWN_STATE);
+  expect(context.lights.getState('light-0')).toMatchObject(ORIGINAL_STATE);
   expect(context.engine.getStatus().dimmedLightIds).toEqual([]);
 });
 
 describe.each([...KINDS, 'offWhenDim'])(
-  'a %s bulb that a sleep fade left',
+  'a %s bulb 9 hours after a sleep fade',
   kind => {
-    async function relaunchInMorning(on) {
+    async function relaunchAfterSleepFade(on) {
       const context = relaunchEngine(await finishSleepFade(kind), {
-        delayMs: NIGHT_MS,
+        delayMs: RELAUNCH_DELAY_MS,
         kind,
       });
-      await changeElsewhere(context, {on});
+      await simulateOutsideChange(context, {on});
       context.engine.checkStoredSnapshots();
       await advanceTime(1000);
       return context;
     }
 
     test.each([true, false])(
-      'gets its own state on request, with on: %s',
+      'gets its original state from restoreStoredSnapshots, with on: %s',
       async on => {
-        const {engine, lights} = await relaunchInMorning(on);
+        const {engine, lights} = await relaunchAfterSleepFade(on);
 
         engine.restoreStoredSnapshots();
         await advanceTime(15000);
 
-        expect(lights.getState('light-0')).toMatchObject({on, ...OWN_STATE});
+        expect(lights.getState('light-0')).toMatchObject({
+          on,
+          ...ORIGINAL_STATE,
+        });
         expect(engine.getStatus().dimmedLightIds).toEqual([]);
       },
     );
 
     test.each([true, false])(
-      'gets its own state after an effect, with on: %s',
+      'gets its original state after a preview, with on: %s',
       async on => {
-        const context = await relaunchInMorning(on);
+        const context = await relaunchAfterSleepFade(on);
         context.engine.startPreview({type: 'palette', colors: ['#00FF00']});
         await advanceTime(5000);
 
@@ -110,7 +116,7 @@ describe.each([...KINDS, 'offWhenDim'])(
 
         expect(context.lights.getState('light-0')).toMatchObject({
           on,
-          ...OWN_STATE,
+          ...ORIGINAL_STATE,
         });
       },
     );
@@ -121,15 +127,15 @@ test.each([
   [{on: false}, []],
   [{on: true}, ['light-0']],
   [{on: true, brightness: 70}, []],
-])('after %j, dimmedLightIds is %j', async (command, expectedIds) => {
+])('after %j, dimmedLightIds is %j', async (attributes, expectedIds) => {
   const context = await finishSleepFade();
 
-  await changeElsewhere(context, command);
+  await simulateOutsideChange(context, attributes);
 
   expect(context.engine.getStatus().dimmedLightIds).toEqual(expectedIds);
 });
 
-test('a session during the night returns to the night light', async () => {
+test('a later session restores a night light that is on', async () => {
   const {controller, enabledLights, enqueueForAll, lights} =
     await connectTestLights();
   await controller.releaseLights(getNightLightState);
@@ -152,7 +158,7 @@ describe('a light that is unreachable at the end of the fade', () => {
     return {...context, statuses};
   }
 
-  test('is powered off when it answers', async () => {
+  test('is powered off once it is reachable', async () => {
     const {lights} = await finishWithUnreachableLight();
 
     lights.setReachable('light-0', true);
@@ -170,7 +176,7 @@ describe('a light that is unreachable at the end of the fade', () => {
     expect(lights.getState('light-0').on).toBe(false);
   });
 
-  test('is never offered its own brightness at night', async () => {
+  test('is never listed as unrestored or dimmed', async () => {
     const {lights, statuses} = await finishWithUnreachableLight();
 
     lights.setReachable('light-0', true);

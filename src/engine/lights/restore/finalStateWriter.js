@@ -1,4 +1,4 @@
-import {isBackoffError} from '../connection/backoff';
+import {isRefusalError} from '../connection/backoff';
 import {
   isMatchingState,
   pickAttributes,
@@ -15,18 +15,18 @@ const RETRY_DELAYS_MS = [1000, 2000, 4000];
 /**
  * - `reached`: the light reports the state, or acknowledged it and refuses reads.
  * - `mismatched`: it acknowledged the write, but reports another state.
- * - `refused`: the platform refused the last request for now.
+ * - `refused`: the platform temporarily refused the last request.
  * - `unanswered`: the last request failed, or none was made.
  * @typedef {'reached'|'mismatched'|'refused'|'unanswered'} FinalWriteResult
  */
 
 /**
- * Brings one light to `finalState`. It uses no JavaScript timer, because
- * Android stops those in the background. Its methods never reject.
- * @param {boolean} options.isRestore Whether `finalState` is the light's own.
+ * Writes `finalState` to one light and verifies it. It uses no JavaScript timer,
+ * because Android stops those in the background. Its methods never reject.
+ * @param {boolean} options.isRestore Whether `finalState` is the light's snapshot.
  * @param {() => boolean} options.isCanceled Checked before each request.
  */
-export function createFinalWrite({
+export function createFinalStateWriter({
   client,
   observer,
   logger,
@@ -44,8 +44,8 @@ export function createFinalWrite({
   // The newest reading since the last acknowledged write.
   let reading = null;
   let needsRepeat = false;
-  // A write can be applied although its call fails. A light that changes to the
-  // state proves that, whereas one that always reported it may be a stale cache.
+  // A write can be applied although its call fails. A reading confirms that only
+  // if an earlier one differed, since it may otherwise come from a stale cache.
   let hasDiffered = !isMatchingState(
     attributes,
     history.getLastReading() ?? attributes,
@@ -58,7 +58,7 @@ export function createFinalWrite({
       : acknowledgedCount > 0;
 
   // Some bulbs have coarse steps, and some always report a stale color.
-  const isNearlyReached = () =>
+  const isApproximateMatch = () =>
     isMatchingState(attributes, reading, QUANTIZATION_TOLERANCES) ||
     isMatchingState(
       {on: attributes.on, brightness: attributes.brightness},
@@ -71,18 +71,20 @@ export function createFinalWrite({
       return 'reached';
     }
     if (lastError) {
-      return isBackoffError(lastError) ? 'refused' : 'unanswered';
+      return isRefusalError(lastError) ? 'refused' : 'unanswered';
     }
     return 'mismatched';
   }
 
-  /** Resolves to whether `sendRequests` succeeded. */
+  /**
+   * Resolves to whether `sendRequests` succeeded.
+   * @param {?string} operation Its name in the log; null logs no error.
+   */
   async function attemptRequests(operation, sendRequests) {
     try {
       await sendRequests();
       lastError = null;
     } catch (error) {
-      // The retries for one unpowered light would fill the log.
       if (operation) {
         logger.logError(operation, error);
       }
@@ -91,6 +93,7 @@ export function createFinalWrite({
     return !lastError && !isCanceled();
   }
 
+  // Not logged: the retries for one unpowered light would fill the log.
   const readLight = () =>
     attemptRequests(null, async () => {
       const state = await client.readLight(light, isCanceled);
@@ -128,24 +131,24 @@ export function createFinalWrite({
     }
   }
 
-  // A mismatch says nothing while the light may be fading.
-  const canRetryAtOnce = () =>
+  // A mismatch is inconclusive while the light may be fading.
+  const canRetryImmediately = () =>
     lastError ? lastError.code !== 'timeout' : light.fadeMs === 0;
 
   /**
-   * Makes the visible change, without any delay. The request limiter serves
+   * Writes and reads back, without any delay. The request limiter serves
    * calls in order, so every light is written before any is read back.
    */
   async function writeState() {
     for (let count = 0; count < MAX_ATTEMPT_COUNT; count += 1) {
       await writeAndReadBack();
-      if (isReached() || !canRetryAtOnce()) {
+      if (isReached() || !canRetryImmediately()) {
         return;
       }
     }
   }
 
-  /** Reads the light, and writes again unless it is done or still changing. */
+  /** Reads the light, and writes again unless it matches or is still fading. */
   async function checkState() {
     const previousReading = acknowledgedCount > 0 ? reading : null;
     if (!(await readLight())) {
@@ -160,7 +163,8 @@ export function createFinalWrite({
   }
 
   /**
-   * Checks the light after its fade, then with growing delays, until it is done.
+   * Runs `checkState` after the fade, then after each of RETRY_DELAYS_MS, until
+   * the light matches.
    * @returns {Promise<FinalWriteResult>}
    */
   async function verifyState() {
@@ -176,7 +180,7 @@ export function createFinalWrite({
     }
     const result = getResult();
     const isMismatched = result === 'mismatched' && !isCanceled();
-    return isMismatched && isNearlyReached() ? 'reached' : result;
+    return isMismatched && isApproximateMatch() ? 'reached' : result;
   }
 
   return {readLight, writeState, checkState, verifyState, getResult};

@@ -1,15 +1,13 @@
-import {pickColor} from '../lightStates';
+import {getMinBrightness, pickColor} from '../lightStates';
 
 const NIGHT_LIGHT = {on: true, brightness: 5, hue: 30, saturation: 85};
-
-const getMinBrightness = light => light.minBrightness ?? 1;
 
 /** @type {GetFinalState} */
 export const getSnapshotState = snapshot => snapshot;
 
 /**
- * Off, remembering its own color. Only a light that can be written while it is
- * off also gets its own brightness, which would otherwise be a flash.
+ * Off, with the snapshot's color. The snapshot's brightness requires
+ * `canWriteWhileOff`, since writing it before the power-off would be a flash.
  * @type {GetFinalState}
  */
 export const getOffState = (snapshot, light) => ({
@@ -21,7 +19,7 @@ export const getOffState = (snapshot, light) => ({
 });
 
 /**
- * Dim amber, whatever the snapshot. A light that cannot dim is powered off.
+ * NIGHT_LIGHT, or off for a light without `supportsBrightness`.
  * @type {GetFinalState}
  */
 export function getNightLightState(snapshot, light) {
@@ -30,4 +28,4 @@ export function getNightLightState(snapshot, light) {
 }
 
 /** @type {GetFinalState} */
-export const getNoState = () => null;
+export const getNullState = () => null;

@@ -1,14 +1,15 @@
 import {QUANTIZATION_TOLERANCES} from '../lightStates';
-import {getChangedAttributes, hasAttributeSlots} from '../scheduling/commands';
+import {getChangedAttributes} from '../scheduling/commands';
+import {hasAttributeSlots} from '../scheduling/queueSlots';
 
-// A light above this multiple of its resting brightness is in a pulse or flash.
+// A light above this multiple of its pause command's brightness is in a flash.
 const FLASH_BRIGHTNESS_RATIO = 2;
 
 /**
  * Returns the write that ends a flash in progress, or null if there is none.
- * @param {Command} [pauseCommand] The resting state of the light's effect.
+ * @param {Command} [pauseCommand] From the player's `listPauseCommands`.
  */
-export function getRestingAttributes(light, sentState, pauseCommand) {
+export function getPauseAttributes(light, sentState, pauseCommand) {
   const isFlashing =
     sentState?.brightness > FLASH_BRIGHTNESS_RATIO * pauseCommand?.brightness;
   return isFlashing
@@ -18,37 +19,35 @@ export function getRestingAttributes(light, sentState, pauseCommand) {
 
 /**
  * Returns the writes that bring `light` to `attributes`, in order.
- * @param {object} attributes A result of `pickAttributes`.
- * @param {object[]} options.currentStates Each state that it may be showing.
+ * @param {LightAttributes} attributes
+ * @param {LightAttributes[]} options.currentStates Its possible current states.
  * @param {boolean} options.isRestore False for the end of a sleep timer.
  */
 export function listFinalWrites(light, attributes, {currentStates, isRestore}) {
-  const {on, ...levels} = attributes;
-  if (Object.keys(levels).length === 0) {
+  const {on, ...brightnessAndColor} = attributes;
+  if (Object.keys(brightnessAndColor).length === 0) {
     return [attributes];
   }
   if (on) {
     // For a light that is on, `on: true` would waste a slot.
     const isOn = currentStates.every(state => state.on);
-    return [isOn && hasAttributeSlots(light) ? levels : attributes];
+    return [isOn && hasAttributeSlots(light) ? brightnessAndColor : attributes];
   }
   if (light.canWriteWhileOff) {
-    return [{on}, levels];
+    return [{on}, brightnessAndColor];
   }
-  // Any other attribute would light up some bulbs that are off.
+  // Any other attribute would power on some bulbs that are off.
   if (currentStates.every(state => state.on === false)) {
     return [{on}];
   }
-  // An effect that was too dim has powered it off, so it remembers that effect.
+  // A write under its floor powered it off, so it stores the effect's attributes.
   if (isRestore && currentStates.some(state => state.on === false)) {
-    return [{...levels, on: true}, {on}];
+    return [{...brightnessAndColor, on: true}, {on}];
   }
   // A platform applies the color first, which is a flash on a bright light.
-  const {brightness, ...otherAttributes} = attributes;
+  const {brightness, ...powerAndColor} = attributes;
   const isBright = currentStates.some(
     state => state.brightness > brightness + QUANTIZATION_TOLERANCES.brightness,
   );
-  return isBright && !isRestore
-    ? [{brightness}, otherAttributes]
-    : [attributes];
+  return isBright && !isRestore ? [{brightness}, powerAndColor] : [attributes];
 }

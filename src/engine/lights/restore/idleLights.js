@@ -1,15 +1,13 @@
 import {isMatchingState, pickAttributes} from '../lightStates';
-import {getSnapshotState} from './finalStates';
 
 /**
- * Looks after the lights that no session controls, but for which one has left
- * something open: a stored snapshot, a sleep timer's dim state, or a timeout.
+ * Tracks the lights that have no connection or Release, but still have a stored
+ * snapshot, a DimmedRecord or a timeout.
  * @param {(lightId) => boolean} options.isControlled
  * @param {() => void} options.onChange
  */
 export function createIdleLights({
   client,
-  snapshotStore,
   snapshotManager,
   releases,
   dimmedLights,
@@ -22,18 +20,18 @@ export function createIdleLights({
   const isIdle = lightId =>
     !isControlled(lightId) && !releases.hasRelease(lightId);
 
-  const listStoredLightIds = () => Object.keys(snapshotStore.getSnapshots());
-
   const listLightIds = () => [
     ...new Set([
-      ...listStoredLightIds(),
+      ...snapshotManager.listLightIds(),
       ...dimmedLights.listLightIds(),
       ...timedOutLightIds,
     ]),
   ];
 
   const listUnrestoredLightIds = () =>
-    listStoredLightIds().filter(lightId => unrestoredLightIds.has(lightId));
+    snapshotManager
+      .listLightIds()
+      .filter(lightId => unrestoredLightIds.has(lightId));
 
   /** Returns whether the light was not already listed as unrestored. */
   function markUnrestored(lightId) {
@@ -47,7 +45,7 @@ export function createIdleLights({
   }
 
   /** @param {?LightState} state Null if the light cannot be read. */
-  function reviewSnapshot(light, state) {
+  function validateSnapshot(light, state) {
     const snapshot = snapshotManager.getSnapshot(light.id);
     if (!snapshot || !isIdle(light.id)) {
       return;
@@ -65,96 +63,43 @@ export function createIdleLights({
   /** @param {Observation} observation */
   function handleObservation({light, state}) {
     timedOutLightIds.delete(light.id);
-    reviewSnapshot(light, state);
+    validateSnapshot(light, state);
     if (!snapshotManager.getSnapshot(light.id)) {
-      dimmedLights.reviewLight(light.id, state);
+      dimmedLights.discardStaleRecord(light.id, state);
     }
   }
 
   const readLight = light =>
     client
       .readLight(light, () => isControlled(light.id))
-      .catch(() => reviewSnapshot(light, null));
+      .catch(() => validateSnapshot(light, null));
 
   async function checkLight(light) {
     await readLight(light);
     const {finalState} = snapshotManager.getSnapshot(light.id) ?? {};
-    // The user asked for the end of a sleep timer, so it needs no prompt.
+    // Unlike a restore, a sleep timer's final state is written without a prompt.
     if (finalState && isIdle(light.id)) {
       releases.startRelease(light, () => finalState, {isResponding: false});
     }
     onChange();
   }
 
-  /** Reads each such light, and drops whatever no longer applies to it. */
+  /** Reads each idle light, and deletes its records if they are no longer valid. */
   async function checkLights() {
     releases.retryReleases();
-    // Covers the lights that have left the home, which are never read.
-    listStoredLightIds()
+    // Expires the snapshots of unlisted lights, which are never read.
+    snapshotManager
+      .listLightIds()
       .filter(id => isIdle(id) && !snapshotManager.hasValidSnapshot({id}, null))
       .forEach(id => snapshotManager.deleteSnapshot(id));
     const lights = await client.findLights(listLightIds().filter(isIdle));
     await Promise.all(lights.map(checkLight));
   }
 
-  /** Resolves to false if the light did not reach its own state. */
-  async function restoreLight(light) {
-    const state = await readLight(light);
-    if (isControlled(light.id)) {
-      return true;
-    }
-    if (dimmedLights.listOfferedLightIds().includes(light.id)) {
-      if (!state) {
-        return false;
-      }
-      const {ownState} = dimmedLights.getRecord(light.id);
-      await snapshotManager.prepareRestore(light, {...ownState, on: state.on});
-    }
-    if (isControlled(light.id)) {
-      return true;
-    }
-    const {written, verified} = releases.startRelease(light, getSnapshotState, {
-      isResponding: light.reachable,
-    });
-    await written;
-    const isRestored = !snapshotManager.getSnapshot(light.id);
-    return isRestored || (light.reachable && verified);
-  }
-
-  const listRestorableLightIds = () =>
-    [
-      ...listStoredLightIds().filter(
-        lightId => !snapshotManager.getSnapshot(lightId).finalState,
-      ),
-      ...dimmedLights.listOfferedLightIds(),
-    ].filter(lightId => !isControlled(lightId));
-
-  async function restoreLights() {
-    const lightIds = listRestorableLightIds();
-    const lights = await client.findLights(lightIds);
-    const results = await Promise.all(lights.map(restoreLight));
-    const restoredLights = lights.filter((_, index) => results[index]);
-    return {
-      failedLightIds: lightIds.filter(
-        lightId => !restoredLights.some(light => light.id === lightId),
-      ),
-    };
-  }
-
-  function dismissLights() {
-    for (const lightId of listRestorableLightIds()) {
-      releases.cancelRelease(lightId);
-      snapshotManager.deleteSnapshot(lightId);
-      dimmedLights.dismissLight(lightId);
-    }
-    onChange();
-  }
-
   return {
     handleObservation,
     checkLights,
-    restoreLights,
-    dismissLights,
+    readLight,
     markUnrestored,
     markControlled: lightId => unrestoredLightIds.delete(lightId),
     markTimedOut: lightId => timedOutLightIds.add(lightId),

@@ -1,6 +1,6 @@
 import {createRestartableTimer} from '../../../utils/timers';
 import {pickAttributes} from '../lightStates';
-import {createFinalWrite} from './finalStateWriter';
+import {createFinalStateWriter} from './finalStateWriter';
 
 const RETRY_INTERVAL_MS = 10000;
 
@@ -8,8 +8,20 @@ const isRequestFailure = result =>
   result === 'refused' || result === 'unanswered';
 
 /**
- * Gives each released light its final state, and deletes its snapshot once it
- * is there. A light that does not answer is retried while the app is open.
+ * One light's transition from the engine's control to its final state.
+ * @typedef {object} Release
+ * @property {Light} light
+ * @property {() => boolean} isCanceled
+ * @property {?LightAttributes} [finalState] Null for no write.
+ * @property {boolean} [isRestore] Whether `finalState` is the snapshot.
+ * @property {object} [writer] From `createFinalStateWriter`, if a write is needed.
+ * @property {boolean} [isVerifying]
+ * @property {boolean} [isRetrying]
+ */
+
+/**
+ * Writes each released light's final state, and deletes its snapshot once a
+ * read confirms that state. Failed requests are retried in the foreground.
  * @param {(light, result: FinalWriteResult) => void} options.onFailure
  * @param {() => void} options.onChange Runs when a light reaches its state.
  */
@@ -27,20 +39,20 @@ export function createLightReleases({
   const releases = new Map();
   const retryTimer = createRestartableTimer(retryReleases);
   // A suspended session keeps the snapshots of the lights that it did not restore.
-  const keptLightIds = new Set();
+  const retainedLightIds = new Set();
   let isSuspended = false;
   let isRetryEnabled = true;
 
   async function completeRelease({light, finalState, isRestore}) {
     if (isRestore) {
-      dimmedLights.reviewLight(light.id, finalState);
+      dimmedLights.discardStaleRecord(light.id, finalState);
     } else if (finalState) {
       dimmedLights.recordReportedBrightness(light.id, finalState);
     }
     if (isSuspended && !isRestore) {
-      keptLightIds.add(light.id);
+      retainedLightIds.add(light.id);
     } else {
-      await snapshotManager.deleteSnapshot(light.id, {isOwnState: isRestore});
+      await snapshotManager.deleteSnapshot(light.id, {isRestored: isRestore});
     }
     onChange();
   }
@@ -50,56 +62,59 @@ export function createLightReleases({
     release.finalState = getFinalState(snapshot, light);
     release.isRestore = release.finalState === snapshot;
     if (release.finalState && !release.isRestore) {
-      const ownState = dimmedLights.getOwnState(snapshot);
-      const finalState = pickAttributes(light, getFinalState(ownState, light));
+      const originalState = dimmedLights.getOriginalState(snapshot);
+      const finalState = pickAttributes(
+        light,
+        getFinalState(originalState, light),
+      );
       release.finalState = finalState;
       snapshotManager.markModified(light.id);
       // Stored, so that the next launch finishes this instead of a restore.
       snapshotManager.replaceSnapshot({...snapshot, finalState});
-      dimmedLights.recordFinalState(light.id, ownState, finalState);
+      dimmedLights.recordFinalState(light.id, originalState, finalState);
     }
   }
 
-  async function makeVisibleChange(release, getFinalState, options) {
+  async function writeFinalState(release, getFinalState, options) {
     const {light, isCanceled} = release;
-    const {isResponding, restingAttributes} = options;
+    const {isResponding, pauseAttributes} = options;
     const snapshot = snapshotManager.getSnapshot(light.id);
     if (!snapshot || isCanceled()) {
       return;
     }
     planRelease(release, snapshot, getFinalState);
     const {finalState, isRestore} = release;
-    if (!finalState && restingAttributes) {
+    if (!finalState && pauseAttributes) {
       await client
-        .writeLight(light, restingAttributes, {isCanceled, isFinal: true})
+        .writeLight(light, pauseAttributes, {isCanceled, isFinal: true})
         .catch(error => logger.logError('lights.writeRestingState', error));
     }
     if (finalState && (!isRestore || snapshotManager.isModified(light.id))) {
-      const finalWrite = createFinalWrite({
+      const writer = createFinalStateWriter({
         client,
         observer,
         logger,
         ...release,
       });
-      release.finalWrite = finalWrite;
+      release.writer = writer;
       // The read finds an unreported outside change. Outside the foreground
       // there is no time for it, since HomeKit soon refuses writes.
       if (isResponding && isForeground()) {
-        await finalWrite.readLight();
+        await writer.readLight();
       }
       if (isResponding || !isForeground()) {
-        await finalWrite.writeState();
+        await writer.writeState();
       }
     }
-    const result = release.finalWrite?.getResult() ?? 'reached';
+    const result = release.writer?.getResult() ?? 'reached';
     if (result === 'reached' && !isCanceled()) {
       await completeRelease(release);
     } else if (!isResponding && !isCanceled()) {
-      reportFailure(release, result);
+      handleFailure(release, result);
     }
   }
 
-  function reportFailure({light}, result) {
+  function handleFailure({light}, result) {
     if (isForeground() && isRetryEnabled) {
       onFailure(light, result);
       if (isRequestFailure(result) && !retryTimer.isPending()) {
@@ -110,9 +125,9 @@ export function createLightReleases({
 
   /** Resolves to false if the light did not reach its final state. */
   async function verifyRelease(release) {
-    const {light, finalWrite, isCanceled} = release;
+    const {light, writer, isCanceled} = release;
     release.isVerifying = true;
-    const result = await finalWrite?.verifyState();
+    const result = await writer?.verifyState();
     release.isVerifying = false;
     if (isCanceled()) {
       return true;
@@ -123,7 +138,7 @@ export function createLightReleases({
     if (result === 'reached') {
       await completeRelease(release);
     } else if (result) {
-      reportFailure(release, result);
+      handleFailure(release, result);
       return false;
     }
     return true;
@@ -132,7 +147,7 @@ export function createLightReleases({
   /**
    * @param {GetFinalState} getFinalState
    * @param {boolean} options.isResponding
-   * @param {?object} [options.restingAttributes] Written if there is no final state.
+   * @param {?object} [options.pauseAttributes] Written if there is no final state.
    * @returns {{written: Promise, verified: Promise<boolean>}} Neither rejects.
    *   `written` involves no delay. A canceled release counts as verified.
    */
@@ -143,14 +158,14 @@ export function createLightReleases({
     };
     releases.set(light.id, release);
     const written = snapshotManager.enqueueTask(light.id, () =>
-      makeVisibleChange(release, getFinalState, options),
+      writeFinalState(release, getFinalState, options),
     );
     return {written, verified: written.then(() => verifyRelease(release))};
   }
 
   async function retryRelease(release) {
-    const {light, finalWrite, isCanceled} = release;
-    if (isCanceled() || !isRequestFailure(finalWrite?.getResult())) {
+    const {light, writer, isCanceled} = release;
+    if (isCanceled() || !isRequestFailure(writer?.getResult())) {
       return;
     }
     if (!snapshotManager.hasValidSnapshot(light, null)) {
@@ -159,12 +174,12 @@ export function createLightReleases({
       onChange();
       return;
     }
-    await finalWrite.checkState();
+    await writer.checkState();
     if (isCanceled() || release.isVerifying) {
       return;
     }
-    if (isRequestFailure(finalWrite.getResult())) {
-      reportFailure(release, finalWrite.getResult());
+    if (isRequestFailure(writer.getResult())) {
+      handleFailure(release, writer.getResult());
     } else {
       verifyRelease(release);
     }
@@ -189,17 +204,19 @@ export function createLightReleases({
     }
   }
 
-  /** Stops writing to a light, and leaves its snapshot as it is. */
+  /** Stops writing to a light, and keeps its snapshot. */
   function cancelRelease(lightId) {
     removeRelease(lightId);
-    keptLightIds.delete(lightId);
+    retainedLightIds.delete(lightId);
   }
 
   function setSuspended(nextIsSuspended) {
     isSuspended = nextIsSuspended;
     if (!isSuspended) {
-      keptLightIds.forEach(lightId => snapshotManager.deleteSnapshot(lightId));
-      keptLightIds.clear();
+      retainedLightIds.forEach(lightId =>
+        snapshotManager.deleteSnapshot(lightId),
+      );
+      retainedLightIds.clear();
     }
   }
 
@@ -212,6 +229,7 @@ export function createLightReleases({
       isRetryEnabled = false;
       retryTimer.cancelTimeout();
     },
-    hasRelease: lightId => releases.has(lightId) || keptLightIds.has(lightId),
+    hasRelease: lightId =>
+      releases.has(lightId) || retainedLightIds.has(lightId),
   };
 }

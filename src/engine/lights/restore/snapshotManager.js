@@ -1,10 +1,10 @@
 import {getOrCreateValue} from '../../../utils/maps';
 import {createTaskQueue} from '../../../utils/taskQueue';
 import {hasColor} from '../lightStates';
-import {isSnapshotValid, isStillDimmed} from './snapshotValidity';
+import {isSnapshotValid} from './snapshotValidity';
 
 // The first read waits for the fade and its latency, since a bulb can report
-// its level in mid-fade. The others are for a late report.
+// a mid-fade brightness. The later reads allow for a late report.
 const POWER_ON_FADE_MARGIN = 1.5;
 const POWER_ON_READ_DELAYS_MS = [500, 1000, 2000];
 
@@ -19,13 +19,14 @@ const hasAllAttributes = (light, state) =>
 export function createSnapshotManager({
   client,
   observer,
+  dimmedLights,
   snapshotStore,
   logger,
 }) {
   const taskQueues = new Map();
   // Lights known to be in the state of their snapshot.
   const unmodifiedLightIds = new Set();
-  // Lights that were powered on to be read, and have shown no effect since.
+  // Lights that were powered on to be read, and have had no effect write since.
   const poweredOnLightIds = new Set();
   // Deleted snapshots, for a light whose reads may still show the last effect.
   const deletedSnapshots = new Map();
@@ -50,16 +51,12 @@ export function createSnapshotManager({
     return snapshot && isValid(snapshot, light, state) ? snapshot : null;
   }
 
-  /** Returns `state`, or the light's own if a sleep fade has left it dim. */
-  function getOwnState(light, state) {
-    const {dimmed} = snapshotStore.getLightMemory()[light.id] ?? {};
-    const isDimmed = dimmed && isStillDimmed(dimmed, state);
-    // The user chose the night light, so a later session returns to it.
-    if (isDimmed && !(dimmed.isNightLight && state.on)) {
-      return {...dimmed.ownState, on: state.on};
+  function getOriginalState(light, state) {
+    const originalState = dimmedLights.findOriginalState(light.id, state);
+    if (!originalState) {
+      unmodifiedLightIds.add(light.id);
     }
-    unmodifiedLightIds.add(light.id);
-    return state;
+    return originalState ?? state;
   }
 
   async function saveSnapshot(light, state) {
@@ -102,23 +99,25 @@ export function createSnapshotManager({
       if (isCanceled()) {
         return null;
       }
-      const ownState =
-        findEarlierSnapshot(light, state) ?? getOwnState(light, state);
-      await saveSnapshot(light, ownState);
+      const originalState =
+        findEarlierSnapshot(light, state) ?? getOriginalState(light, state);
+      await saveSnapshot(light, originalState);
       const isWithoutEffect = !state.on || poweredOnLightIds.has(light.id);
-      return canPowerOn && isWithoutEffect && !hasAllAttributes(light, ownState)
+      return canPowerOn &&
+        isWithoutEffect &&
+        !hasAllAttributes(light, originalState)
         ? completeSnapshot(light, isCanceled)
         : state;
     });
 
   /**
    * Never rejects.
-   * @param {boolean} options.isOwnState Whether it is still the light's own state.
+   * @param {boolean} options.isRestored Whether the light was restored to it.
    */
-  async function deleteSnapshot(lightId, {isOwnState = false} = {}) {
+  async function deleteSnapshot(lightId, {isRestored = false} = {}) {
     const snapshot = getSnapshot(lightId);
     unmodifiedLightIds.delete(lightId);
-    if (!isOwnState) {
+    if (!isRestored) {
       deletedSnapshots.delete(lightId);
     } else if (snapshot) {
       deletedSnapshots.set(lightId, snapshot);
@@ -130,13 +129,13 @@ export function createSnapshotManager({
     }
   }
 
-  /** Stores `snapshot` as it is. Never rejects. */
+  /** Stores `snapshot` with its `takenAt` unchanged. Never rejects. */
   const replaceSnapshot = snapshot =>
     snapshotStore
       .saveSnapshots([snapshot])
       .catch(error => logger.logError('snapshots.save', error));
 
-  /** Stores `state` as the snapshot of a light, and lets it take attributes. */
+  /** Stores `state` as the snapshot, and powers on a light that needs it for writes. */
   const prepareRestore = (light, state) =>
     enqueueTask(light.id, async () => {
       await saveSnapshot(light, state);
@@ -148,6 +147,7 @@ export function createSnapshotManager({
   return {
     enqueueTask,
     getSnapshot,
+    listLightIds: () => Object.keys(snapshotStore.getSnapshots()),
     /** @param {?LightState} state Null if the light cannot be read. */
     hasValidSnapshot: (light, state) =>
       light.id in snapshotStore.getSnapshots() &&

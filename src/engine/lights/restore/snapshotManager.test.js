@@ -1,9 +1,9 @@
 import {createLight} from '../../../../dev/lights.fake';
 import {createFakeSnapshotStore} from '../../../../dev/snapshotstore.fake';
 import {createPresetProgram} from '../../../../dev/testing/engine/programs';
+import {relaunchEngine} from '../../../../dev/testing/engine/realBulbs';
 import {
   createLights,
-  createTestEngine,
   recordWrites,
 } from '../../../../dev/testing/engine/testEngine';
 import {
@@ -28,18 +28,7 @@ async function recordRestore({engine, lights}) {
 const startWithLight = overrides =>
   startTestSession({program: STORM, lights: createLights(1, overrides)});
 
-/** Kills the app during a session, and returns the engine of the next launch. */
-async function relaunchAfterCrash() {
-  const {lights, snapshotStore, originalStates} = await startTestSession();
-  jest.clearAllTimers();
-  const context = createTestEngine({
-    lights: lights
-      .getLights()
-      .map(({id}) => createLight({id, state: lights.getState(id)})),
-    snapshotStore,
-  });
-  return {...context, originalStates};
-}
+const relaunchAfterCrash = async () => relaunchEngine(await startTestSession());
 
 describe('snapshot', () => {
   test.each([
@@ -80,7 +69,7 @@ describe('snapshot', () => {
     expect(getStoredLightIds(context)).toEqual([]);
   });
 
-  test('is abandoned when the session stops during its read', async () => {
+  test('is canceled when the session stops during its read', async () => {
     const context = await startTestSession({ackLatencyMs: 1500});
 
     expect(await recordRestore(context)).toEqual([]);
@@ -140,7 +129,7 @@ describe('restore', () => {
     },
   );
 
-  test('returns a light to off with the state that it remembered', async () => {
+  test('returns a light to off with its original attributes', async () => {
     const context = await startWithLight({
       bridgeId: 'hue',
       state: {on: false, brightness: 80},

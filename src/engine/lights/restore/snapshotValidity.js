@@ -1,5 +1,3 @@
-import {ROUNDING_TOLERANCES} from '../lightStates';
-
 const MAX_SNAPSHOT_AGE_MS = 24 * 60 * 60 * 1000;
 
 // An effect leaves a light on, and never writes a color temperature.
@@ -8,9 +6,9 @@ const canShowEffect = (light, state) =>
   !(light.supportsColor && Number.isFinite(state.colorTemperatureMireds));
 
 /**
- * A snapshot is valid only while its light shows what the app gave it. Once
- * the engine has written to a light, the observer finds any other change; for
- * a snapshot from an earlier launch, the state itself is the only evidence.
+ * A snapshot is valid until it expires or its light has an outside change. After
+ * a write in this launch, the observer detects those. Before one, only `state`
+ * can indicate one.
  * @param {?LightState} options.state Null if the light cannot be read.
  * @param {?number} options.lastWriteTime Epoch ms; null without a write since launch.
  */
@@ -20,12 +18,3 @@ export function isSnapshotValid(snapshot, {light, state, lastWriteTime}) {
   }
   return lastWriteTime !== null || !state || canShowEffect(light, state);
 }
-
-/**
- * Whether a light still has the brightness that a sleep timer left. A light
- * that is off can report none.
- * @param {DimmedRecord} record
- */
-export const isStillDimmed = ({ownState, brightness}, state) =>
-  !(state.brightness > brightness + ROUNDING_TOLERANCES.brightness) &&
-  !(state.brightness >= ownState.brightness);

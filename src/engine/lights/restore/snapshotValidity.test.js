@@ -1,6 +1,6 @@
 import {createPresetProgram} from '../../../../dev/testing/engine/programs';
 import {
-  changeElsewhere,
+  simulateOutsideChange,
   GREEN,
   relaunchEngine,
   startOnBulbs,
@@ -21,28 +21,28 @@ const CHANGES = [
   [{brightness: 90, colorTemperatureMireds: 250}, 0],
 ];
 
-async function relaunchAfterChange(command, delayMs) {
+async function relaunchAfterChange(attributes, delayMs) {
   const context = await startOnBulbs({
     kind: 'nonReporting',
     visibleLatencyMs: 0,
   });
-  context.lights.setState('light-0', command);
+  context.lights.setState('light-0', attributes);
   return relaunchEngine(context, {delayMs});
 }
 
-describe.each(CHANGES)('after a crash, %j and %i ms', (command, delayMs) => {
+describe.each(CHANGES)('after a crash, %j and %i ms', (attributes, delayMs) => {
   test('the next session restores the new state', async () => {
-    const context = await relaunchAfterChange(command, delayMs);
+    const context = await relaunchAfterChange(attributes, delayMs);
     context.engine.startSession(createPresetProgram('storm'));
     await advanceTime(2000);
 
     await stopAndWait(context);
 
-    expect(context.lights.getState('light-0')).toMatchObject(command);
+    expect(context.lights.getState('light-0')).toMatchObject(attributes);
   });
 
-  test('the snapshot is dropped at launch', async () => {
-    const context = await relaunchAfterChange(command, delayMs);
+  test('the snapshot is deleted at launch', async () => {
+    const context = await relaunchAfterChange(attributes, delayMs);
 
     await context.engine.checkStoredSnapshots();
 
@@ -51,7 +51,7 @@ describe.each(CHANGES)('after a crash, %j and %i ms', (command, delayMs) => {
 });
 
 test.each([true, false])(
-  'a light with reachable: %s that a crash left is listed',
+  'after a crash, a light with reachable: %s is in unrestoredLightIds',
   async isReachable => {
     const {engine, lights} = relaunchEngine(await startOnBulbs());
     lights.setReachable('light-0', isReachable);
@@ -62,17 +62,17 @@ test.each([true, false])(
   },
 );
 
-test('a listed light is dropped when someone changes it', async () => {
+test('an outside change removes a light from unrestoredLightIds', async () => {
   const context = relaunchEngine(await startOnBulbs());
   await context.engine.checkStoredSnapshots();
 
-  await changeElsewhere(context, GREEN);
+  await simulateOutsideChange(context, GREEN);
 
   expect(context.engine.getStatus().unrestoredLightIds).toEqual([]);
 });
 
 test.each(['instant', 'midFadeReporting'])(
-  'a kill while inactive leaves no %s bulb listed',
+  'a crash while inactive leaves no %s bulb in unrestoredLightIds',
   async kind => {
     const context = await startOnBulbs({
       kind,

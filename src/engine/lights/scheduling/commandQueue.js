@@ -1,7 +1,5 @@
-import {createSlidingWindowLimit} from '../../../utils/rateLimit';
 import {createRestartableTimer} from '../../../utils/timers';
-import {getNextBackoffMs, isBackoffError} from '../connection/backoff';
-import {getQueueTimeMs, hasAttributeSlots} from './commands';
+import {getNextBackoffMs, isRefusalError} from '../connection/backoff';
 import {
   dropPulse,
   getRateLimitWaitMs,
@@ -9,25 +7,17 @@ import {
   recordWriteFailure,
   recordWriteSuccess,
 } from './lightChannel';
+import {createSlotLimit, getQueueTimeMs} from './queueSlots';
 import {getDeferralMs} from './reservation';
-import {compareWrites, createWrite} from './writePriority';
+import {compareWrites, createPendingWrite} from './writePriority';
 
 const CAPACITY_POLL_INTERVAL_MS = 100;
 // A read this close to a reserved command could delay it on the light's radio.
-const READ_CLEARANCE_MS = 100;
-const SLOT_WINDOW_MS = 1000;
+const READ_MARGIN_MS = 100;
 const MAX_PULSE_DELAY_MS = 250;
 // Near 180 BPM, a pulse that waits for the flash limit would make every third
 // pulse after it just as late.
 const MAX_PULSE_FLASH_WAIT_MS = 40;
-
-// A color takes two slots at once, which spacing alone does not account for.
-function createSlotLimit(light) {
-  const slotCount = Math.floor(SLOT_WINDOW_MS / light.attributeIntervalMs);
-  return hasAttributeSlots(light)
-    ? createSlidingWindowLimit(slotCount, SLOT_WINDOW_MS)
-    : null;
-}
 
 /**
  * Sends the commands of the lights that have one `queueId`.
@@ -43,7 +33,7 @@ export function createCommandQueue({
   onStateSent,
 }) {
   const channels = new Set();
-  const dispatchTimer = createRestartableTimer(dispatchCommand);
+  const dispatchTimer = createRestartableTimer(dispatchWrites);
   const slotLimit = createSlotLimit(firstLight);
   let availableAt = 0;
   let reservation = null;
@@ -62,7 +52,7 @@ export function createCommandQueue({
       logger.logError('lights.write', error);
       writeError = error;
       recordWriteFailure(channel, attributes, performance.now());
-      if (isBackoffError(error)) {
+      if (isRefusalError(error)) {
         backoffMs = getNextBackoffMs(backoffMs);
         availableAt = performance.now() + backoffMs;
       }
@@ -70,7 +60,7 @@ export function createCommandQueue({
     if (channels.has(channel)) {
       channel.onWriteSettled(writeError);
     }
-    dispatchCommand();
+    dispatchWrites();
   }
 
   /** Starts a write and returns 0, or returns the time in ms until a retry. */
@@ -110,7 +100,7 @@ export function createCommandQueue({
       if (!channel.changes) {
         return;
       }
-      const write = createWrite(channel, now);
+      const write = createPendingWrite(channel, now);
       const deferralMs = getDeferralMs(write, reservation, now);
       if (deferralMs > 0) {
         minDeferralMs = Math.min(minDeferralMs, deferralMs);
@@ -121,8 +111,8 @@ export function createCommandQueue({
     return {writes: writes.sort(compareWrites), minDeferralMs};
   }
 
-  /** Starts the writes that the limits allow, most important first. */
-  function dispatchCommand() {
+  /** Starts the writes that the limits allow, highest priority first. */
+  function dispatchWrites() {
     const now = performance.now();
     dispatchTimer.cancelTimeout();
     if (now < availableAt && channels.size > 0) {
@@ -134,14 +124,14 @@ export function createCommandQueue({
     for (const write of writes) {
       const slotCount = Object.keys(write.attributes).length;
       const slotWaitMs = slotLimit?.getWaitMs(now, slotCount) ?? 0;
-      // A less important write would take the slot that this one waits for.
+      // A lower-priority write would take the slot that this one waits for.
       if (slotWaitMs > 0) {
         retryMs = Math.min(retryMs, slotWaitMs);
         break;
       }
       const waitMs = attemptWrite(write, now);
       if (waitMs === 0) {
-        dispatchCommand();
+        dispatchWrites();
         return;
       }
       retryMs = Math.min(retryMs, waitMs);
@@ -161,8 +151,8 @@ export function createCommandQueue({
   return {
     addChannel: channel => channels.add(channel),
     removeChannel,
-    dispatchCommand,
-    isReserved: now => Math.abs(reservation?.timeMs - now) < READ_CLEARANCE_MS,
+    dispatchWrites,
+    isReserved: now => Math.abs(reservation?.timeMs - now) < READ_MARGIN_MS,
     setReservation(nextReservation) {
       reservation = nextReservation;
     },

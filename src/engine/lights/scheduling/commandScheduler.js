@@ -31,7 +31,7 @@ export function createCommandScheduler(options) {
     if (route) {
       route.channel.light = light;
       updateChanges(route.channel, performance.now());
-      route.queue.dispatchCommand();
+      route.queue.dispatchWrites();
     }
   }
 
@@ -39,7 +39,7 @@ export function createCommandScheduler(options) {
   function correctState(light, attributes) {
     const {channel} = routes.get(light.id);
     channel.state = {...channel.state, ...attributes};
-    // Whether a light that is off is powered on again is the player's decision.
+    // Only a new command from the player may power the light on again.
     if (attributes.on === false) {
       setCommand(channel, null, performance.now());
     }
@@ -64,7 +64,7 @@ export function createCommandScheduler(options) {
         changedQueues.add(route.queue);
       }
     }
-    changedQueues.forEach(queue => queue.dispatchCommand());
+    changedQueues.forEach(queue => queue.dispatchWrites());
   }
 
   /** Replaces the Reservation of `queueIds`, by default all. Null cancels it. */

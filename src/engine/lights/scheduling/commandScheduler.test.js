@@ -161,7 +161,7 @@ describe('12 lights on one bridge', () => {
     expect(getMaxCountPerSecond(splitAttributeWrites(context.writes))).toBe(10);
   });
 
-  test('writes each light every 2 s when all change every 100 ms', async () => {
+  test('writes each light every 1.2 s when all change every 100 ms', async () => {
     const context = await connectBridge();
 
     await enqueueRamp(context, 60, 100);

@@ -1,8 +1,5 @@
 import {clamp, interpolateLinear} from '../../../utils/math';
-import {getHueDifference} from '../../../utils/palette';
-
-// Under 100, so a light that powers on far too bright dims before it changes color.
-const UNKNOWN_CHANGE_SIZE = 50;
+import {getMinBrightness} from '../lightStates';
 
 /**
  * @typedef {object} Command The state that an effect requests for one light.
@@ -12,7 +9,7 @@ const UNKNOWN_CHANGE_SIZE = 50;
  * @property {number} brightness
  * @property {number} [hue] With `saturation`; omit both to keep the color.
  * @property {number} [saturation]
- * @property {number} [maxStep] The most that one write changes the brightness.
+ * @property {number} [maxStep] Maximum brightness change of one write.
  */
 
 /**
@@ -23,7 +20,8 @@ const UNKNOWN_CHANGE_SIZE = 50;
  *   `brightnessScale` and `maxStep`.
  */
 export function createCommand(light, color, type = 'ambient') {
-  const {minBrightness = 1, brightnessScale = 1, maxStep} = light;
+  const {brightnessScale = 1, maxStep} = light;
+  const minBrightness = getMinBrightness(light);
   const level = (brightnessScale * color.brightness) / 100;
   const command = {
     lightId: light.id,
@@ -44,19 +42,12 @@ export function createCommand(light, color, type = 'ambient') {
   return command;
 }
 
-/** Whether each attribute of a write to `light` takes its own slot in the queue. */
-export const hasAttributeSlots = light => light.attributeIntervalMs > 0;
-
-/** Returns the time for which a write of `attributes` occupies the light's queue. */
-export const getQueueTimeMs = (light, attributes) =>
-  light.attributeIntervalMs * Object.keys(attributes).length;
-
 function getNextBrightness(light, state, {brightness, maxStep = Infinity}) {
   const current = state.on === false ? 0 : (state.brightness ?? brightness);
   const next = clamp(brightness, current - maxStep, current + maxStep);
   // Many bulbs power off when dim, so `minBrightness` overrides the cap.
   return Math.max(
-    light.minBrightness ?? 1,
+    getMinBrightness(light),
     Math.min(Math.round(next), light.brightnessCap),
   );
 }
@@ -84,23 +75,4 @@ export function getChangedAttributes(light, state, command) {
     }
   }
   return changes;
-}
-
-/** Returns how visible the change of one attribute is, from 0 to about 100. */
-export function getChangeSize({light, state, changes}, name) {
-  if (changes[name] === undefined) {
-    return 0;
-  }
-  // A light that is off ignores every other attribute.
-  if (name === 'on') {
-    return Infinity;
-  }
-  if (state[name] === null) {
-    return UNKNOWN_CHANGE_SIZE;
-  }
-  if (name === 'hue') {
-    return (Math.abs(getHueDifference(state.hue, changes.hue)) * 100) / 180;
-  }
-  const range = name === 'brightness' ? light.brightnessCap : 100;
-  return (Math.abs(changes[name] - state[name]) * 100) / range;
 }

@@ -4,10 +4,22 @@ import {getChangedAttributes} from './commands';
 const RESPONSE_SMOOTHING = 0.3;
 
 /**
- * Creates the scheduler's record of one light: the `state` last sent to it,
- * its newest `command`, and the `changes` between the two (null if none).
+ * The scheduler's record of one light. Times are on the monotonic clock.
+ * @typedef {object} Channel
+ * @property {Light} light
+ * @property {object} state The sent state. A null attribute is unknown.
+ * @property {?Command} command The newest command.
+ * @property {?LightAttributes} changes From `state` to `command`; null if none.
+ * @property {number} enqueuedAt When `command` was set.
+ * @property {?number} pendingSince When `changes` was first set after a write.
+ * @property {number} sentAt When the last write started.
+ * @property {number} responseMs Moving average of a write's duration.
+ */
+
+/**
  * @param {LightState} initialState
  * @param {(error: ?Error) => void} onWriteSettled
+ * @returns {Channel}
  */
 export function createChannel(light, initialState, onWriteSettled) {
   // In temperature mode a reported hue and saturation are stale.
@@ -24,7 +36,6 @@ export function createChannel(light, initialState, onWriteSettled) {
     command: null,
     changes: null,
     enqueuedAt: 0,
-    // When the light first differed from a command after its last write.
     pendingSince: null,
     sentAt: -Infinity,
     responseMs: 0,
@@ -40,7 +51,7 @@ export function updateChanges(channel, now) {
   }
 }
 
-/** Replaces the pending command, since the newest wins. Null cancels it. */
+/** Replaces the pending command. Null cancels it. */
 export function setCommand(channel, command, now) {
   channel.command = command;
   channel.enqueuedAt = now;

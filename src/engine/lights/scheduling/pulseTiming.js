@@ -1,9 +1,9 @@
-// When and how often one light can follow the beat.
+// The timing of one light's commands relative to the beat.
 import {groupValues} from '../../../utils/maps';
 import {isTooFastToPulse} from '../../effects/beatTiming';
 
 // React Native fires timers on display frames, so each wait can be this much
-// longer. A plan with no slack for that falls further behind on every beat.
+// longer. Without this slack, the delay would accumulate from beat to beat.
 export const TIMER_SLACK_MS = 17;
 
 const PULSE_DUTY_CYCLE = 0.4;
@@ -12,20 +12,14 @@ const MAX_PULSE_MS = 250;
 const MAX_PULSE_FADE_MS = 130;
 // Two brightness writes, and on average half a color write.
 const MIN_SLOTS_PER_STEP = 3;
+// A rise and a fall.
+const PULSE_COMMAND_COUNT = 2;
 // A rise, a color and a fall.
 const PULSE_SLOT_COUNT = 4;
 
-/**
- * Returns what a light that needs `minIntervalMs` per command can do in one
- * period: a `pulse` (two commands), a `toggle` (one) or neither (`drift`).
- */
-export function getBeatResponse(minIntervalMs, periodMs) {
-  const commandMs = minIntervalMs + TIMER_SLACK_MS;
-  if (2 * commandMs <= periodMs) {
-    return 'pulse';
-  }
-  return commandMs <= periodMs ? 'toggle' : 'drift';
-}
+/** Whether `commandCount` commands, `minIntervalMs` apart, fit in `periodMs`. */
+export const canFitCommands = (commandCount, minIntervalMs, periodMs) =>
+  commandCount * (minIntervalMs + TIMER_SLACK_MS) <= periodMs;
 
 /** Returns the number of periods between a light's commands: 1, 2, 4 and so on. */
 export function getStride(light, minIntervalMs, periodMs) {
@@ -34,7 +28,7 @@ export function getStride(light, minIntervalMs, periodMs) {
     MIN_SLOTS_PER_STEP * light.attributeIntervalMs,
   );
   let stride = 1;
-  while (getBeatResponse(intervalMs, stride * periodMs) === 'drift') {
+  while (!canFitCommands(1, intervalMs, stride * periodMs)) {
     stride *= 2;
   }
   return stride;
@@ -61,7 +55,7 @@ export function canPulse(light, minIntervalMs, periodMs) {
   return (
     !isTooFastToPulse(periodMs) &&
     light.fadeMs <= MAX_PULSE_FADE_MS &&
-    getBeatResponse(minIntervalMs, periodMs) === 'pulse' &&
+    canFitCommands(PULSE_COMMAND_COUNT, minIntervalMs, periodMs) &&
     queueTimeMs <= periodMs &&
     getExtraDelayMs(light) <= maxExtraDelayMs
   );

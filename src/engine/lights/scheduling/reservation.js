@@ -1,4 +1,4 @@
-import {getQueueTimeMs} from './commands';
+import {getQueueTimeMs} from './queueSlots';
 import {isColorStep, isTimeCritical} from './writePriority';
 
 // A reservation expires if its command is this late.
@@ -7,7 +7,7 @@ const RESERVATION_TIMEOUT_MS = 100;
 const MIN_LEAD_MS = 100;
 
 /**
- * @typedef {object} Reservation Announces a time-critical command.
+ * @typedef {object} Reservation Reserves a queue for a time-critical command.
  * @property {number} timeMs When the command is due.
  * @property {number} [maxLeadMs] The longest time before `timeMs` for which a
  *   light with a low rate limit defers its other writes.
@@ -21,7 +21,7 @@ function getLeadMs({channel, attributes}, reservation) {
   if (intervalMs <= maxLeadMs) {
     return intervalMs;
   }
-  // A light with no time for both writes falls, or it would stay at its peak.
+  // A fall gets the minimum lead, or a slow light would stay at its peak.
   const isFalling = changes.brightness < state.brightness;
   return isFalling ? MIN_LEAD_MS : Math.max(maxLeadMs, MIN_LEAD_MS);
 }
@@ -29,7 +29,7 @@ function getLeadMs({channel, attributes}, reservation) {
 /**
  * Returns the time in ms for which `write` is deferred, because it would delay
  * the reserved command. Returns 0 if it can be sent.
- * @param {{channel, attributes}} write
+ * @param {PendingWrite} write
  * @param {?Reservation} reservation
  */
 export function getDeferralMs(write, reservation, now) {

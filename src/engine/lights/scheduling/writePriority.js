@@ -1,6 +1,9 @@
-import {getChangeSize, hasAttributeSlots} from './commands';
+import {getHueDifference} from '../../../utils/palette';
+import {hasAttributeSlots} from './queueSlots';
 
 const LARGE_CHANGE_SIZE = 15;
+// Under 100, so that a large brightness change precedes a first color write.
+const UNKNOWN_CHANGE_SIZE = 50;
 const STARVATION_MS = 1300;
 
 const BEAT_COMMAND_TYPES = ['pulseStart', 'pulseEnd', 'colorStep'];
@@ -15,9 +18,37 @@ const RANK = {
   smallChange: 0,
 };
 
+/**
+ * The next write of a Channel, with its priority.
+ * @typedef {object} PendingWrite
+ * @property {Channel} channel
+ * @property {LightAttributes} attributes
+ * @property {number} rank A value of RANK. The highest is sent first.
+ * @property {number} tieBreaker Orders equal ranks in the same way.
+ */
+
 const isColorAttribute = name => name === 'hue' || name === 'saturation';
 
 const isStarved = ({pendingSince}, now) => now - pendingSince >= STARVATION_MS;
+
+/** Returns the normalized change of attribute `name`, from 0 to about 100. */
+function getChangeSize({light, state, changes}, name) {
+  if (changes[name] === undefined) {
+    return 0;
+  }
+  // A light that is off ignores every other attribute.
+  if (name === 'on') {
+    return Infinity;
+  }
+  if (state[name] === null) {
+    return UNKNOWN_CHANGE_SIZE;
+  }
+  if (name === 'hue') {
+    return (Math.abs(getHueDifference(state.hue, changes.hue)) * 100) / 180;
+  }
+  const range = name === 'brightness' ? light.brightnessCap : 100;
+  return (Math.abs(changes[name] - state[name]) * 100) / range;
+}
 
 function getLargestAttribute(channel) {
   return Object.keys(channel.changes).reduce((largest, name) =>
@@ -38,7 +69,7 @@ function selectMainAttribute(channel, now) {
     return 'hue';
   }
   const name = getLargestAttribute(channel);
-  // While lights are starved, a small color change is not worth its two slots.
+  // A starved channel postpones a small color change, which would take two slots.
   const isPostponed = isStarved(channel, now) && !isLargeChange(channel, name);
   return isPostponed && 'brightness' in channel.changes ? 'brightness' : name;
 }
@@ -53,7 +84,7 @@ function selectAttributes({light, changes}, mainName) {
     : {[mainName]: changes[mainName]};
 }
 
-/** Whether a channel's brightness has to meet a beat or a scene event. */
+/** Whether a channel's brightness is timed to a beat or a scene event. */
 export function isTimeCritical(channel) {
   const {type} = channel.command;
   if (type === 'ambient' || type === 'colorStep' || channel.changes.on) {
@@ -63,7 +94,7 @@ export function isTimeCritical(channel) {
   return type === 'event' ? size >= LARGE_CHANGE_SIZE : size > 0;
 }
 
-/** Whether a channel has a color for which Beat Sync has planned the time. */
+/** Whether a channel has a color write that Beat Sync has scheduled. */
 export const isColorStep = ({command, changes}) =>
   BEAT_COMMAND_TYPES.includes(command.type) &&
   changes.hue !== undefined &&
@@ -90,8 +121,8 @@ function getPriority(channel, attributeName, now) {
   };
 }
 
-/** Returns the next write of a channel that has changes. */
-export function createWrite(channel, now) {
+/** Returns the PendingWrite of a Channel whose `changes` is not null. */
+export function createPendingWrite(channel, now) {
   const mainName = selectMainAttribute(channel, now);
   return {
     channel,
@@ -100,6 +131,6 @@ export function createWrite(channel, now) {
   };
 }
 
-/** Orders results of `createWrite`, most important first. */
+/** Orders PendingWrites, highest priority first. */
 export const compareWrites = (first, second) =>
   second.rank - first.rank || second.tieBreaker - first.tieBreaker;

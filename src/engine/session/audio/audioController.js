@@ -76,7 +76,7 @@ export function createAudioController({
     }
   }
 
-  // Each change of the target enqueues this again, so a stale run just returns.
+  // Each change of the target enqueues this again, so a stale run returns early.
   async function applyTarget() {
     const ownTarget = target;
     const {captureMode, loopKey, volume, isFading, isPaused} = ownTarget;
@@ -103,7 +103,7 @@ export function createAudioController({
     enqueueTask(applyTarget);
   }
 
-  /** Stops what `nextTarget` excludes at once, and starts the rest in order. */
+  /** Stops the streams that `nextTarget` excludes, and enqueues the other changes. */
   function updateTarget(nextTarget) {
     if (isShallowEqual(target, nextTarget)) {
       return;

@@ -10,7 +10,7 @@ import {hasSaturatedQueue} from './slotPlanner';
 import {BEAT_TIMEOUT_MS, FRAME_INTERVAL_MS} from './timing';
 
 const SHUFFLE_BEAT_COUNT = 64;
-// A beat in these states is a clap, which belongs to no section of a song.
+// A beat in these states is an isolated onset, such as a clap, with no section.
 const NO_MUSIC_STATES = ['silent', 'noMusic'];
 
 /**

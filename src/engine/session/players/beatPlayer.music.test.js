@@ -1,4 +1,4 @@
-// How Beat Sync follows bars and the sections of a song.
+// Checks Beat Sync's use of `barPosition` and `section`.
 import {createBeatProgram} from '../../../../dev/testing/engine/programs';
 import {
   createLights,
@@ -68,7 +68,7 @@ describe('starting on the second beat of a bar', () => {
 describe('Auto', () => {
   const AUTO = {pattern: 'auto'};
 
-  test('pulses gently on every beat of a calm section', async () => {
+  test('pulses at a quarter of the depth on every beat of a calm section', async () => {
     const {playBeats, writes} = await startPlayer(AUTO);
 
     await playBeats(4, {section: 'calm', firstBarPosition: 0});
@@ -76,7 +76,7 @@ describe('Auto', () => {
     expect(listBrightnesses(writes)).toEqual([36, 15, 32, 15, 32, 15, 32, 15]);
   });
 
-  test('rises through a build', async () => {
+  test('raises the peak brightness during a build', async () => {
     const {playBeats, writes} = await startPlayer(AUTO);
 
     await playBeats(32, {section: 'build'});
@@ -85,7 +85,7 @@ describe('Auto', () => {
     expect(peaks).toEqual([43, 51, 58, 66]);
   });
 
-  test('keeps most of a build through one calm beat', async () => {
+  test('lowers the peak of a build by 2 points for one calm beat', async () => {
     const {playBeats, writes} = await startPlayer(AUTO);
     await playBeats(32, {section: 'build'});
 

@@ -57,7 +57,7 @@ describe.each(BEAT_PATTERNS.filter(pattern => pattern !== 'colorOnly'))(
   },
 );
 
-test('makes a pulse in a dark color a rise after a bright color', async () => {
+test('raises the brightness for a dark color that follows a bright one', async () => {
   const {playBeats, rises} = await startPlayer({
     program: {pattern: 'chase', colors: ['#FFFFFF', '#000010']},
     settings: {sensitivity: 1},
@@ -170,7 +170,7 @@ test('changes only the color on each beat in Colour only', async () => {
   expect(listBrightnesses(writes)).toEqual([]);
 });
 
-test('spends no beat of a chase on a light that cannot dim', async () => {
+test('omits a light without supportsBrightness from a chase', async () => {
   const lights = [
     createLight({id: 'bulb'}),
     createLight({id: 'plug', supportsBrightness: false}),

@@ -53,26 +53,32 @@ test.each([
   ['an instant light', createLights(1)],
   ['a slow light', createLights(1, {maxCommandsPerSecond: 1})],
   ['12 bridged lights', createLights(12, {bridgeId: 'hue'})],
-])('shows no sudden sound as a pulse on %s', async (name, lights) => {
-  const context = await startPlayer({lights});
+])(
+  'rises by under 10 points per write after a level step on %s',
+  async (name, lights) => {
+    const context = await startPlayer({lights});
 
-  await playLevel(context, 0, 4000);
-  await playLevel(context, 1, 4000);
+    await playLevel(context, 0, 4000);
+    await playLevel(context, 1, 4000);
 
-  expect(context.rises).toEqual([]);
-});
+    expect(context.rises).toEqual([]);
+  },
+);
 
-test.each([0, 400])('pulses fully for a clap, with fadeMs %i', async fadeMs => {
-  const context = await startPlayer({lights: createLights(1, {fadeMs})});
-  const changes = recordChanges(context.lights);
+test.each([0, 400])(
+  'pulses at full depth for a detector beat without music, with fadeMs %i',
+  async fadeMs => {
+    const context = await startPlayer({lights: createLights(1, {fadeMs})});
+    const changes = recordChanges(context.lights);
 
-  playDetectedBeat(context);
-  await advanceTime(450);
+    playDetectedBeat(context);
+    await advanceTime(450);
 
-  expect(changes.map(change => change.brightnessDelta)).toEqual([80, -85]);
-});
+    expect(changes.map(change => change.brightnessDelta)).toEqual([80, -85]);
+  },
+);
 
-test('keeps a detector beat in a breakdown gentle', async () => {
+test('pulses at a quarter of the depth for a detector beat in a calm section', async () => {
   const context = await startPlayer({audioState: 'listening'});
 
   playDetectedBeat(context);

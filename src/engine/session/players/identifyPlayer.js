@@ -35,7 +35,7 @@ const getStartLevel = (light, {on, brightness}) =>
   on ? Math.min(1, brightness / light.brightnessCap) * MAX_LEVEL : 0;
 
 /**
- * Blinks the preview's light for DURATION_MS from the moment that it connects,
+ * Blinks the preview's light for DURATION_MS after it connects,
  * then calls `onPreviewEnd`. With `reduceFlashing`, it swells instead.
  */
 export function startIdentifyPlayer({

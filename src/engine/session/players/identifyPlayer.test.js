@@ -31,17 +31,25 @@ describe.each([
   const createContext = () =>
     createTestEngine({lights: createLights(2, fields)});
 
-  test('blinks only that light, at least twice', async () => {
+  test('blinks the light at least twice', async () => {
     const context = createContext();
     const rises = recordRises(context.lights, 50);
 
     await blinkLight(context, 'light-1');
 
     expect(rises.length).toBeGreaterThanOrEqual(2);
+  });
+
+  test('blinks no other light', async () => {
+    const context = createContext();
+    const rises = recordRises(context.lights, 50);
+
+    await blinkLight(context, 'light-1');
+
     expect(rises.filter(rise => rise.lightId !== 'light-1')).toEqual([]);
   });
 
-  test('restores the light by itself', async () => {
+  test('restores the light without stopPreview', async () => {
     const context = createContext();
 
     await blinkLight(context, 'light-1');

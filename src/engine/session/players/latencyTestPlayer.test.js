@@ -28,11 +28,16 @@ async function recordFirstPulse(lights) {
   return changes.slice(0, 2).map(change => change.brightnessDelta);
 }
 
-test.each([400, 1000])('lets a fade of %i ms reach its peak', async fadeMs => {
-  const {lights} = await startLatencyTest({lights: createLights(1, {fadeMs})});
+test.each([400, 1000])(
+  'holds a pulse until a fade of %i ms ends',
+  async fadeMs => {
+    const {lights} = await startLatencyTest({
+      lights: createLights(1, {fadeMs}),
+    });
 
-  expect(await recordFirstPulse(lights)).toEqual([85, -85]);
-});
+    expect(await recordFirstPulse(lights)).toEqual([85, -85]);
+  },
+);
 
 test.each([
   [100, [9, -9]],

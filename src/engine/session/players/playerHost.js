@@ -42,7 +42,7 @@ export function createPlayerHost(playerContext) {
 
   /**
    * Restarts the player if `key` changed; otherwise only its input changes.
-   * @param {?object} playback From `selectPlayback`. Null holds the lights.
+   * @param {?object} playback From `selectPlayback`. Null stops the player.
    */
   function updatePlayback(playback) {
     if (playback) {

@@ -96,7 +96,7 @@ test.each([
   },
 );
 
-test('ends a preview when the app is left', async () => {
+test('ends a preview when the app leaves the foreground', async () => {
   const context = await startTestPreview(PALETTE);
 
   context.appLifecycle.setState('inactive');
@@ -141,7 +141,7 @@ test('slows the latency test for a light that takes one command a second', async
   expect(rises).toHaveLength(4);
 });
 
-test('reports the lights as held until the restore of a preview has finished', async () => {
+test('keeps areLightsHeld set until the restore of a preview has finished', async () => {
   const {engine} = await startTestPreview(PALETTE, {ackLatencyMs: 200});
 
   engine.stopPreview();

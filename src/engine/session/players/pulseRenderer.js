@@ -4,16 +4,14 @@ import {
   getColorOnlyBrightness,
   getStepBrightness,
 } from '../../effects/beatLevels';
-import {
-  createCommand,
-  hasAttributeSlots,
-} from '../../lights/scheduling/commands';
+import {createCommand} from '../../lights/scheduling/commands';
+import {hasAttributeSlots} from '../../lights/scheduling/queueSlots';
 import {createStepPlanner} from './stepPlanner';
 
 /** Sends the commands of each Step, and ends its pulses, on exact timers. */
 export function createPulseRenderer({scheduler, timers, getInput}) {
   const planner = createStepPlanner({scheduler, getInput});
-  // The Change that each light was last sent, by light id.
+  // The StepChange that each light was last sent, by light id.
   const sentChanges = new Map();
 
   // Reads the input again, since a setting can change after a step is planned.

@@ -1,6 +1,6 @@
 import {createBeatCounter} from '../../effects/beatCounter';
 import {DEFAULT_PERIOD_MS} from '../../effects/beatTiming';
-import {getBeatResponse} from '../../lights/scheduling/pulseTiming';
+import {canFitCommands} from '../../lights/scheduling/pulseTiming';
 import {getSceneLatencyMs, listEffectLights} from './sceneLights';
 import {planSceneSteps} from './sceneSteps';
 import {BEAT_TIMEOUT_MS} from './timing';
@@ -30,14 +30,10 @@ export function createSceneBeats({
     onBeatDue();
   }
 
-  // A detector beat is not predicted, so a slow light cannot keep a write for it.
+  // A detector beat is not predicted, so a slow light cannot reserve a write for it.
   const canShowDetectorBeat = () =>
-    listEffectLights(getInput()).some(
-      light =>
-        getBeatResponse(
-          scheduler.getMinIntervalMs(light),
-          DEFAULT_PERIOD_MS,
-        ) !== 'drift',
+    listEffectLights(getInput()).some(light =>
+      canFitCommands(1, scheduler.getMinIntervalMs(light), DEFAULT_PERIOD_MS),
     );
 
   function handleBeat(beat) {

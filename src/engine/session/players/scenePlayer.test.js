@@ -106,7 +106,7 @@ test('emits the mean brightness as the level without a microphone', async () => 
   ]);
 });
 
-test('moves a beat-reactive scene exactly on each beat', async () => {
+test('raises a light of a beat-reactive scene within 1 ms of each beat', async () => {
   const {playBeats, rises} = await startTestPlayer({
     program: NEON_CITY,
     lights: createLights(3),

@@ -1,5 +1,5 @@
-import {getQueueTimeMs} from '../../lights/scheduling/commands';
 import {TIMER_SLACK_MS} from '../../lights/scheduling/pulseTiming';
+import {getQueueTimeMs} from '../../lights/scheduling/queueSlots';
 import {ON_BEAT_WRITE_COUNT} from './slotPlanner';
 import {FRAME_INTERVAL_MS} from './timing';
 

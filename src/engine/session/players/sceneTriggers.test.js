@@ -1,6 +1,6 @@
 import {BULB_KINDS} from '../../../../dev/lights.fake';
-import {createPresetProgram} from '../../../../dev/testing/engine/programs';
 import {recordChanges} from '../../../../dev/testing/engine/onBeatChange';
+import {createPresetProgram} from '../../../../dev/testing/engine/programs';
 import {
   createLights,
   recordEvents,
@@ -46,7 +46,7 @@ async function triggerRepeatedly(engine, intervalMs) {
 
 describe.each([
   ['storm', 'strike', 'near_thunder_1'],
-  ['haunted-house', 'scare', 'gust_1'],
+  ['haunted-house', 'blackout', 'gust_1'],
   ['fireworks', 'launch', 'whistle_1'],
 ])('a trigger in %s', (presetKey, type, soundKey) => {
   test(`emits one ${type} immediately`, async () => {
@@ -86,7 +86,7 @@ test.each(['instant', 'fading', 'bridged', 'matter', 'cloud'])(
   },
 );
 
-test('darkens every light in a scare', async () => {
+test('darkens every light in a blackout', async () => {
   const {engine, getLightStates} = await startBetweenEvents('haunted-house');
 
   engine.triggerSceneEvent();
@@ -97,7 +97,7 @@ test('darkens every light in a scare', async () => {
   ).toBeLessThan(10);
 });
 
-test('bursts a launched shell', async () => {
+test('emits a burst after a triggered launch', async () => {
   const {engine, events} = await startBetweenEvents('fireworks');
 
   engine.triggerSceneEvent();

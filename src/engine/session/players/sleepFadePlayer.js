@@ -26,7 +26,7 @@ function getFadeColor(startState, finalState, elapsedMs) {
 }
 
 /**
- * Holds the lights while the sound fades, then dims them towards the input's
+ * Holds the lights while the sound fades, then dims them toward the input's
  * `getFinalState`. Brightness only falls.
  */
 export function startSleepFadePlayer({

@@ -1,4 +1,4 @@
-// Shares the attribute slots of one queue among its lights' Targets.
+// Shares the attribute slots of one queue among its lights' StepTargets.
 import {groupValues} from '../../../utils/maps';
 import {
   createCommand,
@@ -68,7 +68,7 @@ function isColorDue(targets, {timeMs}, colorStride) {
   );
 }
 
-// An overdue light takes any new color.
+// An overdue light is written any color that differs from its current one.
 function selectOverdueColor(overdueTargets, colors) {
   const target = overdueTargets.find(({light}) => light.supportsColor);
   const color =
@@ -90,8 +90,8 @@ function selectPatternColor(targets, colorStride) {
 
 /**
  * Chooses a queue's writes for one Step.
- * @param {Target[]} queueTargets
- * @returns {{brightnessTargets: Target[], colorWrite: ?{target, color}}} At
+ * @param {StepTarget[]} queueTargets
+ * @returns {{brightnessTargets: StepTarget[], colorWrite: ?{target, color}}} At
  *   most two targets, whose `level` is written on the beat, and one color.
  */
 export function planSlots(queueTargets, step, colors) {

@@ -159,7 +159,7 @@ test.each(
     [90, 128, 150, 160, 174, 180].map(tempoBpm => [pattern, tempoBpm]),
   ),
 )(
-  '%s moves every light in each 8 beats at %i BPM',
+  '%s writes to every light in each 8 beats at %i BPM',
   async (pattern, tempoBpm) => {
     const {playBeats, writes} = await startBridge({
       program: createBeatProgram({pattern}),

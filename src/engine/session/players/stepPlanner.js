@@ -1,24 +1,24 @@
 import {getOrCreateValue, groupValues} from '../../../utils/maps';
 import {canShowPattern} from '../../effects/beatPatterns';
 import {isTooFastToPulse} from '../../effects/beatTiming';
-import {hasAttributeSlots} from '../../lights/scheduling/commands';
 import {TIMER_SLACK_MS} from '../../lights/scheduling/pulseTiming';
+import {hasAttributeSlots} from '../../lights/scheduling/queueSlots';
 import {planSlots} from './slotPlanner';
 import {listTargets} from './stepTargets';
 
 /**
- * What a light holds until its next step.
+ * The values that a light holds until its next step.
  * @typedef {object} StepState
  * @property {number} level The pattern's level.
  * @property {number} depth That level, scaled by the depth of its Step.
- * @property {number} colorBrightness That of its palette color, in percent.
+ * @property {number} colorBrightness Its palette color's brightness, in percent.
  * @property {number} steppedAt When its level last changed.
- * @property {number} recoloredAt When its queue last gave it a color write.
+ * @property {number} recoloredAt When its last color write was planned.
  */
 
 /**
- * A Target with what its light is sent.
- * @typedef {object} Change
+ * A StepTarget with the fields of its Command.
+ * @typedef {object} StepChange
  * @property {string} type The type of its Command.
  * @property {number} depth
  * @property {number} colorBrightness
@@ -33,7 +33,7 @@ const createStepState = ({timeMs, periodMs}) => ({
   recoloredAt: timeMs - periodMs,
 });
 
-/** Returns the Change that keeps the light's level, and sets `color` if given. */
+/** Returns the StepChange that keeps the light's level, and sets `color` if given. */
 function planHold(target, color) {
   const {state} = target;
   state.colorBrightness = color?.brightness ?? state.colorBrightness;
@@ -47,8 +47,8 @@ function planHold(target, color) {
   };
 }
 
-/** Returns the Change that moves the light to `target.level`. */
-function planMove(target, color, step) {
+/** Returns the StepChange that moves the light to `target.level`. */
+function planLevelChange(target, color, step) {
   const {state, level, pulseMs} = target;
   const depth = level * step.depth;
   const type = depth > state.depth ? 'pulseStart' : 'pulseEnd';
@@ -60,7 +60,7 @@ function planMove(target, color, step) {
 
 function planQueue(targets, step, colors) {
   if (!hasAttributeSlots(targets[0].light)) {
-    return targets.map(target => planMove(target, target.color, step));
+    return targets.map(target => planLevelChange(target, target.color, step));
   }
   const {brightnessTargets, colorWrite} = planSlots(targets, step, colors);
   if (colorWrite) {
@@ -68,11 +68,11 @@ function planQueue(targets, step, colors) {
   }
   return targets.map(target => {
     const color = target === colorWrite?.target ? colorWrite.color : null;
-    const movedTarget = brightnessTargets.find(
+    const brightnessTarget = brightnessTargets.find(
       ({light}) => light === target.light,
     );
-    return movedTarget
-      ? planMove(movedTarget, color, step)
+    return brightnessTarget
+      ? planLevelChange(brightnessTarget, color, step)
       : planHold(target, color);
   });
 }
@@ -87,7 +87,7 @@ function sortChanges(changes, {index, periodMs}) {
     : [...rises, ...others];
 }
 
-/** Decides what each light is sent on a Step, within the limits of its queue. */
+/** Plans each light's StepChange for a Step, within the limits of its queue. */
 export function createStepPlanner({scheduler, getInput}) {
   const states = new Map();
 
@@ -98,7 +98,7 @@ export function createStepPlanner({scheduler, getInput}) {
     return stride === 1 || readyAt <= sendAt + TIMER_SLACK_MS;
   }
 
-  /** Returns the Changes of `step`, in the order in which to send them. */
+  /** Returns the StepChanges of `step`, in the order in which to send them. */
   function planStep(step) {
     const {lights, colors, settings} = getInput();
     const targets = listTargets(step, {

@@ -13,11 +13,11 @@ import {ON_BEAT_WRITE_COUNT} from './slotPlanner';
 const HALF_LEVEL = 0.5;
 
 /**
- * What a pattern asks of one light on one Step.
- * @typedef {object} Target
+ * A pattern's level and color for one light on one Step.
+ * @typedef {object} StepTarget
  * @property {Light} light
  * @property {StepState} state
- * @property {LightState} sentState What the scheduler last wrote.
+ * @property {LightState} sentState The scheduler's last written state.
  * @property {number} level From 0 to 1.
  * @property {boolean} isRiseDue False if the pattern rose on an earlier step.
  * @property {object} color
@@ -96,7 +96,7 @@ function createTarget(light, step, context) {
 }
 
 /**
- * Returns the Targets of the lights that take part in `step`. Lights with one
+ * Returns the StepTargets of the lights that take part in `step`. Lights with one
  * stride play the pattern among themselves, so no beat is lost on a slow light.
  * @param {{lights, colors, latencyMs, scheduler, getState}} context
  */

@@ -3,7 +3,7 @@ import {createRecordsSchema, timestampSchema} from '../../persistence/fields';
 import {percentSchema, snapshotSchema} from '../snapshots/schema';
 
 const dimmedRecordSchema = v.object({
-  ownState: snapshotSchema,
+  originalState: snapshotSchema,
   brightness: percentSchema,
   isNightLight: v.boolean(),
   dimmedAt: timestampSchema,

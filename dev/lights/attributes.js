@@ -6,14 +6,14 @@ const ATTRIBUTE_ORDER = [
   'brightness',
 ];
 
-/** Splits a command into single-attribute commands, in delivery order. */
-export function splitCommand(command) {
+/** Splits `attributes` into objects of one attribute, in delivery order. */
+export function splitAttributes(attributes) {
   const parts = ATTRIBUTE_ORDER.filter(name =>
-    Number.isFinite(command[name]),
-  ).map(name => ({[name]: command[name]}));
-  if (command.on === true) {
+    Number.isFinite(attributes[name]),
+  ).map(name => ({[name]: attributes[name]}));
+  if (attributes.on === true) {
     parts.unshift({on: true});
-  } else if (command.on === false) {
+  } else if (attributes.on === false) {
     parts.push({on: false});
   }
   return parts;
@@ -58,9 +58,9 @@ function applyAttribute({light, behavior}, state, part) {
     : state;
 }
 
-/** Returns the state of a `{light, behavior}` after it has received `command`. */
-export const applyCommand = (bulb, state, command) =>
-  splitCommand(command).reduce(
+/** Returns the state of a `{light, behavior}` after it has received `attributes`. */
+export const applyAttributes = (bulb, state, attributes) =>
+  splitAttributes(attributes).reduce(
     (nextState, part) => applyAttribute(bulb, nextState, part),
     state,
   );

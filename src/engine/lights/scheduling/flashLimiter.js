@@ -1,4 +1,4 @@
-import {createSlidingWindowLimit} from '../../utils/rateLimit';
+import {createSlidingWindowLimit} from '../../../utils/rateLimit';
 import {getFlashSignals} from './flashSignals';
 
 export const MAX_FLASH_COUNT = 3;
@@ -13,8 +13,8 @@ const TRANSITION_THRESHOLD = 0.0999;
  */
 function createTransitionCounter(initialValue) {
   const limit = createSlidingWindowLimit(2 * MAX_FLASH_COUNT, FLASH_WINDOW_MS);
-  // A release adds one transition without asking. Nothing may follow that one,
-  // or the next release could add another.
+  // A final write bypasses `limit` and can add a seventh transition. Every change
+  // then waits, or the next final write could add an eighth.
   const overflowLimit = createSlidingWindowLimit(
     2 * MAX_FLASH_COUNT + 1,
     FLASH_WINDOW_MS,
@@ -56,8 +56,8 @@ function createTransitionCounter(initialValue) {
 
 /**
  * Allows at most 3 flashes in any second, of each light and of the lights'
- * mean. It judges the writes themselves, so no effect or delay can bypass it.
- * A light keeps its count when it is removed, so no restart can either.
+ * mean. It counts writes, so it applies to every effect. A removed light keeps
+ * its count, so it also applies across sessions.
  */
 export function createFlashLimiter() {
   const lights = new Map();
@@ -120,7 +120,7 @@ export function createFlashLimiter() {
     return waitMs;
   }
 
-  /** Counts a write that cannot wait, so that the changes after it do. */
+  /** Counts a write that bypasses the limit, which delays the later changes. */
   function recordWrite(lightId, attributes, now) {
     const light = lights.get(lightId);
     const white = 'colorTemperatureMireds' in attributes && {hue: null};
