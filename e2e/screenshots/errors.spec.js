@@ -1,4 +1,4 @@
-import {createLight} from '../../dev/lights.fake';
+import {DEMO_LIGHTS} from '../../dev/seeds/lights';
 import {PERSISTED_SLICES} from '../../src/stores/persistence/slices';
 import {expect, test} from '../support/fixtures';
 
@@ -33,9 +33,9 @@ test.describe(() => {
   test.use({expectedConsoleError: /Objects are not valid as a React child/});
 
   test('crash', async ({app}) => {
-    await app.launch({
-      fakes: {lights: {lights: [createLight({id: 'sofa', roomName: {}})]}},
-    });
+    // Home renders roomName, and React throws on an object child.
+    const lights = DEMO_LIGHTS.map(light => ({...light, roomName: {}}));
+    await app.launch({fakes: {lights: {lights}}});
     await expect(app.getText('Something went wrong')).toBeVisible();
     await app.saveScreenshot('crash');
   });

@@ -90,8 +90,8 @@ const HomeScreen = ({navigation}) => {
       header={<ScreenHeader leading={brandMark} trailing={lightCountChip} />}>
       {isResumable && <ResumeCard mode={resumableMode} />}
       <RestorePrompt />
-      {!isResumable && startCard}
       <MicrophonePrompt />
+      {!isResumable && startCard}
       <RowGroup>
         <SensitivityRow />
         <SwitchRow

@@ -5,6 +5,7 @@ import Button from '../../components/common/Button';
 import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
 import SegmentedControl from '../../components/common/SegmentedControl';
+import EmptyLightList from '../../components/feature/lights/EmptyLightList';
 import LightList, {
   BLINK_HINT,
   SELECTION_HINT,
@@ -57,6 +58,14 @@ const LightPicker = ({navigation, mode, shouldStart}) => {
     />
   );
 
+  if (lightCount === 0) {
+    return (
+      <Screen header={header}>
+        <EmptyLightList />
+      </Screen>
+    );
+  }
+
   const footer =
     mode && shouldStart ? (
       <Button
@@ -94,11 +103,8 @@ const LightPicker = ({navigation, mode, shouldStart}) => {
     ) : null;
 
   return (
-    <Screen
-      header={header}
-      footer={lightCount > 0 && footer}
-      isScrollable={false}>
-      {mode && lightCount > 0 && (
+    <Screen header={header} footer={footer} isScrollable={false}>
+      {mode && (
         <View style={styles.scope}>
           <SegmentedControl
             label="Which lights"

@@ -10,6 +10,7 @@ import ModeArtwork from '../../components/feature/scene/ModeArtwork';
 import SceneControls from '../../components/feature/scene/SceneControls';
 import ModeTimerRow from '../../components/feature/sleep/ModeTimerRow';
 import {GRADIENTS} from '../../constants/theme';
+import {useIsShortScreen} from '../../hooks/useIsShortScreen';
 import {useModeAppearance} from '../../hooks/useModeAppearance';
 import {selectModeById} from '../../stores/selectors/modes';
 import ResetButton from './ResetButton';
@@ -19,6 +20,7 @@ import SceneDetailFooter from './SceneDetailFooter';
 const SCRIM_LOCATIONS = [0, 0.45, 1];
 
 const SceneDetailScreen = ({route}) => {
+  const isShortScreen = useIsShortScreen();
   const mode = useModeAppearance(state =>
     selectModeById(state, route.params.modeId),
   );
@@ -33,7 +35,7 @@ const SceneDetailScreen = ({route}) => {
         />
       }
       footer={<SceneDetailFooter modeId={mode.id} />}>
-      <View style={styles.artwork}>
+      <View style={[styles.artwork, !isShortScreen && styles.tallArtwork]}>
         <ModeArtwork mode={mode} resolution="full" />
         <View style={styles.labels}>
           <Gradient

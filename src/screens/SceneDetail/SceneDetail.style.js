@@ -8,6 +8,7 @@ export default StyleSheet.create({
     marginHorizontal: -SPACING.margin,
     paddingTop: 88,
   },
+  tallArtwork: {minHeight: 310},
   actions: {flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.gap},
   action: {flexGrow: 1, minWidth: 120},
   labels: {paddingTop: 64, paddingHorizontal: SPACING.margin},

@@ -32,7 +32,10 @@ const Message = ({
             style={styles.image}
           />
         </View>
-        <AppText variant={isCompact ? 'heading' : 'title'} isCentered>
+        <AppText
+          variant={isCompact ? 'heading' : 'title'}
+          isCentered
+          style={!isCompact && styles.title}>
           {title}
         </AppText>
         <AppText

@@ -7,6 +7,7 @@ export default StyleSheet.create({
   body: {flexGrow: 1, justifyContent: 'center', gap: SPACING.small},
   illustration: {flexGrow: 1, minHeight: 120, maxHeight: 400},
   image: {position: 'absolute', width: '100%', height: '100%'},
+  title: {fontSize: 28, lineHeight: 34},
   description: {marginBottom: SPACING.tiny, paddingHorizontal: SPACING.small},
   spinner: {height: SIZES.button},
 });

@@ -2,6 +2,7 @@ import Slider from '@react-native-community/slider';
 import {useRef, useState} from 'react';
 import {View} from 'react-native';
 import {COLORS} from '../../../constants/theme';
+import {useContentFrame} from '../../../hooks/useContentFrame';
 import {useIsLargeText} from '../../../hooks/useIsLargeText';
 import {clamp, roundToHundredths} from '../../../utils/math';
 import AppText from '../AppText';
@@ -11,12 +12,14 @@ import styles from './style';
 const ADJUST_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
 // The library drops a `value` of 0, which need not be the range's minimum.
 const ZERO_VALUE = Number.EPSILON;
+// Below this, an inline track is too short for a precise drag.
+const MIN_INLINE_CONTENT_WIDTH = 375;
 
 /**
  * A labeled slider over `range` (`{min, max}`). `onChange` receives every
  * value, and `onCommit` only the final one.
  * `trackColors` replace its track with a gradient.
- * `isInline` puts the track between the label and the value, except with large text.
+ * `isInline` puts the track between the label and the value where it fits.
  * Values are rounded, because the native sliders report 32-bit floats.
  */
 const SliderRow = ({
@@ -35,7 +38,9 @@ const SliderRow = ({
   const dragStartValueRef = useRef(null);
   const [dragValue, setDragValue] = useState(null);
   const valueText = formatValue(dragValue ?? value);
-  const isSingleLine = !useIsLargeText() && isInline;
+  const isLargeText = useIsLargeText();
+  const isWide = useContentFrame().width >= MIN_INLINE_CONTENT_WIDTH;
+  const isSingleLine = isInline && isWide && !isLargeText;
 
   const commitValue = sliderValue => {
     const nextValue = roundToHundredths(sliderValue);

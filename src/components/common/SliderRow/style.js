@@ -19,7 +19,7 @@ export default StyleSheet.create({
   },
   fill: {flex: 1},
   // Fixed widths, so that an inline track keeps its length during a drag.
-  inlineLabel: {minWidth: 78},
+  inlineLabel: {minWidth: 86},
   value: {minWidth: 50, textAlign: 'right'},
   gradientTrack: {
     ...OVERLAY,

@@ -20,14 +20,16 @@ const SceneControls = ({modeId, isInset}) => {
   return (
     // The key ends a drag when a deep link switches the mode.
     <RowGroup key={modeId} isInset={isInset}>
-      <BrightnessRow modeId={modeId} />
+      <BrightnessRow isInline modeId={modeId} />
       <SliderRow
+        isInline
         label="Intensity"
         range={INTENSITY}
         value={mode.intensity}
         onChange={intensity => saveChanges({intensity})}
       />
       <SpeedSlider
+        isInline
         speed={mode.speed}
         onChange={speed => saveChanges({speed})}
       />
@@ -40,6 +42,7 @@ const SceneControls = ({modeId, isInset}) => {
       />
       {mode.isSoundEnabled && (
         <SliderRow
+          isInline
           label="Volume"
           range={VOLUME}
           step={5}

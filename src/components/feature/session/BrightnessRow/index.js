@@ -5,11 +5,12 @@ import {updateModeSettings} from '../../../../stores/slices/modeSettings';
 import {formatPercent} from '../../../../utils/text';
 import SliderRow from '../../../common/SliderRow';
 
-const BrightnessRow = ({modeId}) => {
+const BrightnessRow = ({modeId, isInline}) => {
   const dispatch = useDispatch();
   const value = useSelector(state => selectModeById(state, modeId).brightness);
   return (
     <SliderRow
+      isInline={isInline}
       label="Brightness"
       range={BRIGHTNESS}
       step={5}
