@@ -30,11 +30,14 @@ test('storage reset of every slice', async ({app}) => {
 });
 
 test.describe(() => {
-  test.use({expectedConsoleError: /Objects are not valid as a React child/});
+  test.use({expectedConsoleError: /Cannot convert object to primitive value/});
 
   test('crash', async ({app}) => {
     // Home renders roomName, and React throws on an object child.
-    const lights = DEMO_LIGHTS.map(light => ({...light, roomName: {}}));
+    const lights = DEMO_LIGHTS.map(light => ({
+      ...light,
+      roomName: {toString: null},
+    }));
     await app.launch({fakes: {lights: {lights}}});
     await expect(app.getText('Something went wrong')).toBeVisible();
     await app.saveScreenshot('crash');

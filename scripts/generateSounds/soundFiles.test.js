@@ -176,8 +176,13 @@ describe.each(PRESETS)('the sound of $presetKey', preset => {
     );
   });
 
-  test('is within 2 LU of -23.5 LUFS', () => {
-    expect(abs(getMeanLoudness(mixPreset(preset)) + 23.5)).toBeLessThan(2);
+  // Night Light plays its loop without one-shots, so it is quieter by design.
+  const targetLufs = preset.presetKey === 'night-light' ? -27 : -23.5;
+
+  test(`is within 2 LU of ${targetLufs} LUFS`, () => {
+    expect(abs(getMeanLoudness(mixPreset(preset)) - targetLufs)).toBeLessThan(
+      2,
+    );
   });
 
   test.each([SPEED.default, SPEED.max])(

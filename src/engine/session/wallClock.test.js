@@ -2,6 +2,7 @@ import {createPresetProgram} from '../../../dev/testing/engine/programs';
 import {
   advanceTime,
   resetClockBeforeEach,
+  RESTORE_SETTLE_MS,
   simulateAnsweredCall,
   startTestSession,
 } from '../../../dev/testing/engine/testSession';
@@ -100,5 +101,5 @@ test('setting the clock back in the background does not extend the timer', async
 
   await simulateAnsweredCall(context, -HOUR_MS);
 
-  expect(getRemainingMs(context)).toBe(59000);
+  expect(getRemainingMs(context)).toBe(59000 - RESTORE_SETTLE_MS);
 });

@@ -8,8 +8,8 @@ import {
   renderApp,
 } from '../../../dev/testing/renderApp';
 
-// Home renders roomName, and React throws on an object child.
-const INVALID_ROOM_NAME = {};
+// Home converts roomName to a string while rendering, which throws for this value.
+const INVALID_ROOM_NAME = {toString: null};
 const INVALID_LIGHTS = DEMO_LIGHTS.map(light => ({
   ...light,
   roomName: INVALID_ROOM_NAME,
