@@ -2,6 +2,7 @@ import {createNanoEvents} from 'nanoevents';
 
 import {BILLING_ERROR_CODES} from '../src/constants/billing';
 import TEST_RECEIPTS from './testReceipts.json';
+import {waitForDuration} from './timers';
 
 const PRICE = '$4.99';
 
@@ -103,7 +104,7 @@ export function createFakeBilling({
     getStoreName: () => 'apple',
     async getPrice() {
       if (priceDelayMs > 0) {
-        await new Promise(resolve => setTimeout(resolve, priceDelayMs));
+        await waitForDuration(priceDelayMs);
       }
       assertReachable();
       return PRICE;

@@ -1,5 +1,6 @@
 import {REQUEST_TIMEOUT_MS} from '../src/api/entitlement';
 import TEST_RECEIPTS from './testReceipts.json';
+import {waitForDuration} from './timers';
 
 const createStatusError = status =>
   Object.assign(new Error(`Request failed with status code ${status}`), {
@@ -21,7 +22,7 @@ export function createFakeEntitlementApi({serverState = 'available'} = {}) {
       throw createStatusError(503);
     }
     if (serverState === 'timeout') {
-      await new Promise(resolve => setTimeout(resolve, REQUEST_TIMEOUT_MS));
+      await waitForDuration(REQUEST_TIMEOUT_MS);
       throw new Error(`timeout of ${REQUEST_TIMEOUT_MS}ms exceeded`);
     }
   }

@@ -5,7 +5,7 @@ import {splitAttributes} from './lights/attributes';
 import {DEFAULT_BEHAVIOR} from './lights/behaviors';
 import {createFakeBridge} from './lights/bridge';
 import {createFakeBulb} from './lights/bulb';
-import {runAfterDelay, waitForDuration} from './lights/timers';
+import {runAfterDelay, waitForDuration} from './timers';
 
 export {BULB_KINDS} from './lights/behaviors';
 export {createLight} from './lights/bulb';

@@ -3,6 +3,7 @@ import {colord} from 'colord';
 import {LANDSCAPES} from '../src/constants/landscapes';
 import {MOTIONS} from '../src/constants/modes';
 import {getBuiltInPalette} from '../src/constants/palettes';
+import {waitForDuration} from './timers';
 
 /** While `unresponsive`, `getAvailability` never settles. */
 export const AI_AVAILABILITIES = [
@@ -57,9 +58,6 @@ const THEMES = [
   soundscape,
   landscape: LANDSCAPE_BY_PALETTE_ID[paletteId],
 }));
-
-const waitForDuration = durationMs =>
-  new Promise(resolve => setTimeout(resolve, durationMs));
 
 function createRandomTheme(moodText, random) {
   const baseHue = random() * 360;

@@ -1,3 +1,5 @@
+import {waitForDuration} from './timers';
+
 /**
  * @typedef {object} StorageFaults
  * @property {number} [readDelayMs]
@@ -16,14 +18,12 @@ export function createFakeStorage({items = {}, ...initialFaults} = {}) {
 
   const getFaults = key =>
     key.startsWith(faults.keyPrefix ?? '') ? faults : {};
-  const waitForDelay = delayMs =>
-    new Promise(resolve => setTimeout(resolve, delayMs));
 
   return {
     getAllKeys: async () => [...storedItems.keys()],
     async getItem(key) {
       if (getFaults(key).readDelayMs) {
-        await waitForDelay(faults.readDelayMs);
+        await waitForDuration(faults.readDelayMs);
       }
       if (getFaults(key).isReadFailing) {
         throw new Error(`Cannot read key "${key}"`);
@@ -32,7 +32,7 @@ export function createFakeStorage({items = {}, ...initialFaults} = {}) {
     },
     async setItem(key, value) {
       if (getFaults(key).writeDelayMs) {
-        await waitForDelay(faults.writeDelayMs);
+        await waitForDuration(faults.writeDelayMs);
       }
       if (getFaults(key).isWriteFailing) {
         throw new Error(`Cannot write key "${key}"`);

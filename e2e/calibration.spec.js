@@ -1,4 +1,5 @@
 import {createNumberedLights} from '../dev/seeds/lights';
+import {createHomeOptions} from '../dev/testing/launchOptions';
 import {expect, test} from './support/fixtures';
 import {tapAfterFlashes} from './support/latencyTest';
 import {
@@ -52,10 +53,7 @@ test('the last of 50 lights mounts only after a scroll', async ({
   page,
 }) => {
   const lights = createNumberedLights(50);
-  await openCalibration(app, {
-    stored: {enabledLights: lights},
-    fakes: {lights: {lights}},
-  });
+  await openCalibration(app, createHomeOptions(lights));
   await app.getText('Light 1').hover();
   await expect(app.getText('Light 50')).toHaveCount(0);
 

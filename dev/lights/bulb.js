@@ -1,7 +1,7 @@
 import {isShallowEqual} from '../../src/utils/equality';
+import {runAfterDelay} from '../timers';
 import {applyAttributes} from './attributes';
 import {createFade} from './fade';
-import {runAfterDelay} from './timers';
 
 const COLOR_ATTRIBUTES = ['hue', 'saturation', 'colorTemperatureMireds'];
 const OFF_READING = {

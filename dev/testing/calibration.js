@@ -1,4 +1,5 @@
 import {fireEvent} from '@testing-library/react-native';
+import {createHomeOptions} from './launchOptions';
 import {advanceTime, getButton, openFromSettings, renderApp} from './renderApp';
 
 const PULSE_PERIOD_MS = 1500;
@@ -12,7 +13,7 @@ export async function openCalibration(options) {
 }
 
 export const openWithLights = lights =>
-  openCalibration({stored: {enabledLights: lights}, fakes: {lights: {lights}}});
+  openCalibration(createHomeOptions(lights));
 
 /** Presses `startLabel`, then touches down `offsetsMs[i]` after pulse `i + 2`. */
 export async function tapWithOffsets(

@@ -1,9 +1,9 @@
 import {createNumberedLights} from '../../dev/seeds/lights';
+import {createHomeOptions} from '../../dev/testing/launchOptions';
 import {expect, test} from '../support/fixtures';
 import {dragOrderTile, openModePicker} from '../support/lightPicker';
 
-const launchWithLights = (app, lights) =>
-  app.launch({stored: {enabledLights: lights}, fakes: {lights: {lights}}});
+const launchWithLights = (app, lights) => app.launch(createHomeOptions(lights));
 
 test('the lights of one scene', async ({app}) => {
   await app.launch();

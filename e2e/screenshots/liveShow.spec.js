@@ -1,16 +1,12 @@
 import {createNumberedLights} from '../../dev/seeds/lights';
 import {createSavedScene} from '../../dev/seeds/scenes';
 import {createSpeech} from '../../dev/testing/beat/speech';
+import {createHomeOptions} from '../../dev/testing/launchOptions';
 import {PRESETS} from '../../src/constants/presets';
 import {createStartUrl} from '../../src/utils/deepLinks';
 import {expect, test} from '../support/fixtures';
 
 const METER_FILL_MS = 4000;
-
-async function saveWhenVisible(app, text, name) {
-  await expect(app.getText(text)).toBeVisible();
-  await app.saveScreenshot(`live-show-${name}`);
-}
 
 async function openMode(app, modeId) {
   await expect(app.getText(/^\d+ lights?$/)).toBeVisible();
@@ -21,18 +17,24 @@ test('Beat Sync', async ({app, page}) => {
   await app.launch();
   await app.pressButton('Beat Sync');
   await page.waitForTimeout(METER_FILL_MS);
-  await saveWhenVisible(app, 'In time with the music', 'beat-sync');
+  await app.saveScreenshotWithText(
+    'In time with the music',
+    'live-show-beat-sync',
+  );
 
   await app.callFake('audioSession', 'setInterrupted', true);
-  await saveWhenVisible(app, 'Paused', 'paused');
+  await app.saveScreenshotWithText('Paused', 'live-show-paused');
 
   await app.callFake('microphone', 'playSilence');
   await app.callFake('audioSession', 'setInterrupted', false);
-  await saveWhenVisible(app, 'Listening for the beat…', 'listening');
-  await saveWhenVisible(app, "Can't hear any music.", 'silent');
+  await app.saveScreenshotWithText(
+    'Listening for the beat…',
+    'live-show-listening',
+  );
+  await app.saveScreenshotWithText("Can't hear any music.", 'live-show-silent');
 
   await app.pressButton('Adjust the show');
-  await saveWhenVisible(app, 'Palette', 'beat-controls');
+  await app.saveScreenshotWithText('Palette', 'live-show-beat-controls');
 });
 
 test('speech without music', async ({app}) => {
@@ -44,7 +46,10 @@ test('speech without music', async ({app}) => {
     sampleRate,
     loop: true,
   });
-  await saveWhenVisible(app, 'We can hear sound, but no music.', 'no-music');
+  await app.saveScreenshotWithText(
+    'We can hear sound, but no music.',
+    'live-show-no-music',
+  );
 });
 
 test('lights not responding', async ({app}) => {
@@ -54,11 +59,20 @@ test('lights not responding', async ({app}) => {
   await openMode(app, 'campfire');
 
   await disconnectLight('corner');
-  await saveWhenVisible(app, '1 light not responding', 'one-unresponsive');
+  await app.saveScreenshotWithText(
+    '1 light not responding',
+    'live-show-one-unresponsive',
+  );
   await disconnectLight('tv');
-  await saveWhenVisible(app, '2 lights not responding', 'two-unresponsive');
+  await app.saveScreenshotWithText(
+    '2 lights not responding',
+    'live-show-two-unresponsive',
+  );
   await Promise.all(['sofa', 'shelf', 'ceiling'].map(disconnectLight));
-  await saveWhenVisible(app, 'All 5 lights not responding', 'all-unresponsive');
+  await app.saveScreenshotWithText(
+    'All 5 lights not responding',
+    'live-show-all-unresponsive',
+  );
 });
 
 test('12 lights', async ({app}) => {
@@ -66,17 +80,17 @@ test('12 lights', async ({app}) => {
     ...light,
     name: `Hue color lamp ${index + 1}`,
   }));
-  await app.launch({
-    stored: {enabledLights: lights},
-    fakes: {lights: {lights}},
-  });
+  await app.launch(createHomeOptions(lights));
   await app.pressButton('Beat Sync');
-  await saveWhenVisible(app, 'BPM', 'twelve-lights');
+  await app.saveScreenshotWithText('BPM', 'live-show-twelve-lights');
 
   for (const {id} of lights) {
     await app.callFake('lights', 'setErrorCode', id, 'quota_exceeded');
   }
-  await saveWhenVisible(app, 'Waiting for your lights', 'writes-refused');
+  await app.saveScreenshotWithText(
+    'Waiting for your lights',
+    'live-show-writes-refused',
+  );
 });
 
 test('a light powered off externally', async ({app, page}) => {
@@ -85,13 +99,16 @@ test('a light powered off externally', async ({app, page}) => {
   await page.waitForTimeout(METER_FILL_MS);
 
   await app.callFake('lights', 'setState', 'corner', {on: false});
-  await saveWhenVisible(app, 'Rejoin', 'rejoin');
+  await app.saveScreenshotWithText('Rejoin', 'live-show-rejoin');
 });
 
 test('Reduce flashing', async ({app}) => {
   await app.launch({stored: {settings: {reduceFlashing: true}}});
   await app.pressButton('Beat Sync');
-  await saveWhenVisible(app, 'Swelling with the music', 'reduce-flashing');
+  await app.saveScreenshotWithText(
+    'Swelling with the music',
+    'live-show-reduce-flashing',
+  );
 });
 
 test('a beat-reactive scene without the microphone', async ({app}) => {
@@ -100,21 +117,21 @@ test('a beat-reactive scene without the microphone', async ({app}) => {
     fakes: {microphone: {permissionStatus: 'denied'}},
   });
   await openMode(app, 'neon-city');
-  await saveWhenVisible(app, 'Not listening', 'not-listening');
+  await app.saveScreenshotWithText('Not listening', 'live-show-not-listening');
 });
 
 test('50 lights', async ({app}) => {
   const lights = createNumberedLights(50);
-  await app.launch({
-    stored: {enabledLights: lights},
-    fakes: {lights: {lights}},
-  });
+  await app.launch(createHomeOptions(lights));
   await app.pressButton('Beat Sync');
-  await saveWhenVisible(app, 'BPM', 'many-lights');
+  await app.saveScreenshotWithText('BPM', 'live-show-many-lights');
 
   await app.callFake('lights', 'setErrorCode', 'light-1', 'timeout');
   await app.pressButton('Stop');
-  await saveWhenVisible(app, 'Putting your lights back…', 'restoring');
+  await app.saveScreenshotWithText(
+    'Putting your lights back…',
+    'live-show-restoring',
+  );
 });
 
 test('presets', async ({app}) => {
@@ -122,7 +139,7 @@ test('presets', async ({app}) => {
   await app.launch({stored: {isUnlocked: true}});
   for (const {presetKey, name} of PRESETS) {
     await openMode(app, presetKey);
-    await saveWhenVisible(app, name, presetKey);
+    await app.saveScreenshotWithText(name, `live-show-${presetKey}`);
   }
 });
 
@@ -132,8 +149,8 @@ test('saved scene with one light', async ({app}) => {
   });
   await app.launch({stored: {scenes: [scene], enabledLights: [{id: 'sofa'}]}});
   await openMode(app, scene.id);
-  await saveWhenVisible(app, 'Original', 'saved-scene');
+  await app.saveScreenshotWithText('Original', 'live-show-saved-scene');
 
   await app.pressButton('Adjust the show');
-  await saveWhenVisible(app, 'Intensity', 'scene-controls');
+  await app.saveScreenshotWithText('Intensity', 'live-show-scene-controls');
 });

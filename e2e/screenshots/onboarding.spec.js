@@ -1,5 +1,6 @@
 import {createLight} from '../../dev/lights.fake';
 import {createNumberedLights, DEMO_LIGHTS} from '../../dev/seeds/lights';
+import {createHomeOptions} from '../../dev/testing/launchOptions';
 import {expect, test} from '../support/fixtures';
 
 async function openLightSelectionStep(app, lights) {
@@ -54,10 +55,7 @@ test('Light Picker with 50 lights', async ({app}) => {
     roomName: 'Upstairs sitting room and library',
   });
   const lights = [longNamedLight, ...createNumberedLights(49)];
-  await app.launch({
-    stored: {enabledLights: lights},
-    fakes: {lights: {lights}},
-  });
+  await app.launch(createHomeOptions(lights));
   await app.pressButton('50 lights');
   await expect(app.getText('Use 50 lights')).toBeVisible();
   await app.saveScreenshot('light-picker-many');

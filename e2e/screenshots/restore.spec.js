@@ -1,7 +1,7 @@
 import {
   createCrashOptions,
-  createMorningOptions,
-} from '../../dev/testing/leftoverLights';
+  createDimmedOptions,
+} from '../../dev/testing/launchOptions';
 import {expect, test} from '../support/fixtures';
 
 const LIGHT_IDS = ['sofa', 'shelf', 'tv'];
@@ -23,7 +23,7 @@ test('restore prompt', async ({app}) => {
 });
 
 test('the morning after a sleep timer', async ({app}) => {
-  await app.launch(createMorningOptions(LIGHT_IDS));
+  await app.launch(createDimmedOptions(LIGHT_IDS));
   await expect(app.getText('3 lights are still dimmed')).toBeVisible();
   await app.saveScreenshot('restore-morning');
 });

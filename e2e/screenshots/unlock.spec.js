@@ -5,52 +5,43 @@ import {BUY_LABEL, openUnlock, TRIAL_LABEL} from '../support/unlock';
 
 test.use({expectedConsoleError: /status of 503/});
 
-async function saveScreenshotWithText(app, expectedText, screenshotName) {
-  await expect(app.getText(expectedText)).toBeVisible();
-  await app.saveScreenshot(screenshotName);
-}
-
 test('Unlock', async ({app}) => {
   await openUnlock(app, {billing: {outcome: 'hang'}});
-  await saveScreenshotWithText(app, BUY_LABEL, 'unlock');
+  await app.saveScreenshotWithText(BUY_LABEL, 'unlock');
 
   await app.callFake('network', 'setState', 'offline');
-  await saveScreenshotWithText(app, 'You seem to be offline', 'unlock-offline');
+  await app.saveScreenshotWithText('You seem to be offline', 'unlock-offline');
   await app.callFake('network', 'setState', 'online');
 
   await app.pressButton(BUY_LABEL);
-  await saveScreenshotWithText(app, 'Buying…', 'unlock-buying');
+  await app.saveScreenshotWithText('Buying…', 'unlock-buying');
 
   await app.callFake('billing', 'setOutcome', 'pend');
-  await saveScreenshotWithText(
-    app,
+  await app.saveScreenshotWithText(
     'Waiting for approval',
     'unlock-awaiting-approval',
   );
 
   await app.callFake('billing', 'setOutcome', 'unverifiable');
   await app.pressButton('Ask again');
-  await saveScreenshotWithText(
-    app,
+  await app.saveScreenshotWithText(
     'Our service is down',
     'unlock-payment-received',
   );
 
   await app.callFake('billing', 'approvePendingPurchase');
-  await saveScreenshotWithText(app, 'Intensity', 'unlock-succeeded');
+  await app.saveScreenshotWithText('Intensity', 'unlock-succeeded');
 });
 
 test('Unlock with store errors', async ({app}) => {
   await openUnlock(app, {
     billing: {outcome: 'unreachable', priceDelayMs: 4000},
   });
-  await saveScreenshotWithText(
-    app,
+  await app.saveScreenshotWithText(
     'Getting the price…',
     'unlock-price-loading',
   );
-  await saveScreenshotWithText(
-    app,
+  await app.saveScreenshotWithText(
     "Couldn't get the price",
     'unlock-price-failed',
   );
@@ -58,8 +49,7 @@ test('Unlock with store errors', async ({app}) => {
   await app.callFake('billing', 'setOutcome', 'fail');
   await app.pressButton('Try again');
   await app.pressButton(BUY_LABEL);
-  await saveScreenshotWithText(
-    app,
+  await app.saveScreenshotWithText(
     'Purchase failed. Please try again.',
     'unlock-failed',
   );
@@ -68,10 +58,10 @@ test('Unlock with store errors', async ({app}) => {
 test('Unlock during a trial', async ({app}) => {
   await openUnlock(app);
   await app.pressButton('See Haunted House');
-  await saveScreenshotWithText(app, TRIAL_LABEL, 'unlock-featured');
+  await app.saveScreenshotWithText(TRIAL_LABEL, 'unlock-featured');
 
   await app.pressButton(TRIAL_LABEL);
-  await saveScreenshotWithText(app, /^0:[0-2]\d$/, 'unlock-trial');
+  await app.saveScreenshotWithText(/^0:[0-2]\d$/, 'unlock-trial');
 });
 
 test('Unlock during a trial with no responding light', async ({app}) => {
@@ -83,8 +73,7 @@ test('Unlock during a trial with no responding light', async ({app}) => {
   for (const {id} of await app.callFake('lights', 'getLights')) {
     await app.callFake('lights', 'setReachable', id, false);
   }
-  await saveScreenshotWithText(
-    app,
+  await app.saveScreenshotWithText(
     "Your lights aren't responding",
     'unlock-trial-no-response',
   );
@@ -94,7 +83,7 @@ test('Unlock from Settings without lights', async ({app}) => {
   await app.launch({stored: {enabledLights: []}});
   await app.openTab('Settings');
   await app.pressButton(/^Free version/);
-  await saveScreenshotWithText(app, BUY_LABEL, 'unlock-no-lights');
+  await app.saveScreenshotWithText(BUY_LABEL, 'unlock-no-lights');
 });
 
 test('Unlock from Palettes', async ({app}) => {
@@ -102,7 +91,7 @@ test('Unlock from Palettes', async ({app}) => {
   await app.openTab('Settings');
   await app.pressButton(/^Palettes/);
   await app.pressButton('New palette, locked');
-  await saveScreenshotWithText(app, BUY_LABEL, 'unlock-from-palettes');
+  await app.saveScreenshotWithText(BUY_LABEL, 'unlock-from-palettes');
 });
 
 test('Unlock when the store hangs', async ({app, page}) => {
@@ -122,8 +111,7 @@ test('Settings with an unverified payment', async ({app}) => {
     stored: {entitlement: {pendingReceiptId: TEST_RECEIPTS.storeUnavailable}},
   });
   await app.openTab('Settings');
-  await saveScreenshotWithText(
-    app,
+  await app.saveScreenshotWithText(
     'Payment received',
     'unlock-settings-payment-received',
   );
@@ -133,5 +121,5 @@ test('Unlock after the purchase', async ({app}) => {
   await app.launch({stored: {isUnlocked: true}});
   await app.openTab('Settings');
   await app.pressButton(/^Full version/);
-  await saveScreenshotWithText(app, "It's all yours", 'unlock-unlocked');
+  await app.saveScreenshotWithText("It's all yours", 'unlock-unlocked');
 });

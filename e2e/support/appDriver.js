@@ -1,3 +1,5 @@
+import {expect} from '@playwright/test';
+
 import {FAKE_OPTIONS_KEY} from '../../dev/preview/fakeOptions';
 import {createStoredItems} from '../../dev/seeds/storedItems';
 
@@ -78,6 +80,11 @@ export function createAppDriver(page) {
       await page.screenshot({
         path: `screenshots/${width}x${height}/${name}.png`,
       });
+    },
+
+    async saveScreenshotWithText(expectedText, name) {
+      await expect(this.getText(expectedText)).toBeVisible();
+      await this.saveScreenshot(name);
     },
   };
 }

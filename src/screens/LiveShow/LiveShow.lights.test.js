@@ -1,6 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {createLight} from '../../../dev/lights.fake';
 import {createNumberedLights, DEMO_LIGHTS} from '../../../dev/seeds/lights';
+import {createHomeOptions} from '../../../dev/testing/launchOptions';
 import {
   renderBeatSyncWithMusic,
   renderLiveShow,
@@ -13,11 +14,6 @@ import {
 } from '../../../dev/testing/renderApp';
 
 const DETECTION_MS = 8000;
-
-const createHomeOptions = lights => ({
-  stored: {enabledLights: lights},
-  fakes: {lights: {lights}},
-});
 
 async function renderWithDetachedLight() {
   const services = await renderLiveShow('movie-night');

@@ -1,8 +1,8 @@
 import {screen} from '@testing-library/react-native';
 import {
   createCrashOptions,
-  createMorningOptions,
-} from '../../../../../dev/testing/leftoverLights';
+  createDimmedOptions,
+} from '../../../../../dev/testing/launchOptions';
 import {
   advanceTime,
   applyEvent,
@@ -80,13 +80,13 @@ test('reports a failed restore on another screen', async () => {
 
 describe('a light that a sleep timer left dim', () => {
   test('is reported by name', async () => {
-    await renderApp(createMorningOptions(['sofa']));
+    await renderApp(createDimmedOptions(['sofa']));
 
     expect(screen.getByText('Sofa is still dimmed')).toBeVisible();
   });
 
   test('is restored to its original brightness with one tap', async () => {
-    const {lights} = await renderApp(createMorningOptions(['sofa']));
+    const {lights} = await renderApp(createDimmedOptions(['sofa']));
 
     await pressButton('Put your lights back');
 
@@ -94,7 +94,7 @@ describe('a light that a sleep timer left dim', () => {
   });
 
   test('is not offered again after Dismiss', async () => {
-    const services = await renderApp(createMorningOptions(['sofa']));
+    const services = await renderApp(createDimmedOptions(['sofa']));
 
     await pressButton('Dismiss');
     await relaunchApp(services);

@@ -36,7 +36,7 @@ export const createCrashOptions = lightIds => ({
 });
 
 /** A launch after a sleep timer, with `lightIds` switched on again at 1%. */
-export const createMorningOptions = lightIds => ({
+export const createDimmedOptions = lightIds => ({
   stored: {
     lightMemory: createRecords(lightIds, lightId => ({
       dimmed: {
@@ -49,4 +49,10 @@ export const createMorningOptions = lightIds => ({
     })),
   },
   fakes: createFakeOptions(lightIds, {brightness: 1}),
+});
+
+/** A launch in a home of `lights`, all enabled. */
+export const createHomeOptions = lights => ({
+  stored: {enabledLights: lights},
+  fakes: {lights: {lights}},
 });
