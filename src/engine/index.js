@@ -48,6 +48,7 @@ export function createSessionEngine({services, snapshotStore}) {
   }
 
   function startSession(program) {
+    dispatch(transitions.finishSleepFade);
     dispatch(transitions.startSession, {
       id: createId(),
       program,
@@ -59,6 +60,11 @@ export function createSessionEngine({services, snapshotStore}) {
   function stopSession({forceRestore = false} = {}) {
     dispatch(transitions.stopSession, forceRestore ? 'error' : 'stop');
     return outputs.waitUntilReleased();
+  }
+
+  function startPreview(preview) {
+    dispatch(transitions.finishSleepFade);
+    dispatch(transitions.startPreview, preview);
   }
 
   function stopPreview() {
@@ -98,7 +104,7 @@ export function createSessionEngine({services, snapshotStore}) {
         now: wallClock.readTime(),
       }),
     dismissResume: () => dispatch(transitions.dismissResume),
-    startPreview: preview => dispatch(transitions.startPreview, preview),
+    startPreview,
     stopPreview,
     startLevelMeter: () => setFields({isLevelMeterEnabled: true}),
     stopLevelMeter: () => setFields({isLevelMeterEnabled: false}),

@@ -153,6 +153,10 @@ export function stopSession(state, endReason = 'stop') {
     : stopPreview(state);
 }
 
+/** Skips the rest of a sleep fade, so that its lights get their final state. */
+export const finishSleepFade = state =>
+  state.phase === 'sleepFade' ? stopSession(state) : state;
+
 export const dismissResume = state =>
   state.isResumable ? {...state, isResumable: false, sleepEndsAt: null} : state;
 
@@ -178,7 +182,7 @@ export function startPreview(state, preview) {
     return state;
   }
   return {
-    ...(state.phase === 'sleepFade' ? stopSession(state) : state),
+    ...state,
     preview,
     areLightsHeld: true,
   };
@@ -194,8 +198,7 @@ export const applyLightStatus = (state, lightStatus) => ({
 
 /** Releases the lights at once, because HomeKit may refuse writes a moment later. */
 export function leaveForeground(state) {
-  const nextState = state.phase === 'sleepFade' ? stopSession(state) : state;
-  return {...nextState, isForeground: false, preview: null};
+  return {...finishSleepFade(state), isForeground: false, preview: null};
 }
 
 /** Pauses a session until the app returns: iOS `inactive`, or an answered call. */

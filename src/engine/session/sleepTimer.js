@@ -58,5 +58,8 @@ export function createSleepTimer({services, wallClock, onExpire}) {
     updateNotification();
   }
 
+  // Cancels the notification of a process that was killed before its deadline.
+  updateNotification();
+
   return {setDeadline, requestNotificationPermission};
 }

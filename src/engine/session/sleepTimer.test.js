@@ -18,6 +18,7 @@ import {
   simulateAnsweredCall,
   startTestSession,
 } from '../../../dev/testing/engine/testSession';
+import {createSessionEngine} from '..';
 
 resetClockBeforeEach();
 
@@ -215,6 +216,14 @@ describe('deadline', () => {
   });
 });
 
+test('cancels the notification of an earlier launch', async () => {
+  const services = await startWithTimer(MINUTE_MS);
+
+  createSessionEngine({services, snapshotStore: services.snapshotStore});
+
+  expect(services.notifications.getCountdown()).toBeNull();
+});
+
 describe('fade', () => {
   const FAST_STORM = createPresetProgram('storm', {intensity: 100, speed: 4});
 
@@ -253,6 +262,20 @@ describe('fade', () => {
 
     expect(listPowerStates(context)).toEqual([false, false]);
     expect(context.engine.getStatus().state).toBe('ended');
+  });
+
+  test.each([
+    ['startSession', createPresetProgram('aurora', {lightIds: ['light-1']})],
+    ['startPreview', {type: 'identify', lightId: 'light-1'}],
+  ])('powers off its light on %s for another light', async (name, argument) => {
+    const {engine, lights} = await startFade({
+      program: createPresetProgram('campfire', {lightIds: ['light-0']}),
+    });
+
+    engine[name](argument);
+    await advanceTime(1000);
+
+    expect(lights.getState('light-0').on).toBe(false);
   });
 
   test('is replaced by a new session at full volume', async () => {
