@@ -4,10 +4,12 @@ import {createAudioController} from './audio/audioController';
 import {createFrameEvents} from './frameEvents';
 import {createPlayerHost} from './players/playerHost';
 import {
+  omitIdentifiedLight,
   selectAudioTarget,
   selectBeatSettings,
   selectControlledLights,
   selectFinalState,
+  selectIdentifyPlayback,
   selectIsKeepAwakeEnabled,
   selectPlayback,
   selectSleepEndsAt,
@@ -71,8 +73,11 @@ export function createSessionOutputs({
       }
     },
     onShuffleDue: () => dispatch(advanceShuffle),
-    onPreviewEnd: () => dispatch(stopPreview),
     onSleepFadeEnd: () => dispatch(stopSession),
+  });
+  const identifyHost = createPlayerHost({
+    scheduler: lightController.scheduler,
+    onPreviewEnd: () => dispatch(stopPreview),
   });
   const sleepTimer = createSleepTimer({
     services,
@@ -134,8 +139,10 @@ export function createSessionOutputs({
   function applyState(state) {
     // Lights come first, so that a stopping player cannot write to released ones.
     applyLights(state);
-    playerHost.updatePlayback(selectPlayback(state));
-    audioAnalyzer.updateSettings(selectBeatSettings(state));
+    const playerState = omitIdentifiedLight(state);
+    identifyHost.updatePlayback(selectIdentifyPlayback(state));
+    playerHost.updatePlayback(selectPlayback(playerState));
+    audioAnalyzer.updateSettings(selectBeatSettings(playerState));
     audioController.updateTarget(selectAudioTarget(state));
     sleepTimer.setDeadline(selectSleepEndsAt(state));
     applyKeepAwake(state);

@@ -168,6 +168,20 @@ export function selectPlayback(state) {
     : null;
 }
 
+const isIdentifying = state => state.preview?.type === 'identify';
+
+/** Removes an `identify` preview and its light, so that the session plays on the rest. */
+export function omitIdentifiedLight(state) {
+  if (!isIdentifying(state)) {
+    return state;
+  }
+  const lights = state.lights.filter(({id}) => id !== state.preview.lightId);
+  return {...state, lights, preview: null};
+}
+
+export const selectIdentifyPlayback = state =>
+  isIdentifying(state) ? selectPlayback(state) : null;
+
 /** Returns the target of the audio controller. */
 export function selectAudioTarget(state) {
   const program =

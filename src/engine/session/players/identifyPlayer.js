@@ -7,6 +7,9 @@ const CONNECT_TIMEOUT_MS = 10000;
 // Long enough for a light that fades to reach each level.
 const MIN_BLINK_STEP_MS = 600;
 
+// Distinguishes the light from those that a session pulses in color.
+const BLINK_COLOR = {hue: 0, saturation: 0};
+
 const MAX_LEVEL = 100;
 const MAX_SWELL_DEPTH = 45;
 // A change of under 10% in one write is not a flash.
@@ -65,7 +68,9 @@ export function startIdentifyPlayer({
     const getLevel = settings.reduceFlashing ? getSwellLevel : getBlinkLevel;
     const elapsedMs = DURATION_MS - Math.round(endsAt - performance.now());
     const brightness = getLevel(light, startLevel, elapsedMs);
-    scheduler.enqueueCommands([createCommand(light, {brightness}, 'event')]);
+    const keepsColor = settings.reduceFlashing || sentState.hue === null;
+    const color = keepsColor ? {brightness} : {...BLINK_COLOR, brightness};
+    scheduler.enqueueCommands([createCommand(light, color, 'event')]);
   });
   return {};
 }

@@ -1,3 +1,4 @@
+import {BULB_KINDS} from '../../../../dev/lights/behaviors';
 import {createPresetProgram} from '../../../../dev/testing/engine/programs';
 import {
   createLights,
@@ -10,6 +11,7 @@ import {
   getHeldResources,
   NO_RESOURCES,
   resetClockBeforeEach,
+  startBeatSession,
 } from '../../../../dev/testing/engine/testSession';
 
 resetClockBeforeEach();
@@ -133,3 +135,46 @@ describe('during a session on light-0', () => {
     expect(context.getLightStates()).toEqual(context.originalStates);
   });
 });
+
+describe.each(['instant', 'bridged'])(
+  'during Beat Sync on 12 %s lights',
+  kind => {
+    const startSession = () =>
+      startBeatSession({lights: createLights(12, BULB_KINDS[kind])});
+
+    test('keeps the other lights pulsing', async () => {
+      const context = await startSession();
+      await blinkLight(context, 'light-0', 1000);
+      const rises = recordRises(context.lights);
+
+      await advanceTime(2000);
+
+      expect(rises.filter(rise => rise.lightId !== 'light-0')).not.toEqual([]);
+    });
+
+    test('blinks the light at least twice', async () => {
+      const context = await startSession();
+      const rises = recordRises(context.lights, 95);
+
+      await blinkLight(context, 'light-0', 3600);
+
+      expect(rises.length).toBeGreaterThanOrEqual(2);
+    });
+
+    test('blinks the light in white', async () => {
+      const context = await startSession();
+
+      await blinkLight(context, 'light-0', 2000);
+
+      expect(context.lights.getState('light-0').saturation).toBe(0);
+    });
+
+    test('returns the light to the palette', async () => {
+      const context = await startSession();
+
+      await blinkLight(context, 'light-0', 15000);
+
+      expect(context.lights.getState('light-0').saturation).toBeGreaterThan(0);
+    });
+  },
+);
