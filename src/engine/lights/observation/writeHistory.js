@@ -22,9 +22,11 @@ export function createWriteHistory() {
   let lastReading = null;
   const sentTimes = {};
 
+  const getExpectedState = () => writes.at(-1)?.state ?? lastReading ?? {};
+
   /** @param {boolean} isFinal Whether it is the last write of a release. */
   function recordWrite(attributes, now, isFinal = false) {
-    const previousState = writes.at(-1)?.state ?? lastReading ?? {};
+    const previousState = getExpectedState();
     const state = applyAttributes(previousState, attributes);
     Object.keys(attributes).forEach(name => {
       sentTimes[name] = now;
@@ -103,6 +105,7 @@ export function createWriteHistory() {
     isSettled: (name, now) => !(now - sentTimes[name] < SETTLE_MS),
     /** Returns the newest written state that a reading may not reflect yet. */
     getUnconfirmedState: () => writes.at(-1)?.state ?? null,
+    getExpectedState,
     getLastReading: () => lastReading,
   };
 }

@@ -167,6 +167,27 @@ describe('a light that is unreachable at the end of the fade', () => {
     expect(lights.getState('light-0').on).toBe(false);
   });
 
+  test('stays on at a launch 9 hours later', async () => {
+    const {lights} = relaunchEngine(await finishWithUnreachableLight(), {
+      delayMs: RELAUNCH_DELAY_MS,
+    });
+
+    lights.setReachable('light-0', true);
+    await advanceTime(15000);
+
+    expect(lights.getState('light-0').on).toBe(true);
+  });
+
+  test('stays on if it responds 9 hours later', async () => {
+    const {lights} = await finishWithUnreachableLight();
+    jest.setSystemTime(Date.now() + RELAUNCH_DELAY_MS);
+
+    lights.setReachable('light-0', true);
+    await advanceTime(15000);
+
+    expect(lights.getState('light-0').on).toBe(true);
+  });
+
   test('is powered off by the next launch', async () => {
     const {lights} = relaunchEngine(await finishWithUnreachableLight());
 

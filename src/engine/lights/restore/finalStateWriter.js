@@ -37,8 +37,7 @@ export function createFinalStateWriter({
 }) {
   const attributes = pickAttributes(light, finalState);
   const history = observer.getHistory(light.id);
-  const sentState =
-    history.getUnconfirmedState() ?? history.getLastReading() ?? {};
+  const sentState = history.getExpectedState();
   let acknowledgedCount = 0;
   let lastError = {code: 'unreachable'};
   // The newest reading since the last acknowledged write.

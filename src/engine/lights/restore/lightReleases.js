@@ -57,20 +57,32 @@ export function createLightReleases({
     onChange();
   }
 
+  /** Limits `finalState` to the brightness of a light that is on and dimmer. */
+  function limitBrightness(light, finalState) {
+    const {on, brightness} = observer.getHistory(light.id).getExpectedState();
+    return on && finalState.on && brightness < finalState.brightness
+      ? {...finalState, brightness}
+      : finalState;
+  }
+
   function planRelease(release, snapshot, getFinalState) {
     const {light} = release;
     release.finalState = getFinalState(snapshot, light);
     release.isRestore = release.finalState === snapshot;
     if (release.finalState && !release.isRestore) {
       const originalState = dimmedLights.getOriginalState(snapshot);
-      const finalState = pickAttributes(
+      const finalState = limitBrightness(
         light,
-        getFinalState(originalState, light),
+        pickAttributes(light, getFinalState(originalState, light)),
       );
       release.finalState = finalState;
       snapshotManager.markModified(light.id);
       // Stored, so that the next launch finishes this instead of a restore.
-      snapshotManager.replaceSnapshot({...snapshot, finalState});
+      snapshotManager.replaceSnapshot({
+        ...snapshot,
+        finalState,
+        takenAt: Date.now(),
+      });
       dimmedLights.recordFinalState(light.id, originalState, finalState);
     }
   }

@@ -1,4 +1,6 @@
 const MAX_SNAPSHOT_AGE_MS = 24 * 60 * 60 * 1000;
+// A later power-off could reach a light that someone has since powered on.
+const MAX_FINAL_STATE_AGE_MS = 4 * 60 * 60 * 1000;
 
 // An effect leaves a light on, and never writes a color temperature.
 const canShowEffect = (light, state) =>
@@ -13,7 +15,11 @@ const canShowEffect = (light, state) =>
  * @param {?number} options.lastWriteTime Epoch ms; null without a write since launch.
  */
 export function isSnapshotValid(snapshot, {light, state, lastWriteTime}) {
-  if (Date.now() - (lastWriteTime ?? snapshot.takenAt) > MAX_SNAPSHOT_AGE_MS) {
+  const ageMs = Date.now() - Math.max(lastWriteTime ?? 0, snapshot.takenAt);
+  const maxAgeMs = snapshot.finalState
+    ? MAX_FINAL_STATE_AGE_MS
+    : MAX_SNAPSHOT_AGE_MS;
+  if (ageMs > maxAgeMs) {
     return false;
   }
   return lastWriteTime !== null || !state || canShowEffect(light, state);

@@ -72,6 +72,17 @@ test("scales the night light by the program's brightness", async () => {
   expect(lights.getState('light-0')).toMatchObject({on: true, brightness: 1});
 });
 
+test('does not raise a light that is dimmer than the night light', async () => {
+  const {lights} = await startFade({
+    lights: createLights(4, {brightnessCap: 10}),
+  });
+  const rises = recordRises(lights, 1);
+
+  await advanceTime(FADE_MS + RELEASE_MS);
+
+  expect(rises).toEqual([]);
+});
+
 test('powers off a light that cannot dim', async () => {
   const {lights} = await startFade({
     lights: createLights(1, {supportsColor: false, supportsBrightness: false}),
