@@ -24,6 +24,7 @@ import ShortcutsScreen from '../screens/Shortcuts/Shortcuts.screen';
 import UnlockScreen from '../screens/Unlock/Unlock.screen';
 import {selectHasCompletedOnboarding} from '../stores/selectors/settings';
 import HomeAccessGate from './HomeAccessGate';
+import SleepIdleGuard from './SleepIdleGuard';
 import TabNavigator from './TabNavigator';
 
 const Stack = createNativeStackNavigator();
@@ -92,16 +93,18 @@ const RootNavigator = () => {
     <NavigationContainer theme={NAVIGATION_THEME}>
       <UnlockContext value={pendingUnlockActionRef}>
         <HomeAccessGate>
-          <SheetHost>
-            <Stack.Navigator
-              screenOptions={{
-                headerShown: false,
-                fullScreenGestureEnabled: false,
-                statusBarStyle: 'light',
-              }}>
-              {availableScreens}
-            </Stack.Navigator>
-          </SheetHost>
+          <SleepIdleGuard>
+            <SheetHost>
+              <Stack.Navigator
+                screenOptions={{
+                  headerShown: false,
+                  fullScreenGestureEnabled: false,
+                  statusBarStyle: 'light',
+                }}>
+                {availableScreens}
+              </Stack.Navigator>
+            </SheetHost>
+          </SleepIdleGuard>
         </HomeAccessGate>
       </UnlockContext>
     </NavigationContainer>

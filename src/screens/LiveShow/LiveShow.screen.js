@@ -18,7 +18,8 @@ import {
 } from '../../stores/selectors/session';
 import styles from './LiveShow.style';
 
-const LiveShowScreen = () => {
+/** A new `route.params.idleAt` closes the open sheet. */
+const LiveShowScreen = ({route}) => {
   const isFocused = useIsFocused();
   const mode = useModeAppearance(selectLatestMode);
   const isSessionActive = useSelector(selectIsSessionActive);
@@ -29,11 +30,7 @@ const LiveShowScreen = () => {
     sheetName !== null,
   );
 
-  useEffect(() => {
-    if (!isSessionActive) {
-      closeSheet();
-    }
-  }, [closeSheet, isSessionActive]);
+  useEffect(closeSheet, [closeSheet, isSessionActive, route.params?.idleAt]);
 
   useCloseLiveShow(isDark);
 
