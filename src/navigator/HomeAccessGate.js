@@ -27,8 +27,8 @@ const HomeAccessOverlay = () => {
 };
 
 /**
- * Covers `children` while home access is blocked. They stay mounted, so
- * unsaved drafts and typed text are there when access returns.
+ * Covers `children` while home access is blocked. They stay mounted, which
+ * preserves their drafts and form state.
  */
 const HomeAccessGate = ({children}) => {
   const toastContext = useContext(ToastContext);

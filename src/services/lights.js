@@ -1,11 +1,10 @@
 import {Linking, NativeModules, Platform} from 'react-native';
 
+import {DEFAULT_FADE_MS} from '../constants/lightCalibration';
 import {isTemperatureMode} from './colorMode';
 import {addLightLimits} from './lightLimits';
 import {addNativeListener} from './nativeEvents';
 
-// Hue's default fade, assumed wherever the platform cannot set a transition.
-const DEFAULT_FADE_MS = 400;
 // Equals TRANSITION_TIME in MatterUnits.kt.
 const MATTER_FADE_MS = 100;
 

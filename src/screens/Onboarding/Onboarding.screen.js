@@ -21,7 +21,7 @@ const OnboardingScreen = () => {
   const isHomeAccessBlocked = useSelector(selectIsHomeAccessBlocked);
   const [stepIndex, setStepIndex] = useState(0);
 
-  // The blocking card makes the request of step 0.
+  // HomeAccessScreen requests home access, which replaces step 0.
   useEffect(() => {
     if (isHomeAccessBlocked) {
       setStepIndex(index => Math.max(index, 1));

@@ -1,5 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {FADING_LIGHT_FADE_MS} from '../../constants/lightCalibration';
+import {DEFAULT_FADE_MS} from '../../constants/lightCalibration';
 import {filterLights} from '../../utils/lightFilter';
 import {groupValues} from '../../utils/maps';
 import {sortMatchesFirst} from '../../utils/sorting';
@@ -10,7 +10,7 @@ import {selectSessionStatus} from './session';
 export const selectLightListStatus = state => state.device.lightListStatus;
 
 function applySelection(light, selection = DEFAULT_LIGHT_SELECTION) {
-  const userFadeMs = selection.hasFade ? FADING_LIGHT_FADE_MS : 0;
+  const userFadeMs = selection.hasFade ? DEFAULT_FADE_MS : 0;
   return {
     ...light,
     ...selection,

@@ -59,7 +59,7 @@ const requestReceipt =
 
     let receiptId;
     try {
-      // A user who can close Unlock has no store sheet in front of the app.
+      // An aborted `signal` implies that no store sheet covers the app.
       await engine.runSystemDialog(() =>
         Promise.race([response, waitForAbort(signal)]),
       );

@@ -10,7 +10,7 @@ export const refreshHome = createAsyncThunk(
   },
 );
 
-/** What the phone reports. None of it is persisted. */
+/** Platform state. It is not persisted. */
 const deviceSlice = createSlice({
   name: 'device',
   initialState: {

@@ -10,6 +10,6 @@ export const entitlementSchema = v.object({
   installId: v.optional(textSchema, () => createId()),
   // The receipt of a payment that is neither refused nor stored as an unlock.
   pendingReceiptId: v.nullish(textSchema, null),
-  // When the store last reported a purchase as pending.
+  // The epoch time of the store's latest `pending` result.
   approvalRequestedAt: v.nullish(timestampSchema, null),
 });

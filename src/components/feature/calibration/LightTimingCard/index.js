@@ -1,8 +1,8 @@
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {
+  DEFAULT_FADE_MS,
   EXTRA_DELAY_MS,
-  FADING_LIGHT_FADE_MS,
 } from '../../../../constants/lightCalibration';
 import {useIsLargeText} from '../../../../hooks/useIsLargeText';
 import {useLatencyTest} from '../../../../hooks/useLatencyTest';
@@ -24,7 +24,7 @@ const LightTimingCard = ({light, onSave}) => {
   const {latencyMs} = useSelector(selectCalibration);
   const {min, max} = EXTRA_DELAY_MS;
   const isLargeText = useIsLargeText();
-  const isFading = light.fadeMs >= FADING_LIGHT_FADE_MS;
+  const isFading = light.fadeMs >= DEFAULT_FADE_MS;
   const latencyTest = useLatencyTest(
     {lightId: light.id, lightIds: [light.id], calibration: {extraDelayMs: 0}},
     measuredMs =>

@@ -3,6 +3,7 @@ import {SectionList, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {selectRooms} from '../../../../stores/selectors/lights';
 import {getLightIds} from '../../../../utils/lightFilter';
+import {sortMatchesFirst} from '../../../../utils/sorting';
 import Button from '../../../common/Button';
 import CardSegment from '../../../common/CardSegment';
 import SectionHeader from '../../../common/SectionHeader';
@@ -68,10 +69,7 @@ const LightList = ({selection, blink, header}) => {
 
   return (
     <SectionList
-      sections={[
-        ...rooms.filter(wasSelected),
-        ...rooms.filter(room => !wasSelected(room)),
-      ]}
+      sections={sortMatchesFirst(rooms, wasSelected)}
       renderItem={renderLight}
       renderSectionHeader={renderRoomHeader}
       stickySectionHeadersEnabled={false}

@@ -15,7 +15,7 @@ import {parsePalette} from '../../../../utils/palette';
 import RadialFade from '../../../common/RadialFade';
 import styles, {BURST_SIZE} from './style';
 
-// One per palette color, in the artwork's sky.
+// One per palette color, in percent of the artwork.
 const POSITIONS = [
   {left: '50%', top: '35%'},
   {left: '78%', top: '48%'},
