@@ -81,6 +81,16 @@ describe('a purchase that awaits approval', () => {
     expect(getRowLabels()).toContain(NEW_ROW_LABEL);
   });
 
+  test('is not needed to save the scene after a deletion', async () => {
+    await requestApproval();
+    await pressButton('Back');
+    await pressMenuItem('Scene 2', 'Delete');
+
+    await pressButton(/^Save “Evening Tide”/);
+
+    expect(getRowLabels()).toEqual([NEW_ROW_LABEL, 'Scene 1, Today']);
+  });
+
   test('keeps the edits that were made in the meantime', async () => {
     const {billing} = await requestApproval();
     await typeText('Scene name', 'Later Name');

@@ -1,7 +1,11 @@
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {FREE_SAVED_SCENE_COUNT} from '../../../../constants/limits';
-import {selectIsUnlocked} from '../../../../stores/selectors/freeTier';
+import {useSaveScene} from '../../../../hooks/useSaveScene';
+import {
+  selectIsSceneSavingLocked,
+  selectIsUnlocked,
+} from '../../../../stores/selectors/freeTier';
 import {
   selectPendingScenes,
   selectSavedSceneCount,
@@ -9,6 +13,7 @@ import {
 import AppText from '../../../common/AppText';
 import Card from '../../../common/Card';
 import Icon from '../../../common/Icon';
+import ListRow from '../../../common/ListRow';
 import UnlockRow from '../../unlock/UnlockRow';
 import styles from './style';
 
@@ -19,14 +24,41 @@ const GestureHint = ({icon, label}) => (
   </View>
 );
 
+/** Opens Unlock, or saves a pending scene once a deletion has made that free. */
+const FreeLimitRow = () => {
+  const saveScene = useSaveScene();
+  const isSavingLocked = useSelector(selectIsSceneSavingLocked);
+  const sceneCount = useSelector(selectSavedSceneCount);
+  const [pendingScene] = useSelector(selectPendingScenes);
+
+  if (pendingScene && !isSavingLocked) {
+    return (
+      <ListRow
+        icon="heart"
+        title={`Save “${pendingScene.name}”`}
+        subtitle="You have room for it now"
+        onPress={() => saveScene(pendingScene)}
+      />
+    );
+  }
+  return (
+    <UnlockRow
+      title={`${sceneCount} of ${FREE_SAVED_SCENE_COUNT} free scenes`}
+      subtitle={
+        pendingScene
+          ? `“${pendingScene.name}” will be saved with the unlock`
+          : 'Unlock to save as many as you like'
+      }
+    />
+  );
+};
+
 /**
  * Explains the rows' gestures and, on the free tier, the limit on saved scenes.
  * Screen readers skip the gestures, because they use the rows' actions instead.
  */
 const SceneListFooter = () => {
   const isUnlocked = useSelector(selectIsUnlocked);
-  const sceneCount = useSelector(selectSavedSceneCount);
-  const [pendingScene] = useSelector(selectPendingScenes);
 
   return (
     <View style={styles.footer}>
@@ -36,14 +68,7 @@ const SceneListFooter = () => {
       </View>
       {!isUnlocked && (
         <Card style={styles.freeLimit}>
-          <UnlockRow
-            title={`${sceneCount} of ${FREE_SAVED_SCENE_COUNT} free scenes`}
-            subtitle={
-              pendingScene
-                ? `“${pendingScene.name}” will be saved with the unlock`
-                : 'Unlock to save as many as you like'
-            }
-          />
+          <FreeLimitRow />
         </Card>
       )}
     </View>
