@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import {createUserPalette} from '../../../dev/seeds/palettes';
-import {openMyScenes} from '../../../dev/testing/myScenes';
+import {openMyScenes, pressMenuItem} from '../../../dev/testing/myScenes';
 import {
   getButton,
   openFromSettings,
@@ -32,20 +32,33 @@ describe('a palette chosen in Live Show', () => {
   });
 });
 
-test('a saved scene keeps a user palette that is deleted', async () => {
-  const palette = createUserPalette();
-  const services = await openMyScenes(1, {
-    isUnlocked: true,
-    palettes: [palette],
-    modeSettings: {byModeId: {'scene-1': {paletteId: palette.id}}},
+describe('a deleted user palette of a saved scene', () => {
+  beforeEach(async () => {
+    const palette = createUserPalette({colors: ['#FF0000', '#0000FF']});
+    const services = await openMyScenes(1, {
+      isUnlocked: true,
+      palettes: [palette],
+      modeSettings: {byModeId: {'scene-1': {paletteId: palette.id}}},
+    });
+    await openFromSettings(/^Palettes/);
+    await pressButton('Delete Friday Night');
+    await pressButton('Delete');
+
+    await relaunchApp(services);
+    await openTab('My Scenes');
   });
-  await openFromSettings(/^Palettes/);
-  await pressButton('Delete Friday Night');
-  await pressButton('Delete');
 
-  await relaunchApp(services);
-  await openTab('My Scenes');
-  await pressButton('Scene 1, Today');
+  test('still plays', async () => {
+    await pressButton('Scene 1, Today');
 
-  expect(getButton('Palette: Friday Night')).toBeVisible();
+    expect(getButton('Palette: Friday Night')).toBeVisible();
+  });
+
+  test('is selected in the editor', async () => {
+    await pressMenuItem('Scene 1', 'Edit');
+
+    expect(
+      screen.getByRole('radio', {name: 'Friday Night palette'}),
+    ).toBeChecked();
+  });
 });

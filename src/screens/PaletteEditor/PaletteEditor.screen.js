@@ -59,7 +59,9 @@ const PaletteEditorScreen = ({navigation, route}) => {
       builtIn: false,
       createdAt: draft.createdAt ?? Date.now(),
     };
-    if (hasNameConflict(palette, palettes)) {
+    // A saved name can equal that of a built-in palette from a later release.
+    const isNewName = !draft.id || palette.name !== draft.name;
+    if (isNewName && hasNameConflict(palette, palettes)) {
       setError('name', NAME_CONFLICT_ERROR, {shouldFocus: true});
       return;
     }

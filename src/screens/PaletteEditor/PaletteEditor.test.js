@@ -58,6 +58,15 @@ describe('saving', () => {
     ]);
   });
 
+  test('accepts an unchanged name that a built-in palette has', async () => {
+    await openPalettes({palettes: [{...PALETTE, name: 'Pumpkin'}]});
+    await pressButton('Edit Pumpkin');
+
+    await pressButton('Save');
+
+    expect(screen.getByText('Palette saved')).toBeOnTheScreen();
+  });
+
   test.each([
     ['   ', 'Give your palette a name'],
     ['ember', 'Another palette has that name'],

@@ -61,7 +61,7 @@ const SceneEditorScreen = ({navigation, route}) => {
       <RowGroup>
         <ColorsField
           control={control}
-          originalPalette={mode.originalPalette}
+          mode={mode}
           onOpenSheet={form.resumeEditing}
         />
         <MotionField control={control} />

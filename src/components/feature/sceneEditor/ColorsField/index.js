@@ -13,7 +13,7 @@ import PaletteOptions from '../PaletteOptions';
 import styles from './style';
 
 /** The scene's colors. Choosing a palette is free; editing a color needs the unlock. */
-const ColorsField = ({control, originalPalette, onOpenSheet}) => {
+const ColorsField = ({control, mode, onOpenSheet}) => {
   const {field} = useController({control, name: 'colors'});
   const runWhenUnlocked = useUnlockGate();
   const isLocked = useSelector(selectIsPaletteEditingLocked);
@@ -54,7 +54,7 @@ const ColorsField = ({control, originalPalette, onOpenSheet}) => {
       </Touchable>
       <PaletteOptions
         colors={field.value}
-        originalPalette={originalPalette}
+        mode={mode}
         onChange={field.onChange}
       />
       {isSheetOpen && isFocused && (

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {MAX_CONTROL_TEXT_SCALE} from '../../../../constants/theme';
+import {listPaletteChoices} from '../../../../stores/selectors/modes';
 import {selectPalettes} from '../../../../stores/selectors/palettes';
 import {isShallowEqual} from '../../../../utils/equality';
 import {sortMatchesFirst} from '../../../../utils/sorting';
@@ -13,23 +14,20 @@ import styles from './style';
 
 const hasColors = (palette, colors) => isShallowEqual(palette.colors, colors);
 
-/** Lists `originalPalette` unless a shared one equals it, and `firstColors` first. */
-function listOptions(sharedPalettes, originalPalette, firstColors) {
-  const isOriginalShared = sharedPalettes.some(palette =>
-    hasColors(palette, originalPalette.colors),
+/** Omits a palette of `mode` that equals a shared one, and lists `firstColors` first. */
+function listOptions(mode, sharedPalettes, firstColors) {
+  const palettes = listPaletteChoices(mode, sharedPalettes).filter(
+    palette =>
+      sharedPalettes.includes(palette) ||
+      !sharedPalettes.some(({colors}) => hasColors(palette, colors)),
   );
-  const palettes = isOriginalShared
-    ? sharedPalettes
-    : [originalPalette, ...sharedPalettes];
   return sortMatchesFirst(palettes, palette => hasColors(palette, firstColors));
 }
 
 /** A row of palettes. `onChange` receives the chosen one's colors. */
-const PaletteOptions = ({colors, originalPalette, onChange}) => {
+const PaletteOptions = ({colors, mode, onChange}) => {
   const sharedPalettes = useSelector(selectPalettes);
-  const [palettes] = useState(() =>
-    listOptions(sharedPalettes, originalPalette, colors),
-  );
+  const [palettes] = useState(() => listOptions(mode, sharedPalettes, colors));
 
   const renderPalette = ({item: palette}) => {
     const isSelected = hasColors(palette, colors);
