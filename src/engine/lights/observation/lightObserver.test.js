@@ -180,6 +180,19 @@ test('a light that reconnects in its power-on state is restored', async () => {
   expect(context.getLightStates()).toEqual(context.originalStates);
 });
 
+test('a light that is off when it reconnects is detached', async () => {
+  const context = await startOnBulbs();
+  context.lights.setReachable('light-0', false);
+  await simulateOutsideChange(context, OFF);
+
+  context.lights.setReachable('light-0', true);
+  await advanceTime(3000);
+
+  expect(getDetachedLights(context)).toEqual([
+    {lightId: 'light-0', reason: 'poweredOff'},
+  ]);
+});
+
 test.each([true, false])(
   'a lost write is sent again to a light with on: %s',
   async on => {

@@ -14,7 +14,8 @@ import {
 
 resetClockBeforeEach();
 
-const WEEK_MS = 7 * 24 * 3600000;
+const HOUR_MS = 3600000;
+const WEEK_MS = 7 * 24 * HOUR_MS;
 const CHANGES = [
   [GREEN, WEEK_MS],
   [{on: false}, 0],
@@ -49,6 +50,22 @@ describe.each(CHANGES)('after a crash, %j and %i ms', (attributes, delayMs) => {
     expect(getStoredLightIds(context)).toEqual([]);
   });
 });
+
+test.each([
+  [23, ['light-0']],
+  [25, []],
+])(
+  '%i hours after a crash, the snapshots of %j are valid',
+  async (hourCount, expectedIds) => {
+    const context = relaunchEngine(await startOnBulbs(), {
+      delayMs: hourCount * HOUR_MS,
+    });
+
+    await context.engine.checkStoredSnapshots();
+
+    expect(getStoredLightIds(context)).toEqual(expectedIds);
+  },
+);
 
 test.each([true, false])(
   'after a crash, a light with reachable: %s is in unrestoredLightIds',

@@ -7,6 +7,7 @@ import {
 } from '../../../../dev/testing/engine/testSession';
 import {
   getMaxCountPerSecond,
+  getMaxFlashCount,
   listBrightnesses,
   listIntervalsMs,
   selectLight,
@@ -93,6 +94,18 @@ describe('one light', () => {
       expect(getMaxCountPerSecond(context.writes)).toBe(expectedCount);
     },
   );
+
+  test('limits commands that alternate at 5 Hz to 3 flashes a second', async () => {
+    const lights = createLights(1);
+    const context = await connectTestLights({lights});
+
+    for (let step = 0; step < 30; step += 1) {
+      context.enqueueForAll({brightness: step % 2 === 0 ? 90 : 10});
+      await advanceTime(100);
+    }
+
+    expect(getMaxFlashCount(context.writes, lights)).toBe(3);
+  });
 
   test('sends only the newest command after a write in flight', async () => {
     const context = await connectTestLights({ackLatencyMs: 450});

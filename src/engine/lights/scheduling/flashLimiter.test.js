@@ -65,3 +65,15 @@ test('delays a fourth flash of the mean that comes from another light', () => {
 
   expect(limiter.requestChange('desk', BRIGHT, 600)).toBe(400);
 });
+
+test('keeps the count of a light that is added again within 1 s', () => {
+  const red = createState({hue: 0, saturation: 100});
+  const blue = createState({hue: 240, saturation: 100});
+  const limiter = createLimiter(blue);
+  requestThreeFlashes(limiter, [red, blue]);
+
+  limiter.removeLight('sofa');
+  limiter.addLight('sofa', blue, 550);
+
+  expect(limiter.requestChange('sofa', red, 600)).toBe(400);
+});

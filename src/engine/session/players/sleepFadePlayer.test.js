@@ -6,6 +6,7 @@ import {
 import {
   advanceTime,
   resetClockBeforeEach,
+  simulateAnsweredCall,
   startTestSession,
 } from '../../../../dev/testing/engine/testSession';
 
@@ -44,6 +45,16 @@ test.each([
 
   expect(context.getLightStates()).toMatchObject(lights.map(() => NIGHT_LIGHT));
   expect(rises).toEqual([]);
+});
+
+test('does not power on a light that was restored to off during a call', async () => {
+  const context = await startNightLightTimer({
+    lights: createLights(1, {state: {on: false}}),
+  });
+
+  await simulateAnsweredCall(context, 60000);
+
+  expect(context.lights.getState('light-0').on).toBe(false);
 });
 
 test('keeps the color until the light is dim', async () => {
