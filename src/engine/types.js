@@ -60,6 +60,6 @@
  *   a failed restore.
  * @property {string[]} dimmedLightIds Have a restorable DimmedRecord.
  * @property {boolean} areWritesRefused Every light is refused or unresponsive.
- * @property {boolean} areLightsHeld A session or preview has unreleased lights.
+ * @property {boolean} hasLightControl A session or preview has unreleased lights.
  * @property {?string} previewType
  */

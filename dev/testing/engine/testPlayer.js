@@ -21,7 +21,7 @@ function createTestController({
     snapshotStore,
     logger: createFakeLogger(),
     onStateSent: () => {},
-    onConnectionsChange(status) {
+    onStatusChange(status) {
       unresponsiveLightIds = status.unresponsiveLightIds;
     },
   });

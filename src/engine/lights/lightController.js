@@ -11,12 +11,12 @@ import {createManualRestore} from './restore/manualRestore';
 /**
  * Owns the set of lights under the engine's control. Every method is
  * idempotent and may be called while an earlier call is still in progress.
- * @param {(status) => void} options.onConnectionsChange Receives the fields of
+ * @param {(status) => void} options.onStatusChange Receives the fields of
  *   INITIAL_LIGHT_STATUS.
  * @param {() => void} options.onRestoreFailure Runs once for each failed light.
  */
 export function createLightController({
-  onConnectionsChange,
+  onStatusChange,
   onRestoreFailure,
   ...options
 }) {
@@ -55,7 +55,7 @@ export function createLightController({
     connections,
     detachedLights,
     idleLights,
-    onChange: onConnectionsChange,
+    onChange: onStatusChange,
   });
   const removeChangeListener = options.lightsService.addChangeListener(
     () => isForeground && idleLights.checkLights(),

@@ -42,7 +42,7 @@ export function createSessionOutputs({
     snapshotStore,
     logger: services.logger,
     onStateSent: frameEvents.recordLightState,
-    onConnectionsChange: lightStatus => dispatch(applyLightStatus, lightStatus),
+    onStatusChange: lightStatus => dispatch(applyLightStatus, lightStatus),
     onRestoreFailure: () => emitter.emit('restoreFailure'),
   });
   const audioAnalyzer = createAudioAnalyzer({

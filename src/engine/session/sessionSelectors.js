@@ -76,7 +76,7 @@ export const selectStatus = state => ({
   unrestoredLightIds: state.unrestoredLightIds,
   dimmedLightIds: state.dimmedLightIds,
   areWritesRefused: state.areWritesRefused,
-  areLightsHeld: state.areLightsHeld,
+  hasLightControl: state.hasLightControl,
   previewType: state.preview?.type ?? null,
 });
 

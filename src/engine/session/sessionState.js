@@ -30,11 +30,11 @@ export const INITIAL_STATE = {
   /** @type {?PendingSleepTimer} */
   pendingSleepTimer: null,
   /** True from the start of a session or preview until its lights are released. */
-  areLightsHeld: false,
+  hasLightControl: false,
   preview: null,
   isLevelMeterEnabled: false,
   isForeground: true,
-  /** When a session outside the foreground began to wait for the user's return. */
+  /** Epoch ms at which the session was paused outside the foreground. */
   suspendedAt: null,
   isInterrupted: false,
   isMicrophoneStalled: false,
@@ -113,7 +113,7 @@ export function startSession(state, {id, program, now}) {
     id,
     program,
     startedAt: now,
-    areLightsHeld: true,
+    hasLightControl: true,
     endReason: null,
     isResumable: false,
     sleepEndsAt: getInitialDeadline(state, program, now),
@@ -163,7 +163,7 @@ export const dismissResume = state =>
 export const finishRestore = state => ({
   ...state,
   phase: state.phase === 'restoring' ? 'ended' : state.phase,
-  areLightsHeld: state.preview !== null,
+  hasLightControl: state.preview !== null,
 });
 
 const startSleepFade = state => ({
@@ -173,7 +173,7 @@ const startSleepFade = state => ({
   preview: null,
 });
 
-/** Outside the foreground, the deadline is left for `enterForeground`. */
+/** Outside the foreground, the deadline is handled by `enterForeground`. */
 export const expireSleepTimer = state =>
   state.isForeground ? startSleepFade(state) : state;
 
@@ -184,7 +184,7 @@ export function startPreview(state, preview) {
   return {
     ...state,
     preview,
-    areLightsHeld: true,
+    hasLightControl: true,
   };
 }
 

@@ -141,13 +141,13 @@ test('slows the latency test for a light that takes one command a second', async
   expect(rises).toHaveLength(4);
 });
 
-test('keeps areLightsHeld set until the restore of a preview has finished', async () => {
+test('keeps hasLightControl set until the restore of a preview has finished', async () => {
   const {engine} = await startTestPreview(PALETTE, {ackLatencyMs: 200});
 
   engine.stopPreview();
   await advanceTime(100);
-  expect(engine.getStatus().areLightsHeld).toBe(true);
+  expect(engine.getStatus().hasLightControl).toBe(true);
   await advanceTime(1000);
 
-  expect(engine.getStatus().areLightsHeld).toBe(false);
+  expect(engine.getStatus().hasLightControl).toBe(false);
 });

@@ -30,7 +30,7 @@ const RestorePrompt = () => {
       showToast(
         `Couldn't reach ${describeLights(failedLights)}. Check the power and try again.`,
       );
-    } else if (!engine.getStatus().areLightsHeld) {
+    } else if (!engine.getStatus().hasLightControl) {
       showToast('Your lights are back as they were.');
     }
   };
