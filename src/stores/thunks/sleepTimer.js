@@ -1,4 +1,5 @@
 import {MINUTE_MS} from '../../utils/sleepMinutes';
+import {selectHasSleepDeadline} from '../selectors/session';
 import {selectSleepTimerMode} from '../selectors/sleepTimer';
 import {updateModeSettings} from '../slices/modeSettings';
 import {updateSettings} from '../slices/settings';
@@ -21,3 +22,21 @@ export const startSleepTimer =
     dispatch(updateSettings({lastSleepMinutes: minutes}));
     engine.setSleepTimer(minutes * MINUTE_MS);
   };
+
+/**
+ * Sets the `sleepMinutes` of `modeId`, and starts that timer if the mode is
+ * playing. A running timer restarts only for a new duration.
+ */
+export const saveModeTimer = (modeId, sleepMinutes) => (dispatch, getState) => {
+  const playingMode = selectSleepTimerMode(getState());
+  dispatch(setModeSleepMinutes(modeId, sleepMinutes));
+  if (playingMode?.id !== modeId || sleepMinutes === null) {
+    return;
+  }
+  if (
+    playingMode.sleepMinutes !== sleepMinutes ||
+    !selectHasSleepDeadline(getState())
+  ) {
+    dispatch(startSleepTimer(sleepMinutes));
+  }
+};

@@ -1,14 +1,14 @@
 import {useDispatch, useSelector} from 'react-redux';
 import {useDurationForm} from '../../../../hooks/useDurationForm';
 import {selectLastSleepMinutes} from '../../../../stores/selectors/sleepTimer';
-import {setModeSleepMinutes} from '../../../../stores/thunks/sleepTimer';
+import {saveModeTimer} from '../../../../stores/thunks/sleepTimer';
 import Button from '../../../common/Button';
 import Chip from '../../../common/Chip';
 import Sheet from '../../../common/Sheet';
 import DurationPicker from '../DurationPicker';
 import SleepOptions from '../SleepOptions';
 
-/** Sets or removes the `sleepMinutes` of `modeId`. It starts no timer. */
+/** Sets or removes the `sleepMinutes` of `modeId`. */
 const ModeTimerSheet = ({modeId, sleepMinutes, onClose}) => {
   const dispatch = useDispatch();
   const lastMinutes = useSelector(selectLastSleepMinutes);
@@ -17,7 +17,7 @@ const ModeTimerSheet = ({modeId, sleepMinutes, onClose}) => {
   );
 
   const saveMinutes = nextMinutes => {
-    dispatch(setModeSleepMinutes(modeId, nextMinutes));
+    dispatch(saveModeTimer(modeId, nextMinutes));
     onClose();
   };
 

@@ -1,4 +1,6 @@
+import {fireEvent, screen} from '@testing-library/react-native';
 import {
+  applyEvent,
   pressButton,
   pressControl,
   queryButton,
@@ -39,4 +41,22 @@ test('removes the saved timer', async () => {
   await pressButton('Remove');
 
   expect(queryButton(ROW_NAME)).toHaveAccessibilityValue({text: 'Off'});
+});
+
+test.each([
+  ['Campfire', 'Off in 30:00'],
+  ['Movie Night', 'Off'],
+])('during Campfire, saving the timer of %s shows "%s"', async (name, text) => {
+  await renderApp();
+  await pressButton('Campfire');
+  await pressButton('Start');
+  await pressButton('Minimise');
+  const [sceneTile] = screen.getAllByRole('button', {name});
+  await applyEvent(() => fireEvent.press(sceneTile));
+
+  await pressButton(ROW_NAME);
+  await pressButton('Save timer');
+  await pressButton('Back');
+
+  expect(queryButton('Sleep Timer')).toHaveAccessibilityValue({text});
 });
