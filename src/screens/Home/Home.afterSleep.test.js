@@ -78,6 +78,23 @@ describe('a light that is unreachable for the last seconds of the fade', () => {
     expect(screen.queryByText(/\w/)).toBeNull();
   });
 
+  test('is named on Home', async () => {
+    await finishFadeUnreachable();
+
+    await pressButton('Wake the screen');
+
+    expect(screen.getByText(/timer couldn't reach Sofa/)).toBeVisible();
+  });
+
+  test('is no longer named once it is reachable', async () => {
+    const {lights} = await finishFadeUnreachable();
+    await pressButton('Wake the screen');
+
+    await applyEvent(() => lights.setReachable('sofa', true));
+
+    expect(screen.queryByText(/timer couldn't reach/)).toBeNull();
+  });
+
   test('causes no restore prompt on Home', async () => {
     await finishFadeUnreachable();
 

@@ -17,15 +17,16 @@ import ResumeCard from '../../components/feature/home/ResumeCard';
 import SceneTile from '../../components/feature/scene/SceneTile';
 import MicrophonePrompt from '../../components/feature/session/MicrophonePrompt';
 import SensitivityRow from '../../components/feature/session/SensitivityRow';
+import MissedTimerNotice from '../../components/feature/sleep/MissedTimerNotice';
 import SleepTimerRow from '../../components/feature/sleep/SleepTimerRow';
 import {BEAT_SYNC_MODE_ID} from '../../constants/modes';
 import {PRESETS} from '../../constants/presets';
 import {ROUTES} from '../../constants/routes';
 import {useIsLargeText} from '../../hooks/useIsLargeText';
 import {useModeAppearance} from '../../hooks/useModeAppearance';
+import {useOpenLightPicker} from '../../hooks/useOpenLightPicker';
 import {
   selectLightListStatus,
-  selectModeLightIds,
   selectModeLights,
 } from '../../stores/selectors/lights';
 import {
@@ -53,9 +54,7 @@ const HomeScreen = ({navigation}) => {
   const lightCount = useSelector(
     state => selectModeLights(state, modeId).length,
   );
-  const hasOwnLights = useSelector(
-    state => selectModeLightIds(state, modeId) !== null,
-  );
+  const openLightPicker = useOpenLightPicker(modeId);
   const isLoading = useSelector(selectLightListStatus) === 'loading';
   const keepScreenDark = useSelector(selectKeepScreenDark);
   const brandMark = useIsLargeText() ? <Logo /> : <Wordmark />;
@@ -73,16 +72,12 @@ const HomeScreen = ({navigation}) => {
         isLoading || lightCount > 0 ? 'lightbulb-group' : 'lightbulb-group-off'
       }
       label={isLoading ? 'Lights' : formatCount(lightCount, 'light')}
-      onPress={() =>
-        navigation.navigate(
-          ROUTES.lightPicker,
-          hasOwnLights ? {modeId} : undefined,
-        )
-      }
+      onPress={openLightPicker}
     />
   );
 
-  const startCard = lightCount > 0 ? <BeatSyncCard /> : <NoLightsCard />;
+  const startCard =
+    lightCount > 0 ? <BeatSyncCard /> : <NoLightsCard modeId={modeId} />;
 
   return (
     <Screen
@@ -90,6 +85,7 @@ const HomeScreen = ({navigation}) => {
       header={<ScreenHeader leading={brandMark} trailing={lightCountChip} />}>
       {isResumable && <ResumeCard mode={resumableMode} />}
       <RestorePrompt />
+      <MissedTimerNotice />
       <MicrophonePrompt />
       {!isResumable && startCard}
       <RowGroup>

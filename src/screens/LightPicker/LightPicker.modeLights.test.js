@@ -124,3 +124,23 @@ describe('a shortcut', () => {
     expect(listWrittenIds(writes)).toHaveLength(5);
   });
 });
+
+test.each([
+  ['Live Show', []],
+  ['Home', ['Stop']],
+])(
+  'edits the empty lightIds of a mode from %s',
+  async (_title, buttonNames) => {
+    await renderApp();
+    await pressButton('Beat Sync');
+    await pressButton('Lights in this show');
+    await pressButton('Clear, Living Room');
+    for (const name of ['Done', ...buttonNames]) {
+      await pressButton(name);
+    }
+
+    await pressButton('Choose lights');
+
+    expect(screen.getByText('Lights for Beat Sync')).toBeVisible();
+  },
+);

@@ -17,3 +17,9 @@ export const selectUnrestoredLights =
 export const selectDimmedLights = createLightsSelector('dimmedLightIds');
 
 export const selectSnapshots = state => state.snapshots.byLightId;
+
+/** The unresponsive lights that have not received a sleep timer's final state. */
+export const selectLightsAwaitingFinalState = createSelector(
+  [createLightsSelector('timedOutLightIds'), selectSnapshots],
+  (lights, snapshots) => lights.filter(({id}) => snapshots[id]?.finalState),
+);

@@ -1,6 +1,5 @@
-import {useNavigation} from '@react-navigation/native';
 import {useSelector} from 'react-redux';
-import {ROUTES} from '../../../../constants/routes';
+import {useOpenLightPicker} from '../../../../hooks/useOpenLightPicker';
 import {selectLights} from '../../../../stores/selectors/lights';
 import Button from '../../../common/Button';
 import Card from '../../../common/Card';
@@ -8,8 +7,8 @@ import Message from '../../../common/Message';
 import EmptyLightList from '../../lights/EmptyLightList';
 import styles from './style';
 
-const NoLightsCard = () => {
-  const navigation = useNavigation();
+const NoLightsCard = ({modeId}) => {
+  const openLightPicker = useOpenLightPicker(modeId);
   const hasLights = useSelector(selectLights).length > 0;
 
   if (!hasLights) {
@@ -26,10 +25,7 @@ const NoLightsCard = () => {
         illustration="noLights"
         title="No lights selected"
         description="Pick the lights that should join the show.">
-        <Button
-          label="Choose lights"
-          onPress={() => navigation.navigate(ROUTES.lightPicker)}
-        />
+        <Button label="Choose lights" onPress={openLightPicker} />
       </Message>
     </Card>
   );

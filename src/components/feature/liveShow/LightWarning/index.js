@@ -1,14 +1,13 @@
-import {useNavigation} from '@react-navigation/native';
 import {useSelector} from 'react-redux';
-import {ROUTES} from '../../../../constants/routes';
+import {useOpenLightPicker} from '../../../../hooks/useOpenLightPicker';
 import {selectSessionLights} from '../../../../stores/selectors/liveShow';
 import Banner from '../../../common/Banner';
 import Chip from '../../../common/Chip';
 import {getWarningText} from './warningText';
 
 /** A banner for unresponsive lights. If all are, it links to the Light Picker. */
-const LightWarning = () => {
-  const navigation = useNavigation();
+const LightWarning = ({modeId}) => {
+  const openLightPicker = useOpenLightPicker(modeId);
   const lights = useSelector(selectSessionLights);
   const unresponsiveNames = lights
     .filter(light => light.absenceReason === 'unresponsive')
@@ -21,11 +20,7 @@ const LightWarning = () => {
   return (
     <Banner {...warningText}>
       {unresponsiveNames.length === lights.length && (
-        <Chip
-          label="Choose lights"
-          isSelected
-          onPress={() => navigation.navigate(ROUTES.lightPicker)}
-        />
+        <Chip label="Choose lights" isSelected onPress={openLightPicker} />
       )}
     </Banner>
   );

@@ -58,7 +58,7 @@ const SessionView = ({mode, header, footer, onPressPalette}) => {
       <ScrollView
         alwaysBounceVertical={false}
         contentContainerStyle={styles.content}>
-        <LightWarning />
+        <LightWarning modeId={mode.id} />
         <SessionNotice />
         {mode.beatReactive && <MicrophoneHint />}
         <LeaveNotice />

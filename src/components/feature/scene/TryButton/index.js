@@ -1,8 +1,7 @@
-import {useNavigation} from '@react-navigation/native';
 import {useMemo} from 'react';
 import {useSelector} from 'react-redux';
-import {ROUTES} from '../../../../constants/routes';
 import {useIsLargeText} from '../../../../hooks/useIsLargeText';
+import {useOpenLightPicker} from '../../../../hooks/useOpenLightPicker';
 import {usePreviewToggle} from '../../../../hooks/usePreviewToggle';
 import {createProgram} from '../../../../stores/program';
 import {selectMicrophoneStatus} from '../../../../stores/selectors/device';
@@ -14,7 +13,7 @@ import Button from '../../../common/Button';
 
 /** Plays the memoized `mode` on its lights as a preview, which follows its changes. */
 const TryButton = ({mode, disabled, style}) => {
-  const navigation = useNavigation();
+  const openLightPicker = useOpenLightPicker(mode.id);
   const isLargeText = useIsLargeText();
   const hasLights = useSelector(
     state => selectModeLights(state, mode.id).length > 0,
@@ -30,11 +29,6 @@ const TryButton = ({mode, disabled, style}) => {
   );
   const {isPreviewing, togglePreview} = usePreviewToggle(preview);
 
-  const openLightPicker = () =>
-    navigation.navigate(
-      ROUTES.lightPicker,
-      lightIds ? {modeId: mode.id} : undefined,
-    );
   const icon = isPreviewing ? 'stop' : 'play';
 
   return (

@@ -1,7 +1,6 @@
-import {useNavigation} from '@react-navigation/native';
 import {useSelector} from 'react-redux';
 import {TRIAL_DURATION_MS} from '../../../../constants/billing';
-import {ROUTES} from '../../../../constants/routes';
+import {useOpenLightPicker} from '../../../../hooks/useOpenLightPicker';
 import {selectModeLights} from '../../../../stores/selectors/lights';
 import AppText from '../../../common/AppText';
 import Button from '../../../common/Button';
@@ -12,7 +11,7 @@ const DURATION_LABEL = `${TRIAL_DURATION_MS / 1000} seconds`;
 
 /** Starts and stops the trial of `mode`, which it names unless `hasSceneHeading`. */
 const TrialControl = ({mode, hasSceneHeading, isActive, onToggle}) => {
-  const navigation = useNavigation();
+  const openLightPicker = useOpenLightPicker(mode.id);
   const hasLights = useSelector(
     state => selectModeLights(state, mode.id).length > 0,
   );
@@ -38,7 +37,7 @@ const TrialControl = ({mode, hasSceneHeading, isActive, onToggle}) => {
           variant="tinted"
           icon="lightbulb-outline"
           label="Choose lights to try it"
-          onPress={() => navigation.navigate(ROUTES.lightPicker)}
+          onPress={openLightPicker}
         />
         <AppText variant="caption" isCentered>
           No lights are selected yet.
