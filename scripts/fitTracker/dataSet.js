@@ -9,7 +9,7 @@ import {
 const EXAMPLES_PER_GENRE = 300;
 const MAX_EXAMPLES_PER_CLIP = 20;
 // Synthesized examples per recorded one.
-const SONG_RATIO = 0.2;
+const SONG_RATIO = 0.25;
 const IRREGULAR_SOUND_RATIO = 0.3;
 
 /** A clip's name starts with its genre or source, as in `disco_00012`. */

@@ -9,14 +9,14 @@ import {interpolateLinear} from '../../src/utils/math';
 import {countSteps, getHopSpectra} from './examples';
 import {createLabels} from './labels';
 
-// About 10 s.
-const EXCERPT_STEP_COUNT = 112;
+// About 19 s.
+const EXCERPT_STEP_COUNT = 200;
 const EQUALIZER_SEGMENT_COUNT = 6;
 const MAX_EQUALIZER_GAIN_DB = 14;
 const MAX_SHIFT_BANDS = 3;
 // The bass and the last band, which is not from the FFT, are not shifted.
 const SHIFTED_BANDS = {first: 9, last: BAND_COUNT - 2};
-const FEATURE_DROPOUT_PROBABILITY = 0.1;
+const FEATURE_DROPOUT_PROBABILITY = 0.15;
 
 /** Returns a gain for each band, from a random piecewise linear curve. */
 function drawEqualizer(sampler) {

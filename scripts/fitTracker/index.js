@@ -25,7 +25,7 @@ const WEIGHTS_PATH = path.join(
   __dirname,
   '../../src/engine/beat/tracker/weights.json',
 );
-const DEFAULT_STEP_COUNT = 2500;
+const DEFAULT_STEP_COUNT = 1000;
 const DEFAULT_FOLD_COUNT = 3;
 const REPORT_INTERVAL_STEPS = 50;
 const MIN_ANNOTATED_SECONDS = 10;

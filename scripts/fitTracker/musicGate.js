@@ -9,7 +9,7 @@ const EXAMPLES_PER_CLASS = 400;
 // Music does not repeat until it has played for a bar or so.
 const FIRST_MUSIC_STEP = Math.round(2500 / STEP_MS);
 
-export function listFeatureRows(weights, example) {
+function listFeatureRows(weights, example) {
   const rows = [];
   const {extractFeatures} = createOnsetFeatures();
   const extractMusicFeatures = createMusicFeatures();

@@ -6,7 +6,7 @@ const DEFAULT_LEARNING_RATE = 0.005;
 const LEARNING_RATES = {beat: 0.0005, bar: 0.00025, tempo: 0.02};
 const MEAN_DECAY = 0.9;
 const SQUARE_DECAY = 0.99;
-const WEIGHT_DECAY_PER_STEP = 0.001;
+const WEIGHT_DECAY_PER_STEP = 0.003;
 const EPSILON = 1e-8;
 
 /** Adam with decoupled weight decay. */

@@ -5,7 +5,7 @@ import {computeGradients} from './gradients/modelGradient';
 import {createOptimizer} from './optimizer';
 import {createInitialWeights, mapWeights} from './weights';
 
-const BATCH_SIZE = 10;
+const BATCH_SIZE = 6;
 const WARM_UP_STEP_COUNT = 10;
 // Per excerpt, so that a wrong annotation cannot outweigh the rest of its batch.
 const MAX_GRADIENT_NORM = 10;

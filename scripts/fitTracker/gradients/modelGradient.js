@@ -3,6 +3,7 @@ import {
   HOPS_PER_STEP,
   STEP_MS,
 } from '../../../src/engine/beat/tracker/resampler';
+import {STATE_COUNT} from '../../../src/engine/beat/tracker/stateSpace';
 import {addVectors} from '../../../src/engine/beat/tracker/vectors';
 import {getMean} from '../../../src/utils/statistics';
 import {computePhaseLoss} from '../losses/phaseLoss';
@@ -15,8 +16,18 @@ import {backpropagatePositions} from './positionGradient';
 import {createTempoBackward} from './tempoGradient';
 
 // The tracker needs a few beats to lock, so earlier posteriors have no loss.
-const FIRST_LOSS_STEP = 1600 / STEP_MS;
+const FIRST_LOSS_STEP = 3000 / STEP_MS;
 const LOSS_INTERVAL_STEPS = 4;
+
+function listModelStates(weights, features) {
+  const modelStates = [];
+  const model = createBeatModel(weights, state => {
+    const masses = state.posterior.masses.slice();
+    modelStates.push({...state, posterior: {...state.posterior, masses}});
+  });
+  features.forEach(model.addFeatures);
+  return modelStates;
+}
 
 /**
  * Runs the app's own model over an excerpt, then backpropagates through time.
@@ -24,9 +35,7 @@ const LOSS_INTERVAL_STEPS = 4;
  * `posteriorLoss`, the part of the loss that measures the tracker's output.
  */
 export function computeGradients(weights, {features, labels}) {
-  const modelStates = [];
-  const model = createBeatModel(weights, state => modelStates.push(state));
-  features.forEach(model.addFeatures);
+  const modelStates = listModelStates(weights, features);
 
   const gradientSums = mapWeights(() => 0, weights);
   const backpropagateMatrix = createMatrixBackward(weights, gradientSums);

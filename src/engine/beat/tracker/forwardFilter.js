@@ -12,18 +12,15 @@ import {
  */
 export function createForwardFilter() {
   const diffusedMasses = new Float64Array(STATE_COUNT);
-  let posterior = {
-    masses: new Float64Array(STATE_COUNT).fill(1 / STATE_COUNT),
-    totalMass: 1,
-  };
+  const masses = new Float64Array(STATE_COUNT).fill(1 / STATE_COUNT);
+  let posterior = {masses, totalMass: 1};
   let stepIndex = 0;
 
-  /** Call once per step. Returns the new posterior. */
+  /** Call once per step. Returns the new posterior, which reuses `masses`. */
   function updatePosterior(binLikelihoods, tempoScores) {
-    diffuseMasses(posterior.masses, diffusedMasses, stepIndex);
+    diffuseMasses(masses, diffusedMasses, stepIndex);
     const jumpMass = JUMP_PROBABILITY * posterior.totalMass;
     const binCount = binLikelihoods.length;
-    const masses = new Float64Array(STATE_COUNT);
     const tempoMasses = [];
     let totalMass = 0;
     for (let tempoIndex = 0; tempoIndex < TEMPO_COUNT; tempoIndex++) {

@@ -11,7 +11,7 @@ import {
 } from './stateSpace';
 
 /** The probability per step of a jump to any one state, as at a change of song. */
-export const JUMP_PROBABILITY = 4e-4 / STATE_COUNT;
+export const JUMP_PROBABILITY = 4e-6 / STATE_COUNT;
 
 const listNeighbors = (tempoOffset, binOffset) =>
   Uint16Array.from({length: STATE_COUNT}, (_, index) => {
