@@ -1,23 +1,17 @@
-import {createBeatModel} from '../../src/engine/beat/tracker/beatModel';
-import {createMusicFeatures} from '../../src/engine/beat/tracker/musicFeatures';
-import {createOnsetFeatures} from '../../src/engine/beat/tracker/onsetFeatures';
 import {HOPS_PER_STEP, STEP_MS} from '../../src/engine/beat/tracker/resampler';
+import {createStepAnalyzer} from '../../src/engine/beat/tracker/stepAnalyzer';
 import {countSteps, getHopSpectra} from './examples';
 import {fitLogisticRegression} from './logisticRegression';
 
-const EXAMPLES_PER_CLASS = 400;
+const EXAMPLES_PER_CLASS = 300;
 // Music does not repeat until it has played for a bar or so.
 const FIRST_MUSIC_STEP = Math.round(2500 / STEP_MS);
 
 function listFeatureRows(weights, example) {
   const rows = [];
-  const {extractFeatures} = createOnsetFeatures();
-  const extractMusicFeatures = createMusicFeatures();
-  const model = createBeatModel(weights, state =>
-    rows.push(extractMusicFeatures(state)),
-  );
+  const {addSpectra} = createStepAnalyzer(weights, (_, row) => rows.push(row));
   for (let hop = 0; hop < HOPS_PER_STEP * countSteps(example); hop++) {
-    model.addFeatures(extractFeatures(getHopSpectra(example.spectra, hop)));
+    addSpectra(getHopSpectra(example.spectra, hop));
   }
   return rows;
 }

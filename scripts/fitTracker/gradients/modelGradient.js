@@ -3,7 +3,6 @@ import {
   HOPS_PER_STEP,
   STEP_MS,
 } from '../../../src/engine/beat/tracker/resampler';
-import {STATE_COUNT} from '../../../src/engine/beat/tracker/stateSpace';
 import {addVectors} from '../../../src/engine/beat/tracker/vectors';
 import {getMean} from '../../../src/utils/statistics';
 import {computePhaseLoss} from '../losses/phaseLoss';

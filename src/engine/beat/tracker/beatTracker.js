@@ -1,34 +1,29 @@
-import {createBeatModel} from './beatModel';
 import {predictNextBeat} from './beatPrediction';
-import {createMusicFeatures} from './musicFeatures';
-import {createOnsetFeatures} from './onsetFeatures';
 import {refinePeriod} from './periodRefinement';
 import {HOP_MS} from './resampler';
+import {createStepAnalyzer} from './stepAnalyzer';
 import {getDotProduct} from './vectors';
 import weights from './weights.json';
 
 // Log-odds of music.
-const MUSIC_THRESHOLDS = {on: 1, off: -2};
+const MUSIC_THRESHOLDS = {on: 0, off: -3};
 const BAR_PROBABILITY_THRESHOLDS = {on: 0.75, off: 0.5};
 
 const applyHysteresis = (isOn, value, {on, off}) => value > (isOn ? off : on);
 
 /** Predicts beats and bars. docs/beat-tracking.md describes the stages. */
 export function createBeatTracker() {
-  const {extractFeatures} = createOnsetFeatures();
-  const {addFeatures, autocorrelations} = createBeatModel(weights, handleStep);
-  const extractMusicFeatures = createMusicFeatures();
+  const {addSpectra, autocorrelations} = createStepAnalyzer(
+    weights,
+    handleStep,
+  );
   let modelState = null;
   let isMusic = false;
   let isBarConfident = false;
 
-  function handleStep(nextModelState) {
+  function handleStep(nextModelState, musicFeatures) {
     modelState = nextModelState;
-    const musicScore = getDotProduct(
-      weights.music,
-      extractMusicFeatures(modelState),
-      0,
-    );
+    const musicScore = getDotProduct(weights.music, musicFeatures, 0);
     isMusic = applyHysteresis(isMusic, musicScore, MUSIC_THRESHOLDS);
   }
 
@@ -54,10 +49,5 @@ export function createBeatTracker() {
     };
   }
 
-  return {
-    /** Call once per hop, with the result of `measureSpectra`. */
-    addSpectra: spectra => addFeatures(extractFeatures(spectra)),
-    predictBeat,
-    isMusic: () => isMusic,
-  };
+  return {addSpectra, predictBeat, isMusic: () => isMusic};
 }

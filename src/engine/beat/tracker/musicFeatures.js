@@ -5,6 +5,7 @@ import {createPeriodicityMeter} from './periodicity';
 import {HOPS_PER_STEP, STEP_MS} from './resampler';
 import {createRunningMean} from './runningStatistics';
 import {BINS_PER_BAR} from './stateSpace';
+import {createTonalityMeter} from './tonality';
 
 const FAST_TIME_CONSTANT_STEPS = 1000 / STEP_MS;
 const SLOW_TIME_CONSTANT_STEPS = 3000 / STEP_MS;
@@ -52,12 +53,14 @@ function measureDynamics({features}) {
 export function createMusicFeatures() {
   const measureFlux = createPeriodicityMeter(FAST_TIME_CONSTANT_STEPS);
   const measureEmbeddings = createPeriodicityMeter(FAST_TIME_CONSTANT_STEPS);
+  const measureTonality = createTonalityMeter();
+  const smoothTonality = createRunningMean(FAST_TIME_CONSTANT_STEPS);
   const smoothLikelihood = createRunningMean(FAST_TIME_CONSTANT_STEPS);
   const smoothConfidence = createRunningMean(FAST_TIME_CONSTANT_STEPS);
   const smoothDynamics = createRunningMean(FAST_TIME_CONSTANT_STEPS);
   const updateSlowMeans = createRunningMean(SLOW_TIME_CONSTANT_STEPS);
 
-  return function extractMusicFeatures({hops, posterior, tempoPeak}) {
+  return function extractMusicFeatures({hops, posterior, tempoPeak}, pitches) {
     const fluxes = hops.map(hop => hop.features.slice(0, CHANNEL_COUNT));
     const embeddings = hops.map(hop => hop.embedding);
     const rhythm = measureFlux(fluxes, tempoPeak.periodHops).concat(
@@ -68,6 +71,7 @@ export function createMusicFeatures() {
     const fastMeans = saturateValues(rhythm, RHYTHM_SCALE).concat(
       smoothConfidence(measureConfidence(posterior, tempoPeak)),
       saturateValues(dynamics, DYNAMICS_SCALE),
+      smoothTonality(measureTonality(pitches)),
     );
     return fastMeans.concat(updateSlowMeans(fastMeans), [1]);
   };
