@@ -28,6 +28,23 @@ test('the morning after a sleep timer', async ({app}) => {
   await app.saveScreenshot('restore-morning');
 });
 
+test('a light that missed the sleep timer', async ({app}) => {
+  await app.launch({
+    stored: {
+      settings: {endsEarlyOnLeave: true},
+      modeSettings: {byModeId: {campfire: {sleepMinutes: 30}}},
+    },
+  });
+  await app.pressButton('Campfire');
+  await app.pressButton('Start');
+  await expect(app.getText(/Off in 29:/)).toBeVisible();
+  await app.callFake('lights', 'setReachable', 'sofa', false);
+  await app.callFake('appLifecycle', 'setState', 'background');
+  await app.callFake('appLifecycle', 'setState', 'active');
+  await expect(app.getText(/timer couldn't reach Sofa/)).toBeVisible();
+  await app.saveScreenshot('restore-missed-timer');
+});
+
 test('a failed restore on another screen', async ({app}) => {
   await app.launch();
   await app.openTab('Scenes');
