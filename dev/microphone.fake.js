@@ -41,14 +41,21 @@ export function createFakeMicrophone({
     const clockOffsetMs = startedAt - capture.startedAt;
 
     // A burst is delivered once the last sample of its last frame exists.
+    // A late timer also delivers the backlog.
     function scheduleBurst(nextIndex) {
-      const oldestIndex =
-        (performance.now() - MAX_BACKLOG_MS - startedAt) / frameMs;
-      const startIndex = Math.max(nextIndex, Math.floor(oldestIndex));
-      const endIndex = startIndex + burstSize;
-      const dueAt = startedAt + Math.ceil(endIndex * frameMs);
+      const burstEndIndex = nextIndex + burstSize;
+      const dueAt = startedAt + Math.ceil(burstEndIndex * frameMs);
       timer = setTimeout(
         () => {
+          const elapsedMs = performance.now() - startedAt;
+          const oldestIndex = Math.floor(
+            (elapsedMs - MAX_BACKLOG_MS) / frameMs,
+          );
+          const startIndex = Math.max(nextIndex, oldestIndex);
+          const endIndex = Math.max(
+            burstEndIndex,
+            Math.floor(elapsedMs / frameMs),
+          );
           scheduleBurst(endIndex);
           for (let index = startIndex; index < endIndex; index += 1) {
             capture?.onFrame({

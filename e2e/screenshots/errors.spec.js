@@ -33,7 +33,7 @@ test.describe(() => {
   test.use({expectedConsoleError: /Cannot convert object to primitive value/});
 
   test('crash', async ({app}) => {
-    // Home renders roomName, and React throws on an object child.
+    // Home converts roomName to a string while rendering, which throws.
     const lights = DEMO_LIGHTS.map(light => ({
       ...light,
       roomName: {toString: null},
