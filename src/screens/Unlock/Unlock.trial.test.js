@@ -142,8 +142,8 @@ test('ends when the sleep timer of the playing session expires', async () => {
     stored: {modeSettings: {byModeId: {'movie-night': {sleepMinutes: 5}}}},
   });
   await openStartLink(services.deepLinks, 'movie-night');
-  await openStartLink(services.deepLinks, 'storm');
   await advanceTime(5 * MINUTE_MS - TRANSITION_MS);
+  await openStartLink(services.deepLinks, 'storm');
   await pressButton(TRIAL_LABEL);
   expect(services.soundscape.getLoopKey()).toBe('storm');
 
