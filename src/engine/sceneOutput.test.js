@@ -32,7 +32,7 @@ const WHITE_LIGHTS = createLights(2, {supportsColor: false});
 /** Plays `program` from a fixed seed, and returns each light's sampled states. */
 async function recordStates(program, lights, durationMs = 30000) {
   resetClock();
-  const {getLightStates} = await startTestSession({
+  const context = await startTestSession({
     program: {...program, beatReactive: false},
     lights,
   });
@@ -41,7 +41,7 @@ async function recordStates(program, lights, durationMs = 30000) {
   const frames = [];
   for (let timeMs = 0; timeMs < durationMs; timeMs += SAMPLE_INTERVAL_MS) {
     await advanceTime(SAMPLE_INTERVAL_MS);
-    frames.push(getLightStates());
+    frames.push(lights.map(({id}) => context.lights.getState(id)));
   }
   return lights.map((_, index) => frames.map(frame => frame[index]));
 }

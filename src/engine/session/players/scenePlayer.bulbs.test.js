@@ -23,6 +23,7 @@ import {
   listTimesMs,
   selectLight,
 } from '../../../../dev/testing/engine/writeAnalysis';
+import {getOrCreateValue} from '../../../utils/maps';
 
 resetClockBeforeEach();
 
@@ -58,6 +59,13 @@ async function measureDepth(presetKey, eventType, lights) {
   });
 }
 
+const instantDepths = new Map();
+
+const measureInstantDepth = (presetKey, eventType, lightCount) =>
+  getOrCreateValue(instantDepths, `${presetKey} ${lightCount}`, () =>
+    measureDepth(presetKey, eventType, createLights(lightCount)),
+  );
+
 describe.each(FADING_HOMES)('on %s', (_name, homeLights) => {
   test.each([
     ['storm', 'strike'],
@@ -67,10 +75,10 @@ describe.each(FADING_HOMES)('on %s', (_name, homeLights) => {
   ])(
     'a %s %s has 85%% of its depth on instant bulbs',
     async (presetKey, eventType) => {
-      const instantDepth = await measureDepth(
+      const instantDepth = await measureInstantDepth(
         presetKey,
         eventType,
-        createLights(homeLights.length),
+        homeLights.length,
       );
 
       const depth = await measureDepth(presetKey, eventType, homeLights);
