@@ -184,6 +184,14 @@ describe('a purchase that needs approval', () => {
     expect(countLockBadges()).toBe(0);
   });
 
+  test('keeps Restore available', async () => {
+    await buyWithOutcome('pend');
+
+    expect(
+      screen.getByRole('button', {name: 'Restore purchase'}),
+    ).toBeEnabled();
+  });
+
   test('unlocks when it is approved', async () => {
     const {billing} = await buyWithOutcome('pend');
 

@@ -1,3 +1,4 @@
+import {View} from 'react-native';
 import {useIsLargeText} from '../../../../hooks/useIsLargeText';
 import Banner from '../../../common/Banner';
 import Button from '../../../common/Button';
@@ -105,13 +106,22 @@ const PurchaseActions = ({purchase, onClose}) => {
       {errorType && <ErrorBanner errorType={errorType} />}
       <PrimaryAction purchase={purchase} onClose={onClose} />
       {status !== 'unlocked' && (
-        <RequestButton
-          purchase={purchase}
-          variant="link"
-          style={styles.link}
-          requestType={isAwaitingApproval ? 'buy' : 'restore'}
-          label={isAwaitingApproval ? 'Ask again' : 'Restore purchase'}
-        />
+        <View style={styles.links}>
+          {isAwaitingApproval && (
+            <RequestButton
+              purchase={purchase}
+              variant="link"
+              requestType="buy"
+              label="Ask again"
+            />
+          )}
+          <RequestButton
+            purchase={purchase}
+            variant="link"
+            requestType="restore"
+            label="Restore purchase"
+          />
+        </View>
       )}
     </>
   );

@@ -2,6 +2,12 @@ import {StyleSheet} from 'react-native';
 import {SPACING} from '../../../../constants/theme';
 
 export default StyleSheet.create({
-  // The link's touch target already includes space around its text.
-  link: {marginVertical: -SPACING.small},
+  // A link's touch target already includes space around its text.
+  links: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-evenly',
+    columnGap: SPACING.large,
+    marginVertical: -SPACING.small,
+  },
 });
