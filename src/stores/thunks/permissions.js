@@ -2,10 +2,11 @@ import {HOME_PLATFORM_TEXT} from '../../constants/homePlatform';
 import {showToast} from '../../utils/toast';
 import {refreshHome, updateDevice} from '../slices/device';
 
-async function runHomeAccessDialog(dispatch, engine, openDialog) {
+async function runHomeAccessDialog(dispatch, {engine, services}, openDialog) {
   try {
     await engine.runSystemDialog(openDialog);
-  } catch {
+  } catch (error) {
+    services.logger.logError('lights.accessDialog', error);
     showToast(`Couldn't reach ${HOME_PLATFORM_TEXT.appName}. Try again.`);
   }
   await dispatch(refreshHome());
@@ -14,12 +15,20 @@ async function runHomeAccessDialog(dispatch, engine, openDialog) {
 export const requestHomeAccess =
   () =>
   (dispatch, _getState, {engine, services}) =>
-    runHomeAccessDialog(dispatch, engine, services.lights.requestAccess);
+    runHomeAccessDialog(
+      dispatch,
+      {engine, services},
+      services.lights.requestAccess,
+    );
 
 export const openHomeAccessSettings =
   () =>
   (dispatch, _getState, {engine, services}) =>
-    runHomeAccessDialog(dispatch, engine, services.lights.openAccessSettings);
+    runHomeAccessDialog(
+      dispatch,
+      {engine, services},
+      services.lights.openAccessSettings,
+    );
 
 export const refreshMicrophoneStatus =
   () =>

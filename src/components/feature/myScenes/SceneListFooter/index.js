@@ -24,7 +24,7 @@ const GestureHint = ({icon, label}) => (
   </View>
 );
 
-/** Opens Unlock, or saves a pending scene once a deletion has made that free. */
+/** Opens Unlock, or saves the pending scene if the count is below the limit. */
 const FreeLimitRow = () => {
   const saveScene = useSaveScene();
   const isSavingLocked = useSelector(selectIsSceneSavingLocked);

@@ -17,7 +17,7 @@ const ColorsField = ({control, mode, onOpenSheet}) => {
   const {field} = useController({control, name: 'colors'});
   const runWhenUnlocked = useUnlockGate();
   const isLocked = useSelector(selectIsPaletteEditingLocked);
-  // After a purchase during a trial, the sheet waits behind Live Show.
+  // A purchase during a trial opens Live Show, so the sheet requires focus.
   const isFocused = useIsFocused();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
