@@ -22,7 +22,8 @@
  */
 
 /**
- * Drives lights outside or over a session, whose other lights hold their state.
+ * Drives lights outside or over a session. The session's other lights hold
+ * their state, except during 'identify'.
  * @typedef {object} Preview
  * @property {string} type The name of its player, which documents other fields.
  * @property {string} [lightId] The light under test.

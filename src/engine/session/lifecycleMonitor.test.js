@@ -131,13 +131,18 @@ describe('inactive', () => {
     return context;
   }
 
-  test('restores the lights of a session that stays paused', async () => {
+  test('pauses the session', async () => {
     const context = await startInactiveSession();
 
     expect(context.engine.getStatus()).toMatchObject({
       state: 'paused',
       pauseReason: 'inactive',
     });
+  });
+
+  test('restores the lights', async () => {
+    const context = await startInactiveSession();
+
     expect(context.getLightStates()).toEqual(context.originalStates);
     expect(getStoredLightIds(context)).toEqual([]);
   });
@@ -163,25 +168,33 @@ describe('inactive', () => {
 });
 
 describe('answered call', () => {
-  test.each([
+  describe.each([
     ['before', true],
     ['after', false],
-  ])(
-    'restores but stays paused when the call event arrives %s background',
-    async (order, emitEvent) => {
+  ])('whose event arrives %s background', (order, emitEvent) => {
+    async function answerCall() {
       const context = await startTestSession();
-
       context.audioSession.setInterrupted(true, {emitEvent});
       context.appLifecycle.setState('background');
       await advanceTime(1000);
+      return context;
+    }
 
-      expect(context.engine.getStatus()).toMatchObject({
+    test('pauses the session', async () => {
+      const {engine} = await answerCall();
+
+      expect(engine.getStatus()).toMatchObject({
         state: 'paused',
         pauseReason: 'interruption',
       });
+    });
+
+    test('restores the lights', async () => {
+      const context = await answerCall();
+
       expect(context.getLightStates()).toEqual(context.originalStates);
-    },
-  );
+    });
+  });
 
   test.each([
     ['running', 29],

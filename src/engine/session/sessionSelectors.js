@@ -170,7 +170,7 @@ export function selectPlayback(state) {
 
 const isIdentifying = state => state.preview?.type === 'identify';
 
-/** Removes an `identify` preview and its light, so that the session plays on the rest. */
+/** Removes an `identify` preview and its light, which has its own player. */
 export function omitIdentifiedLight(state) {
   if (!isIdentifying(state)) {
     return state;

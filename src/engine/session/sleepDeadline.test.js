@@ -3,6 +3,11 @@ import {
   createPresetProgram,
 } from '../../../dev/testing/engine/programs';
 import {
+  listPowerStates,
+  moveWallClock,
+  startSleepSession,
+} from '../../../dev/testing/engine/sleepSession';
+import {
   createTestEngine,
   recordRises,
   recordWrites,
@@ -22,20 +27,13 @@ const HOUR_MS = 60 * MINUTE_MS;
 const FADE_END_MS = 45000;
 const TIMED_PROGRAM = createPresetProgram('movie-night', {sleepMinutes: 20});
 
-const moveWallClock = jumpMs => jest.setSystemTime(Date.now() + jumpMs);
 const getRemainingMs = engine => engine.getStatus().sleepEndsAt - Date.now();
-const listPowerStates = ({getLightStates}) =>
-  getLightStates().map(state => state.on);
 
-async function startWithTimer(durationMs, settings) {
-  const context = await startTestSession({
+const startWithTimer = (durationMs, settings) =>
+  startSleepSession(durationMs, {
     program: createPresetProgram('movie-night'),
     settings,
   });
-  context.engine.setSleepTimer(durationMs);
-  await advanceTime(0);
-  return context;
-}
 
 async function setAppState({appLifecycle}, appState, durationMs = 3000) {
   appLifecycle.setState(appState);

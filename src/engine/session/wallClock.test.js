@@ -1,26 +1,24 @@
 import {createPresetProgram} from '../../../dev/testing/engine/programs';
 import {
+  moveWallClock,
+  startSleepSession,
+} from '../../../dev/testing/engine/sleepSession';
+import {
   advanceTime,
   resetClockBeforeEach,
   RESTORE_SETTLE_MS,
   simulateAnsweredCall,
   startTestSession,
 } from '../../../dev/testing/engine/testSession';
+import {MINUTE_MS} from '../../utils/sleepMinutes';
 
 resetClockBeforeEach();
 
-const MINUTE_MS = 60000;
 const HOUR_MS = 60 * MINUTE_MS;
 const PROGRAM = createPresetProgram('movie-night');
 
-const moveWallClock = jumpMs => jest.setSystemTime(Date.now() + jumpMs);
-
-async function startWithTimer(durationMs) {
-  const context = await startTestSession({program: PROGRAM});
-  context.engine.setSleepTimer(durationMs);
-  await advanceTime(0);
-  return context;
-}
+const startWithTimer = durationMs =>
+  startSleepSession(durationMs, {program: PROGRAM});
 
 const getRemainingMs = ({engine}) =>
   engine.getStatus().sleepEndsAt - Date.now();

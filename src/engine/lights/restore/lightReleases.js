@@ -1,6 +1,6 @@
 import {createRestartableTimer} from '../../../utils/timers';
-import {pickAttributes} from '../lightStates';
 import {createFinalStateWriter} from './finalStateWriter';
+import {createReleasePlanner} from './releasePlanner';
 
 const RETRY_INTERVAL_MS = 10000;
 
@@ -36,6 +36,11 @@ export function createLightReleases({
   onFailure,
   onChange,
 }) {
+  const {planRelease} = createReleasePlanner({
+    observer,
+    snapshotManager,
+    dimmedLights,
+  });
   const releases = new Map();
   const retryTimer = createRestartableTimer(retryReleases);
   // A suspended session keeps the snapshots of the lights that it did not restore.
@@ -55,36 +60,6 @@ export function createLightReleases({
       await snapshotManager.deleteSnapshot(light.id, {isRestored: isRestore});
     }
     onChange();
-  }
-
-  /** Limits `finalState` to the brightness of a light that is on and dimmer. */
-  function limitBrightness(light, finalState) {
-    const {on, brightness} = observer.getHistory(light.id).getExpectedState();
-    return on && finalState.on && brightness < finalState.brightness
-      ? {...finalState, brightness}
-      : finalState;
-  }
-
-  function planRelease(release, snapshot, getFinalState) {
-    const {light} = release;
-    release.finalState = getFinalState(snapshot, light);
-    release.isRestore = release.finalState === snapshot;
-    if (release.finalState && !release.isRestore) {
-      const originalState = dimmedLights.getOriginalState(snapshot);
-      const finalState = limitBrightness(
-        light,
-        pickAttributes(light, getFinalState(originalState, light)),
-      );
-      release.finalState = finalState;
-      snapshotManager.markModified(light.id);
-      // Stored, so that the next launch finishes this instead of a restore.
-      snapshotManager.replaceSnapshot({
-        ...snapshot,
-        finalState,
-        takenAt: Date.now(),
-      });
-      dimmedLights.recordFinalState(light.id, originalState, finalState);
-    }
   }
 
   async function writeFinalState(release, getFinalState, options) {

@@ -1,5 +1,5 @@
 const MAX_SNAPSHOT_AGE_MS = 24 * 60 * 60 * 1000;
-// A later power-off could reach a light that someone has since powered on.
+// An older `finalState` could overwrite an undetected outside change.
 const MAX_FINAL_STATE_AGE_MS = 4 * 60 * 60 * 1000;
 
 // An effect leaves a light on, and never writes a color temperature.

@@ -54,7 +54,14 @@ describe.each([PALETTE, BRIGHTNESS_CAP, LATENCY_TEST, IDENTIFY, SCENE])(
       await context.engine.stopPreview();
 
       expect(context.getLightStates()).toEqual(context.originalStates);
+    });
+
+    test('holds no resource after stopPreview', async () => {
+      const context = await startTestPreview(preview);
+
+      await context.engine.stopPreview();
       await advanceTime(RESTORE_SETTLE_MS);
+
       expect(getHeldResources(context)).toEqual(NO_RESOURCES);
     });
   },
