@@ -6,7 +6,8 @@ import {updateDevice} from '../slices/device';
  * start before the store has loaded.
  * @returns {Function} Unsubscribes.
  */
-export function startDeepLinkSync({store, services: {deepLinks}}, {isRestart}) {
+export function startDeepLinkSync({store, services}, {isRestart}) {
+  const {deepLinks, logger} = services;
   const handleUrl = url => {
     if (url && !isAppUrl(url)) {
       const pendingLink = {url, receivedAt: Date.now()};
@@ -16,7 +17,11 @@ export function startDeepLinkSync({store, services: {deepLinks}}, {isRestart}) {
 
   // After a crash, replaying the launch link could repeat the crash.
   if (!isRestart) {
-    deepLinks.getInitialUrl().then(handleUrl);
+    deepLinks
+      .getInitialUrl()
+      .then(handleUrl, error =>
+        logger.logError('deepLinks.getInitialUrl', error),
+      );
   }
   return deepLinks.addUrlListener(handleUrl);
 }
