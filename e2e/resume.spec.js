@@ -28,3 +28,12 @@ test('resumes from a stack screen', async ({app}) => {
 
   await expect(app.getControl('button', 'Stop')).toBeVisible();
 });
+
+test('scrolls to Resume on a Home that Live Show covered', async ({app}) => {
+  await app.getControl('button', 'Movie Night').scrollIntoViewIfNeeded();
+  await app.pressButton('Open Campfire');
+
+  await leaveAndReturn(app);
+
+  await expect(app.getControl('button', 'Not now')).toBeInViewport({ratio: 1});
+});

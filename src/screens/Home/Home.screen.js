@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useRef} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
 import Button from '../../components/common/Button';
@@ -48,6 +49,7 @@ const selectMainModeId = state =>
 
 const HomeScreen = ({navigation}) => {
   const dispatch = useDispatch();
+  const isFocused = useIsFocused();
   const scrollViewRef = useRef(null);
   const modeId = useSelector(selectMainModeId);
   const resumableMode = useModeAppearance(selectResumableMode);
@@ -60,11 +62,12 @@ const HomeScreen = ({navigation}) => {
   const brandMark = useIsLargeText() ? <Logo /> : <Wordmark />;
   const isResumable = resumableMode !== undefined;
 
+  // A covered screen has no layout, so the scroll waits for focus.
   useEffect(() => {
-    if (isResumable) {
+    if (isResumable && isFocused) {
       scrollViewRef.current.scrollTo({y: 0, animated: false});
     }
-  }, [isResumable]);
+  }, [isFocused, isResumable]);
 
   const lightCountChip = (
     <Chip
