@@ -28,6 +28,14 @@ function seedLocalStorage(items) {
   }
 }
 
+// Runs in the page. To reveal a control, Chromium also scrolls a sheet's
+// `overflow: hidden` ancestors, which a user cannot.
+function resetSheetScroll() {
+  for (const element of document.querySelectorAll(':has([role="dialog"])')) {
+    element.scrollTop = 0;
+  }
+}
+
 /** Operates the preview as a user does. */
 export function createAppDriver(page) {
   const getControl = (role, name) => page.getByRole(role, {name, exact: true});
@@ -77,6 +85,7 @@ export function createAppDriver(page) {
       const {width, height} = page.viewportSize();
       await page.evaluate(() => document.fonts.ready);
       await page.waitForTimeout(TRANSITION_DURATION_MS);
+      await page.evaluate(resetSheetScroll);
       await page.screenshot({
         path: `screenshots/${width}x${height}/${name}.png`,
       });
