@@ -13,7 +13,7 @@ const SceneForeground = ({mode: {trigger, promptText, palette}, pulse}) => (
         pulse={pulse}
       />
     )}
-    {promptText && (
+    {Boolean(promptText) && (
       <AppText
         variant="heading"
         role="none"
