@@ -1,14 +1,26 @@
 import {expect, test} from './support/fixtures';
 
-/** Taps the center of a button twice, with one rendered frame in between. */
-async function doubleTapButton({app, page}, name) {
-  const button = app.getControl('button', name);
-  await button.hover();
-  await page.mouse.down();
-  await page.mouse.up();
-  await page.evaluate(() => new Promise(requestAnimationFrame));
-  await page.mouse.down();
-  await page.mouse.up();
+const TAP_INTERVAL_MS = 150;
+// The clock can only pause at a future time.
+const PAUSE_DELAY_MS = 20000;
+
+test.beforeEach(({page}) => page.clock.install());
+
+/** Taps `firstControl` and then `secondControl`, TAP_INTERVAL_MS apart on the page's clock. */
+async function tapTwice(page, firstControl, secondControl = firstControl) {
+  await firstControl.hover();
+  const boxes = [
+    await firstControl.boundingBox(),
+    await secondControl.boundingBox(),
+  ];
+  await page.clock.pauseAt(
+    (await page.evaluate(() => Date.now())) + PAUSE_DELAY_MS,
+  );
+  for (const {x, y, width, height} of boxes) {
+    await page.mouse.click(x + width / 2, y + height / 2);
+    await page.clock.runFor(TAP_INTERVAL_MS);
+  }
+  await page.clock.resume();
 }
 
 test('a double tap on Continue does not skip the photosensitivity notice', async ({
@@ -17,7 +29,7 @@ test('a double tap on Continue does not skip the photosensitivity notice', async
 }) => {
   await app.launch({stored: null});
 
-  await doubleTapButton({app, page}, 'Continue');
+  await tapTwice(page, app.getControl('button', 'Continue'));
 
   await expect(app.getText(/photosensitive epilepsy/)).toBeVisible();
 });
@@ -26,7 +38,7 @@ test('a double tap on Start does not press Stop', async ({app, page}) => {
   await app.launch();
   await app.pressButton('Campfire');
 
-  await doubleTapButton({app, page}, 'Start');
+  await tapTwice(page, app.getControl('button', 'Start'));
 
   await app.pressButton('Minimise');
   await expect(app.getControl('button', 'Open Campfire')).toBeVisible();
@@ -41,7 +53,7 @@ test('a double tap on Cancel timer does not set a timer', async ({
   await app.pressButton('Set timer');
   await app.pressButton('Sleep Timer');
 
-  await doubleTapButton({app, page}, 'Cancel timer');
+  await tapTwice(page, app.getControl('button', 'Cancel timer'));
 
   await expect(app.getControl('button', 'Sleep Timer')).toContainText('Off');
 });
@@ -51,7 +63,36 @@ test('a double tap on a stepper counts twice', async ({app, page}) => {
   await app.pressButton('Sleep Timer');
   await app.pressControl('textbox', 'Custom minutes');
 
-  await doubleTapButton({app, page}, '5 minutes more');
+  await tapTwice(page, app.getControl('button', '5 minutes more'));
 
   await expect(app.getControl('textbox', 'Custom minutes')).toHaveValue('40');
+});
+
+test("a double tap on the session bar's Stop does not open the tile beneath", async ({
+  app,
+  page,
+}) => {
+  await app.launch();
+  await app.pressButton('Campfire');
+  await app.pressButton('Start');
+  await app.pressButton('Minimise');
+  await app.openTab('Scenes');
+
+  await tapTwice(page, page.getByRole('button', {name: /^Stop/}));
+
+  await expect(app.getControl('heading', 'Scenes')).toBeVisible();
+});
+
+test('a quick tap on another control counts', async ({app, page}) => {
+  await app.launch();
+  await app.pressButton('5 lights');
+  const lightRow = page.getByRole('checkbox', {name: /^Shelf/});
+
+  await tapTwice(
+    page,
+    page.getByRole('button', {name: /Blink Sofa/}),
+    lightRow,
+  );
+
+  await expect(lightRow).not.toBeChecked();
 });
