@@ -4,6 +4,8 @@ import {addToastListener} from '../../../utils/toast';
 
 // A navigation this soon after a toast is a result of the same user action.
 export const HANDOVER_INTERVAL_MS = 700;
+// Elapsed time is counted in ticks, so that a slow render adds only one.
+const TICK_INTERVAL_MS = 100;
 
 /**
  * Provides the current toast to the active `useToast` slot. A change of slot
@@ -23,11 +25,16 @@ const ToastHost = ({children}) => {
     }
     const dismissToast = () =>
       setToast(currentToast => (currentToast === toast ? null : currentToast));
-    const shownAt = Date.now();
-    const timeoutId = setTimeout(dismissToast, toast.durationMs);
+    let elapsedMs = 0;
+    const intervalId = setInterval(() => {
+      elapsedMs += TICK_INTERVAL_MS;
+      if (elapsedMs >= toast.durationMs) {
+        dismissToast();
+      }
+    }, TICK_INTERVAL_MS);
     return () => {
-      clearTimeout(timeoutId);
-      if (Date.now() - shownAt >= HANDOVER_INTERVAL_MS) {
+      clearInterval(intervalId);
+      if (elapsedMs >= HANDOVER_INTERVAL_MS) {
         dismissToast();
       }
     };

@@ -78,6 +78,15 @@ describe.each([
   });
 });
 
+test('moves a toast to a screen that was slow to render', async () => {
+  await raiseToast();
+  jest.setSystemTime(Date.now() + HANDOVER_INTERVAL_MS);
+
+  await openTab('Settings');
+
+  expect(screen.getByText(MESSAGE)).toBeOnTheScreen();
+});
+
 describe('a toast raised on the dark screen', () => {
   beforeEach(async () => {
     await pressButton('Beat Sync');
