@@ -121,7 +121,10 @@ const SliderRow = ({
             {label}
           </AppText>
           {isSingleLine && track}
-          <AppText variant="row" color="accent" style={styles.value}>
+          <AppText
+            variant="row"
+            color="accent"
+            style={isSingleLine && styles.inlineValue}>
             {valueText}
           </AppText>
         </View>

@@ -20,7 +20,7 @@ export default StyleSheet.create({
   fill: {flex: 1},
   // Fixed widths, so that an inline track keeps its length during a drag.
   inlineLabel: {minWidth: 86},
-  value: {minWidth: 50, textAlign: 'right'},
+  inlineValue: {minWidth: 50, textAlign: 'right'},
   gradientTrack: {
     ...OVERLAY,
     marginVertical: (SIZES.touchTarget - GRADIENT_TRACK_HEIGHT) / 2,
