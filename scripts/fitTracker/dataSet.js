@@ -63,7 +63,12 @@ export const listMusicExamples = (clipLists, context) =>
   addSynthesizedExamples(
     clipLists.flatMap(clips => listBalancedExamples(clips, context)),
     SONG_RATIO,
-    index => createSongExample(index, context),
+    index => createSongExample('synthesized', index, context),
+  );
+
+export const listSlowSongExamples = (count, context) =>
+  Array.from({length: count}, (_, index) =>
+    createSongExample('slow', index, context),
   );
 
 export const listNonMusicExamples = (clips, context) =>

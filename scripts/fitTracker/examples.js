@@ -120,9 +120,10 @@ export function createIrregularExample(index, context) {
   return {spectra: recordSpectra(seed, renderSamples, context)};
 }
 
-export function createSongExample(index, context) {
-  const seed = `synthesized ${index}`;
+export function createSongExample(kind, index, context) {
+  const seed = `${kind} ${index}`;
   const {renderSamples, ...annotations} = composeSong(
+    kind,
     EXAMPLE_SECONDS,
     createSampler(seed),
   );

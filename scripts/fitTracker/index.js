@@ -16,6 +16,7 @@ import {
   createAugmentationContext,
   listMusicExamples,
   listNonMusicExamples,
+  listSlowSongExamples,
 } from './dataSet';
 import {fitMusicWeights} from './musicGate';
 import {createSampler} from './sampling';
@@ -39,6 +40,8 @@ const USAGE = `Usage: npm run fit:tracker -- --clips DIR [options]
   --steps N         Number of gradient steps (default ${DEFAULT_STEP_COUNT})
   --fold N          Leave out this cross-validation fold of the songs, from 0
   --fold-count N    Number of folds (default ${DEFAULT_FOLD_COUNT})
+  --fine-tune FILE  Start from the beat model of this weights file
+  --slow-songs N    Add N synthesized songs of 64 to 100 BPM (default 0)
   --beat-model FILE Keep the beat model of this weights file, and fit only the gate
   --output FILE     Write the weights here instead of replacing the app's
   --cache DIR       Keep decoded audio and spectra in DIR for later runs
@@ -53,6 +56,8 @@ const OPTIONS = {
   steps: {type: 'string', default: String(DEFAULT_STEP_COUNT)},
   'fold-count': {type: 'string', default: String(DEFAULT_FOLD_COUNT)},
   fold: {type: 'string'},
+  'fine-tune': {type: 'string'},
+  'slow-songs': {type: 'string', default: '0'},
   'beat-model': {type: 'string'},
   output: {type: 'string', default: WEIGHTS_PATH},
   cache: {type: 'string'},
@@ -106,11 +111,25 @@ function listTrainingClips(values) {
   );
 }
 
+/** Returns the beat model's matrices, or undefined if there is no `filePath`. */
+function readBeatModel(filePath) {
+  if (filePath === undefined) {
+    return undefined;
+  }
+  const weights = readJsonFile(filePath);
+  delete weights.music;
+  return weights;
+}
+
 async function fitTracker(values) {
   const stepCount = parseIntegerOption(values, 'steps', {min: 1, max: 100000});
   const outputPath = parseOutputOption(values, 'output');
-  const givenWeights =
-    values['beat-model'] && readJsonFile(values['beat-model']);
+  const slowSongCount = parseIntegerOption(values, 'slow-songs', {
+    min: 0,
+    max: 10000,
+  });
+  const givenWeights = readBeatModel(values['beat-model']);
+  const initialWeights = readBeatModel(values['fine-tune']);
   const clipLists = listTrainingClips(values);
   const listOptionClips = name =>
     values[name].flatMap(directory => listClips(directory, name));
@@ -122,12 +141,15 @@ async function fitTracker(values) {
     nonMusicClips,
     cacheDirectory: values.cache,
   });
-  const musicExamples = listMusicExamples(clipLists, context);
+  const musicExamples = listMusicExamples(clipLists, context).concat(
+    listSlowSongExamples(slowSongCount, context),
+  );
   // The gate is fitted to the rounded weights, which are what the app runs.
   const weights = roundWeights(
     givenWeights ??
       fitWeights(musicExamples, {
         stepCount,
+        initialWeights,
         sampler: createSampler('fit'),
         onStep: createProgressReporter(stepCount),
       }),

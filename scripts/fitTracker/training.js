@@ -6,6 +6,7 @@ import {createOptimizer} from './optimizer';
 import {createInitialWeights, mapWeights} from './weights';
 
 const BATCH_SIZE = 6;
+const FINE_TUNING_RATE = 0.5;
 const WARM_UP_STEP_COUNT = 10;
 // Per excerpt, so that a wrong annotation cannot outweigh the rest of its batch.
 const MAX_GRADIENT_NORM = 10;
@@ -19,10 +20,15 @@ function addClippedGradients(sums, {gradients}) {
 
 /**
  * Fits the weights by stochastic gradient descent on excerpts of `examples`.
+ * @param {object} [options.initialWeights] Matrices to fine-tune.
  * @param {(step: number, loss: number) => void} options.onStep
  */
-export function fitWeights(examples, {stepCount, sampler, onStep}) {
-  let weights = createInitialWeights(sampler);
+export function fitWeights(
+  examples,
+  {stepCount, initialWeights, sampler, onStep},
+) {
+  let weights = {...createInitialWeights(sampler), ...initialWeights};
+  const peakRate = initialWeights ? FINE_TUNING_RATE : 1;
   const zeros = mapWeights(() => 0, weights);
   const optimizer = createOptimizer(weights);
   const evaluateExcerpt = () =>
@@ -36,7 +42,7 @@ export function fitWeights(examples, {stepCount, sampler, onStep}) {
       step / WARM_UP_STEP_COUNT,
       1 - (step - 1) / stepCount,
     );
-    weights = optimizer.updateWeights(weights, gradients, rateScale);
+    weights = optimizer.updateWeights(weights, gradients, peakRate * rateScale);
     onStep(step, getMean(batch.map(result => result.posteriorLoss)));
   }
   return weights;

@@ -10,7 +10,7 @@ import {
   STEPS_PER_BAR,
   STEPS_PER_PHRASE,
 } from './parts';
-import {STYLES} from './styles';
+import {STYLES_BY_KIND} from './styles';
 
 const STEPS_PER_BEAT = STEPS_PER_BAR / BEATS_PER_BAR;
 const MUTED_PHRASE_PROBABILITY = 0.12;
@@ -66,9 +66,9 @@ function renderSong({style, periodSeconds, durationSeconds}, sampler) {
   return samples;
 }
 
-/** Draws a random dance track: `{renderSamples, beatTimesSeconds, barPositions}`. */
-export function composeSong(durationSeconds, sampler) {
-  const style = sampler.drawItem(STYLES);
+/** Draws a random song: `{renderSamples, beatTimesSeconds, barPositions}`. */
+export function composeSong(kind, durationSeconds, sampler) {
+  const style = sampler.drawItem(STYLES_BY_KIND[kind]);
   const periodSeconds = 60 / sampler.drawUniform(...style.tempoBpm);
   const beatIndices = Array.from(
     {length: Math.ceil(durationSeconds / periodSeconds)},

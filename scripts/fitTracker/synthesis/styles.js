@@ -3,7 +3,7 @@
 const FOUR_ON_THE_FLOOR = ['x...'];
 const BACKBEATS = ['....x...', '....x...', '....x.......x.......x.......x..x'];
 
-export const STYLES = [
+const DANCE_STYLES = [
   // House and techno.
   {tempoBpm: [112, 136], kicks: FOUR_ON_THE_FLOOR, snares: BACKBEATS},
   // Trance and hardstyle.
@@ -34,6 +34,20 @@ export const STYLES = [
     snares: [...BACKBEATS, '....x..x.x..x...'],
   },
 ];
+
+// Without these, a slow song's off-beat hi-hats are taken for beats.
+const SLOW_STYLES = [
+  // Downtempo house.
+  {tempoBpm: [72, 100], kicks: FOUR_ON_THE_FLOOR, snares: BACKBEATS},
+  // Hip hop and ballads.
+  {
+    tempoBpm: [64, 98],
+    kicks: ['x.......x.x.....', 'x.....x...x.....', 'x..x....x.......'],
+    snares: BACKBEATS,
+  },
+];
+
+export const STYLES_BY_KIND = {synthesized: DANCE_STYLES, slow: SLOW_STYLES};
 
 export const HAT_PATTERNS = ['..x.', '..x.', 'x.x.', 'xxxx', 'x.xx', '..xx'];
 
