@@ -38,7 +38,7 @@ test('a dragged order survives a reload', async ({app, page}) => {
   await expect(movedTile).toBeVisible();
 });
 
-test('a tapped bulb blinks, then is restored', async ({app}) => {
+test('a blink ends in the original state', async ({app}) => {
   await app.launch();
   await app.pressButton('5 lights');
   const originalState = await getLightState(app, 'shelf');
