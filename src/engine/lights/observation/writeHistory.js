@@ -16,7 +16,7 @@ const MAX_WRITE_COUNT = 500;
  */
 export function createWriteHistory() {
   // Each is `{state, sentAt, isFinal}`, where `state` includes the earlier writes.
-  let writes = [];
+  const writes = [];
   // Each is `{state, expiresAt}`: a past state that a late report can still carry.
   let staleStates = [];
   let lastReading = null;
@@ -46,10 +46,10 @@ export function createWriteHistory() {
   }
 
   // The write before the oldest unsettled one is where its fade started.
-  const listUnsettledStates = now =>
-    writes
-      .filter((_, index) => !(now - writes[index + 1]?.sentAt > SETTLE_MS))
-      .map(write => write.state);
+  function listUnsettledStates(now) {
+    const index = writes.findLastIndex(({sentAt}) => now - sentAt > SETTLE_MS);
+    return writes.slice(Math.max(0, index)).map(write => write.state);
+  }
 
   function listOutsideChanges(reading, now) {
     const change = {previous: lastReading, reading};
@@ -80,7 +80,9 @@ export function createWriteHistory() {
         staleStates.push({state, expiresAt: sentAt + MAX_REPORT_DELAY_MS});
       }
     }
-    writes = writes.filter(({sentAt}) => now - sentAt <= MAX_REPORT_DELAY_MS);
+    while (writes.length > 0 && now - writes[0].sentAt > MAX_REPORT_DELAY_MS) {
+      writes.shift();
+    }
   }
 
   /** Returns the names of the attributes that have an outside change. */
