@@ -31,23 +31,32 @@ function addBranchListener(listener) {
   });
 }
 
-/** Returns the URL of an iOS intent or quick action, once, or null. */
-async function consumeIntentUrl() {
-  return Platform.OS === 'ios'
-    ? NativeModules.EmberbeatShortcuts.consumePendingUrl()
-    : null;
+/** Returns the URL of an iOS intent or quick action, once, or null. Never rejects. */
+async function consumeIntentUrl(logger) {
+  if (Platform.OS !== 'ios') {
+    return null;
+  }
+  try {
+    return await NativeModules.EmberbeatShortcuts.consumePendingUrl();
+  } catch (error) {
+    logger.logError('deepLinks.consumePendingUrl', error);
+    return null;
+  }
 }
 
-const addIntentListener = listener =>
+const addIntentListener = (listener, logger) =>
   addNativeListener(NativeModules.EmberbeatShortcuts, 'pendingUrlChanged', () =>
-    consumeIntentUrl().then(listener),
+    consumeIntentUrl(logger).then(listener),
   );
 
 /**
  * Creates the service that merges Linking, iOS intents and Branch into
  * `emberbeat://` URLs. Without `branchKey`, Branch is never called.
  */
-export function createDeepLinksService({branchKey = Config.BRANCH_KEY} = {}) {
+export function createDeepLinksService({
+  logger,
+  branchKey = Config.BRANCH_KEY,
+}) {
   let lastLinkingDelivery = null;
 
   function recordLinkingUrl(url) {
@@ -67,7 +76,7 @@ export function createDeepLinksService({branchKey = Config.BRANCH_KEY} = {}) {
   async function getInitialUrl() {
     const launchUrl = await Linking.getInitialURL();
     recordLinkingUrl(launchUrl);
-    return convertToAppUrl((await consumeIntentUrl()) ?? launchUrl);
+    return convertToAppUrl((await consumeIntentUrl(logger)) ?? launchUrl);
   }
 
   function addUrlListener(listener) {
@@ -90,7 +99,7 @@ export function createDeepLinksService({branchKey = Config.BRANCH_KEY} = {}) {
     });
     const unsubscribers = [() => subscription.remove()];
     if (Platform.OS === 'ios') {
-      unsubscribers.push(addIntentListener(deliverUrl));
+      unsubscribers.push(addIntentListener(deliverUrl, logger));
     }
     if (branchKey) {
       unsubscribers.push(addBranchListener(handleBranchUrl));

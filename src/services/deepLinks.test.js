@@ -1,6 +1,7 @@
-import {DeviceEventEmitter, Linking} from 'react-native';
+import {DeviceEventEmitter, Linking, NativeModules} from 'react-native';
 import branch from 'react-native-branch';
 
+import {createFakeLogger} from '../../dev/logger.fake';
 import {installNativeModule} from '../../dev/testing/nativeModules';
 import {createDeepLinksService} from './deepLinks';
 
@@ -27,10 +28,11 @@ function createTestContext({os = 'ios', launchUrl = null, branchKey} = {}) {
     return () => subscription.remove();
   });
 
-  const deepLinks = createDeepLinksService({branchKey});
+  const logger = createFakeLogger();
+  const deepLinks = createDeepLinksService({logger, branchKey});
   const receivedUrls = [];
   const unsubscribe = deepLinks.addUrlListener(url => receivedUrls.push(url));
-  return {deepLinks, pendingUrls, receivedUrls, unsubscribe};
+  return {deepLinks, logger, pendingUrls, receivedUrls, unsubscribe};
 }
 
 const emitLinkingUrl = url => DeviceEventEmitter.emit('url', {url});
@@ -99,6 +101,27 @@ describe('iOS intents', () => {
     expect([initialUrl, ...context.receivedUrls].filter(Boolean)).toEqual([
       STORM_URL,
     ]);
+  });
+});
+
+describe('when consumePendingUrl rejects', () => {
+  const error = new Error('App Group is unavailable');
+  let context;
+
+  beforeEach(() => {
+    context = createTestContext({launchUrl: STORM_URL});
+    NativeModules.EmberbeatShortcuts.consumePendingUrl = () =>
+      Promise.reject(error);
+  });
+
+  test('logs the error of an intent', async () => {
+    await performIntent(context, STORM_URL);
+
+    expect(context.logger.entries).toMatchObject([{error}]);
+  });
+
+  test('still returns the launch URL', async () => {
+    expect(await context.deepLinks.getInitialUrl()).toBe(STORM_URL);
   });
 });
 

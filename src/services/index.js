@@ -30,7 +30,7 @@ export function createServices() {
     audioSession: createAudioSessionService(logger),
     billing: createBillingService(logger),
     clock: createClockService(),
-    deepLinks: createDeepLinksService(),
+    deepLinks: createDeepLinksService({logger}),
     entitlementApi: createEntitlementApiService(),
     keepAwake: createKeepAwakeService(),
     lights: createLightsService(),
