@@ -27,7 +27,7 @@ async function displayCountdown(endsAt) {
     id: COUNTDOWN_ID,
     title: COUNTDOWN_TITLE,
     // iOS notifications cannot count down, so the text gives the end time.
-    body: `Your lights fade out at ${formatClockTime(endsAt, uses24HourClock())}.`,
+    body: `Your lights fade out at ${formatClockTime(endsAt, uses24HourClock())}, as long as Emberbeat is open.`,
     android: {
       channelId: COUNTDOWN_ID,
       smallIcon: 'ic_logo_monochrome',

@@ -109,3 +109,7 @@ test.each([
 
   expect(await createNotificationsService().requestPermission()).toBe(expected);
 });
+
+test('states that the fade needs the app in the foreground', async () => {
+  expect((await showTestCountdown()).body).toMatch(/Emberbeat is open/);
+});
