@@ -65,3 +65,6 @@ export const SHUFFLE_PALETTE = {
   name: 'Shuffle',
   colors: SHUFFLED_PALETTES[0],
 };
+
+/** The name of a saved scene's own palette. */
+export const ORIGINAL_PALETTE_NAME = 'Original';

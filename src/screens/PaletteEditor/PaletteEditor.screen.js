@@ -11,6 +11,7 @@ import ColorStopsEditor from '../../components/feature/palette/ColorStopsEditor'
 import PalettePreviewRow from '../../components/feature/palette/PalettePreviewRow';
 import PreviewWarning from '../../components/feature/scene/PreviewWarning';
 import {PALETTE_NAME_LENGTH} from '../../constants/limits';
+import {ORIGINAL_PALETTE_NAME, SHUFFLE_PALETTE} from '../../constants/palettes';
 import {useColorStops} from '../../hooks/useColorStops';
 import {selectPalettes} from '../../stores/selectors/palettes';
 import {savePalette} from '../../stores/slices/palettes';
@@ -21,6 +22,8 @@ import {normalizeText} from '../../utils/text';
 import {showToast} from '../../utils/toast';
 
 const NAME_CONFLICT_ERROR = {message: 'Another palette has that name'};
+// The palette picker lists these with the palettes of the store.
+const MODE_PALETTES = [SHUFFLE_PALETTE, {name: ORIGINAL_PALETTE_NAME}];
 
 /**
  * `route.params.draft` has the initial `name` and `colors`, and the `id` and
@@ -61,7 +64,10 @@ const PaletteEditorScreen = ({navigation, route}) => {
     };
     // A saved name can equal that of a built-in palette from a later release.
     const isNewName = !draft.id || palette.name !== draft.name;
-    if (isNewName && hasNameConflict(palette, palettes)) {
+    if (
+      isNewName &&
+      hasNameConflict(palette, [...palettes, ...MODE_PALETTES])
+    ) {
       setError('name', NAME_CONFLICT_ERROR, {shouldFocus: true});
       return;
     }

@@ -70,6 +70,8 @@ describe('saving', () => {
   test.each([
     ['   ', 'Give your palette a name'],
     ['ember', 'Another palette has that name'],
+    ['original', 'Another palette has that name'],
+    ['Shuffle', 'Another palette has that name'],
     ['a'.repeat(31), 'Keep it to 30 characters or fewer'],
   ])('rejects the name %p', async (text, expectedMessage) => {
     const {storage} = await openEditor();

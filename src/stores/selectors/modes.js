@@ -4,6 +4,7 @@ import {BEAT_SYNC_MODE_ID, SOUNDSCAPE_BY_MOTION} from '../../constants/modes';
 import {
   DEFAULT_BEAT_PALETTE_ID,
   getBuiltInPalette,
+  ORIGINAL_PALETTE_NAME,
   SHUFFLE_PALETTE,
 } from '../../constants/palettes';
 import {PRESETS} from '../../constants/presets';
@@ -70,7 +71,7 @@ const convertPresetToMode = (preset, isUnlocked) => ({
 
 /** Returns the default Mode of a saved scene or a draft. */
 export function convertSceneToMode(scene) {
-  const originalPalette = {...scene.palette, name: 'Original'};
+  const originalPalette = {...scene.palette, name: ORIGINAL_PALETTE_NAME};
   return {
     ...SCENE_DEFAULTS,
     ...scene,
