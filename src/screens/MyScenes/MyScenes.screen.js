@@ -4,18 +4,23 @@ import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
 import CreateButton from '../../components/feature/form/CreateButton';
 import EmptySceneList from '../../components/feature/myScenes/EmptySceneList';
+import FreeLimitCard from '../../components/feature/myScenes/FreeLimitCard';
 import RenameSheet from '../../components/feature/myScenes/RenameSheet';
 import SceneList from '../../components/feature/myScenes/SceneList';
 import SceneMenu from '../../components/feature/myScenes/SceneMenu';
 import {ROUTES} from '../../constants/routes';
 import {useDeleteScene} from '../../hooks/useDeleteScene';
-import {selectSavedSceneCount} from '../../stores/selectors/scenes';
+import {
+  selectPendingScenes,
+  selectSavedSceneCount,
+} from '../../stores/selectors/scenes';
 
 /** A new `route.params.savedSceneId` resets the list to the top, where that scene is. */
 const MyScenesScreen = ({navigation, route}) => {
   const [menuScene, setMenuScene] = useState(null);
   const [sceneToRename, setSceneToRename] = useState(null);
   const hasScenes = useSelector(selectSavedSceneCount) > 0;
+  const hasPendingScene = useSelector(selectPendingScenes).length > 0;
   const deleteScene = useDeleteScene(Boolean(menuScene || sceneToRename));
 
   const openAiCreate = () => navigation.navigate(ROUTES.aiCreate);
@@ -36,6 +41,7 @@ const MyScenesScreen = ({navigation, route}) => {
         />
       ) : (
         <EmptySceneList
+          header={hasPendingScene && <FreeLimitCard onDelete={deleteScene} />}
           onCreate={openAiCreate}
           onBuild={() => navigation.navigate(ROUTES.sceneEditor)}
         />

@@ -1,5 +1,5 @@
 import {createSlice} from '@reduxjs/toolkit';
-import {addScene, scenesAdapter} from '../scenes';
+import {addScene, deleteScene, scenesAdapter} from '../scenes';
 
 /** Scenes that the user saved at the free limit. The unlock moves them to `scenes`. */
 const pendingScenesSlice = createSlice({
@@ -11,9 +11,11 @@ const pendingScenesSlice = createSlice({
     setPendingScenes: scenesAdapter.setAll,
   },
   extraReducers: builder =>
-    builder.addCase(addScene, (state, {payload: scene}) =>
-      scenesAdapter.removeOne(state, scene.id),
-    ),
+    builder
+      .addCase(addScene, (state, {payload: scene}) =>
+        scenesAdapter.removeOne(state, scene.id),
+      )
+      .addCase(deleteScene, scenesAdapter.removeOne),
 });
 
 export const {addPendingScene, deletePendingScenes, setPendingScenes} =

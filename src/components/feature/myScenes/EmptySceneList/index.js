@@ -14,8 +14,9 @@ const LandscapeTile = ({landscape, paletteId, style}) => {
   );
 };
 
-const EmptySceneList = ({onCreate, onBuild}) => (
+const EmptySceneList = ({header, onCreate, onBuild}) => (
   <ScrollView contentContainerStyle={styles.content}>
+    {header && <View style={styles.header}>{header}</View>}
     <View aria-hidden style={styles.illustration}>
       <LandscapeTile
         landscape="forest"

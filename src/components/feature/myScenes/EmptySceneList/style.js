@@ -21,6 +21,7 @@ export default StyleSheet.create({
     justifyContent: 'center',
     gap: SPACING.gap,
   },
+  header: {alignSelf: 'stretch'},
   illustration: {
     flexGrow: 1,
     minHeight: 128,

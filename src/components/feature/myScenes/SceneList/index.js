@@ -61,7 +61,7 @@ const SceneList = ({onOpenMenu, onRename, onDelete}) => {
       removeClippedSubviews={false}
       ListHeaderComponent={CreateOptions}
       ListHeaderComponentStyle={styles.header}
-      ListFooterComponent={SceneListFooter}
+      ListFooterComponent={<SceneListFooter onDelete={onDelete} />}
       onScrollBeginDrag={() => setSwipedSceneId(null)}
       contentContainerStyle={styles.content}
     />

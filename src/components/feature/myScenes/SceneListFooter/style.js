@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {SPACING, SURFACES} from '../../../../constants/theme';
+import {SPACING} from '../../../../constants/theme';
 
 export default StyleSheet.create({
   footer: {gap: SPACING.large, paddingTop: SPACING.tiny},
@@ -10,5 +10,4 @@ export default StyleSheet.create({
     columnGap: SPACING.margin,
   },
   hint: {flexDirection: 'row', alignItems: 'center', gap: SPACING.tiny},
-  freeLimit: SURFACES.inset,
 });
