@@ -13,7 +13,7 @@ import {usePreviewToggle} from './usePreviewToggle';
  */
 export function useTrial(mode) {
   const engine = useEngine();
-  const {audioSession} = useServices();
+  const {audioSession, lights} = useServices();
   const microphoneStatus = useSelector(selectMicrophoneStatus);
   const preview = useMemo(
     () => ({type: 'trial', program: createProgram(mode, microphoneStatus)}),
@@ -34,7 +34,13 @@ export function useTrial(mode) {
     if (!isPreviewing) {
       return undefined;
     }
-    const timeoutId = setTimeout(engine.stopPreview, TRIAL_DURATION_MS);
+    let isCanceled = false;
+    // A native delay, since Android stops timers behind the store's sheet.
+    lights.waitForDuration(TRIAL_DURATION_MS).then(() => {
+      if (!isCanceled) {
+        engine.stopPreview();
+      }
+    });
     const removeListener = audioSession.addInterruptionListener(
       isInterrupted => {
         if (isInterrupted) {
@@ -43,10 +49,10 @@ export function useTrial(mode) {
       },
     );
     return () => {
-      clearTimeout(timeoutId);
+      isCanceled = true;
       removeListener();
     };
-  }, [audioSession, engine, isPreviewing]);
+  }, [audioSession, engine, isPreviewing, lights]);
 
   return {isTrialActive: isPreviewing, toggleTrial: togglePreview};
 }

@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {openStartLink} from '../../../dev/testing/deviceEvents';
 import {
   advanceTime,
@@ -8,7 +8,7 @@ import {
   queryButton,
   renderApp,
 } from '../../../dev/testing/renderApp';
-import {BUY_LABEL, TRIAL_LABEL} from '../../../dev/testing/unlock';
+import {BUY_LABEL, openUnlock, TRIAL_LABEL} from '../../../dev/testing/unlock';
 import {TRIAL_DURATION_MS} from '../../constants/billing';
 
 const TRANSITION_MS = 2000;
@@ -115,6 +115,31 @@ test.each([
 
   expect(queryButton('Stop')).toBeNull();
   await expectTrialRestored();
+});
+
+test('ends without a JavaScript timer', async () => {
+  services = await openUnlock();
+  let finishDelay;
+  jest.spyOn(services.lights, 'waitForDuration').mockReturnValueOnce(
+    new Promise(resolve => {
+      finishDelay = resolve;
+    }),
+  );
+  await pressButton(TRIAL_LABEL);
+
+  await act(async () => finishDelay());
+
+  expect(services.soundscape.getLoopKey()).toBeNull();
+});
+
+test('is not ended by the timeout of a stopped trial', async () => {
+  await startTrial();
+  await pressButton('Stop');
+  await pressButton(TRIAL_LABEL);
+
+  await advanceTime(TRIAL_DURATION_MS - 1000);
+
+  expect(services.soundscape.getLoopKey()).toBe('storm');
 });
 
 test('offers no Resume after leaving the app', async () => {
