@@ -28,6 +28,15 @@ describe('a request for approval', () => {
     expect(screen.getByText(WAITING_MESSAGE)).toBeVisible();
   });
 
+  test('is cleared when Restore finds no purchase', async () => {
+    await buyWithOutcome('pend');
+
+    await pressButton('Restore purchase');
+    await advanceTime();
+
+    expect(queryButton(BUY_LABEL)).toBeEnabled();
+  });
+
   test('expires after APPROVAL_TIMEOUT_MS', async () => {
     const services = await buyWithOutcome('pend');
     jest.setSystemTime(Date.now() + APPROVAL_TIMEOUT_MS);

@@ -18,7 +18,8 @@ const HEADINGS_BY_STATUS = {
   free: {title: 'Unlock everything'},
   awaitingApproval: {
     title: 'Waiting for approval',
-    subtitle: "Unlocks as soon as it's approved.\nYou can close this for now.",
+    subtitle:
+      "Unlocks as soon as it's approved.\nIf it was declined, you can ask again.",
   },
   awaitingVerification: {
     title: 'Payment received',

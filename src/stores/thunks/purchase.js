@@ -68,6 +68,8 @@ const requestReceipt =
       return dispatch(handleBillingError(error, methodName, signal));
     }
     if (!receiptId) {
+      // A request for approval that the store does not list may be declined.
+      dispatch(setApprovalRequestedAt(null));
       showToast('No purchase found for this store account.');
       return 'refused';
     }

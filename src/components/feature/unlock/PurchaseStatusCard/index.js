@@ -8,7 +8,7 @@ const LABELS_BY_STATUS = {
   free: {title: 'Free version', subtitle: 'Pay once, keep it all'},
   awaitingApproval: {
     title: 'Waiting for approval',
-    subtitle: 'Unlocks once approved',
+    subtitle: 'Declined? You can ask again',
   },
   awaitingVerification: {
     title: 'Payment received',
