@@ -3,15 +3,15 @@ import {useDispatch, useSelector} from 'react-redux';
 import {selectIsDarkScreenEnabled} from '../stores/selectors/liveShow';
 import {selectHasSession} from '../stores/selectors/session';
 import {wakeScreen} from '../stores/slices/session';
-import {createRestartableTimer} from '../utils/timers';
+import {startIdleTimer} from '../utils/userActivity';
 
 const CONTROLS_TIMEOUT_MS = 5000;
-// A screen reader visits controls one at a time, and its gestures are not touches.
+// A screen reader visits controls one at a time, and a focus change has no event.
 const SCREEN_READER_TIMEOUT_MS = 60000;
 
 /**
  * Keep Screen Dark's state. While it is enabled, the controls hide after a
- * timeout that `restartTimeout` restarts and that `isSheetOpen` suspends.
+ * timeout that user activity restarts and that `isSheetOpen` suspends.
  * After the sleep fade it is dark until `showControls`.
  */
 export function useDarkScreen(isSheetOpen) {
@@ -19,18 +19,14 @@ export function useDarkScreen(isSheetOpen) {
   const hasSession = useSelector(selectHasSession);
   const isEnabled = useSelector(selectIsDarkScreenEnabled);
   const [hasTimedOut, setHasTimedOut] = useState(isEnabled);
-  const [timer] = useState(() =>
-    createRestartableTimer(() => setHasTimedOut(true)),
-  );
   const timeoutMsRef = useRef(CONTROLS_TIMEOUT_MS);
   const canHideControls = isEnabled && !isSheetOpen;
 
   useEffect(() => {
     if (canHideControls && !hasTimedOut) {
-      timer.startTimeout(timeoutMsRef.current);
-      return timer.cancelTimeout;
+      return startIdleTimer(timeoutMsRef.current, () => setHasTimedOut(true));
     }
-  }, [canHideControls, hasTimedOut, timer]);
+  }, [canHideControls, hasTimedOut]);
 
   return {
     isDark: canHideControls && (hasTimedOut || !hasSession),
@@ -42,12 +38,6 @@ export function useDarkScreen(isSheetOpen) {
         : CONTROLS_TIMEOUT_MS;
       setHasTimedOut(false);
       dispatch(wakeScreen());
-    },
-
-    restartTimeout() {
-      if (timer.isPending()) {
-        timer.startTimeout(timeoutMsRef.current);
-      }
     },
   };
 }

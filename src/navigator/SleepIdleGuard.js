@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useEffect, useState} from 'react';
+import {useEffect} from 'react';
 import {Keyboard, StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {ROUTES} from '../constants/routes';
@@ -7,6 +7,7 @@ import {
   selectHasSleepDeadline,
   selectKeepScreenDark,
 } from '../stores/selectors/session';
+import {reportActivity, startIdleTimer} from '../utils/userActivity';
 
 const IDLE_TIMEOUT_MS = 60000;
 
@@ -14,33 +15,30 @@ const selectIsEnabled = state =>
   selectHasSleepDeadline(state) && selectKeepScreenDark(state);
 
 /**
- * Replaces auto-lock during a sleep timer: after IDLE_TIMEOUT_MS without a touch
- * on `children`, it opens Live Show, which is dark. It pops no screen, so
- * unsaved input is kept.
+ * Replaces auto-lock during a sleep timer: after IDLE_TIMEOUT_MS without user
+ * activity, it opens Live Show, which is dark. It pops no screen, so unsaved
+ * input is kept. It reports each touch on `children` as activity.
  */
 const SleepIdleGuard = ({children}) => {
   const navigation = useNavigation();
   const isEnabled = useSelector(selectIsEnabled);
-  const [touchCount, setTouchCount] = useState(0);
 
   useEffect(() => {
     if (!isEnabled) {
       return;
     }
-    const intervalId = setInterval(() => {
+    return startIdleTimer(IDLE_TIMEOUT_MS, () => {
       // Key presses are not touch events.
       if (!Keyboard.isVisible()) {
         navigation.navigate(ROUTES.liveShow, {idleAt: Date.now()});
       }
-    }, IDLE_TIMEOUT_MS);
-    return () => clearInterval(intervalId);
-  }, [isEnabled, navigation, touchCount]);
-
-  const countTouch = () => setTouchCount(touchCount + 1);
+    });
+  }, [isEnabled, navigation]);
 
   return (
+    // The capture handler receives every touch but never becomes the responder.
     <View
-      onStartShouldSetResponderCapture={countTouch}
+      onStartShouldSetResponderCapture={reportActivity}
       style={StyleSheet.absoluteFill}>
       {children}
     </View>

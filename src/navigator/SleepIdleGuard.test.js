@@ -3,6 +3,7 @@ import {Keyboard} from 'react-native';
 import {
   advanceTime,
   applyEvent,
+  performAccessibilityAction,
   pressButton,
   pressControl,
   queryButton,
@@ -56,6 +57,26 @@ test('restarts the timeout at a touch', async () => {
   await advanceTime(IDLE_TIMEOUT_MS - 1000);
 
   fireEvent(screen.getByText('Set the mood'), 'startShouldSetResponderCapture');
+  await advanceTime(2000);
+
+  expect(queryDarkScreen()).toBeNull();
+});
+
+test.each([
+  ['press', () => pressControl('tab', 'Settings')],
+  [
+    'slider adjustment',
+    () =>
+      performAccessibilityAction(
+        screen.getByLabelText('Sensitivity'),
+        'increment',
+      ),
+  ],
+])("restarts the timeout at a screen reader's %s", async (_, performAction) => {
+  await pressDuringTimer('Minimise');
+  await advanceTime(IDLE_TIMEOUT_MS - 1000);
+
+  await performAction();
   await advanceTime(2000);
 
   expect(queryDarkScreen()).toBeNull();

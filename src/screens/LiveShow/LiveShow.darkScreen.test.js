@@ -48,6 +48,19 @@ test('restarts the 5 s at each touch', async () => {
   expect(queryButton('Stop')).toBeOnTheScreen();
 });
 
+test("restarts the timeout at a screen reader's press", async () => {
+  await renderLiveShow('beat-sync', {
+    stored: {settings: {keepScreenDark: true}},
+  });
+  await showControls();
+  await advanceTime(4000);
+
+  await pressControl('radio', 'Chase');
+  await advanceTime(4000);
+
+  expect(queryButton('Stop')).toBeOnTheScreen();
+});
+
 test('does not turn dark under an open sheet', async () => {
   await renderDarkScreen();
   await pressButton('Show controls');

@@ -26,7 +26,7 @@ const LiveShowScreen = ({route}) => {
   /** @type {'controls'|'palette'|'sleepTimer'|null} */
   const [sheetName, setSheetName] = useState(null);
   const closeSheet = useCallback(() => setSheetName(null), []);
-  const {isDark, showControls, hideControls, restartTimeout} = useDarkScreen(
+  const {isDark, showControls, hideControls} = useDarkScreen(
     sheetName !== null,
   );
 
@@ -42,10 +42,7 @@ const LiveShowScreen = ({route}) => {
     return <DarkScreen onShowControls={showControls} />;
   }
   return (
-    // The capture handler receives every touch but never becomes the responder.
-    <View
-      onStartShouldSetResponderCapture={restartTimeout}
-      style={styles.screen}>
+    <View style={styles.screen}>
       <SessionView
         mode={mode}
         header={

@@ -5,6 +5,7 @@ import {COLORS} from '../../../constants/theme';
 import {useContentFrame} from '../../../hooks/useContentFrame';
 import {useIsLargeText} from '../../../hooks/useIsLargeText';
 import {clamp, roundToHundredths} from '../../../utils/math';
+import {reportActivity} from '../../../utils/userActivity';
 import AppText from '../AppText';
 import Gradient from '../Gradient';
 import styles from './style';
@@ -72,6 +73,7 @@ const SliderRow = ({
   };
 
   const adjustValue = ({nativeEvent: {actionName}}) => {
+    reportActivity();
     const change = actionName === 'increment' ? step : -step;
     commitValue(clamp(value + change, range.min, range.max));
   };

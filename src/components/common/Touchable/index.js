@@ -1,6 +1,7 @@
 import {useContext} from 'react';
 import {Pressable} from 'react-native';
 import {DoubleTapContext} from '../../../context/DoubleTapContext';
+import {reportActivity} from '../../../utils/userActivity';
 import styles from './style';
 
 /**
@@ -14,6 +15,7 @@ const Touchable = ({
   style,
   disabled,
   onPress,
+  onAccessibilityAction,
   ...pressableProps
 }) => {
   const blockTouches = useContext(DoubleTapContext);
@@ -24,7 +26,13 @@ const Touchable = ({
     if (!isRepeatable && pageX) {
       blockTouches({pageX, pageY});
     }
+    reportActivity();
     onPress(event);
+  };
+
+  const handleAccessibilityAction = event => {
+    reportActivity();
+    onAccessibilityAction(event);
   };
 
   return (
@@ -32,6 +40,7 @@ const Touchable = ({
       role={role}
       disabled={disabled}
       onPress={onPress && handlePress}
+      onAccessibilityAction={onAccessibilityAction && handleAccessibilityAction}
       style={({pressed}) => [
         pressed && styles.pressed,
         disabled && styles.disabled,

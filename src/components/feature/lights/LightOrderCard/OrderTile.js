@@ -2,6 +2,7 @@ import {AccessibilityInfo} from 'react-native';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import Sortable, {useItemContext} from 'react-native-sortables';
 import {MAX_CONTROL_TEXT_SCALE} from '../../../../constants/theme';
+import {reportActivity} from '../../../../utils/userActivity';
 import AppText from '../../../common/AppText';
 import Icon from '../../../common/Icon';
 import Bulb from '../Bulb';
@@ -35,6 +36,7 @@ const OrderTile = ({
   );
 
   function handleAction({nativeEvent: {actionName}}) {
+    reportActivity();
     const move = moveActions.find(action => action.name === actionName);
     if (move) {
       onMove(index + move.offset);

@@ -1,5 +1,6 @@
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
 import {getWheelPoint} from '../../../../utils/colorWheel';
+import {reportActivity} from '../../../../utils/userActivity';
 import {
   ACCESSIBILITY_ACTIONS,
   applyAccessibilityAction,
@@ -34,6 +35,11 @@ const ColorStopHandle = ({
     ],
   }));
 
+  const handleAction = ({nativeEvent: {actionName}}) => {
+    reportActivity();
+    onMove(id, applyAccessibilityAction(stop, actionName));
+  };
+
   return (
     <Animated.View
       accessible
@@ -41,9 +47,7 @@ const ColorStopHandle = ({
       aria-label={label}
       aria-valuetext={describeColor(stop)}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
-      onAccessibilityAction={({nativeEvent}) =>
-        onMove(id, applyAccessibilityAction(stop, nativeEvent.actionName))
-      }
+      onAccessibilityAction={handleAction}
       style={[styles.touchTarget, positionStyle]}>
       <Animated.View
         style={[styles.marker, {backgroundColor: stop.hex}, scaleStyle]}
