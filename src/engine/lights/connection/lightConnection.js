@@ -1,11 +1,17 @@
 import {createRestartableTimer} from '../../../utils/timers';
 import {getNextBackoffMs, isRefusalError} from './backoff';
 import {createLightPolling} from './lightPolling';
-import {getInitialState, getLostAttributes} from './sentState';
+import {
+  getInitialState,
+  getLostAttributes,
+  UNKNOWN_ATTRIBUTES,
+} from './sentState';
 
 const MAX_FAILURE_COUNT = 3;
 const REQUEST_TIMEOUT_MS = 2000;
 const PROBE_INTERVAL_MS = 10000;
+// A platform can list a bulb as reachable before it reports its power-on state.
+const POWER_ON_REPORT_WINDOW_MS = 4000;
 
 /**
  * - `connecting`: the light is being read and its snapshot persisted.
@@ -44,6 +50,7 @@ export function openLightConnection({
   /** @type {ConnectionState} */
   let state = 'connecting';
   let hasConnected = false;
+  let reconnectedAt = -Infinity;
   let failureCount = 0;
   let hasLastWriteFailed = false;
   let backoffMs = 0;
@@ -110,6 +117,9 @@ export function openLightConnection({
   function handleConnectSuccess(lightState) {
     const initialState = getInitialState(light, lightState, history);
     const isVerifying = !isResponding() && hasLastWriteFailed;
+    if (!isResponding()) {
+      reconnectedAt = performance.now();
+    }
     backoffMs = 0;
     hasConnected = true;
     // A platform can answer reads from a cache, so an unknown power state
@@ -127,6 +137,16 @@ export function openLightConnection({
     }
   }
 
+  /** Returns whether a change can be the power-on state of a bulb that lost power. */
+  function acceptPowerOnState() {
+    const isLateReport =
+      performance.now() - reconnectedAt < POWER_ON_REPORT_WINDOW_MS;
+    if (isLateReport && scheduler.getSentState(light.id)) {
+      scheduler.correctState(getLight(), UNKNOWN_ATTRIBUTES);
+    }
+    return isLateReport || state === 'probing';
+  }
+
   /**
    * Resends the attributes of lost writes. Returns false if the light must be
    * detached because of an outside change.
@@ -134,8 +154,7 @@ export function openLightConnection({
    */
   function acceptObservation(observation) {
     if (observation.outsideChanges.length > 0) {
-      // A bulb that lost power returns in its power-on state.
-      return state === 'probing' && observation.state.on;
+      return observation.state.on && acceptPowerOnState();
     }
     const sentState = scheduler.getSentState(light.id);
     const attributes =

@@ -1,7 +1,11 @@
 // Reconciles the scheduler's sent state of a light with its readings.
 import {listMismatches, pickAttributes} from '../lightStates';
 
-const UNKNOWN_ATTRIBUTES = {brightness: null, hue: null, saturation: null};
+export const UNKNOWN_ATTRIBUTES = {
+  brightness: null,
+  hue: null,
+  saturation: null,
+};
 
 // While a light is off, it can ignore the other attributes.
 const pickValues = (names, getValue) => ({

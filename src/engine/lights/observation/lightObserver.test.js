@@ -180,6 +180,30 @@ test('a light that reconnects in its power-on state is restored', async () => {
   expect(context.getLightStates()).toEqual(context.originalStates);
 });
 
+describe('a light that reports its power-on state after it reconnects', () => {
+  let context;
+
+  beforeEach(async () => {
+    context = await startOnBulbs();
+    context.lights.setReachable('light-0', false);
+    await advanceTime(3000);
+    context.lights.setReachable('light-0', true);
+    await simulateOutsideChange(context, BRIGHT_WHITE);
+  });
+
+  test('shows the effect again', () => {
+    expect(
+      context.lights.getState('light-0').colorTemperatureMireds,
+    ).toBeNull();
+  });
+
+  test('is restored', async () => {
+    await stopAndWait(context);
+
+    expect(context.getLightStates()).toEqual(context.originalStates);
+  });
+});
+
 test('a light that is off when it reconnects is detached', async () => {
   const context = await startOnBulbs();
   context.lights.setReachable('light-0', false);
