@@ -36,8 +36,8 @@ export function createLightComponents({
   const scheduler = createCommandScheduler({
     ...dependencies,
     onStateSent(light, state, attributes) {
-      snapshotManager.markModified(light.id);
       observer.recordWrite(light, attributes);
+      snapshotManager.recordEffectWrite(light.id);
       onStateSent(light, state);
     },
   });

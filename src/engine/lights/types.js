@@ -44,8 +44,9 @@
 /**
  * A light's original state: its state before the engine's first write.
  * `takenAt` is in epoch ms. `finalState` is set while the final write of a
- * sleep timer is unconfirmed.
- * @typedef {LightState & {lightId: string, takenAt: number, finalState?: LightAttributes}} LightSnapshot
+ * sleep timer is unconfirmed. `isColorUnchanged` is set while an effect has
+ * written to a light in temperature mode, but has given it no color.
+ * @typedef {LightState & {lightId: string, takenAt: number, finalState?: LightAttributes, isColorUnchanged?: boolean}} LightSnapshot
  */
 
 /**

@@ -144,6 +144,22 @@ export function createSnapshotManager({
       }
     }).catch(error => logger.logError('lights.prepareRestore', error));
 
+  function markModified(lightId) {
+    unmodifiedLightIds.delete(lightId);
+    poweredOnLightIds.delete(lightId);
+  }
+
+  /** Updates `isColorUnchanged`. The observer must have recorded the write. */
+  function recordEffectWrite(lightId) {
+    markModified(lightId);
+    const snapshot = getSnapshot(lightId);
+    const expectedState = observer.getHistory(lightId).getExpectedState();
+    const isColorUnchanged = 'colorTemperatureMireds' in expectedState;
+    if (snapshot && Boolean(snapshot.isColorUnchanged) !== isColorUnchanged) {
+      replaceSnapshot({...snapshot, isColorUnchanged});
+    }
+  }
+
   return {
     enqueueTask,
     getSnapshot,
@@ -157,9 +173,7 @@ export function createSnapshotManager({
     deleteSnapshot,
     replaceSnapshot,
     isModified: lightId => !unmodifiedLightIds.has(lightId),
-    markModified(lightId) {
-      unmodifiedLightIds.delete(lightId);
-      poweredOnLightIds.delete(lightId);
-    },
+    markModified,
+    recordEffectWrite,
   };
 }

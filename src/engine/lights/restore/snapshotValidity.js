@@ -2,10 +2,16 @@ const MAX_SNAPSHOT_AGE_MS = 24 * 60 * 60 * 1000;
 // An older `finalState` could overwrite an undetected outside change.
 const MAX_FINAL_STATE_AGE_MS = 4 * 60 * 60 * 1000;
 
-// An effect leaves a light on, and never writes a color temperature.
-const canShowEffect = (light, state) =>
-  state.on &&
-  !(light.supportsColor && Number.isFinite(state.colorTemperatureMireds));
+// An effect leaves a light on, and never writes a color temperature. The light
+// keeps its own until its first color, which on a bridge can take seconds.
+function canShowEffect(snapshot, light, {on, colorTemperatureMireds}) {
+  const isTemperatureMode =
+    light.supportsColor && Number.isFinite(colorTemperatureMireds);
+  const hasOriginalColor =
+    snapshot.isColorUnchanged === true &&
+    snapshot.colorTemperatureMireds === colorTemperatureMireds;
+  return on && (!isTemperatureMode || hasOriginalColor);
+}
 
 /**
  * A snapshot is valid until it expires or its light has an outside change. After
@@ -22,5 +28,7 @@ export function isSnapshotValid(snapshot, {light, state, lastWriteTime}) {
   if (ageMs > maxAgeMs) {
     return false;
   }
-  return lastWriteTime !== null || !state || canShowEffect(light, state);
+  return (
+    lastWriteTime !== null || !state || canShowEffect(snapshot, light, state)
+  );
 }

@@ -7,6 +7,10 @@ import {
   stopAndWait,
 } from '../../../../dev/testing/engine/realBulbs';
 import {
+  createLights,
+  createTestEngine,
+} from '../../../../dev/testing/engine/testEngine';
+import {
   advanceTime,
   getStoredLightIds,
   resetClockBeforeEach,
@@ -20,6 +24,7 @@ const CHANGES = [
   [GREEN, WEEK_MS],
   [{on: false}, 0],
   [{brightness: 90, colorTemperatureMireds: 250}, 0],
+  [{brightness: 90, colorTemperatureMireds: 370}, 0],
 ];
 
 async function relaunchAfterChange(attributes, delayMs) {
@@ -104,3 +109,29 @@ test.each(['instant', 'midFadeReporting'])(
     expect(engine.getStatus().unrestoredLightIds).toEqual([]);
   },
 );
+
+describe('after a crash during an effect that wrote no color', () => {
+  async function relaunchDuringLatencyTest() {
+    const context = createTestEngine({lights: createLights(1)});
+    context.engine.startPreview({type: 'latencyTest'});
+    await advanceTime(3000);
+    return relaunchEngine(context);
+  }
+
+  test('a light in temperature mode is in unrestoredLightIds', async () => {
+    const {engine} = await relaunchDuringLatencyTest();
+
+    await engine.checkStoredSnapshots();
+
+    expect(engine.getStatus().unrestoredLightIds).toEqual(['light-0']);
+  });
+
+  test('a new color temperature deletes the snapshot', async () => {
+    const context = await relaunchDuringLatencyTest();
+    context.lights.setState('light-0', {colorTemperatureMireds: 250});
+
+    await context.engine.checkStoredSnapshots();
+
+    expect(getStoredLightIds(context)).toEqual([]);
+  });
+});

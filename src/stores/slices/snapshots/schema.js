@@ -27,6 +27,7 @@ export const snapshotSchema = v.object({
   brightness: v.nullable(percentSchema),
   ...colorEntries,
   finalState: v.optional(finalStateSchema),
+  isColorUnchanged: v.optional(v.boolean()),
   lightId: textSchema,
   takenAt: v.optional(timestampSchema, 0),
 });
