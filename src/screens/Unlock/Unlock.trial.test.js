@@ -197,6 +197,14 @@ describe('with no light selected', () => {
   });
 });
 
+test('counts the lights that do not respond', async () => {
+  await startTrial();
+
+  await applyEvent(() => services.lights.setReachable('sofa', false));
+
+  expect(screen.getByText('1 light not responding')).toBeOnTheScreen();
+});
+
 test('reports that no light responds', async () => {
   await startTrial();
 

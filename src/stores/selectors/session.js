@@ -39,7 +39,3 @@ export const selectIsResumable = state =>
 
 export const selectPreviewType = state =>
   selectSessionStatus(state).previewType;
-
-export const selectIsPreviewFailing = state =>
-  selectPreviewType(state) !== null &&
-  selectSessionStatus(state).areWritesRefused;
