@@ -24,6 +24,15 @@ test('My Scenes empty', async ({app}) => {
   await app.saveScreenshot('my-scenes-empty');
 });
 
+test('My Scenes empty, with a pending scene', async ({app}) => {
+  const scene = createSavedScene();
+  const pendingScenes = {ids: [scene.id], entities: {[scene.id]: scene}};
+  await app.launch({stored: {pendingScenes}});
+  await app.openTab('My Scenes');
+  await expect(app.getText('You have room for it now')).toBeVisible();
+  await app.saveScreenshot('my-scenes-empty-pending');
+});
+
 test('My Scenes with scenes', async ({app, page}) => {
   const scenes = createNumberedScenes(SCENE_NAMES.length).map(
     (scene, index) => ({...scene, name: SCENE_NAMES[index]}),

@@ -62,3 +62,11 @@ test('a failed restore on another screen', async ({app}) => {
   }).toPass();
   await app.saveScreenshot('restore-toast');
 });
+
+test('after a crash during a sleep timer', async ({app}) => {
+  const {stored, fakes} = createCrashOptions(LIGHT_IDS);
+  const settings = {hasUnfinishedSleepTimer: true};
+  await app.launch({stored: {...stored, settings}, fakes});
+  await expect(app.getText("Your sleep timer didn't finish")).toBeVisible();
+  await app.saveScreenshot('restore-unfinished-timer');
+});

@@ -20,6 +20,7 @@ import MicrophonePrompt from '../../components/feature/session/MicrophonePrompt'
 import SensitivityRow from '../../components/feature/session/SensitivityRow';
 import MissedTimerNotice from '../../components/feature/sleep/MissedTimerNotice';
 import SleepTimerRow from '../../components/feature/sleep/SleepTimerRow';
+import UnfinishedTimerNotice from '../../components/feature/sleep/UnfinishedTimerNotice';
 import {BEAT_SYNC_MODE_ID} from '../../constants/modes';
 import {PRESETS} from '../../constants/presets';
 import {ROUTES} from '../../constants/routes';
@@ -88,6 +89,7 @@ const HomeScreen = ({navigation}) => {
       header={<ScreenHeader leading={brandMark} trailing={lightCountChip} />}>
       {isResumable && <ResumeCard mode={resumableMode} />}
       <RestorePrompt />
+      <UnfinishedTimerNotice />
       <MissedTimerNotice />
       <MicrophonePrompt />
       {!isResumable && startCard}

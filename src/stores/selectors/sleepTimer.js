@@ -15,6 +15,11 @@ export const selectPendingSleepTimer = state =>
 export const selectIsSleepFading = state =>
   selectSessionStatus(state).isSleepFading;
 
+/** True if an earlier launch ended during its sleep timer, until a session starts. */
+export const selectWasSleepTimerAborted = state =>
+  selectSettings(state).hasUnfinishedSleepTimer &&
+  selectSessionStatus(state).state === 'idle';
+
 export const selectEndsWithNightLight = state =>
   selectSettings(state).endsWithNightLight;
 

@@ -6,9 +6,10 @@ import {observeStore} from './observeStore';
 
 /**
  * Keeps the next session's sleep timer across a restart, and cancels it when it
- * expires. Requires the engine sync. Returns unsubscribe functions.
+ * expires. Stores whether a timer is running, for a launch after a crash.
+ * Requires the engine sync. Returns unsubscribe functions.
  */
-export function startSleepTimerSync({store, engine}) {
+export function startSleepTimerSync({store, engine, persistence}) {
   const getStoredTimer = () =>
     selectSettings(store.getState()).pendingSleepTimer;
   const expiryTimer = createRestartableTimer(() => engine.setSleepTimer(null));
@@ -24,9 +25,20 @@ export function startSleepTimerSync({store, engine}) {
     }
   }
 
+  function handleStatus({state, sleepEndsAt, isSleepFading}) {
+    const isRunning = sleepEndsAt !== null || isSleepFading;
+    const {hasUnfinishedSleepTimer} = selectSettings(store.getState());
+    if (state !== 'idle' && isRunning !== hasUnfinishedSleepTimer) {
+      store.dispatch(updateSettings({hasUnfinishedSleepTimer: isRunning}));
+      // A coalesced write needs a timer, and a session can end in the background.
+      persistence.persistSlice('settings');
+    }
+  }
+
   engine.restorePendingTimer(getStoredTimer());
   return [
     observeStore(store, selectPendingSleepTimer, handleChange),
+    engine.addListener('status', handleStatus),
     expiryTimer.cancelTimeout,
   ];
 }

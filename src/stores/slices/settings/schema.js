@@ -26,4 +26,5 @@ export const settingsSchema = v.object({
   endsWithNightLight: v.optional(v.boolean(), false),
   endsEarlyOnLeave: v.optional(v.boolean(), false),
   pendingSleepTimer: v.nullish(pendingSleepTimerSchema, null),
+  hasUnfinishedSleepTimer: v.optional(v.boolean(), false),
 });
