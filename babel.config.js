@@ -1,4 +1,28 @@
+const REACT_NATIVE_PRESET = 'module:@react-native/babel-preset';
+const WORKLETS_PLUGIN = 'react-native-worklets/plugin';
+
 module.exports = {
-  presets: ['module:@react-native/babel-preset'],
-  plugins: ['react-native-worklets/plugin'],
+  presets: [REACT_NATIVE_PRESET],
+  plugins: [WORKLETS_PLUGIN],
+  overrides: [
+    {
+      // Test code keeps eager imports, since some register hooks as they load.
+      exclude: [/\.test\.js$/, './dev'],
+      env: {
+        test: {
+          // A module loads on first use, as with Metro's inline requires.
+          presets: [
+            [REACT_NATIVE_PRESET, {lazyImportExportTransform: () => true}],
+          ],
+          // Jest runs worklets as ordinary functions.
+          plugins: [
+            [
+              WORKLETS_PLUGIN,
+              {disableSourceMaps: true, omitNativeOnlyData: true},
+            ],
+          ],
+        },
+      },
+    },
+  ],
 };

@@ -7,6 +7,7 @@ import {
   within,
 } from '@testing-library/react-native';
 import {View} from 'react-native';
+import 'react-native-worklets';
 import App from '../../src/App';
 import {createFakeServices} from '../createFakeServices';
 import {createStoredItems} from '../seeds/storedItems';
