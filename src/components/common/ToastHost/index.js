@@ -4,13 +4,15 @@ import {addToastListener} from '../../../utils/toast';
 
 // A navigation this soon after a toast is a result of the same user action.
 export const HANDOVER_INTERVAL_MS = 700;
+// A toast that has had no slot for this long is stale.
+export const PENDING_TIMEOUT_MS = 60000;
 // Elapsed time is counted in ticks, so that a slow render adds only one.
 const TICK_INTERVAL_MS = 100;
 
 /**
  * Provides the current toast to the active `useToast` slot. A change of slot
  * after HANDOVER_INTERVAL_MS dismisses it. While there is no slot, as on the
- * dark screen, a new toast is pending and its timeout does not run.
+ * dark screen, a new toast is pending for at most PENDING_TIMEOUT_MS.
  */
 const ToastHost = ({children}) => {
   const [toast, setToast] = useState(null);
@@ -20,11 +22,15 @@ const ToastHost = ({children}) => {
   useLayoutEffect(() => addToastListener(setToast), []);
 
   useLayoutEffect(() => {
-    if (!toast || !activeSlotId) {
+    if (!toast) {
       return;
     }
     const dismissToast = () =>
       setToast(currentToast => (currentToast === toast ? null : currentToast));
+    if (!activeSlotId) {
+      const timeoutId = setTimeout(dismissToast, PENDING_TIMEOUT_MS);
+      return () => clearTimeout(timeoutId);
+    }
     let elapsedMs = 0;
     const intervalId = setInterval(() => {
       elapsedMs += TICK_INTERVAL_MS;

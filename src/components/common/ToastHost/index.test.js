@@ -8,7 +8,7 @@ import {
   renderApp,
 } from '../../../../dev/testing/renderApp';
 import {DURATION_MS, showToast} from '../../../utils/toast';
-import {HANDOVER_INTERVAL_MS} from '.';
+import {HANDOVER_INTERVAL_MS, PENDING_TIMEOUT_MS} from '.';
 
 const MESSAGE = 'Scene saved';
 
@@ -89,7 +89,8 @@ test('moves a toast to a screen that was slow to render', async () => {
 
 describe('a toast raised on the dark screen', () => {
   beforeEach(async () => {
-    await pressButton('Beat Sync');
+    await pressButton('Campfire');
+    await pressButton('Start');
     await pressControl('switch', 'Keep Screen Dark');
     await raiseToast();
   });
@@ -104,5 +105,13 @@ describe('a toast raised on the dark screen', () => {
     await pressButton('Show controls');
 
     expect(screen.getByText(MESSAGE)).toBeOnTheScreen();
+  });
+
+  test('is dismissed after PENDING_TIMEOUT_MS', async () => {
+    await advanceTime(PENDING_TIMEOUT_MS);
+
+    await pressButton('Show controls');
+
+    expect(queryAllToasts()).toHaveLength(0);
   });
 });
