@@ -38,6 +38,18 @@ test('a toast moves no control on Scene Detail', async ({app, page}) => {
   await app.saveScreenshot('toast-scene-detail');
 });
 
+test('a toast keeps the last row in view', async ({app}) => {
+  const lastRowTile = app.getControl('button', 'Campfire');
+  await app.launch();
+  await lastRowTile.evaluate(element => element.scrollIntoView());
+  await expect(lastRowTile).toBeInViewport({ratio: 1});
+
+  await raiseLinkToast(app);
+
+  await expect(lastRowTile).toBeInViewport({ratio: 1});
+  await app.saveScreenshot('toast-last-row');
+});
+
 test('toasts during a session', async ({app}) => {
   await app.launch();
   await app.pressButton('Beat Sync');

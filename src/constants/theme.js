@@ -41,6 +41,15 @@ export const GRADIENTS = {
   cord: ['#FFFFFF00', '#FFFFFF59'],
   statusBarScrim: ['#0B0B0CB8', '#0B0B0C00'],
   fadeToBackground: ['#0B0B0C00', '#0B0B0C99', '#0B0B0C'],
+  fadeToCard: ['#1E1E1E00', '#1E1E1E99', '#1E1E1E'],
+  sideFade: [
+    '#0B0B0C',
+    '#0B0B0C73',
+    '#0B0B0C00',
+    '#0B0B0C00',
+    '#0B0B0C73',
+    '#0B0B0C',
+  ],
 };
 
 // Each weight is its own family, so Android never synthesizes a bold face.

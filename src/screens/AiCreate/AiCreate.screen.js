@@ -1,6 +1,6 @@
 import {useEffect, useRef} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
-import {Keyboard, ScrollView} from 'react-native';
+import {Keyboard} from 'react-native';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {useSelector} from 'react-redux';
 import Screen from '../../components/common/Screen';
@@ -18,7 +18,6 @@ import {useAiAvailability} from '../../hooks/useAiAvailability';
 import {useSceneDrafts} from '../../hooks/useSceneDrafts';
 import {selectIsOnline} from '../../stores/selectors/device';
 import {normalizeText} from '../../utils/text';
-import styles from './AiCreate.style';
 
 // Below this height the suggestions shrink, so that the preview stays in view.
 const MIN_REGULAR_HEIGHT = 640;
@@ -86,7 +85,7 @@ const AiCreateScreen = ({navigation}) => {
 
   return (
     <Screen
-      isScrollable={false}
+      scrollViewRef={scrollViewRef}
       header={<ScreenHeader title="AI Create" hasBackButton trailing={pager} />}
       footer={
         <GenerationFooter
@@ -98,30 +97,25 @@ const AiCreateScreen = ({navigation}) => {
           onGenerate={submitMood}
         />
       }>
-      <ScrollView
-        ref={scrollViewRef}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}>
-        <AvailabilityNotice {...availability} onBuild={() => openEditor()} />
-        {isFormVisible && (
-          <>
-            <MoodField control={control} onSubmit={submitMood} />
-            {(isPreviewEmpty || !isCompact) && (
-              <MoodSuggestions
-                isWrapped={isPreviewEmpty && !isCompact}
-                hasTypedMood={hasTypedMood}
-                onSelect={setMood}
-              />
-            )}
-            <GenerationPreview
-              sceneDrafts={sceneDrafts}
-              isCompact={isCompact}
-              isMoodVisible={draft?.promptText !== moodText}
-              onEdit={() => openEditor(draft)}
+      <AvailabilityNotice {...availability} onBuild={() => openEditor()} />
+      {isFormVisible && (
+        <>
+          <MoodField control={control} onSubmit={submitMood} />
+          {(isPreviewEmpty || !isCompact) && (
+            <MoodSuggestions
+              isWrapped={isPreviewEmpty && !isCompact}
+              hasTypedMood={hasTypedMood}
+              onSelect={setMood}
             />
-          </>
-        )}
-      </ScrollView>
+          )}
+          <GenerationPreview
+            sceneDrafts={sceneDrafts}
+            isCompact={isCompact}
+            isMoodVisible={draft?.promptText !== moodText}
+            onEdit={() => openEditor(draft)}
+          />
+        </>
+      )}
       <DraftGuard
         drafts={drafts}
         unsavedDrafts={unsavedDrafts}

@@ -1,18 +1,20 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {KeyboardAvoidingView, View} from 'react-native';
 import Animated, {
   useAnimatedScrollHandler,
   useSharedValue,
 } from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {SCREEN_CONTENT, SPACING} from '../../../constants/theme';
+import {GRADIENTS, SCREEN_CONTENT, SPACING} from '../../../constants/theme';
 import {useContentFrame} from '../../../hooks/useContentFrame';
 import {useScreenContentStyle} from '../../../hooks/useScreenContentStyle';
 import {useToast} from '../../../hooks/useToast';
 import HeaderGradient from '../HeaderGradient';
+import ScrollFade from '../ScrollFade';
 import Toast from '../Toast';
 import FloatingHeader from './FloatingHeader';
 import styles from './style';
+import {useEndAnchor} from './useEndAnchor';
 import {useIsScreenFocused} from './useIsScreenFocused';
 
 /**
@@ -27,7 +29,7 @@ const Screen = ({
   footer,
   isFullBleed = false,
   isScrollable = true,
-  scrollViewRef,
+  scrollViewRef: externalRef,
   children,
 }) => {
   const insets = useSafeAreaInsets();
@@ -37,12 +39,20 @@ const Screen = ({
   const paddingTop = Math.max(insets.top, SPACING.small);
   const toast = useToast(useIsScreenFocused());
   const toastMarginBottom = footer
-    ? 0
+    ? SPACING.small
     : insetContentStyle.paddingBottom - SPACING.small;
   const [bodyHeight, setBodyHeight] = useState(0);
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler(event => {
     scrollOffset.set(event.contentOffset.y);
+  });
+  const internalRef = useRef(null);
+  const scrollViewRef = externalRef ?? internalRef;
+  const handleContentSizeChange = useEndAnchor({
+    scrollViewRef,
+    scrollOffset,
+    viewportHeight: bodyHeight,
+    isEnabled: Boolean(toast) && isScrollable && !isFullBleed,
   });
 
   return (
@@ -67,6 +77,7 @@ const Screen = ({
               keyboardShouldPersistTaps="handled"
               bounces={!isFullBleed}
               onScroll={handleScroll}
+              onContentSizeChange={handleContentSizeChange}
               contentContainerStyle={[
                 contentStyle,
                 styles.content,
@@ -77,6 +88,12 @@ const Screen = ({
             </Animated.ScrollView>
           ) : (
             <View style={styles.fill}>{children}</View>
+          )}
+          {(footer || toast) && (
+            <ScrollFade
+              colors={GRADIENTS.fadeToBackground}
+              style={styles.scrollFade}
+            />
           )}
           {toast && (
             <Toast

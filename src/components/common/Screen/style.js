@@ -1,5 +1,10 @@
 import {StyleSheet} from 'react-native';
-import {COLORS, OVERLAY, SPACING} from '../../../constants/theme';
+import {
+  COLORS,
+  OVERLAY,
+  SCREEN_CONTENT,
+  SPACING,
+} from '../../../constants/theme';
 
 export default StyleSheet.create({
   screen: {flex: 1, backgroundColor: COLORS.background, overflow: 'hidden'},
@@ -18,11 +23,17 @@ export default StyleSheet.create({
     borderColor: COLORS.border,
     backgroundColor: COLORS.background,
   },
-  toast: {marginTop: SPACING.small, marginHorizontal: SPACING.margin},
+  // As tall as the content's bottom padding, so it dims nothing at the scroll end.
+  scrollFade: {
+    position: 'relative',
+    height: SCREEN_CONTENT.paddingBottom,
+    marginTop: -SCREEN_CONTENT.paddingBottom,
+  },
+  toast: {marginHorizontal: SPACING.margin},
   content: {gap: SPACING.gap},
   footer: {
     gap: SPACING.gap,
     paddingHorizontal: SPACING.margin,
-    paddingVertical: SPACING.gap,
+    paddingBottom: SPACING.gap,
   },
 });

@@ -2,13 +2,14 @@ import {BottomSheetScrollView} from '@gorhom/bottom-sheet';
 import {useState} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {SIZES, SPACING} from '../../../constants/theme';
+import {GRADIENTS, SIZES, SPACING} from '../../../constants/theme';
 import AppText from '../AppText';
+import ScrollFade from '../ScrollFade';
 import Toast from '../Toast';
 import styles from './style';
 
 // The height of a footer with one button, so that most sheets need no resize.
-const DEFAULT_FOOTER_HEIGHT = SIZES.button + SPACING.gap;
+const DEFAULT_FOOTER_HEIGHT = SIZES.button;
 
 /**
  * A header between `headerIcon` and `headerAction`, then `children`. They
@@ -27,6 +28,7 @@ const SheetContent = ({
   const paddingBottom = useSafeAreaInsets().bottom + SPACING.gap;
   const [footerHeight, setFooterHeight] = useState(DEFAULT_FOOTER_HEIGHT);
   const hasFooter = Boolean(footer || toast);
+  const footerInset = hasFooter ? footerHeight + SPACING.gap : 0;
 
   return (
     <View
@@ -38,7 +40,7 @@ const SheetContent = ({
         <View
           style={[
             styles.content,
-            {paddingBottom: paddingBottom + (hasFooter ? footerHeight : 0)},
+            {paddingBottom: paddingBottom + footerInset},
           ]}>
           <View style={styles.header}>
             {headerIcon}
@@ -55,6 +57,7 @@ const SheetContent = ({
       </BottomSheetScrollView>
       {hasFooter && (
         <View style={[styles.footerOverlay, {paddingBottom}]}>
+          <ScrollFade colors={GRADIENTS.fadeToCard} style={styles.scrollFade} />
           <View
             onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
             style={styles.footer}>

@@ -25,11 +25,8 @@ export default StyleSheet.create({
     left: 0,
     backgroundColor: COLORS.card,
   },
-  footer: {
-    gap: SPACING.small,
-    paddingHorizontal: SPACING.margin,
-    paddingTop: SPACING.gap,
-  },
+  scrollFade: {top: -SPACING.gap, height: SPACING.gap},
+  footer: {gap: SPACING.small, paddingHorizontal: SPACING.margin},
   content: {
     gap: SPACING.gap,
     paddingHorizontal: SPACING.margin,
