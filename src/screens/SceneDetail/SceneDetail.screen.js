@@ -4,6 +4,7 @@ import Gradient from '../../components/common/Gradient';
 import Screen from '../../components/common/Screen';
 import ScreenHeader from '../../components/common/ScreenHeader';
 import SectionHeader from '../../components/common/SectionHeader';
+import SideFade from '../../components/common/SideFade';
 import PlaysInButton from '../../components/feature/lights/PlaysInButton';
 import PalettePicker from '../../components/feature/palette/PalettePicker';
 import ModeArtwork from '../../components/feature/scene/ModeArtwork';
@@ -37,6 +38,7 @@ const SceneDetailScreen = ({route}) => {
       footer={<SceneDetailFooter modeId={mode.id} />}>
       <View style={[styles.artwork, !isShortScreen && styles.tallArtwork]}>
         <ModeArtwork mode={mode} resolution="full" />
+        <SideFade />
         <View style={styles.labels}>
           <Gradient
             colors={GRADIENTS.fadeToBackground}

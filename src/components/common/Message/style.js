@@ -8,6 +8,11 @@ export default StyleSheet.create({
   illustration: {flexGrow: 1, minHeight: 120, maxHeight: 400},
   image: {position: 'absolute', width: '100%', height: '100%'},
   title: {fontSize: 28, lineHeight: 34},
-  description: {marginBottom: SPACING.tiny, paddingHorizontal: SPACING.small},
+  description: {
+    maxWidth: 400,
+    alignSelf: 'center',
+    marginBottom: SPACING.tiny,
+    paddingHorizontal: SPACING.small,
+  },
   spinner: {height: SIZES.button},
 });

@@ -10,7 +10,7 @@ export default StyleSheet.create({
   patterns: {
     flexGrow: 1,
     justifyContent: 'center',
-    gap: 6,
+    gap: SPACING.tiny,
     paddingHorizontal: SPACING.margin,
   },
 });

@@ -1,5 +1,6 @@
 import {View} from 'react-native';
 import {useIsLargeText} from '../../../../hooks/useIsLargeText';
+import {useIsWideScreen} from '../../../../hooks/useIsWideScreen';
 import {useModeAppearance} from '../../../../hooks/useModeAppearance';
 import {selectModeById} from '../../../../stores/selectors/modes';
 import AppText from '../../../common/AppText';
@@ -20,12 +21,16 @@ const SceneCard = ({
   ...touchableProps
 }) => {
   const isLargeText = useIsLargeText();
+  const isWideScreen = useIsWideScreen();
   const mode = useModeAppearance(state => selectModeById(state, scene.id));
   const caption = isPlaying ? 'Playing' : dateLabel;
   return (
     <Card style={isPlaying && styles.playing}>
-      <Touchable aria-label={`${scene.name}, ${caption}`} {...touchableProps}>
-        <View style={styles.artwork}>
+      <Touchable
+        aria-label={`${scene.name}, ${caption}`}
+        style={isWideScreen && styles.wideLayout}
+        {...touchableProps}>
+        <View style={[styles.artwork, isWideScreen && styles.wideArtwork]}>
           <ModeArtwork mode={mode} isWide />
           <View style={styles.playBadge}>
             <IconBadge
@@ -35,7 +40,7 @@ const SceneCard = ({
             />
           </View>
         </View>
-        <View style={styles.summary}>
+        <View style={[styles.summary, isWideScreen && styles.wideSummary]}>
           <AppText variant="button" numberOfLines={isLargeText ? undefined : 2}>
             {scene.name}
           </AppText>

@@ -12,6 +12,15 @@ export default StyleSheet.create({
     paddingLeft: 14,
     paddingRight: SIZES.touchTarget + SPACING.gap,
   },
+  wideLayout: {flexDirection: 'row'},
+  wideArtwork: {width: '56%'},
+  wideSummary: {
+    flex: 1,
+    gap: SPACING.small,
+    paddingTop: SPACING.margin,
+    paddingRight: SPACING.gap,
+    paddingBottom: SIZES.touchTarget,
+  },
   metadata: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -4,6 +4,7 @@ import {useIsLargeText} from '../../../../hooks/useIsLargeText';
 import AppText from '../../../common/AppText';
 import Button from '../../../common/Button';
 import Screen from '../../../common/Screen';
+import SideFade from '../../../common/SideFade';
 import Wordmark from '../../../common/Wordmark';
 import StepIndicator from '../StepIndicator';
 import styles from './style';
@@ -37,6 +38,7 @@ const PermissionStep = ({
   return (
     <Screen isFullBleed footer={isFooterFixed && footer}>
       <View style={styles.illustration}>{illustration}</View>
+      <SideFade />
       <View style={styles.labels}>
         {stepIndex === 0 && <Wordmark />}
         <AppText variant="display" isCentered>

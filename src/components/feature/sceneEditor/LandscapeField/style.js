@@ -6,7 +6,6 @@ const RING_WIDTH = 2;
 export default StyleSheet.create({
   container: {
     flexGrow: 1,
-    minHeight: 210,
     justifyContent: 'flex-end',
     marginHorizontal: -SPACING.margin,
   },

@@ -3,6 +3,7 @@ import {GRADIENTS} from '../../../../constants/theme';
 import {useIosAnnouncement} from '../../../../hooks/useIosAnnouncement';
 import AppText from '../../../common/AppText';
 import Gradient from '../../../common/Gradient';
+import SideFade from '../../../common/SideFade';
 import ModeArtwork from '../../scene/ModeArtwork';
 import styles from './style';
 
@@ -14,6 +15,7 @@ const UnlockHero = ({mode, title, subtitle, reason}) => {
   return (
     <View style={styles.hero}>
       <ModeArtwork mode={mode} resolution="full" />
+      <SideFade />
       <View aria-live="polite" style={styles.labels}>
         <Gradient
           colors={GRADIENTS.fadeToBackground}
