@@ -3,12 +3,12 @@ import {SPACING} from '../../../constants/theme';
 
 export default StyleSheet.create({
   row: {
-    minHeight: 62,
+    minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.gap,
-    paddingHorizontal: 14,
-    paddingVertical: 10,
+    gap: 10,
+    paddingHorizontal: SPACING.margin,
+    paddingVertical: 11,
   },
   labels: {flex: 1, gap: 1},
   value: {fontVariant: ['tabular-nums']},

@@ -4,7 +4,9 @@ import styles from './style';
 
 const SectionHeader = ({title, trailing}) => (
   <View style={[styles.header, trailing && styles.withTrailing]}>
-    <AppText variant="section" style={styles.title}>
+    <AppText
+      variant="section"
+      style={[styles.title, trailing && styles.titleBesideControl]}>
       {title}
     </AppText>
     {trailing}

@@ -11,4 +11,6 @@ export default StyleSheet.create({
   // A 44-point control extends into the gaps instead of widening them.
   withTrailing: {marginTop: -SPACING.small, marginBottom: -SPACING.gap},
   title: {flex: 1},
+  // One line is then as tall as the control, so more lines keep the same gaps.
+  titleBesideControl: {paddingVertical: 10},
 });

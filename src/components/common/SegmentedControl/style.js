@@ -21,7 +21,7 @@ export default StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
-    paddingHorizontal: SPACING.tiny,
+    padding: SPACING.tiny,
     borderWidth: 1,
     borderColor: COLORS.inset,
     borderRadius: RADII.round,

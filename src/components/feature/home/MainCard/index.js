@@ -1,6 +1,7 @@
 import {View} from 'react-native';
 import {useSelector} from 'react-redux';
 import {GRADIENTS} from '../../../../constants/theme';
+import {useIsShortScreen} from '../../../../hooks/useIsShortScreen';
 import {selectModeLights} from '../../../../stores/selectors/lights';
 import {formatCount} from '../../../../utils/text';
 import AppText from '../../../common/AppText';
@@ -18,12 +19,18 @@ const SCRIM_LOCATIONS = [0.3, 0.65, 1];
  * beside them and the buttons in `children` below.
  */
 const MainCard = ({mode, title, description, cornerAction, children}) => {
+  const isShortScreen = useIsShortScreen();
   const lights = useSelector(state => selectModeLights(state, mode.id));
   const unreachableCount = lights.filter(light => !light.reachable).length;
 
   return (
     <Card isPadded style={styles.card}>
-      <View style={[styles.lights, cornerAction && styles.besideAction]}>
+      <View
+        style={[
+          styles.lights,
+          isShortScreen && styles.shortLights,
+          cornerAction && styles.besideAction,
+        ]}>
         <LightIndicatorGroup
           positions={getLightPositions(lights.length)}
           colors={mode.palette.colors}

@@ -16,6 +16,8 @@ export default StyleSheet.create({
     marginHorizontal: -SPACING.margin,
     marginBottom: -SPACING.gap,
   },
+  // Keeps the card's button in view under a banner.
+  shortLights: {minHeight: 76},
   besideAction: {marginRight: SIZES.touchTarget - SPACING.margin},
   cornerAction: {
     position: 'absolute',
