@@ -86,21 +86,21 @@ const LightPicker = ({navigation, mode, shouldStart}) => {
     );
 
   const areLightsMissing = ownLightIds?.length > 0 && selectedCount === 0;
-  const listHeader =
-    lightCount > 1 || areLightsMissing ? (
-      <LightOrderCard
-        selectedLights={selectedLights}
-        colors={mode?.palette.colors ?? BRAND_PALETTE_COLORS}
-        blink={blink}
-        emptyContent={
-          areLightsMissing ? (
-            MISSING_LIGHTS_MESSAGE
-          ) : (
-            <AppText isCentered>{SELECTION_HINT}</AppText>
-          )
-        }
-      />
-    ) : null;
+  const listHeader = (
+    <LightOrderCard
+      selectedLights={selectedLights}
+      colors={mode?.palette.colors ?? BRAND_PALETTE_COLORS}
+      blink={blink}
+      hasLegend={lightCount > 1}
+      emptyContent={
+        areLightsMissing ? (
+          MISSING_LIGHTS_MESSAGE
+        ) : (
+          <AppText isCentered>{SELECTION_HINT}</AppText>
+        )
+      }
+    />
+  );
 
   return (
     <Screen header={header} footer={footer} isScrollable={false}>

@@ -11,19 +11,20 @@ import DirectionLegend from './DirectionLegend';
 import OrderTile from './OrderTile';
 import styles, {getTileSize} from './style';
 
-// Enough to fill the card. The other tiles mount after the first frame.
-const INITIAL_TILE_COUNT = 9;
-
 /**
  * Shows `selectedLights` from left to right, in `colors`, for the user to drag
  * into order. Its height is constant, so a toggle moves no row.
  * @param props.blink The result of `useLightBlink`.
  */
-const LightOrderCard = ({selectedLights, colors, blink, emptyContent}) => {
-  const lights = useDeferredValue(
-    selectedLights,
-    selectedLights.slice(0, INITIAL_TILE_COUNT),
-  );
+const LightOrderCard = ({
+  selectedLights,
+  colors,
+  blink,
+  emptyContent,
+  hasLegend,
+}) => {
+  // The sortable grid is slow to mount, so the first frame has no tiles.
+  const lights = useDeferredValue(selectedLights, []);
   const dispatch = useDispatch();
   const scrollRef = useAnimatedRef();
   const {fontScale} = useWindowDimensions();
@@ -61,7 +62,7 @@ const LightOrderCard = ({selectedLights, colors, blink, emptyContent}) => {
     <View style={styles.card}>
       {lights.length === 0 ? (
         <View style={[styles.empty, {minHeight: tileSize.height}]}>
-          {emptyContent}
+          {selectedLights.length === 0 && emptyContent}
         </View>
       ) : (
         <Animated.ScrollView
@@ -82,7 +83,7 @@ const LightOrderCard = ({selectedLights, colors, blink, emptyContent}) => {
           />
         </Animated.ScrollView>
       )}
-      <DirectionLegend canReorder={lights.length > 1} />
+      {hasLegend && <DirectionLegend canReorder={selectedLights.length > 1} />}
     </View>
   );
 };
