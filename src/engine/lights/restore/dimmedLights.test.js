@@ -188,6 +188,22 @@ describe('a light that is unreachable at the end of the fade', () => {
     expect(lights.getState('light-0').on).toBe(true);
   });
 
+  test.each([
+    ['a retry', () => {}],
+    ['its reconnection', lights => lights.setReachable('light-0', true)],
+  ])('is listed as unrestored at %s 9 hours later', async (_, triggerEvent) => {
+    const {engine, lights} = await finishWithUnreachableLight();
+    jest.setSystemTime(Date.now() + RELAUNCH_DELAY_MS);
+
+    triggerEvent(lights);
+    await advanceTime(15000);
+
+    expect(engine.getStatus()).toMatchObject({
+      unrestoredLightIds: ['light-0'],
+      dimmedLightIds: [],
+    });
+  });
+
   test('is powered off by the next launch', async () => {
     const {lights} = relaunchEngine(await finishWithUnreachableLight());
 

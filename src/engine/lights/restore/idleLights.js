@@ -1,4 +1,5 @@
 import {isMatchingState, pickAttributes} from '../lightStates';
+import {hasFinalStateExpired} from './snapshotValidity';
 
 /**
  * Tracks the lights that have no connection or Release, but still have a stored
@@ -33,8 +34,16 @@ export function createIdleLights({
       .listLightIds()
       .filter(lightId => unrestoredLightIds.has(lightId));
 
+  function discardExpiredFinalState(lightId) {
+    const snapshot = snapshotManager.getSnapshot(lightId);
+    if (hasFinalStateExpired(snapshot)) {
+      snapshotManager.replaceSnapshot({...snapshot, finalState: undefined});
+    }
+  }
+
   /** Returns whether the light was not already listed as unrestored. */
   function markUnrestored(lightId) {
+    discardExpiredFinalState(lightId);
     const snapshot = snapshotManager.getSnapshot(lightId);
     const isNew =
       snapshot && !snapshot.finalState && !unrestoredLightIds.has(lightId);
@@ -86,6 +95,10 @@ export function createIdleLights({
 
   /** Reads each idle light, and deletes its records if they are no longer valid. */
   async function checkLights() {
+    snapshotManager
+      .listLightIds()
+      .filter(id => hasFinalStateExpired(snapshotManager.getSnapshot(id)))
+      .forEach(id => releases.cancelRelease(id));
     releases.retryReleases();
     // Expires the snapshots of unlisted lights, which are never read.
     snapshotManager

@@ -1,6 +1,7 @@
 import {createRestartableTimer} from '../../../utils/timers';
 import {createFinalStateWriter} from './finalStateWriter';
 import {createReleasePlanner} from './releasePlanner';
+import {hasFinalStateExpired} from './snapshotValidity';
 
 const RETRY_INTERVAL_MS = 10000;
 
@@ -159,6 +160,11 @@ export function createLightReleases({
       removeRelease(light.id);
       await snapshotManager.deleteSnapshot(light.id);
       onChange();
+      return;
+    }
+    if (hasFinalStateExpired(snapshotManager.getSnapshot(light.id))) {
+      removeRelease(light.id);
+      onFailure(light, writer.getResult());
       return;
     }
     await writer.checkState();
