@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {leaveAndReturn} from '../../../dev/testing/deviceEvents';
 import {BackHandler} from 'react-native';
 import {DEMO_LIGHTS} from '../../../dev/seeds/lights';
 import {createSavedScene} from '../../../dev/seeds/scenes';
@@ -103,6 +104,15 @@ test('reports a microphone that delivers no frames', async () => {
   await advanceTime(3000);
 
   expect(screen.getByText('The microphone is busy')).toBeOnTheScreen();
+});
+
+test('closes when the microphone permission is revoked', async () => {
+  const services = await renderLiveShow('beat-sync');
+
+  services.microphone.setPermissionStatus('denied');
+  await leaveAndReturn(services, 0, 'inactive');
+
+  expect(screen.getByText('The microphone is off')).toBeVisible();
 });
 
 test('closes after Stop', async () => {

@@ -38,10 +38,16 @@ const selectCurrentProgram = createSelector(
   (mode, microphoneStatus) => mode && createProgram(mode, microphoneStatus),
 );
 
-// True when the playing scene was deleted or home access was revoked.
+const selectIsMicrophoneRevoked = state =>
+  selectCurrentMode(state).type === 'beat' &&
+  selectMicrophoneStatus(state) !== 'granted';
+
+// True when the playing scene was deleted or a required permission was revoked.
 const selectMustStopSession = state =>
   selectHasSession(state) &&
-  (!selectCurrentMode(state) || selectIsHomeAccessBlocked(state));
+  (!selectCurrentMode(state) ||
+    selectIsHomeAccessBlocked(state) ||
+    selectIsMicrophoneRevoked(state));
 
 /**
  * Sends settings and lights to the engine, and copies its status into the
