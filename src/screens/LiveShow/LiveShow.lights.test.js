@@ -40,6 +40,14 @@ test('counts the lights that do not fit', async () => {
   expect(screen.getByLabelText('39 more lights')).toBeOnTheScreen();
 });
 
+test('reports an empty light list', async () => {
+  const {lights} = await renderLiveShow('movie-night');
+
+  await applyEvent(() => lights.setLights([]));
+
+  expect(screen.getByText("Can't find your lights")).toBeOnTheScreen();
+});
+
 test("shows only the mode's own lights", async () => {
   const modeSettings = {byModeId: {campfire: {lightIds: ['bedside']}}};
 

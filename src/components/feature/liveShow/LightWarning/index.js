@@ -1,5 +1,6 @@
 import {useSelector} from 'react-redux';
 import {useOpenLightPicker} from '../../../../hooks/useOpenLightPicker';
+import {selectLights} from '../../../../stores/selectors/lights';
 import {selectSessionLights} from '../../../../stores/selectors/liveShow';
 import Banner from '../../../common/Banner';
 import Chip from '../../../common/Chip';
@@ -9,11 +10,20 @@ import {getWarningText} from './warningText';
 const LightWarning = ({modeId}) => {
   const openLightPicker = useOpenLightPicker(modeId);
   const lights = useSelector(selectSessionLights);
+  const isLightListEmpty = useSelector(selectLights).length === 0;
   const unresponsiveNames = lights
     .filter(light => light.absenceReason === 'unresponsive')
     .map(light => light.name);
   const warningText = getWarningText(unresponsiveNames, lights.length);
 
+  if (isLightListEmpty) {
+    return (
+      <Banner
+        title="Can't find your lights"
+        description="They rejoin when they're back."
+      />
+    );
+  }
   if (!warningText) {
     return null;
   }
