@@ -11,35 +11,56 @@ import {
   resetClockBeforeEach,
   startBeatSession,
 } from '../../../../dev/testing/engine/testSession';
-import {
-  getMaxCountPerSecond,
-  selectLight,
-} from '../../../../dev/testing/engine/writeAnalysis';
+import {getMaxCountPerSecond} from '../../../../dev/testing/engine/writeAnalysis';
+import {groupValues} from '../../../utils/maps';
 
 resetClockBeforeEach();
 
-test('acceptance check 2: music pulses two lights with the beat indicator, within 10 writes a second', async () => {
-  const {engine, lights} = await startBeatSession({visibleLatencyMs: 150});
-  await advanceTime(250);
-  const beatTimesMs = recordBeatTimes(engine);
-  const writes = recordWrites(lights);
-  const rises = recordRises(lights);
-
-  await advanceTime(5000);
-
-  expect(beatTimesMs).toHaveLength(10);
-  for (const {id} of lights.getLights()) {
-    expect(selectLight(rises, id)).toHaveLength(10);
-    expect(getMaxCountPerSecond(selectLight(writes, id))).toBeLessThanOrEqual(
-      10,
-    );
+describe('acceptance check 2: 5 s of music', () => {
+  async function recordMusic() {
+    const {engine, lights} = await startBeatSession({visibleLatencyMs: 150});
+    await advanceTime(250);
+    const records = {
+      beatTimesMs: recordBeatTimes(engine),
+      writes: recordWrites(lights),
+      rises: recordRises(lights),
+    };
+    await advanceTime(5000);
+    return records;
   }
+
+  const groupByLight = records =>
+    groupValues(records, record => record.lightId);
+
+  test('flashes the beat indicator on every beat', async () => {
+    const {beatTimesMs} = await recordMusic();
+
+    expect(beatTimesMs).toHaveLength(10);
+  });
+
+  test('pulses both lights on every beat', async () => {
+    const {rises} = await recordMusic();
+
+    expect(groupByLight(rises).map(group => group.length)).toEqual([10, 10]);
+  });
+
+  test('writes to a light at most 10 times a second', async () => {
+    const {writes} = await recordMusic();
+
+    const counts = groupByLight(writes).map(getMaxCountPerSecond);
+    expect(Math.max(...counts)).toBeLessThanOrEqual(10);
+  });
 });
 
 test('reports the tempo of steady music', async () => {
   const {engine} = await startBeatSession();
 
   expect(Math.abs(engine.getTempoBpm() - 120)).toBeLessThanOrEqual(1);
+});
+
+test('reports tracking while steady music plays', async () => {
+  const {engine} = await startBeatSession();
+
   expect(engine.getStatus().audioState).toBe('tracking');
 });
 
