@@ -6,28 +6,33 @@ const MAX_PATTERN_BEAT_COUNT = 32;
 // every beat.
 const SECTION_PATTERNS = {
   calm: ['wave', 'sparkle'],
-  build: ['chase', 'sparkle'],
+  build: ['alternate', 'chase'],
   drop: ['pulse'],
   full: ['pulse', 'alternate'],
 };
 // With two writes a beat, only these raise a light on every beat.
 const SPARSE_SECTION_PATTERNS = {
   ...SECTION_PATTERNS,
+  build: ['chase', 'sparkle'],
+  drop: ['alternate'],
   full: ['alternate', 'sparkle', 'chase'],
 };
 
 // A depth is a fraction of the range from the base brightness to the maximum.
-const CALM_DEPTH = 0.25;
+const CALM_DEPTH = 0.2;
 const MAX_BUILD_DEPTH = 0.6;
-const BUILD_BEAT_COUNT = 32;
+const BUILD_BEAT_COUNT = 24;
 // A calm beat undoes only part of a build, since the section estimate is noisy.
 const BUILD_INCREMENTS = {build: 1, calm: -2};
+// A gap of one bar is found at most this many beats before the music returns.
+const MAX_GAP_BEAT_COUNT = 2;
 
 /** Chooses Auto's pattern and depth from the section of the song. */
 export function createAutoSelector() {
   const trigger = createChangeTrigger(MAX_PATTERN_BEAT_COUNT);
   let pattern = null;
   let buildBeatCount = 0;
+  let quietBeatCount = Infinity;
 
   function getNextPattern({section = 'full'}, isSparse) {
     const patterns = (isSparse ? SPARSE_SECTION_PATTERNS : SECTION_PATTERNS)[
@@ -36,9 +41,16 @@ export function createAutoSelector() {
     return patterns[(patterns.indexOf(pattern) + 1) % patterns.length];
   }
 
-  function updateDepth(section) {
+  function updateDepth({section, barPosition}) {
     if (!(section in BUILD_INCREMENTS)) {
       buildBeatCount = 0;
+      quietBeatCount = 0;
+      return 1;
+    }
+    // A beat is played before it is heard, so the end of a gap must be assumed.
+    const canEndGap = barPosition === 0 && quietBeatCount <= MAX_GAP_BEAT_COUNT;
+    quietBeatCount += 1;
+    if (canEndGap) {
       return 1;
     }
     buildBeatCount = clamp(
@@ -60,7 +72,7 @@ export function createAutoSelector() {
     }
     return {
       pattern,
-      depth: updateDepth(beat.section),
+      depth: updateDepth(beat),
       isUnison: beat.section === 'drop',
     };
   }

@@ -9,6 +9,8 @@ const BUILD_WEIGHTS = [0, 0, 0.4, 0.6];
 const BUILD_TIME_CONSTANT_STEPS = 1000 / STEP_MS;
 const BUILD_RISE_DB = {on: 4, off: 1.5};
 const PHRASE_BAR_COUNT = 8;
+// Most drops follow a small rise at least. A lowered volume has none.
+const MIN_PHRASE_END_RISE_DB = 1.5;
 // A shorter breakdown is a fill.
 const MIN_DURATION_MS = 3500;
 // With a smaller rise, the breakdown ended only because the references fell.
@@ -19,6 +21,7 @@ export function createBreakdown(startMs) {
   const smoothLevels = createRunningMean(BUILD_TIME_CONSTANT_STEPS);
   let minLevelDb = Infinity;
   let minBuildDb = Infinity;
+  let buildRiseDb = 0;
   let isBuild = false;
 
   /** Call once per step. */
@@ -26,7 +29,8 @@ export function createBreakdown(startMs) {
     const buildDb = getDotProduct(BUILD_WEIGHTS, smoothLevels(slowDb), 0);
     minBuildDb = Math.min(minBuildDb, buildDb);
     minLevelDb = Math.min(minLevelDb, getWeightedMean(slowDb));
-    isBuild = buildDb - minBuildDb > BUILD_RISE_DB[isBuild ? 'off' : 'on'];
+    buildRiseDb = buildDb - minBuildDb;
+    isBuild = buildRiseDb > BUILD_RISE_DB[isBuild ? 'off' : 'on'];
   }
 
   /** Returns whether a return to full intensity at `timeMs` is a drop. */
@@ -34,9 +38,9 @@ export function createBreakdown(startMs) {
     timeMs - startMs > MIN_DURATION_MS &&
     getWeightedMean(fastDb) - minLevelDb > MIN_DROP_RISE_DB;
 
-  /** Most builds end on the downbeat that completes a phrase. */
+  /** Most breakdowns end on the downbeat that completes a phrase. */
   function isDropExpected({timeMs, periodMs, barPosition}) {
-    if (!isBuild || barPosition !== 0) {
+    if (buildRiseDb < MIN_PHRASE_END_RISE_DB || barPosition !== 0) {
       return false;
     }
     const barCount = (timeMs - startMs) / periodMs / BEATS_PER_BAR;

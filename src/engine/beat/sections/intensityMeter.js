@@ -6,7 +6,7 @@ import {MIDDLE_REGISTER_INDEX} from './registerLevels';
 const REGISTER_WEIGHTS = [0.45, 0.25, 0.1, 0.2];
 const MAX_DIFFERENCE_DB = 15;
 // Keeps one loud register from hiding the absence of another.
-const MAX_EXCESS_DB = 3;
+const MAX_EXCESS_DB = 2;
 // A register this far below the middle one is empty, and its changes are noise.
 const EMPTY_REGISTER_DB = -23;
 const TIME_CONSTANTS_MS = {rise: 4000, fall: 20000, breakdown: 60000};

@@ -1,9 +1,11 @@
-import {clamp} from '../../../utils/math';
 import {createBreakdown} from './breakdown';
 import {createIntensityMeter} from './intensityMeter';
+import {createIntroDetector} from './introDetector';
 import {SLOW_WINDOW_MS} from './registerLevels';
 
 const BREAKDOWN_START_DB = -4.5;
+// Longer than the time between two kick drums.
+const BREAKDOWN_START_MS = 1000;
 const BREAKDOWN_END_DB = {fast: -1, slow: -2.5};
 // The end of an intro that had no louder music before it.
 const SURGE_DB = 9;
@@ -12,17 +14,15 @@ const MAX_BREAKDOWN_MS = 35000;
 // A drop that is heard this soon after the last one is the same drop.
 const MIN_DROP_INTERVAL_MS = 1500;
 
-const FULL_ENERGY = 0.8;
-const ENERGY_RANGE_DB = 15;
-
-/** Finds the breakdowns, builds and drops of a song from its register levels. */
+/** Finds a song's intro, breakdowns, builds and drops from its register levels. */
 export function createSectionTracker() {
   const meter = createIntensityMeter();
+  const introDetector = createIntroDetector();
   let breakdown = null;
-  let energy = FULL_ENERGY;
   let isSurge = false;
   let isDropPending = false;
   let lastFullMs = 0;
+  let lastLoudMs = 0;
   let lastReturnMs = -Infinity;
   let lastDropMs = -Infinity;
 
@@ -45,12 +45,8 @@ export function createSectionTracker() {
     }
   }
 
-  function updateFullSection({fastDb, slowDb}, timeMs) {
-    const intensityDb = Math.max(
-      meter.getIntensityDb(fastDb),
-      meter.getIntensityDb(slowDb),
-    );
-    if (intensityDb < BREAKDOWN_START_DB) {
+  function updateFullSection({fastDb}, timeMs) {
+    if (timeMs - lastLoudMs > BREAKDOWN_START_MS) {
       breakdown = createBreakdown(lastFullMs);
     } else if (meter.getSurgeDb(fastDb) > SURGE_DB) {
       isSurge = true;
@@ -68,30 +64,41 @@ export function createSectionTracker() {
       meter.setReferences(levels.slowDb);
     }
     meter.adaptReferences(levels.slowDb, breakdown !== null);
+    introDetector.addLevels(levels, isMusic);
 
-    if (meter.getIntensityDb(levels.fastDb) > BREAKDOWN_END_DB.fast) {
+    const fastIntensityDb = meter.getIntensityDb(levels.fastDb);
+    if (fastIntensityDb > BREAKDOWN_END_DB.fast) {
       lastFullMs = timeMs;
+    }
+    if (fastIntensityDb > BREAKDOWN_START_DB) {
+      lastLoudMs = timeMs;
     }
     if (breakdown) {
       updateBreakdown(levels, timeMs);
     } else if (isMusic && isSettled()) {
       updateFullSection(levels, timeMs);
     }
-    const intensity = meter.getIntensityDb(levels.slowDb) / ENERGY_RANGE_DB;
-    energy = isSettled() ? clamp(FULL_ENERGY + intensity, 0, 1) : 1;
   }
 
-  /** Call once per emitted beat. Returns its `section` and `energy`. */
-  function labelBeat(beat) {
+  function getSection(beat) {
     if (isDropPending || breakdown?.isDropExpected(beat)) {
+      return 'drop';
+    }
+    if (breakdown?.isBuild()) {
+      return 'build';
+    }
+    return breakdown || introDetector.isIntro() ? 'calm' : 'full';
+  }
+
+  /** Call once per emitted beat. Returns its `section`. */
+  function labelBeat(beat) {
+    const section = getSection(beat);
+    if (section === 'drop') {
       isDropPending = false;
       lastDropMs = beat.timeMs;
-      return {section: 'drop', energy: 1};
+      introDetector.endIntro();
     }
-    if (!breakdown) {
-      return {section: 'full', energy};
-    }
-    return {section: breakdown.isBuild() ? 'build' : 'calm', energy};
+    return {section};
   }
 
   return {updateSection, labelBeat, isDropPending: () => isDropPending};

@@ -72,14 +72,6 @@ describe.each([
   test('predicts the drop', () => {
     expect(listDropIndices(beats)).toEqual([DROP_BEAT_INDEX]);
   });
-
-  test('lowers the energy in the breakdown', () => {
-    const getEnergy = index =>
-      beats.find(beat => getBeatIndex(beat) >= index).energy;
-
-    expect(getEnergy(BREAKDOWN_BEAT_INDEX - 8)).toBeGreaterThan(0.7);
-    expect(getEnergy(BREAKDOWN_BEAT_INDEX + 8)).toBeLessThan(0.4);
-  });
 });
 
 test('marks a drop with no build on its second beat', () => {
@@ -94,10 +86,16 @@ test('marks the end of an intro as a drop', () => {
   expect(listDropIndices(beats)).toEqual([33]);
 });
 
-test('labels steady music with no drums as full', () => {
-  expect(listSections(playTracks([melodyTrack, melodyTrack]))).toEqual([
-    'full',
-  ]);
+test('labels an intro with no drums as calm', () => {
+  const beats = playTracks([melodyTrack, melodyTrack, fullTrack]);
+
+  expect(listSections(beats)).toEqual(['calm', 'drop', 'full']);
+});
+
+test('labels steady music with no drums as full after the length of an intro', () => {
+  const beats = playTracks([repeatTrack(melodyTrack, 4)]);
+
+  expect(listSections(beats)).toEqual(['calm', 'full']);
 });
 
 test('returns to full with no drop after the volume is lowered', () => {

@@ -7,6 +7,7 @@ import {
 import {startTestPlayer} from '../../../../dev/testing/engine/testPlayer';
 import {resetClockBeforeEach} from '../../../../dev/testing/engine/testSession';
 import {
+  getMaxOffsetMs,
   listBrightnesses,
   listTimesMs,
 } from '../../../../dev/testing/engine/writeAnalysis';
@@ -68,12 +69,21 @@ describe('starting on the second beat of a bar', () => {
 describe('Auto', () => {
   const AUTO = {pattern: 'auto'};
 
-  test('pulses at a quarter of the depth on every beat of a calm section', async () => {
+  test('pulses at a fifth of the depth on every beat of a calm section', async () => {
     const {playBeats, writes} = await startPlayer(AUTO);
 
     await playBeats(4, {section: 'calm', firstBarPosition: 0});
 
-    expect(listBrightnesses(writes)).toEqual([36, 15, 32, 15, 32, 15, 32, 15]);
+    expect(listBrightnesses(writes)).toEqual([32, 15, 28, 15, 28, 15, 28, 15]);
+  });
+
+  test('plays only the first downbeat of a calm section at full depth, as it may end a gap', async () => {
+    const {playBeats, writes} = await startPlayer(AUTO);
+    await playBeats(3, {firstBarPosition: 0});
+
+    await playBeats(6, {section: 'calm', firstBarPosition: 3});
+
+    expect(listPeaks(writes).slice(3)).toEqual([28, 100, 28, 28, 28, 32]);
   });
 
   test('raises the peak brightness during a build', async () => {
@@ -82,16 +92,16 @@ describe('Auto', () => {
     await playBeats(32, {section: 'build'});
 
     const peaks = listPeaks(writes).filter((_, index) => index % 8 === 7);
-    expect(peaks).toEqual([43, 51, 58, 66]);
+    expect(peaks).toEqual([43, 55, 66, 66]);
   });
 
-  test('lowers the peak of a build by 2 points for one calm beat', async () => {
+  test('lowers the peak of a build by 3 points for one calm beat', async () => {
     const {playBeats, writes} = await startPlayer(AUTO);
     await playBeats(32, {section: 'build'});
 
     await playBeats(1, {section: 'calm'});
 
-    expect(listPeaks(writes).slice(-2)).toEqual([66, 64]);
+    expect(listPeaks(writes).slice(-2)).toEqual([66, 63]);
   });
 
   describe.each([20, 21])('with a drop after %i beats', beatCount => {
@@ -116,6 +126,20 @@ describe('Auto', () => {
         ).toHaveLength(expectedCount);
       },
     );
+
+    test('raises a bridged light on every beat from the next bar', async () => {
+      const {playBeats, rises} = await startPlayer(
+        AUTO,
+        createLights(5, {fadeMs: 400, bridgeId: 'hue'}),
+      );
+      await playBeats(beatCount, {section: 'build'});
+      await playBeats(1, {section: 'drop'});
+      await playBeats(3);
+
+      const beatTimesMs = await playBeats(8);
+
+      expect(getMaxOffsetMs(rises, beatTimesMs)).toBeLessThanOrEqual(70);
+    });
 
     test('steps a fading light on every beat after it', async () => {
       const {playBeats, lights} = await startPlayer(
