@@ -5,12 +5,15 @@ const LARGE_CHANGE_SIZE = 15;
 // Under 100, so that a large brightness change precedes a first color write.
 const UNKNOWN_CHANGE_SIZE = 50;
 const STARVATION_MS = 1300;
+// Frequent events could otherwise keep a light waiting for over 2 s.
+const MAX_EVENT_WAIT_MS = 1700;
 
 const BEAT_COMMAND_TYPES = ['pulseStart', 'pulseEnd', 'colorStep'];
 
 const RANK = {
-  pulseStart: 6,
-  pulseEnd: 5,
+  pulseStart: 7,
+  pulseEnd: 6,
+  overdueEvent: 5,
   event: 4,
   colorStep: 3,
   starved: 2,
@@ -102,6 +105,12 @@ export const isColorStep = ({command, changes}) =>
 
 function getPriority(channel, attributeName, now) {
   const {command, changes, state, enqueuedAt, pendingSince} = channel;
+  const waitedMs = now - pendingSince;
+  const isEventBrightness =
+    command.type === 'event' && attributeName === 'brightness';
+  if (isEventBrightness && waitedMs >= MAX_EVENT_WAIT_MS) {
+    return {rank: RANK.overdueEvent, tieBreaker: waitedMs};
+  }
   if (isTimeCritical(channel)) {
     // The largest rise marks the beat or event, so it precedes any fall.
     const rise = changes.brightness - state.brightness;
@@ -110,7 +119,6 @@ function getPriority(channel, attributeName, now) {
   if (isColorStep(channel)) {
     return {rank: RANK.colorStep, tieBreaker: enqueuedAt};
   }
-  const waitedMs = now - pendingSince;
   if (isStarved(channel, now)) {
     return {rank: RANK.starved, tieBreaker: waitedMs};
   }

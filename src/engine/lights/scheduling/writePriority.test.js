@@ -44,3 +44,20 @@ test('dims a light that powers on at 100% before it changes color', async () => 
 
   expect(attributes.slice(0, 2)).toEqual([{on: true}, {brightness: 10}]);
 });
+
+test('writes a small change within 2 s while events fill a bridge', async () => {
+  const {enqueueCommands, writes} = await connectTestLights({
+    lights: createLights(12, {bridgeId: 'hue'}),
+  });
+
+  for (let frameIndex = 0; frameIndex < 20; frameIndex += 1) {
+    const eventBrightness = frameIndex < 10 ? 100 : 10;
+    enqueueCommands(lightIndex => ({
+      type: 'event',
+      brightness: lightIndex === 0 ? 45 : eventBrightness,
+    }));
+    await advanceTime(100);
+  }
+
+  expect(writes.map(write => write.lightId)).toContain('light-0');
+});
