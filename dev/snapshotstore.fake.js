@@ -1,6 +1,6 @@
 /** An in-memory `snapshotStore`; `snapshots` maps light ids to LightSnapshots. */
 export function createFakeSnapshotStore({snapshots = {}} = {}) {
-  const storedSnapshots = {...snapshots};
+  let storedSnapshots = snapshots;
   const lightMemory = {};
 
   return {
@@ -8,13 +8,15 @@ export function createFakeSnapshotStore({snapshots = {}} = {}) {
     updateLightMemory(lightId, changes) {
       lightMemory[lightId] = {...lightMemory[lightId], ...changes};
     },
-    getSnapshots: () => ({...storedSnapshots}),
+    getSnapshots: () => storedSnapshots,
     async saveSnapshots(newSnapshots) {
+      storedSnapshots = {...storedSnapshots};
       for (const snapshot of newSnapshots) {
         storedSnapshots[snapshot.lightId] = snapshot;
       }
     },
     async deleteSnapshots(lightIds) {
+      storedSnapshots = {...storedSnapshots};
       for (const lightId of lightIds) {
         delete storedSnapshots[lightId];
       }

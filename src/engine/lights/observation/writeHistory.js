@@ -52,6 +52,10 @@ export function createWriteHistory() {
   }
 
   function listOutsideChanges(reading, now) {
+    // The common case: a bulb reports the write that it has just received.
+    if (isMatchingState(reading, getExpectedState())) {
+      return [];
+    }
     const change = {previous: lastReading, reading};
     const unsettledStates = listUnsettledStates(now);
     const changedNames = listMismatches(reading, lastReading);
@@ -69,7 +73,7 @@ export function createWriteHistory() {
   /** Discards expired writes, and those up to a final write that `reading` matches. */
   function discardWrites(reading, now, isReport) {
     const index = writes.findIndex(
-      ({state, isFinal}) => isFinal && isMatchingState(state, reading),
+      write => write.isFinal && isMatchingState(write.state, reading),
     );
     if (index >= 0 && !isMatchingState(reading, lastReading)) {
       const pastWrites = writes.splice(0, index + 1);

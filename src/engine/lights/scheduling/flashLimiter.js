@@ -82,7 +82,7 @@ export function createFlashLimiter() {
     });
   }
 
-  function listChanges(light, signals) {
+  function listDeltas(light, signals) {
     const brightness = signals.brightness - light.signals.brightness;
     const luminance = signals.luminance - light.signals.luminance;
     const saturatedRed = signals.saturatedRed - light.signals.saturatedRed;
@@ -95,11 +95,13 @@ export function createFlashLimiter() {
     ];
   }
 
-  function recordChange(light, state, now) {
+  function measureChange(light, state) {
     const signals = getFlashSignals(state);
-    listChanges(light, signals).forEach(({counter, delta}) =>
-      counter.recordChange(delta, now),
-    );
+    return {state, signals, deltas: listDeltas(light, signals)};
+  }
+
+  function recordChange(light, {state, signals, deltas}, now) {
+    deltas.forEach(({counter, delta}) => counter.recordChange(delta, now));
     Object.assign(light, {state, signals, changedAt: now});
   }
 
@@ -110,12 +112,12 @@ export function createFlashLimiter() {
   function requestChange(lightId, nextState, now) {
     const light = lights.get(lightId);
     light.meanWeight = 1 / activeLightIds.size;
-    const changes = listChanges(light, getFlashSignals(nextState));
+    const change = measureChange(light, nextState);
     const waitMs = Math.max(
-      ...changes.map(({counter, delta}) => counter.getWaitMs(delta, now)),
+      ...change.deltas.map(({counter, delta}) => counter.getWaitMs(delta, now)),
     );
     if (waitMs === 0) {
-      recordChange(light, nextState, now);
+      recordChange(light, change, now);
     }
     return waitMs;
   }
@@ -125,7 +127,8 @@ export function createFlashLimiter() {
     const light = lights.get(lightId);
     const white = 'colorTemperatureMireds' in attributes && {hue: null};
     if (light) {
-      recordChange(light, {...light.state, ...attributes, ...white}, now);
+      const state = {...light.state, ...attributes, ...white};
+      recordChange(light, measureChange(light, state), now);
     }
   }
 
