@@ -18,6 +18,7 @@ const UNACCENTED_DEPTH = 0.8;
  * @property {number} stepsPerBar
  * @property {number} timeMs When it should be visible.
  * @property {number} periodMs Time until the next step.
+ * @property {number} beatPeriodMs Equals `periodMs` at the normal pace.
  * @property {boolean} isPredicted If false, no next step is expected.
  */
 
@@ -41,6 +42,7 @@ export function listSteps(beat, style, pace = 'normal') {
     stepsPerBar: BEATS_PER_BAR * stepsPerBeat,
     timeMs: beat.timeMs,
     periodMs: beat.periodMs / stepsPerBeat,
+    beatPeriodMs: beat.periodMs,
     isPredicted: true,
   };
   if (pace !== 'double') {
@@ -65,5 +67,6 @@ export const createDetectedStep = ({timeMs}, {pattern, depth}, index) => ({
   stepsPerBar: BEATS_PER_BAR,
   timeMs,
   periodMs: DEFAULT_PERIOD_MS,
+  beatPeriodMs: DEFAULT_PERIOD_MS,
   isPredicted: false,
 });

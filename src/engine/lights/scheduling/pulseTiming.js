@@ -10,8 +10,8 @@ const PULSE_DUTY_CYCLE = 0.4;
 const MAX_PULSE_MS = 250;
 // With a longer fade, a pulse would end before it reached its peak.
 const MAX_PULSE_FADE_MS = 130;
-// Two brightness writes, and on average half a color write.
-const MIN_SLOTS_PER_STEP = 3;
+// Two brightness writes.
+const MIN_SLOTS_PER_STEP = 2;
 // A rise and a fall.
 const PULSE_COMMAND_COUNT = 2;
 // A rise, a color and a fall.

@@ -89,6 +89,12 @@ export function startBeatPlayer({
         strength: 1,
         barPosition: beat.isBarConfident ? beat.barPosition : null,
         isBarStart: isPredicted && beat.isBarStart,
+        minStepBeatCounts: isPredicted
+          ? pulseRenderer.listMinStepBeatCounts(
+              getInput().program.pattern,
+              beat.periodMs,
+            )
+          : [],
       }),
     );
   }

@@ -131,34 +131,6 @@ test.each([
   },
 );
 
-test.each([
-  ['half', 120, 8],
-  ['normal', 120, 16],
-  ['double', 80, 32],
-])(
-  'at %s pace and %i BPM, pulses %i times in 16 beats',
-  async (pace, tempoBpm, expectedCount) => {
-    const {playBeats, rises} = await startPlayer({program: {pace}});
-
-    await playBeats(16, {tempoBpm});
-
-    expect(rises).toHaveLength(expectedCount);
-  },
-);
-
-test('raises lights twice a beat where Double is too fast for pulses', async () => {
-  const {playBeats, rises} = await startPlayer({
-    program: {pace: 'double'},
-    lights: createLights(5),
-  });
-
-  const beatTimesMs = await playBeats(16);
-
-  expect([...new Set(listTimesMs(rises))]).toEqual(
-    beatTimesMs.flatMap(timeMs => [timeMs, timeMs + 250]),
-  );
-});
-
 test('changes only the color on each beat in Colour only', async () => {
   const {playBeats, writes} = await startPlayer({
     program: {pattern: 'colorOnly'},

@@ -81,6 +81,7 @@ export function createPulseRenderer({scheduler, timers, getInput}) {
   return {
     renderStep,
     clearSteps,
+    listMinStepBeatCounts: planner.listMinStepBeatCounts,
     listEndCommands: () => createEndCommands([...sentChanges.values()]),
   };
 }

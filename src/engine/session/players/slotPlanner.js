@@ -10,9 +10,11 @@ import {TIMER_SLACK_MS} from '../../lights/scheduling/pulseTiming';
 export const ON_BEAT_WRITE_COUNT = 2;
 // A color is two attributes, which are always written together.
 const COLOR_SLOT_COUNT = 2;
+// With less spare time, a color would delay several steps.
+const MAX_COLOR_STRIDE = 3;
 
 // In a queue of up to 12 lights, each gets a write at least every 7 steps. Each
-// further light, in any queue, adds a step.
+// further light, in any queue, adds a step. Double's off-beats do not count.
 const MAX_WAIT_STEP_COUNT = 7;
 const MAX_WAIT_LIGHT_COUNT = 12;
 
@@ -42,7 +44,10 @@ function selectPatternTargets(targets, {isUnison}) {
   return [...firstRises, ...falls].slice(0, ON_BEAT_WRITE_COUNT);
 }
 
-function listOverdueTargets(targets, {timeMs, pattern, isUnison}) {
+function listOverdueTargets(
+  targets,
+  {timeMs, beatPeriodMs, pattern, isUnison},
+) {
   if (isUnison || pattern === 'colorOnly') {
     return [];
   }
@@ -50,7 +55,8 @@ function listOverdueTargets(targets, {timeMs, pattern, isUnison}) {
     const waitMs = timeMs - Math.max(state.steppedAt, state.recoloredAt);
     const extraCount =
       lightCount - Math.min(targets.length, MAX_WAIT_LIGHT_COUNT);
-    return Math.round(waitMs / periodMs) >= MAX_WAIT_STEP_COUNT + extraCount;
+    const stepCount = Math.round(waitMs / Math.max(periodMs, beatPeriodMs));
+    return stepCount >= MAX_WAIT_STEP_COUNT + extraCount;
   });
 }
 
@@ -58,7 +64,8 @@ function listOverdueTargets(targets, {timeMs, pattern, isUnison}) {
 function getColorStride({light, periodMs}, brightnessWriteCount) {
   const slotMs = light.attributeIntervalMs;
   const spareMs = periodMs - brightnessWriteCount * (slotMs + TIMER_SLACK_MS);
-  return Math.ceil((COLOR_SLOT_COUNT * slotMs + TIMER_SLACK_MS) / spareMs);
+  const colorMs = COLOR_SLOT_COUNT * slotMs + TIMER_SLACK_MS;
+  return Math.ceil(colorMs / Math.max(0, spareMs));
 }
 
 function isColorDue(targets, {timeMs}, colorStride) {
@@ -103,10 +110,18 @@ export function planSlots(queueTargets, step, colors) {
   const colorStride = getColorStride(targets[0], patternTargets.length);
   // A color write would interrupt the fade of a light that is stepping.
   const colorTargets = targets.some(isIdle) ? targets.filter(isIdle) : targets;
-  const colorWrite = isColorDue(targets, step, colorStride)
-    ? (selectOverdueColor(overdueTargets.filter(isIdle), colors) ??
-      selectPatternColor(colorTargets, colorStride))
-    : null;
+  const nextColorWrite =
+    selectOverdueColor(overdueTargets.filter(isIdle), colors) ??
+    selectPatternColor(colorTargets, colorStride);
+  const hasSpareTime = colorStride <= MAX_COLOR_STRIDE;
+  // Double pace can fill the queue. A color then replaces a bar's first off-beat.
+  if (nextColorWrite && !hasSpareTime && step.index % step.stepsPerBar === 1) {
+    return {brightnessTargets: [], colorWrite: nextColorWrite};
+  }
+  const colorWrite =
+    hasSpareTime && isColorDue(targets, step, colorStride)
+      ? nextColorWrite
+      : null;
 
   const forcedTargets = overdueTargets
     .filter(target => target !== colorWrite?.target)

@@ -1,7 +1,11 @@
 import {getOrCreateValue, groupValues} from '../../../utils/maps';
 import {canShowPattern} from '../../effects/beatPatterns';
 import {isTooFastToPulse} from '../../effects/beatTiming';
-import {TIMER_SLACK_MS} from '../../lights/scheduling/pulseTiming';
+import {
+  canPulse,
+  getStride,
+  TIMER_SLACK_MS,
+} from '../../lights/scheduling/pulseTiming';
 import {hasAttributeSlots} from '../../lights/scheduling/queueSlots';
 import {planSlots} from './slotPlanner';
 import {listTargets} from './stepTargets';
@@ -77,13 +81,19 @@ function planQueue(targets, step, colors) {
   });
 }
 
+// A queue with slots writes a pending rise before any fall.
+const delayByOneSlot = change => ({
+  ...change,
+  sendAt: change.sendAt + change.light.attributeIntervalMs,
+});
+
 // Each reversal of the lights' mean counts toward the flash limit, so rises are
 // sent together. At a fast pace, odd steps continue with the falls.
 function sortChanges(changes, {index, periodMs}) {
   const rises = changes.filter(change => change.type === 'pulseStart');
   const others = changes.filter(change => change.type !== 'pulseStart');
   return isTooFastToPulse(periodMs) && index % 2 === 1
-    ? [...others, ...rises]
+    ? [...others, ...rises.map(delayByOneSlot)]
     : [...rises, ...others];
 }
 
@@ -98,15 +108,34 @@ export function createStepPlanner({scheduler, getInput}) {
     return stride === 1 || readyAt <= sendAt + TIMER_SLACK_MS;
   }
 
+  const listLights = pattern =>
+    getInput().lights.filter(
+      light =>
+        canShowPattern(light, pattern) && scheduler.getSentState(light.id),
+    );
+
+  /** Returns each light's fewest beats between two steps: 0.5, 1, 2 and so on. */
+  function listMinStepBeatCounts(pattern, beatPeriodMs) {
+    const lights = listLights(pattern);
+    const isSinglePulse = lights.length === 1 && pattern !== 'colorOnly';
+    return lights.map(light => {
+      const minIntervalMs = scheduler.getMinIntervalMs(light);
+      // A rise and a fall on half beats look like the pulse of the normal pace.
+      const isDoubleInvisible =
+        isSinglePulse &&
+        canPulse(light, minIntervalMs, beatPeriodMs) &&
+        !canPulse(light, minIntervalMs, beatPeriodMs / 2);
+      return isDoubleInvisible
+        ? 1
+        : getStride(light, minIntervalMs, beatPeriodMs / 2) / 2;
+    });
+  }
+
   /** Returns the StepChanges of `step`, in the order in which to send them. */
   function planStep(step) {
-    const {lights, colors, settings} = getInput();
+    const {colors, settings} = getInput();
     const targets = listTargets(step, {
-      lights: lights.filter(
-        light =>
-          canShowPattern(light, step.pattern) &&
-          scheduler.getSentState(light.id),
-      ),
+      lights: listLights(step.pattern),
       colors,
       latencyMs: settings.latencyMs,
       scheduler,
@@ -119,5 +148,5 @@ export function createStepPlanner({scheduler, getInput}) {
     return sortChanges(changes, step);
   }
 
-  return {planStep, clearStates: () => states.clear()};
+  return {planStep, listMinStepBeatCounts, clearStates: () => states.clear()};
 }

@@ -1,7 +1,6 @@
 import {groupValues} from '../../../utils/maps';
 import {PATTERNS, wrapIndex} from '../../effects/beatPatterns';
 import {SPARSE_PATTERNS} from '../../effects/beatSparsePatterns';
-import {isTooFastToPulse} from '../../effects/beatTiming';
 import {
   canPulse,
   getEarlyMs,
@@ -29,12 +28,17 @@ const HALF_LEVEL = 0.5;
  * @property {number} sendAt
  */
 
-function adaptPattern({pattern, periodMs}, lightCount) {
-  if (lightCount === 1) {
+function adaptPattern({pattern, periodMs, beatPeriodMs}, {lights, scheduler}) {
+  if (lights.length === 1) {
     return pattern === 'colorOnly' ? pattern : 'pulse';
   }
-  // With Alternate, every step has a rise and each light flashes half as often.
-  return pattern === 'pulse' && isTooFastToPulse(periodMs)
+  const isTooFast = light =>
+    !canPulse(light, scheduler.getMinIntervalMs(light), periodMs);
+  // With Alternate, every step of Double has a rise, and each light flashes half
+  // as often.
+  return pattern === 'pulse' &&
+    periodMs < beatPeriodMs &&
+    lights.some(isTooFast)
     ? 'alternate'
     : pattern;
 }
@@ -58,12 +62,11 @@ function getLevelFields({pattern, isUnison}, position, state) {
   return {level: isRepeated ? HALF_LEVEL : level, isRiseDue: true};
 }
 
-function createTarget(light, step, context) {
+function createTarget(light, queueLights, step, context) {
   const {lights, colors, latencyMs, scheduler, getState} = context;
   const {pattern, periodMs, stride} = step;
   const {getColorIndex, isSustained} = PATTERNS[pattern];
   const minIntervalMs = scheduler.getMinIntervalMs(light);
-  const queueLights = lights.filter(other => other.queueId === light.queueId);
   const position = {
     stepIndex: step.index,
     stepsPerBar: step.stepsPerBar,
@@ -74,7 +77,7 @@ function createTarget(light, step, context) {
     canPulse:
       !isSustained &&
       queueLights.length === 1 &&
-      canPulse(light, minIntervalMs, periodMs),
+      canPulse(light, minIntervalMs, step.limitingPeriodMs),
   };
   const getColor = stepIndex =>
     colors[wrapIndex(getColorIndex({...position, stepIndex}), colors.length)];
@@ -101,8 +104,14 @@ function createTarget(light, step, context) {
  * @param {{lights, colors, latencyMs, scheduler, getState}} context
  */
 export function listTargets(step, context) {
+  // Half pace keeps the limits of the normal pace, so that it slows every light.
+  const limitingPeriodMs = Math.min(step.periodMs, step.beatPeriodMs);
   const getLightStride = light =>
-    getStride(light, context.scheduler.getMinIntervalMs(light), step.periodMs);
+    getStride(
+      light,
+      context.scheduler.getMinIntervalMs(light),
+      limitingPeriodMs,
+    );
 
   return groupValues(context.lights, getLightStride).flatMap(lights => {
     const stride = getLightStride(lights[0]);
@@ -115,9 +124,14 @@ export function listTargets(step, context) {
       index: Math.floor(step.index / stride),
       stepsPerBar: step.stepsPerBar / stride,
       periodMs: step.periodMs * stride,
+      limitingPeriodMs: limitingPeriodMs * stride,
     };
-    groupStep.pattern = adaptPattern(groupStep, lights.length);
     const groupContext = {...context, lights};
-    return lights.map(light => createTarget(light, groupStep, groupContext));
+    groupStep.pattern = adaptPattern(groupStep, groupContext);
+    return groupValues(lights, light => light.queueId).flatMap(queueLights =>
+      queueLights.map(light =>
+        createTarget(light, queueLights, groupStep, groupContext),
+      ),
+    );
   });
 }
