@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {COLORS, RADII, SIZES, SPACING} from '../../../../constants/theme';
+import {COLORS, RADII, SPACING} from '../../../../constants/theme';
 
 const SWATCH_SIZE = 34;
 const SWATCH_GAP = 6;
@@ -8,7 +8,7 @@ const circle = {aspectRatio: 1, borderRadius: RADII.round, borderWidth: 1};
 
 export default StyleSheet.create({
   row: {
-    minHeight: SIZES.button,
+    minHeight: SWATCH_SIZE + 2 * SPACING.small,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SWATCH_GAP,

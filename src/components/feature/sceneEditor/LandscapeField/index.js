@@ -13,7 +13,7 @@ import styles from './style';
 
 const SCRIM_LOCATIONS = [0.78, 0.92, 1];
 // At this ratio of height to width, the thumbnails are below the drawing's subject.
-const HEIGHT_RATIO = 0.68;
+const HEIGHT_RATIO = 0.63;
 const MAX_BASE_HEIGHT = 280;
 
 /** The scene's artwork in its current colors, above a thumbnail of each landscape. */

@@ -9,7 +9,7 @@ export default StyleSheet.create({
     justifyContent: 'flex-end',
     marginHorizontal: -SPACING.margin,
   },
-  artwork: {...OVERLAY, bottom: SPACING.large},
+  artwork: {...OVERLAY, bottom: 32},
   options: {
     flexDirection: 'row',
     justifyContent: 'center',
