@@ -4,7 +4,7 @@ import {createIntroDetector} from './introDetector';
 import {SLOW_WINDOW_MS} from './registerLevels';
 
 const BREAKDOWN_START_DB = -4.5;
-// Longer than the time between two kick drums.
+// Longer than the time between two kick drums, and shorter than the slow window.
 const BREAKDOWN_START_MS = 1000;
 const BREAKDOWN_END_DB = {fast: -1, slow: -2.5};
 // The end of an intro that had no louder music before it.
@@ -45,8 +45,10 @@ export function createSectionTracker() {
     }
   }
 
-  function updateFullSection({fastDb}, timeMs) {
-    if (timeMs - lastLoudMs > BREAKDOWN_START_MS) {
+  function updateFullSection({fastDb, slowDb}, timeMs) {
+    const isLowOnAverage = meter.getIntensityDb(slowDb) < BREAKDOWN_START_DB;
+    const minQuietMs = isLowOnAverage ? 0 : BREAKDOWN_START_MS;
+    if (timeMs - lastLoudMs > minQuietMs) {
       breakdown = createBreakdown(lastFullMs);
     } else if (meter.getSurgeDb(fastDb) > SURGE_DB) {
       isSurge = true;
