@@ -78,10 +78,10 @@ test.each([0, 400])(
   },
 );
 
-test('pulses at a quarter of the depth for a detector beat in a calm section', async () => {
+test('pulses at a fifth of the depth for a detector beat in a calm section', async () => {
   const context = await startPlayer({audioState: 'listening'});
 
   playDetectedBeat(context);
 
-  expect(listBrightnesses(context.writes)).toEqual([36]);
+  expect(listBrightnesses(context.writes)).toEqual([32]);
 });
