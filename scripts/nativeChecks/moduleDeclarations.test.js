@@ -2,6 +2,7 @@ import path from 'node:path';
 
 import {NativeEventEmitter, NativeModules, Platform} from 'react-native';
 
+import {createFakeLogger} from '../../dev/logger.fake';
 import {
   formatSignature,
   listExportedSelectors,
@@ -49,9 +50,10 @@ async function callEveryMethod(adapterPath) {
   const [createService] = Object.values(
     require(path.join(PROJECT_ROOT, adapterPath)),
   );
+  const service = createService({logger: createFakeLogger()});
   // The stubs resolve with undefined, so a method can reject after its call.
   await Promise.allSettled(
-    Object.values(createService()).map(async method => method([], [])),
+    Object.values(service).map(async method => method([], [])),
   );
 }
 
