@@ -10,6 +10,23 @@ const env = {
 };
 const VITE_OPTIONS = '--config dev/vite.config.mjs --mode development';
 
+const DISABLED_CHROMIUM_FEATURES = [
+  // Each test's window would render these address bar popups in another process.
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  // This list replaces Playwright's, so it repeats the entries that prevent
+  // background requests or affect navigation and shutdown.
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 const SMALL_PHONE = {
   viewport: {width: 320, height: 568},
   safeAreaInsets: {top: 20, bottom: 0},
@@ -42,7 +59,7 @@ module.exports = defineConfig({
     actionTimeout: 20000,
     launchOptions: {
       executablePath: findChromium(),
-      args: ['--disable-background-networking'],
+      args: [`--disable-features=${DISABLED_CHROMIUM_FEATURES.join(',')}`],
     },
   },
   projects: [
