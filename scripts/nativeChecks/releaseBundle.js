@@ -16,6 +16,8 @@ export function buildReleaseBundle(platform, outputDirectory) {
     '--dev=false',
     // Xcode and Gradle also leave minification to Hermes.
     '--minify=false',
+    // Other tests occupy the remaining cores, and each worker loads Babel again.
+    '--max-workers=1',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
     `--assets-dest=${outputDirectory}`,

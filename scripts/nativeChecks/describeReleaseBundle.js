@@ -1,3 +1,4 @@
+/* eslint-env jest */
 import {execFileSync} from 'node:child_process';
 import {mkdtempSync, rmSync, statSync} from 'node:fs';
 import {tmpdir} from 'node:os';
@@ -19,7 +20,8 @@ const testWithHermesc = hermescPath ? test : test.skip;
 
 jest.setTimeout(BUILD_TIMEOUT_MS);
 
-describe.each(['ios', 'android'])('the %s release bundle', platform => {
+/** Declares the tests of one bundle. Each `platform` has its own test file, so that Jest builds both in parallel. */
+export function describeReleaseBundle(platform) {
   let outputDirectory;
   let bundlePath;
   let sourcePaths;
@@ -58,4 +60,4 @@ describe.each(['ios', 'android'])('the %s release bundle', platform => {
 
     expect(statSync(bytecodePath).size).toBeGreaterThan(0);
   });
-});
+}

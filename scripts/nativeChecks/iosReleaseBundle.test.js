@@ -1,0 +1,3 @@
+import {describeReleaseBundle} from './describeReleaseBundle';
+
+describeReleaseBundle('ios');
