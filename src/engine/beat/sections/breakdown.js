@@ -43,8 +43,8 @@ export function createBreakdown(startMs) {
     if (buildRiseDb < MIN_PHRASE_END_RISE_DB || barPosition !== 0) {
       return false;
     }
-    const barCount = (timeMs - startMs) / periodMs / BEATS_PER_BAR;
-    return Math.round(barCount) % PHRASE_BAR_COUNT === 0;
+    const barCount = Math.round((timeMs - startMs) / periodMs / BEATS_PER_BAR);
+    return barCount > 0 && barCount % PHRASE_BAR_COUNT === 0;
   }
 
   return {addLevels, endsInDrop, isDropExpected, isBuild: () => isBuild};

@@ -9,6 +9,8 @@ const MAX_DIFFERENCE_DB = 15;
 const MAX_EXCESS_DB = 2;
 // A register this far below the middle one is empty, and its changes are noise.
 const EMPTY_REGISTER_DB = -23;
+// A breakdown keeps its middle register above this, relative to the reference.
+const MIN_AUDIBLE_DB = -20;
 const TIME_CONSTANTS_MS = {rise: 4000, fall: 20000, breakdown: 60000};
 
 export const getWeightedMean = levelsDb =>
@@ -35,6 +37,10 @@ export function createIntensityMeter() {
     );
   }
 
+  const isAudible = levelsDb =>
+    levelsDb[MIDDLE_REGISTER_INDEX] - referencesDb[MIDDLE_REGISTER_INDEX] >
+    MIN_AUDIBLE_DB;
+
   function setReferences(levelsDb) {
     referencesDb = levelsDb;
   }
@@ -56,6 +62,7 @@ export function createIntensityMeter() {
   return {
     getIntensityDb: levelsDb => compareLevels(levelsDb, MAX_EXCESS_DB),
     getSurgeDb: levelsDb => compareLevels(levelsDb, MAX_DIFFERENCE_DB),
+    isAudible,
     setReferences,
     adaptReferences,
   };

@@ -4,8 +4,8 @@ import {STEP_MS} from '../tracker/resampler';
 const MAX_PERCUSSION_DB = -24;
 // Music that has no drums after this long is an acoustic song.
 const MAX_DURATION_MS = 20000;
-// Music that follows this long without any is a new song.
-const SONG_GAP_MS = 5000;
+// Music that follows a longer time without any is a new song.
+const MAX_NON_MUSIC_MS = 5000;
 
 /**
  * Finds an intro, which has no louder music to be compared with: the start of a
@@ -23,7 +23,7 @@ export function createIntroDetector() {
       musicMs += STEP_MS;
       hasEnded ||=
         percussionDb > MAX_PERCUSSION_DB || musicMs > MAX_DURATION_MS;
-    } else if (nonMusicMs > SONG_GAP_MS) {
+    } else if (nonMusicMs > MAX_NON_MUSIC_MS) {
       musicMs = 0;
       hasEnded = false;
     }

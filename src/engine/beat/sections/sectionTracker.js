@@ -11,6 +11,8 @@ const BREAKDOWN_END_DB = {fast: -1, slow: -2.5};
 const SURGE_DB = 9;
 // A longer breakdown is a quieter song, or a lower volume.
 const MAX_BREAKDOWN_MS = 35000;
+// A longer silence is the end of the song, not a silent bar before a drop.
+const MAX_SILENCE_MS = 3000;
 // A drop that is heard this soon after the last one is the same drop.
 const MIN_DROP_INTERVAL_MS = 1500;
 
@@ -23,6 +25,7 @@ export function createSectionTracker() {
   let isDropPending = false;
   let lastFullMs = 0;
   let lastLoudMs = 0;
+  let lastAudibleMs = 0;
   let lastReturnMs = -Infinity;
   let lastDropMs = -Infinity;
 
@@ -32,14 +35,15 @@ export function createSectionTracker() {
     isDropPending = isDrop && timeMs - lastDropMs > MIN_DROP_INTERVAL_MS;
   }
 
-  function updateBreakdown(levels, timeMs) {
+  function updateBreakdown(levels, timeMs, {isFullIntensity, isMusic}) {
     breakdown.addLevels(levels);
+    const hasSongEnded = !isMusic && timeMs - lastAudibleMs > MAX_SILENCE_MS;
     if (
-      lastFullMs === timeMs ||
+      isFullIntensity ||
       meter.getIntensityDb(levels.slowDb) > BREAKDOWN_END_DB.slow
     ) {
       returnToFull(timeMs, breakdown.endsInDrop(levels, timeMs));
-    } else if (timeMs - lastFullMs > MAX_BREAKDOWN_MS) {
+    } else if (hasSongEnded || timeMs - lastFullMs > MAX_BREAKDOWN_MS) {
       meter.setReferences(levels.slowDb);
       returnToFull(timeMs, false);
     }
@@ -47,8 +51,8 @@ export function createSectionTracker() {
 
   function updateFullSection({fastDb, slowDb}, timeMs) {
     const isLowOnAverage = meter.getIntensityDb(slowDb) < BREAKDOWN_START_DB;
-    const minQuietMs = isLowOnAverage ? 0 : BREAKDOWN_START_MS;
-    if (timeMs - lastLoudMs > minQuietMs) {
+    const minLowIntensityMs = isLowOnAverage ? 0 : BREAKDOWN_START_MS;
+    if (timeMs - lastLoudMs > minLowIntensityMs) {
       breakdown = createBreakdown(lastFullMs);
     } else if (meter.getSurgeDb(fastDb) > SURGE_DB) {
       isSurge = true;
@@ -58,9 +62,9 @@ export function createSectionTracker() {
 
   /** Call once per step, with the register `levels` at `timeMs`. */
   function updateSection(levels, timeMs, isMusic) {
-    // After a return, the slow window still holds the quiet passage.
-    const isSettled = () => timeMs - lastReturnMs > SLOW_WINDOW_MS;
-    isSurge &&= !isSettled();
+    // After a return, the slow window still holds the breakdown's levels.
+    const isSlowWindowStale = timeMs - lastReturnMs <= SLOW_WINDOW_MS;
+    isSurge &&= isSlowWindowStale;
     // A breakdown outlasts `isMusic`, since it may have no beat.
     if (isSurge || (!isMusic && !breakdown)) {
       meter.setReferences(levels.slowDb);
@@ -69,15 +73,19 @@ export function createSectionTracker() {
     introDetector.addLevels(levels, isMusic);
 
     const fastIntensityDb = meter.getIntensityDb(levels.fastDb);
-    if (fastIntensityDb > BREAKDOWN_END_DB.fast) {
+    const isFullIntensity = fastIntensityDb > BREAKDOWN_END_DB.fast;
+    if (isFullIntensity) {
       lastFullMs = timeMs;
     }
     if (fastIntensityDb > BREAKDOWN_START_DB) {
       lastLoudMs = timeMs;
     }
+    if (meter.isAudible(levels.fastDb)) {
+      lastAudibleMs = timeMs;
+    }
     if (breakdown) {
-      updateBreakdown(levels, timeMs);
-    } else if (isMusic && isSettled()) {
+      updateBreakdown(levels, timeMs, {isFullIntensity, isMusic});
+    } else if (isMusic && !isSlowWindowStale) {
       updateFullSection(levels, timeMs);
     }
   }
