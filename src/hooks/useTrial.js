@@ -13,7 +13,7 @@ import {usePreviewToggle} from './usePreviewToggle';
  */
 export function useTrial(mode) {
   const engine = useEngine();
-  const {audioSession, lights} = useServices();
+  const {audioSession, lights, logger} = useServices();
   const microphoneStatus = useSelector(selectMicrophoneStatus);
   const preview = useMemo(
     () => ({type: 'trial', program: createProgram(mode, microphoneStatus)}),
@@ -36,11 +36,14 @@ export function useTrial(mode) {
     }
     let isCanceled = false;
     // A native delay, since Android stops timers behind the store's sheet.
-    lights.waitForDuration(TRIAL_DURATION_MS).then(() => {
-      if (!isCanceled) {
-        engine.stopPreview();
-      }
-    });
+    lights
+      .waitForDuration(TRIAL_DURATION_MS)
+      .catch(error => logger.logError('lights.waitForDuration', error))
+      .then(() => {
+        if (!isCanceled) {
+          engine.stopPreview();
+        }
+      });
     const removeListener = audioSession.addInterruptionListener(
       isInterrupted => {
         if (isInterrupted) {
@@ -52,7 +55,7 @@ export function useTrial(mode) {
       isCanceled = true;
       removeListener();
     };
-  }, [audioSession, engine, isPreviewing, lights]);
+  }, [audioSession, engine, isPreviewing, lights, logger]);
 
   return {isTrialActive: isPreviewing, toggleTrial: togglePreview};
 }

@@ -132,6 +132,19 @@ test('ends without a JavaScript timer', async () => {
   expect(services.soundscape.getLoopKey()).toBeNull();
 });
 
+test('ends if the native delay rejects', async () => {
+  services = await openUnlock();
+  jest
+    .spyOn(services.lights, 'waitForDuration')
+    .mockRejectedValueOnce(new Error('waitForDuration failed'));
+
+  await pressButton(TRIAL_LABEL);
+  await advanceTime(TRIAL_DURATION_MS);
+
+  expect(queryButton(TRIAL_LABEL)).toBeOnTheScreen();
+  expect(services.soundscape.getLoopKey()).toBeNull();
+});
+
 test('is not ended by the timeout of a stopped trial', async () => {
   await startTrial();
   await pressButton('Stop');
