@@ -19,7 +19,8 @@ const isNoLightResponding = (status, lightIds) =>
 /**
  * Runs "Tap to the flash" and calls `onMeasure(measuredMs)` if it succeeds.
  * `status` is 'idle', 'running', 'succeeded', 'scattered', 'timedOut' or
- * 'unresponsive'. `resetTest()` cancels a running test and clears its outcome.
+ * 'unresponsive', which ends when a failed light responds. `resetTest()` cancels
+ * a running test and clears its outcome.
  * @param {{lightIds: string[]}} previewFields Fields of the test's Preview.
  */
 export function useLatencyTest(previewFields, onMeasure) {
@@ -30,6 +31,8 @@ export function useLatencyTest(previewFields, onMeasure) {
   const isRunningRef = useRef(false);
   const latestPulseRef = useRef(null);
   const lastInputAtRef = useRef(null);
+  // `previewFields.lightIds` can lose a light when it becomes unreachable.
+  const testedLightIdsRef = useRef([]);
 
   function startTest() {
     const hasJustCompleted =
@@ -42,6 +45,7 @@ export function useLatencyTest(previewFields, onMeasure) {
     latestPulseRef.current = null;
     lastInputAtRef.current = performance.now();
     isRunningRef.current = true;
+    testedLightIdsRef.current = previewFields.lightIds;
     setTaps([]);
     setResult({status: 'running'});
     engine.startPreview({type: 'latencyTest', ...previewFields});
@@ -50,7 +54,12 @@ export function useLatencyTest(previewFields, onMeasure) {
   function endTest(status, measuredMs) {
     const wasRunning = isRunningRef.current;
     isRunningRef.current = false;
-    setResult({status, measuredMs});
+    const failedLightIds = engine
+      .getStatus()
+      .unresponsiveLightIds.filter(id =>
+        testedLightIdsRef.current.includes(id),
+      );
+    setResult({status, measuredMs, failedLightIds});
     if (wasRunning && engine.getStatus().previewType === 'latencyTest') {
       engine.stopPreview();
     }
@@ -88,8 +97,13 @@ export function useLatencyTest(previewFields, onMeasure) {
     result.status === 'running',
   );
 
-  useEngineEvent('status', ({previewType}) => {
-    if (isRunningRef.current && previewType !== 'latencyTest') {
+  useEngineEvent('status', ({previewType, timedOutLightIds}) => {
+    const hasLightReturned =
+      result.status === 'unresponsive' &&
+      result.failedLightIds.some(id => !timedOutLightIds.includes(id));
+    if (
+      isRunningRef.current ? previewType !== 'latencyTest' : hasLightReturned
+    ) {
       endTest('idle');
     }
   });

@@ -10,6 +10,7 @@ import {
 import {leaveAndReturn} from '../../../dev/testing/deviceEvents';
 import {
   advanceTime,
+  applyEvent,
   dragSlider,
   pressButton,
   relaunchApp,
@@ -128,6 +129,25 @@ describe('Tap to the flash', () => {
     await advanceTime(3000);
 
     expect(screen.getByText('No light is responding')).toBeOnTheScreen();
+  });
+
+  test('stops reporting that no light responds once they return', async () => {
+    const {lights} = await openCalibration();
+    const setReachable = isReachable =>
+      applyEvent(() =>
+        lights
+          .getLights()
+          .forEach(({id}) => lights.setReachable(id, isReachable)),
+      );
+    await pressButton('Tap to the flash');
+    await setReachable(false);
+    await advanceTime(3000);
+
+    await setReachable(true);
+
+    expect(
+      screen.getByText('Tap once to start the flashes.'),
+    ).toBeOnTheScreen();
   });
 
   test('leads to the Light Picker without a dimmable light', async () => {
