@@ -137,6 +137,9 @@ export function createLightController({
       const {written} = releases.startRelease(light, getFinalState, {
         isResponding,
         pauseAttributes,
+        queueLightCount: sortedConnections.filter(
+          other => other.getLight().queueId === light.queueId,
+        ).length,
       });
       // A session does not wait for the timeout of a light that is not responding.
       if (isResponding) {

@@ -1,4 +1,4 @@
-import {QUANTIZATION_TOLERANCES} from '../lightStates';
+import {hasColor, QUANTIZATION_TOLERANCES} from '../lightStates';
 import {getChangedAttributes} from '../scheduling/commands';
 import {hasAttributeSlots} from '../scheduling/queueSlots';
 
@@ -44,8 +44,15 @@ export function listFinalWrites(light, attributes, {currentStates, isRestore}) {
   if (isRestore && currentStates.some(state => state.on === false)) {
     return [{...brightnessAndColor, on: true}, {on}];
   }
-  // A platform applies the color first, which is a flash on a bright light.
   const {brightness, ...powerAndColor} = attributes;
+  if (!isRestore && !hasColor(attributes) && hasAttributeSlots(light)) {
+    // An unchanged brightness would waste a slot.
+    const isUnchanged = currentStates.every(
+      state => state.brightness === brightness,
+    );
+    return [isUnchanged ? {on} : attributes];
+  }
+  // A platform applies the color first, which is a flash on a bright light.
   const isBright = currentStates.some(
     state => state.brightness > brightness + QUANTIZATION_TOLERANCES.brightness,
   );

@@ -4,6 +4,8 @@ import {createReleasePlanner} from './releasePlanner';
 import {hasFinalStateExpired} from './snapshotValidity';
 
 const RETRY_INTERVAL_MS = 10000;
+// A bridge writes this many whole final states before HomeKit refuses writes.
+const MAX_BACKGROUND_LIGHT_COUNT = 5;
 
 const isRequestFailure = result =>
   result === 'refused' || result === 'unanswered';
@@ -65,12 +67,15 @@ export function createLightReleases({
 
   async function writeFinalState(release, getFinalState, options) {
     const {light, isCanceled} = release;
-    const {isResponding, pauseAttributes} = options;
+    const {isResponding, pauseAttributes, queueLightCount = 1} = options;
     const snapshot = snapshotManager.getSnapshot(light.id);
     if (!snapshot || isCanceled()) {
       return;
     }
-    planRelease(release, snapshot, getFinalState);
+    planRelease(release, snapshot, getFinalState, {
+      isTimeLimited:
+        !isForeground() && queueLightCount > MAX_BACKGROUND_LIGHT_COUNT,
+    });
     const {finalState, isRestore} = release;
     if (!finalState && pauseAttributes) {
       await client
@@ -136,6 +141,7 @@ export function createLightReleases({
    * @param {GetFinalState} getFinalState
    * @param {boolean} options.isResponding
    * @param {?object} [options.pauseAttributes] Written if there is no final state.
+   * @param {number} [options.queueLightCount] Lights of its queue released at once.
    * @returns {{written: Promise, verified: Promise<boolean>}} Neither rejects.
    *   `written` involves no delay. A canceled release counts as verified.
    */

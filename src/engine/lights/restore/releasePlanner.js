@@ -1,4 +1,4 @@
-import {pickAttributes} from '../lightStates';
+import {pickAttributes, QUANTIZATION_TOLERANCES} from '../lightStates';
 
 /**
  * Sets a Release's `finalState` and `isRestore`. A sleep timer's final state is
@@ -17,16 +17,39 @@ export function createReleasePlanner({
       : finalState;
   }
 
-  function planRelease(release, snapshot, getFinalState) {
+  /**
+   * Reduces an off state to the fewest changes that leave the light below its
+   * original brightness, so that its DimmedRecord keeps the original color.
+   */
+  function minimizeOffState(light, finalState, originalState) {
+    const isDimmed = finalState.brightness < originalState.brightness;
+    if (finalState.on || !isDimmed) {
+      return finalState;
+    }
+    const {brightness} = observer.getHistory(light.id).getExpectedState();
+    const isAlreadyDimmed =
+      brightness + QUANTIZATION_TOLERANCES.brightness <
+      originalState.brightness;
+    return {
+      on: false,
+      brightness: isAlreadyDimmed ? brightness : finalState.brightness,
+    };
+  }
+
+  /** @param {boolean} options.isTimeLimited Whether writes will be refused soon. */
+  function planRelease(release, snapshot, getFinalState, {isTimeLimited}) {
     const {light} = release;
     release.finalState = getFinalState(snapshot, light);
     release.isRestore = release.finalState === snapshot;
     if (release.finalState && !release.isRestore) {
       const originalState = dimmedLights.getOriginalState(snapshot);
-      const finalState = limitBrightness(
+      const fullState = limitBrightness(
         light,
         pickAttributes(light, getFinalState(originalState, light)),
       );
+      const finalState = isTimeLimited
+        ? minimizeOffState(light, fullState, originalState)
+        : fullState;
       release.finalState = finalState;
       snapshotManager.markModified(light.id);
       // Stored, so that the next launch finishes this instead of a restore.
