@@ -19,3 +19,6 @@ export function getDimmedMessage(lights) {
     description: `Your sleep timer turned ${isSingle ? 'it' : 'them'} down. A light that is off will blink and stay off.`,
   };
 }
+
+export const getChangedMessage = lights =>
+  `${describeLights(lights)} changed after the show, so we left ${lights.length === 1 ? 'it' : 'them'} alone.`;

@@ -13,7 +13,7 @@ export function startRestoreSync({store, engine}) {
       const lights = selectUnrestoredLights(store.getState());
       if (lights.length > 0) {
         showToast(
-          `Couldn't put ${describeLights(lights)} back yet. Check the power.`,
+          `Couldn't put ${describeLights(lights)} back. Check the power.`,
         );
       }
     }),

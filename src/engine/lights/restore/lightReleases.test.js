@@ -131,7 +131,7 @@ test('a session that starts during restoreStoredSnapshots adds no failedLightIds
   engine.startSession(createPresetProgram('storm'));
   await advanceTime(5000);
 
-  expect(await result).toEqual({failedLightIds: []});
+  expect(await result).toEqual({failedLightIds: [], changedLightIds: []});
 });
 
 describe.each([

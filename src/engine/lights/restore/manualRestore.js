@@ -1,3 +1,4 @@
+import {isMatchingState, pickAttributes} from '../lightStates';
 import {getSnapshotState} from './finalStates';
 
 /**
@@ -16,8 +17,7 @@ export function createManualRestore({
   onChange,
 }) {
   /** Resolves to false if the light did not reach its original state. */
-  async function restoreLight(light) {
-    const state = await idleLights.readLight(light);
+  async function writeOriginalState(light, state) {
     if (isControlled(light.id)) {
       return true;
     }
@@ -42,6 +42,24 @@ export function createManualRestore({
     return isRestored || (light.reachable && verified);
   }
 
+  /** Resolves to 'restored', 'failed', or 'changed' for an outside change. */
+  async function restoreLight(light) {
+    const snapshot = snapshotManager.getSnapshot(light.id);
+    const state = await idleLights.readLight(light);
+    const isDeleted = snapshot && !snapshotManager.getSnapshot(light.id);
+    if (
+      isDeleted &&
+      state &&
+      !isMatchingState(
+        pickAttributes(light, snapshot),
+        pickAttributes(light, state),
+      )
+    ) {
+      return 'changed';
+    }
+    return (await writeOriginalState(light, state)) ? 'restored' : 'failed';
+  }
+
   const listRestorableLightIds = () =>
     [
       ...snapshotManager
@@ -54,11 +72,11 @@ export function createManualRestore({
     const lightIds = listRestorableLightIds();
     const lights = await client.findLights(lightIds);
     const results = await Promise.all(lights.map(restoreLight));
-    const restoredLights = lights.filter((_, index) => results[index]);
+    const getResult = lightId =>
+      results[lights.findIndex(light => light.id === lightId)] ?? 'failed';
     return {
-      failedLightIds: lightIds.filter(
-        lightId => !restoredLights.some(light => light.id === lightId),
-      ),
+      failedLightIds: lightIds.filter(id => getResult(id) === 'failed'),
+      changedLightIds: lightIds.filter(id => getResult(id) === 'changed'),
     };
   }
 

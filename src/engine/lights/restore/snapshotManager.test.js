@@ -216,6 +216,7 @@ describe('after a crash', () => {
 
     expect(await context.engine.restoreStoredSnapshots()).toEqual({
       failedLightIds: [],
+      changedLightIds: [],
     });
     expect(context.getLightStates()).toEqual(context.originalStates);
   });
@@ -226,6 +227,7 @@ describe('after a crash', () => {
 
     expect(await context.engine.restoreStoredSnapshots()).toEqual({
       failedLightIds: ['light-1'],
+      changedLightIds: [],
     });
     expect(getStoredLightIds(context)).toEqual(['light-1']);
   });

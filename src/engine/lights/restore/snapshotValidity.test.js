@@ -93,6 +93,20 @@ test('an outside change removes a light from unrestoredLightIds', async () => {
   expect(context.engine.getStatus().unrestoredLightIds).toEqual([]);
 });
 
+test('a light that is unplugged at Stop leaves unrestoredLightIds when it returns in its power-on state', async () => {
+  const context = await startOnBulbs();
+  const {engine, lights} = context;
+  lights.setReachable('light-0', false);
+  await stopAndWait(context);
+  expect(engine.getStatus().unrestoredLightIds).toEqual(['light-0']);
+
+  lights.setState('light-0', {brightness: 100, colorTemperatureMireds: 250});
+  lights.setReachable('light-0', true);
+  await advanceTime(3000);
+
+  expect(engine.getStatus().unrestoredLightIds).toEqual([]);
+});
+
 test.each(['instant', 'midFadeReporting'])(
   'a crash while inactive leaves no %s bulb in unrestoredLightIds',
   async kind => {

@@ -7,6 +7,7 @@ import {
 } from '../../../../stores/selectors/restore';
 import {
   describeLights,
+  getChangedMessage,
   getDimmedMessage,
   getUnrestoredMessage,
 } from '../../../../utils/restoreMessages';
@@ -22,14 +23,17 @@ const RestorePrompt = () => {
   const dimmedLights = useSelector(selectDimmedLights);
   const lights = [...unrestoredLights, ...dimmedLights];
 
-  const showResult = ({failedLightIds}, requestedLights) => {
-    const failedLights = requestedLights.filter(light =>
-      failedLightIds.includes(light.id),
-    );
+  const showResult = ({failedLightIds, changedLightIds}, requestedLights) => {
+    const findLights = lightIds =>
+      requestedLights.filter(light => lightIds.includes(light.id));
+    const failedLights = findLights(failedLightIds);
+    const changedLights = findLights(changedLightIds);
     if (failedLights.length > 0) {
       showToast(
         `Couldn't reach ${describeLights(failedLights)}. Check the power and try again.`,
       );
+    } else if (changedLights.length > 0) {
+      showToast(getChangedMessage(changedLights));
     } else if (!engine.getStatus().hasLightControl) {
       showToast('Your lights are back as they were.');
     }

@@ -65,6 +65,23 @@ test('counts the restored lights while another times out', async () => {
   expect(screen.getByText('Putting back… 2 of 3 done')).toBeVisible();
 });
 
+test('does not claim to restore a light that returned at its power-on white', async () => {
+  const {lights} = await renderApp(createCrashOptions(['sofa']));
+  jest.spyOn(lights, 'read').mockResolvedValue({
+    on: true,
+    brightness: 100,
+    hue: null,
+    saturation: null,
+    colorTemperatureMireds: 250,
+  });
+
+  await pressButton('Put your lights back');
+
+  expect(
+    screen.getByText('Sofa changed after the show, so we left it alone.'),
+  ).toBeOnTheScreen();
+});
+
 test('reports a failed restore on another screen', async () => {
   const {lights} = await renderApp();
   await openTab('Scenes');
