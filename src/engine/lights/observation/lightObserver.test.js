@@ -204,6 +204,20 @@ describe('a light that reports its power-on state after it reconnects', () => {
   });
 });
 
+test('an outside change more than 4 s after a reconnect detaches the light', async () => {
+  const context = await startOnBulbs();
+  context.lights.setReachable('light-0', false);
+  await advanceTime(3000);
+  context.lights.setReachable('light-0', true);
+  await advanceTime(4500);
+
+  await simulateOutsideChange(context, BRIGHT_WHITE);
+
+  expect(getDetachedLights(context)).toEqual([
+    {lightId: 'light-0', reason: 'changed'},
+  ]);
+});
+
 test('a light that is off when it reconnects is detached', async () => {
   const context = await startOnBulbs();
   context.lights.setReachable('light-0', false);
