@@ -102,6 +102,25 @@ test('a light powered off externally', async ({app, page}) => {
   await app.saveScreenshotWithText('Rejoin', 'live-show-rejoin');
 });
 
+test('a pace that the lights cannot follow', async ({app}) => {
+  const [fastLight, light] = createNumberedLights(2);
+  const slowLight = {...light, maxCommandsPerSecond: 1};
+  await app.launch(createHomeOptions([fastLight, slowLight]));
+  await app.pressButton('Beat Sync');
+  await app.pressButton('Adjust the show');
+  await app.pressControl('radio', 'Double');
+  await app.saveScreenshotWithText(
+    'Up to two changes a beat, on your faster lights',
+    'live-show-pace-partly-limited',
+  );
+
+  await app.callFake('lights', 'setLights', [slowLight]);
+  await app.saveScreenshotWithText(
+    "Your lights can't go any faster",
+    'live-show-pace-limited',
+  );
+});
+
 test('Reduce flashing', async ({app}) => {
   await app.launch({stored: {settings: {reduceFlashing: true}}});
   await app.pressButton('Beat Sync');
