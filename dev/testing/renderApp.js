@@ -7,6 +7,8 @@ import {
   within,
 } from '@testing-library/react-native';
 import {View} from 'react-native';
+// Named imports are lazy under Jest. This one installs Worklets' global
+// `requestAnimationFrame` now, so that it cannot overwrite the one below later.
 import 'react-native-worklets';
 import App from '../../src/App';
 import {createFakeServices} from '../createFakeServices';
@@ -16,7 +18,7 @@ import {createStoredItems} from '../seeds/storedItems';
 const UPDATE_DURATION_MS = 100;
 const FRAME_INTERVAL_MS = 16;
 
-// On import, Worklets installs a version that runs 1,000 frames per simulated second.
+// Worklets' version runs 1,000 frames per simulated second.
 globalThis.requestAnimationFrame = callback =>
   setTimeout(() => callback(performance.now()), FRAME_INTERVAL_MS);
 

@@ -24,15 +24,15 @@ const MAX_BUILD_DEPTH = 0.6;
 const BUILD_BEAT_COUNT = 24;
 // A calm beat undoes only part of a build, since the section estimate is noisy.
 const BUILD_INCREMENTS = {build: 1, calm: -2};
-// A gap of one bar is found at most this many beats before the music returns.
-const MAX_GAP_BEAT_COUNT = 2;
+// A breakdown of one bar is found at most this many beats before the music returns.
+const MAX_SHORT_BREAKDOWN_BEAT_COUNT = 2;
 
 /** Chooses Auto's pattern and depth from the section of the song. */
 export function createAutoSelector() {
   const trigger = createChangeTrigger(MAX_PATTERN_BEAT_COUNT);
   let pattern = null;
   let buildBeatCount = 0;
-  let quietBeatCount = Infinity;
+  let breakdownBeatCount = Infinity;
 
   function getNextPattern({section = 'full'}, isSparse) {
     const patterns = (isSparse ? SPARSE_SECTION_PATTERNS : SECTION_PATTERNS)[
@@ -44,13 +44,14 @@ export function createAutoSelector() {
   function updateDepth({section, barPosition}) {
     if (!(section in BUILD_INCREMENTS)) {
       buildBeatCount = 0;
-      quietBeatCount = 0;
+      breakdownBeatCount = 0;
       return 1;
     }
-    // A beat is played before it is heard, so the end of a gap must be assumed.
-    const canEndGap = barPosition === 0 && quietBeatCount <= MAX_GAP_BEAT_COUNT;
-    quietBeatCount += 1;
-    if (canEndGap) {
+    // A beat is played before it is heard, so a breakdown's end must be assumed.
+    const canEndShortBreakdown =
+      barPosition === 0 && breakdownBeatCount <= MAX_SHORT_BREAKDOWN_BEAT_COUNT;
+    breakdownBeatCount += 1;
+    if (canEndShortBreakdown) {
       return 1;
     }
     buildBeatCount = clamp(

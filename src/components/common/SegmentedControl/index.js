@@ -31,7 +31,7 @@ const Segment = ({label, icon, isSelected, onPress}) => {
 
 /**
  * A row of exclusive `options`, each `{value, label, icon}`. `icon` is optional,
- * and large text takes its width.
+ * and is hidden at large text sizes so that the label fits.
  */
 const SegmentedControl = ({label, options, value, onChange}) => (
   <View role="radiogroup" aria-label={label} style={styles.track}>

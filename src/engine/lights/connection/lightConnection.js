@@ -137,7 +137,11 @@ export function openLightConnection({
     }
   }
 
-  /** Returns whether a change can be the power-on state of a bulb that lost power. */
+  /**
+   * Accepts a change that can be the power-on state of a bulb that lost power,
+   * and returns whether it did. For a light in the scheduler, it marks the sent
+   * attributes as unknown, so that they are written again.
+   */
   function acceptPowerOnState() {
     const isLateReport =
       performance.now() - reconnectedAt < POWER_ON_REPORT_WINDOW_MS;

@@ -77,7 +77,7 @@ describe('Auto', () => {
     expect(listBrightnesses(writes)).toEqual([32, 15, 28, 15, 28, 15, 28, 15]);
   });
 
-  test('plays only the first downbeat of a calm section at full depth, as it may end a gap', async () => {
+  test('plays only the first downbeat of a calm section at full depth, as it may end a one-bar breakdown', async () => {
     const {playBeats, writes} = await startPlayer(AUTO);
     await playBeats(3, {firstBarPosition: 0});
 

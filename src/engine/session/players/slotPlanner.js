@@ -12,6 +12,8 @@ export const ON_BEAT_WRITE_COUNT = 2;
 const COLOR_SLOT_COUNT = 2;
 // With less spare time, a color would delay several steps.
 const MAX_COLOR_STRIDE = 3;
+// Within a bar at Double pace.
+const FIRST_OFF_BEAT_STEP_INDEX = 1;
 
 // In a queue of up to 12 lights, each gets a write at least every 7 steps. Each
 // further light, in any queue, adds a step. Double's off-beats do not count.
@@ -114,8 +116,10 @@ export function planSlots(queueTargets, step, colors) {
     selectOverdueColor(overdueTargets.filter(isIdle), colors) ??
     selectPatternColor(colorTargets, colorStride);
   const hasSpareTime = colorStride <= MAX_COLOR_STRIDE;
+  const isFirstOffBeat =
+    step.index % step.stepsPerBar === FIRST_OFF_BEAT_STEP_INDEX;
   // Double pace can fill the queue. A color then replaces a bar's first off-beat.
-  if (nextColorWrite && !hasSpareTime && step.index % step.stepsPerBar === 1) {
+  if (nextColorWrite && !hasSpareTime && isFirstOffBeat) {
     return {brightnessTargets: [], colorWrite: nextColorWrite};
   }
   const colorWrite =
