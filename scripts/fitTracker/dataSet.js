@@ -1,79 +1,66 @@
-import {decodeAudio} from '../../bench/beats/ffmpeg';
+import {getSum} from '../../src/utils/statistics';
 import {
-  createClipExamples,
-  createIrregularExample,
-  createSongExample,
-  resampleSignal,
-} from './examples';
+  createIrregularRecording,
+  createSongRecording,
+  createWhiteNoiseRecording,
+  loadClipRecording,
+} from './recordings';
 
-const EXAMPLES_PER_GENRE = 300;
-const MAX_EXAMPLES_PER_CLIP = 20;
-// Synthesized examples per recorded one.
-const SONG_RATIO = 0.25;
-const IRREGULAR_SOUND_RATIO = 0.3;
+// A genre with fewer clips is drawn less often, so that none is memorized.
+const FULL_GENRE_CLIP_COUNT = 12;
+// These are rare at a party, and their beats are the least distinct.
+const GENRE_WEIGHTS = {classical: 0.3, metal: 0.5};
+// `weightRatio` is their total weight over that of the clips.
+const SYNTHESIZED_SONGS = {
+  count: 1000,
+  weightRatio: 0.25,
+  createRecording: createSongRecording,
+};
+const IRREGULAR_SOUNDS = {
+  count: 150,
+  weightRatio: 0.3,
+  createRecording: createIrregularRecording,
+};
 
 /** A clip's name starts with its genre or source, as in `disco_00012`. */
 const getGenre = clip => clip.name.split('_')[0];
 
-/** Returns what `examples.js` needs to augment and cache its examples. */
-export function createAugmentationContext({
-  crowdClips,
-  nonMusicClips,
-  cacheDirectory,
-}) {
-  const loadSamples = clip =>
-    resampleSignal(decodeAudio(clip.filePath, {cacheDirectory}));
+/** Returns the recordings of one directory's `clips`, weighted to balance genres. */
+const loadDirectory = (clips, cacheDirectory) =>
+  clips.map(clip => {
+    const genre = getGenre(clip);
+    const {length} = clips.filter(other => getGenre(other) === genre);
+    return {
+      ...loadClipRecording(clip, cacheDirectory),
+      weight:
+        (GENRE_WEIGHTS[genre] ?? 1) / Math.max(length, FULL_GENRE_CLIP_COUNT),
+    };
+  });
+
+/**
+ * Returns the `music`, `nonMusic` and `crowds` recordings, each with the `weight`
+ * by which it is drawn, and one of `whiteNoise`.
+ * @param {{music: object[][], nonMusic: object[][], crowds: object[][]}} clipLists
+ *   The clips of each directory.
+ */
+export function loadDataSet(clipLists, cacheDirectory) {
+  const loadClips = lists =>
+    lists.flatMap(clips => loadDirectory(clips, cacheDirectory));
+
+  function addSynthesized(recordings, {count, weightRatio, createRecording}) {
+    const clipWeight = getSum(recordings.map(({weight}) => weight));
+    return recordings.concat(
+      Array.from({length: recordings.length > 0 ? count : 0}, (_, index) => ({
+        ...createRecording(index, cacheDirectory),
+        weight: (weightRatio * clipWeight) / count,
+      })),
+    );
+  }
+
   return {
-    cacheDirectory,
-    noiseNames: [...crowdClips, ...nonMusicClips].map(clip => clip.name),
-    noises: {
-      crowds: crowdClips.map(loadSamples),
-      nonMusic: nonMusicClips.map(loadSamples),
-    },
+    music: addSynthesized(loadClips(clipLists.music), SYNTHESIZED_SONGS),
+    nonMusic: addSynthesized(loadClips(clipLists.nonMusic), IRREGULAR_SOUNDS),
+    crowds: loadClips(clipLists.crowds),
+    whiteNoise: createWhiteNoiseRecording(),
   };
 }
-
-/** Returns the examples of one directory's `clips`, balanced by genre. */
-function listBalancedExamples(clips, context) {
-  return clips.flatMap(clip => {
-    const genreClips = clips.filter(
-      other => getGenre(other) === getGenre(clip),
-    );
-    const count = Math.max(
-      1,
-      Math.round(EXAMPLES_PER_GENRE / genreClips.length),
-    );
-    return createClipExamples(
-      clip,
-      Math.min(count, MAX_EXAMPLES_PER_CLIP),
-      context,
-    );
-  });
-}
-
-const addSynthesizedExamples = (examples, ratio, createExample) =>
-  examples.concat(
-    Array.from({length: Math.round(ratio * examples.length)}, (_, index) =>
-      createExample(index),
-    ),
-  );
-
-/** @param {object[][]} clipLists The clips of each directory. */
-export const listMusicExamples = (clipLists, context) =>
-  addSynthesizedExamples(
-    clipLists.flatMap(clips => listBalancedExamples(clips, context)),
-    SONG_RATIO,
-    index => createSongExample('synthesized', index, context),
-  );
-
-export const listSlowSongExamples = (count, context) =>
-  Array.from({length: count}, (_, index) =>
-    createSongExample('slow', index, context),
-  );
-
-export const listNonMusicExamples = (clips, context) =>
-  addSynthesizedExamples(
-    listBalancedExamples(clips, context),
-    IRREGULAR_SOUND_RATIO,
-    index => createIrregularExample(index, context),
-  );

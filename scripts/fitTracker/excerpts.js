@@ -1,71 +1,71 @@
-import {convertToAmplitude} from '../../src/engine/beat/decibels';
+// Every excerpt is augmented anew. That is fast enough because it is done on
+// spectrograms, whose powers add as those of unrelated sounds do.
+import {PERIODS_HOPS} from '../../src/engine/beat/tracker/stateSpace';
+import {applyRandomEnvironment} from './augmentation/environment';
+import {mixSecondSong} from './augmentation/mashup';
 import {
-  createOnsetFeatures,
-  FEATURE_COUNT,
-} from '../../src/engine/beat/tracker/onsetFeatures';
-import {HOPS_PER_STEP} from '../../src/engine/beat/tracker/resampler';
-import {BAND_COUNT} from '../../src/engine/beat/tracker/spectra';
-import {interpolateLinear} from '../../src/utils/math';
-import {countSteps, getHopSpectra} from './examples';
-import {createLabels} from './labels';
+  drawTimeMap,
+  EXCERPT_HOP_COUNT,
+  playRandomPart,
+  playRecording,
+} from './augmentation/playback';
+import {listHopSpectra} from './spectrograms';
 
-// About 19 s.
-const EXCERPT_STEP_COUNT = 200;
-const EQUALIZER_SEGMENT_COUNT = 6;
-const MAX_EQUALIZER_GAIN_DB = 14;
-const MAX_SHIFT_BANDS = 3;
-// The bass and the last band, which is not from the FFT, are not shifted.
-const SHIFTED_BANDS = {first: 9, last: BAND_COUNT - 2};
-const FEATURE_DROPOUT_PROBABILITY = 0.15;
+const MASHUP_PROBABILITY = 0.25;
+// A label's period is the mean of this many beats.
+const PERIOD_WINDOW_BEATS = 3;
 
-/** Returns a gain for each band, from a random piecewise linear curve. */
-function drawEqualizer(sampler) {
-  const gainsDb = Array.from(
-    {length: EQUALIZER_SEGMENT_COUNT + 1},
-    () => MAX_EQUALIZER_GAIN_DB * sampler.drawNoise(),
-  );
-  return Array.from({length: BAND_COUNT}, (_, band) => {
-    const position = (EQUALIZER_SEGMENT_COUNT * band) / BAND_COUNT;
-    const index = Math.floor(position);
-    return convertToAmplitude(
-      interpolateLinear(gainsDb[index], gainsDb[index + 1], position - index),
-    );
-  });
-}
+/**
+ * @typedef {object} Label
+ * @property {number} position In beats.
+ * @property {number} periodHops
+ * @property {number} cycleLength `position` gives that in the bar modulo this.
+ */
 
-/** Returns the band that each band reads, for a random shift in frequency. */
-function drawSourceBands(sampler) {
-  const {first, last} = SHIFTED_BANDS;
-  const shift = sampler.drawIndex(2 * MAX_SHIFT_BANDS + 1) - MAX_SHIFT_BANDS;
-  return Array.from({length: BAND_COUNT}, (_, band) =>
-    band >= first && band <= last ? Math.min(last, band + shift) : band,
-  );
-}
+/** Music that is too fast for the tracker is labelled on its first and third beats. */
+export function createLabeler(beatGrid, getSeconds) {
+  const getPosition = hops => beatGrid.getPosition(getSeconds(hops));
+  const secondsPerHop = getSeconds(1) - getSeconds(0);
+  const meanPeriodHops =
+    EXCERPT_HOP_COUNT / (getPosition(EXCERPT_HOP_COUNT) - getPosition(0));
+  const divisor = meanPeriodHops < PERIODS_HOPS.at(-1) ? 2 : 1;
 
-/** Returns the `features` and `labels` of each hop in a random excerpt. */
-export function drawExcerpt(example, sampler) {
-  const stepCount = Math.min(EXCERPT_STEP_COUNT, countSteps(example));
-  const startHop =
-    HOPS_PER_STEP * sampler.drawIndex(countSteps(example) - stepCount + 1);
-  const endHop = startHop + HOPS_PER_STEP * stepCount;
-  const gains = drawEqualizer(sampler);
-  const sourceBands = drawSourceBands(sampler);
-  const isDropped = Array.from({length: FEATURE_COUNT}, () =>
-    sampler.drawBoolean(FEATURE_DROPOUT_PROBABILITY),
-  );
-  const {extractFeatures} = createOnsetFeatures();
-
-  function getHopFeatures(hopIndex) {
-    const {bands, pitches} = getHopSpectra(example.spectra, hopIndex);
-    return extractFeatures({
-      bands: gains.map((gain, band) => gain * bands[sourceBands[band]]),
-      pitches: pitches && Array.from(pitches),
-    }).map((value, index) => (isDropped[index] ? 0 : value));
-  }
-
-  const labels = createLabels(example, endHop).slice(startHop);
-  return {
-    features: labels.map((_, hop) => getHopFeatures(startHop + hop)),
-    labels,
+  return function getLabel(hops) {
+    const position = getPosition(hops);
+    const windowSeconds =
+      beatGrid.getSeconds(position + PERIOD_WINDOW_BEATS / 2) -
+      beatGrid.getSeconds(position - PERIOD_WINDOW_BEATS / 2);
+    return {
+      position: position / divisor,
+      periodHops:
+        (divisor * windowSeconds) / PERIOD_WINDOW_BEATS / secondsPerHop,
+      cycleLength: Math.ceil(beatGrid.cycleLength / divisor),
+    };
   };
+}
+
+/** @returns {{spectra: object[], getLabel: (hops: number) => Label}} */
+export function drawMusicExcerpt(dataSet, sampler) {
+  const recording = sampler.drawWeightedItem(dataSet.music);
+  const {beatGrid} = recording;
+  const getSeconds = drawTimeMap(recording, sampler);
+  const getPosition = hops => beatGrid.getPosition(getSeconds(hops));
+  const spectrogram = playRecording(recording, getSeconds, sampler);
+  const music = sampler.drawBoolean(MASHUP_PROBABILITY)
+    ? mixSecondSong(
+        {spectrogram, beatGrid, getPosition},
+        dataSet.music,
+        sampler,
+      )
+    : spectrogram;
+  return {
+    spectra: listHopSpectra(applyRandomEnvironment(music, dataSet, sampler)),
+    getLabel: createLabeler(beatGrid, getSeconds),
+  };
+}
+
+/** Returns the spectra of an excerpt of one of `recordings`, with no labels. */
+export function drawSpectra(recordings, dataSet, sampler) {
+  const sound = playRandomPart(sampler.drawWeightedItem(recordings), sampler);
+  return listHopSpectra(applyRandomEnvironment(sound, dataSet, sampler));
 }

@@ -12,21 +12,18 @@ import {
 import {getFoldIndex} from '../../bench/beats/folds';
 import appWeights from '../../src/engine/beat/tracker/weights.json';
 import {getMean} from '../../src/utils/statistics';
-import {
-  createAugmentationContext,
-  listMusicExamples,
-  listNonMusicExamples,
-  listSlowSongExamples,
-} from './dataSet';
+import {loadDataSet} from './dataSet';
+import {AUXILIARY_OUTPUTS} from './losses/positionLoss';
 import {fitMusicWeights} from './musicGate';
 import {createSampler} from './sampling';
 import {fitWeights} from './training';
+import {omitMatrices} from './weights';
 
 const WEIGHTS_PATH = path.join(
   __dirname,
   '../../src/engine/beat/tracker/weights.json',
 );
-const DEFAULT_STEP_COUNT = 1000;
+const DEFAULT_STEP_COUNT = 900;
 const DEFAULT_FOLD_COUNT = 3;
 const REPORT_INTERVAL_STEPS = 50;
 const MIN_ANNOTATED_SECONDS = 10;
@@ -40,8 +37,6 @@ const USAGE = `Usage: npm run fit:tracker -- --clips DIR [options]
   --steps N         Number of gradient steps (default ${DEFAULT_STEP_COUNT})
   --fold N          Leave out this cross-validation fold of the songs, from 0
   --fold-count N    Number of folds (default ${DEFAULT_FOLD_COUNT})
-  --fine-tune FILE  Start from the beat model of this weights file
-  --slow-songs N    Add N synthesized songs of 64 to 100 BPM (default 0)
   --beat-model FILE Keep the beat model of this weights file, and fit only the gate
   --output FILE     Write the weights here instead of replacing the app's
   --cache DIR       Keep decoded audio and spectra in DIR for later runs
@@ -56,8 +51,6 @@ const OPTIONS = {
   steps: {type: 'string', default: String(DEFAULT_STEP_COUNT)},
   'fold-count': {type: 'string', default: String(DEFAULT_FOLD_COUNT)},
   fold: {type: 'string'},
-  'fine-tune': {type: 'string'},
-  'slow-songs': {type: 'string', default: '0'},
   'beat-model': {type: 'string'},
   output: {type: 'string', default: WEIGHTS_PATH},
   cache: {type: 'string'},
@@ -111,59 +104,36 @@ function listTrainingClips(values) {
   );
 }
 
-/** Returns the beat model's matrices, or undefined if there is no `filePath`. */
-function readBeatModel(filePath) {
-  if (filePath === undefined) {
-    return undefined;
-  }
-  const weights = readJsonFile(filePath);
-  delete weights.music;
-  return weights;
+function fitBeatModel(dataSet, stepCount) {
+  const weights = fitWeights(dataSet, {
+    stepCount,
+    sampler: createSampler('fit'),
+    onStep: createProgressReporter(stepCount),
+  });
+  // The gate is fitted to the rounded weights, which are what the app runs.
+  return roundWeights(omitMatrices(weights, Object.keys(AUXILIARY_OUTPUTS)));
 }
 
 async function fitTracker(values) {
   const stepCount = parseIntegerOption(values, 'steps', {min: 1, max: 100000});
   const outputPath = parseOutputOption(values, 'output');
-  const slowSongCount = parseIntegerOption(values, 'slow-songs', {
-    min: 0,
-    max: 10000,
-  });
-  const givenWeights = readBeatModel(values['beat-model']);
-  const initialWeights = readBeatModel(values['fine-tune']);
-  const clipLists = listTrainingClips(values);
+  const givenModel = values['beat-model'] && readJsonFile(values['beat-model']);
   const listOptionClips = name =>
-    values[name].flatMap(directory => listClips(directory, name));
-  const nonMusicClips = listOptionClips('non-music');
+    values[name].map(directory => listClips(directory, name));
+  const clipLists = {
+    music: listTrainingClips(values),
+    nonMusic: listOptionClips('non-music'),
+    crowds: listOptionClips('crowds'),
+  };
 
-  console.log(`Analyzing ${clipLists.flat().length} clips`);
-  const context = createAugmentationContext({
-    crowdClips: listOptionClips('crowds'),
-    nonMusicClips,
-    cacheDirectory: values.cache,
-  });
-  const musicExamples = listMusicExamples(clipLists, context).concat(
-    listSlowSongExamples(slowSongCount, context),
-  );
-  // The gate is fitted to the rounded weights, which are what the app runs.
-  const weights = roundWeights(
-    givenWeights ??
-      fitWeights(musicExamples, {
-        stepCount,
-        initialWeights,
-        sampler: createSampler('fit'),
-        onStep: createProgressReporter(stepCount),
-      }),
-  );
-  delete weights.phase;
-  weights.music =
-    nonMusicClips.length === 0
+  console.log(`Analyzing ${clipLists.music.flat().length} clips`);
+  const dataSet = loadDataSet(clipLists, values.cache);
+  const beatModel = givenModel ?? fitBeatModel(dataSet, stepCount);
+  const music =
+    dataSet.nonMusic.length === 0
       ? appWeights.music
-      : fitMusicWeights(weights, {
-          musicExamples,
-          nonMusicExamples: listNonMusicExamples(nonMusicClips, context),
-          sampler: createSampler('gate'),
-        });
-  const json = JSON.stringify(roundWeights(weights));
+      : fitMusicWeights(beatModel, dataSet, createSampler('gate'));
+  const json = JSON.stringify(roundWeights({...beatModel, music}));
   writeFileSync(outputPath, await format(json, {parser: 'json'}));
   console.log(`Wrote ${outputPath}`);
 }

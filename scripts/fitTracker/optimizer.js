@@ -1,12 +1,21 @@
 import {interpolateLinear} from '../../src/utils/math';
 import {mapWeights} from './weights';
 
-const DEFAULT_LEARNING_RATE = 0.005;
+const DEFAULT_LEARNING_RATE = 0.008;
 // Position scores add up over hundreds of hops, so their weights take small steps.
-const LEARNING_RATES = {beat: 0.0005, bar: 0.00025, tempo: 0.02};
+const LEARNING_RATES = {
+  hopBeat: 0.0005,
+  beat: 0.001,
+  beatSlope: 0.001,
+  bar: 0.0005,
+  barSlope: 0.0005,
+  tempo: 0.02,
+  stepPhase: 0.016,
+  stepBar: 0.016,
+};
 const MEAN_DECAY = 0.9;
 const SQUARE_DECAY = 0.99;
-const WEIGHT_DECAY_PER_STEP = 0.003;
+const WEIGHT_DECAY_PER_STEP = 0.005;
 const EPSILON = 1e-8;
 
 /** Adam with decoupled weight decay. */

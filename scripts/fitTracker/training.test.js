@@ -1,22 +1,37 @@
 import {createDemoTrack} from '../../dev/demoTrack';
+import {repeatTrack} from '../../dev/testing/beat/signals';
 import {getSum} from '../../src/utils/statistics';
-import {analyzeSamples, resampleSignal} from './examples';
-import {drawExcerpt} from './excerpts';
+import {createBeatGrid} from './beatGrid';
 import {computeGradients} from './gradients/modelGradient';
+import {createWhiteNoiseRecording, resampleSignal} from './recordings';
 import {createSampler} from './sampling';
-import {fitWeights} from './training';
+import {analyzeSamples} from './spectrograms';
+import {drawExample, fitWeights} from './training';
 import {createInitialWeights, mapWeights} from './weights';
 
-const track = createDemoTrack({tempoBpm: 150});
-const example = {
-  spectra: analyzeSamples(resampleSignal(track)),
-  beatTimesSeconds: track.beatTimesSeconds,
-  barPositions: track.beatTimesSeconds.map((_, index) => index % 4),
+const track = repeatTrack(createDemoTrack({tempoBpm: 150}), 3);
+const recording = {
+  weight: 1,
+  spectrogram: analyzeSamples(resampleSignal(track)),
+  beatGrid: createBeatGrid({
+    beatTimesSeconds: track.beatTimesSeconds,
+    barPositions: track.beatTimesSeconds.map((_, index) => index % 4),
+  }),
 };
-const excerpt = drawExcerpt(example, createSampler(2));
-const initialWeights = createInitialWeights(createSampler(3));
+const dataSet = {
+  music: [recording],
+  nonMusic: [],
+  crowds: [],
+  whiteNoise: createWhiteNoiseRecording(),
+};
+const {features, getLabel} = drawExample(dataSet, createSampler(2));
+const example = {features: features.slice(0, 200), getLabel};
+const initialWeights = createInitialWeights(
+  features[0].inputs.length,
+  createSampler(3),
+);
 
-const computeLoss = weights => computeGradients(weights, excerpt).loss;
+const computeLoss = weights => computeGradients(weights, example).loss;
 
 test.each(Object.keys(initialWeights))(
   'matches a finite difference in the gradient of the %s matrix',
@@ -35,7 +50,7 @@ test.each(Object.keys(initialWeights))(
     const expected =
       (computeLoss(shiftWeights(1)) - computeLoss(shiftWeights(-1))) / 2;
 
-    const {gradients} = computeGradients(weights, excerpt);
+    const {gradients} = computeGradients(weights, example);
 
     const products = mapWeights(
       (gradient, delta) => gradient * delta,
@@ -47,13 +62,13 @@ test.each(Object.keys(initialWeights))(
 );
 
 test('lowers the loss on its training example', () => {
-  const weights = fitWeights([example], {
+  const weights = fitWeights(dataSet, {
     stepCount: 10,
     sampler: createSampler(3),
     onStep: () => {},
   });
 
-  expect(computeGradients(weights, excerpt).posteriorLoss).toBeLessThan(
-    0.8 * computeGradients(initialWeights, excerpt).posteriorLoss,
+  expect(computeGradients(weights, example).posteriorLoss).toBeLessThan(
+    0.8 * computeGradients(initialWeights, example).posteriorLoss,
   );
 });

@@ -1,58 +1,62 @@
-import {convertToAmplitude} from '../../../src/engine/beat/decibels';
+import {interpolateLinear} from '../../../src/utils/math';
 import {
-  applyLowPass,
-  countSamples,
-  measureRms,
-  mixAtRms,
-  mixSamples,
-} from './filters';
+  countFrames,
+  FRAME_LENGTH,
+  FREQUENCIES_HZ,
+  HOP_SECONDS,
+} from '../spectrograms';
+import {mixSamples} from '../synthesis/filters';
+import {
+  applyRandomEqualizer,
+  convertToPower,
+  normalizeFrequency,
+} from './mixing';
 
-const REFLECTION_COUNT = 8;
-const REFLECTION_DELAY_SECONDS = [0.003, 0.13];
-const MAX_REFLECTION_GAIN = 0.5;
-const COMB_COUNT = 6;
-const COMB_DELAY_SECONDS = [0.015, 0.06];
+const ECHO = {probability: 0.5, maxGain: 0.3, maxDelayHops: 6};
 const RT60_SECONDS = [0.2, 1.3];
+// From the lowest frequency to the highest.
+const RT60_SCALES = [1.2, 0.6];
 const RT60_DECAY_DB = -60;
-const TAIL_CUTOFF_HZ = [2500, 10000];
 const TAIL_LEVEL_DB = [-14, 4];
+const MAX_TAIL_EQUALIZER_DB = 4;
 
-/** Adds the output of a feedback comb filter to `tail`. */
-function addCombOutput(tail, samples, delaySeconds, rt60Seconds) {
-  const delay = countSamples(delaySeconds);
-  const gain = -convertToAmplitude(
-    (RT60_DECAY_DB * delaySeconds) / rt60Seconds,
-  );
-  const outputs = new Float32Array(samples.length);
-  for (let index = delay; index < samples.length; index++) {
-    outputs[index] = gain * (samples[index - delay] + outputs[index - delay]);
-    tail[index] += outputs[index];
-  }
+/** Returns an exponential decay of `spectrogram` that fluctuates as `noise` does. */
+function renderTail(spectrogram, noise, rt60Seconds) {
+  const tail = new Float32Array(spectrogram.length);
+  const frameLength = FRAME_LENGTH;
+  FREQUENCIES_HZ.forEach((frequencyHz, firstIndex) => {
+    const decaySeconds =
+      rt60Seconds *
+      interpolateLinear(...RT60_SCALES, normalizeFrequency(frequencyHz));
+    const decay = convertToPower((RT60_DECAY_DB * HOP_SECONDS) / decaySeconds);
+    let noiseSum = 0;
+    for (let index = firstIndex; index < tail.length; index += frameLength) {
+      noiseSum += noise[index];
+    }
+    const noiseMean = noiseSum / countFrames(noise);
+    let power = 0;
+    for (let index = firstIndex; index < tail.length; index += frameLength) {
+      tail[index] = (power * noise[index]) / noiseMean;
+      power = decay * power + (1 - decay) * spectrogram[index];
+    }
+  });
+  return tail;
 }
 
-/** Simulates a random room: early reflections, then a Schroeder comb tail. */
-export function applyRandomRoom(samples, sampler) {
-  const mix = samples.slice();
-  const maxGain = sampler.drawUniform(0, MAX_REFLECTION_GAIN);
-  for (let index = 0; index < REFLECTION_COUNT; index++) {
-    mixSamples(
-      mix,
-      samples,
-      sampler.drawUniform(-maxGain, maxGain),
-      countSamples(sampler.drawLogUniform(...REFLECTION_DELAY_SECONDS)),
-    );
+/** Simulates a random room. `whiteNoise` is as long as `spectrogram`. */
+export function applyRandomRoom(spectrogram, whiteNoise, sampler) {
+  const mix = spectrogram.slice();
+  if (sampler.drawBoolean(ECHO.probability)) {
+    const delayHops = 1 + sampler.drawIndex(ECHO.maxDelayHops);
+    const gain = sampler.drawUniform(0, ECHO.maxGain);
+    mixSamples(mix, spectrogram, gain, delayHops * FRAME_LENGTH);
   }
-
-  const tail = new Float32Array(samples.length);
   const rt60Seconds = sampler.drawLogUniform(...RT60_SECONDS);
-  for (let index = 0; index < COMB_COUNT; index++) {
-    const delaySeconds = sampler.drawUniform(...COMB_DELAY_SECONDS);
-    addCombOutput(tail, mix, delaySeconds, rt60Seconds);
-  }
-  mixAtRms(
+  const tail = renderTail(mix, whiteNoise, rt60Seconds);
+  mixSamples(
     mix,
-    applyLowPass(tail, sampler.drawLogUniform(...TAIL_CUTOFF_HZ)),
-    measureRms(mix) * convertToAmplitude(sampler.drawUniform(...TAIL_LEVEL_DB)),
+    applyRandomEqualizer(tail, MAX_TAIL_EQUALIZER_DB, sampler),
+    convertToPower(sampler.drawUniform(...TAIL_LEVEL_DB)),
   );
   return mix;
 }

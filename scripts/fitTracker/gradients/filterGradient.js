@@ -1,4 +1,8 @@
 import {
+  getGroupIndex,
+  TEMPO_GROUPS,
+} from '../../../src/engine/beat/tracker/positionScorer';
+import {
   BINS_PER_BAR,
   STATE_COUNT,
   TEMPO_COUNT,
@@ -20,14 +24,16 @@ export function createFilterBackward() {
 
   /** Returns the gradients of the log-likelihoods of the bins and the tempos. */
   function backpropagateStep(modelState, stepIndex, previousTotalMass) {
-    const {binLikelihoods, tempoScores, posterior} = modelState;
+    const {likelihoodsByGroup, tempoScores, posterior} = modelState;
     const {masses} = posterior;
     const binCount = BINS_PER_BAR;
-    const binGradients = new Float64Array(binCount);
+    const sumsByGroup = TEMPO_GROUPS.map(() => new Float64Array(binCount));
     const tempoGradients = [];
     let gradientSum = 0;
     for (let tempoIndex = 0; tempoIndex < TEMPO_COUNT; tempoIndex++) {
       const startIndex = tempoIndex * binCount;
+      const binLikelihoods = likelihoodsByGroup[getGroupIndex(tempoIndex)];
+      const binGradients = sumsByGroup[getGroupIndex(tempoIndex)];
       const advance = countAdvancedBins(tempoIndex, stepIndex);
       const scale = tempoScores[tempoIndex].likelihood / previousTotalMass;
       let tempoGradient = 0;
@@ -49,7 +55,8 @@ export function createFilterBackward() {
     for (let index = 0; index < massGradients.length; index++) {
       massGradients[index] += jumpGradient;
     }
-    return {binGradients: Array.from(binGradients), tempoGradients};
+    const gradientsByGroup = sumsByGroup.map(sums => Array.from(sums));
+    return {gradientsByGroup, tempoGradients};
   }
 
   return {massGradients, backpropagateStep};

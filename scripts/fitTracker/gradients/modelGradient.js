@@ -1,22 +1,17 @@
 import {createBeatModel} from '../../../src/engine/beat/tracker/beatModel';
 import {
-  HOPS_PER_STEP,
-  STEP_MS,
-} from '../../../src/engine/beat/tracker/resampler';
-import {addVectors} from '../../../src/engine/beat/tracker/vectors';
-import {getMean} from '../../../src/utils/statistics';
-import {computePhaseLoss} from '../losses/phaseLoss';
-import {computePosteriorLoss} from '../losses/posteriorLoss';
+  CONTEXT_NETWORK,
+  ONSET_DELAY_HOPS,
+  ONSET_NETWORK,
+} from '../../../src/engine/beat/tracker/networkLayouts';
+import {splitVector} from '../../../src/engine/beat/tracker/vectors';
+import {getMean, getSum} from '../../../src/utils/statistics';
+import {computePositionLoss} from '../losses/positionLoss';
 import {mapWeights} from '../weights';
-import {createFilterBackward} from './filterGradient';
 import {createMatrixBackward} from './matrixGradient';
-import {createNetworkBackward} from './networkGradient';
-import {backpropagatePositions} from './positionGradient';
-import {createTempoBackward} from './tempoGradient';
-
-// The tracker needs a few beats to lock, so earlier posteriors have no loss.
-const FIRST_LOSS_STEP = 3000 / STEP_MS;
-const LOSS_INTERVAL_STEPS = 4;
+import {backpropagateNetwork} from './networkGradient';
+import {backpropagatePosteriors, getStepLabel} from './posteriorGradient';
+import {addScaled} from './vectorSums';
 
 function listModelStates(weights, features) {
   const modelStates = [];
@@ -31,66 +26,48 @@ function listModelStates(weights, features) {
 /**
  * Runs the app's own model over an excerpt, then backpropagates through time.
  * Returns the `loss`, its `gradients` in the shape of `weights`, and
- * `posteriorLoss`, the part of the loss that measures the tracker's output.
+ * `posteriorLoss`, the mean of the terms that measure the tracker's output.
  */
-export function computeGradients(weights, {features, labels}) {
+export function computeGradients(weights, {features, getLabel}) {
   const modelStates = listModelStates(weights, features);
-
-  const gradientSums = mapWeights(() => 0, weights);
-  const backpropagateMatrix = createMatrixBackward(weights, gradientSums);
-  const filter = createFilterBackward();
-  const tempoScorer = createTempoBackward(modelStates, backpropagateMatrix);
-  const network = createNetworkBackward(
-    weights.hidden.length,
+  const hops = modelStates.flatMap(state => state.hops);
+  const contexts = modelStates.map(state => state.context);
+  const gradients = mapWeights(() => 0, weights);
+  const backpropagateMatrix = createMatrixBackward(weights, gradients);
+  const {losses, hopGradients, contextGradients} = backpropagatePosteriors(
+    modelStates,
+    getLabel,
     backpropagateMatrix,
   );
-  const posteriorLosses = [];
-  let phaseLossSum = 0;
+  let loss = getSum(losses);
 
-  function backpropagateHop(activations, hopIndex, positionGradients) {
-    const {embedding} = activations;
-    const phaseLoss = computePhaseLoss(weights, embedding, labels[hopIndex]);
-    phaseLossSum += phaseLoss.loss;
-    const accentGradients = tempoScorer.backpropagateHop(hopIndex);
-    const embeddingGradients = [
-      positionGradients,
-      backpropagateMatrix('accent', embedding, accentGradients),
-      backpropagateMatrix('phase', embedding, phaseLoss.scoreGradients),
-    ].reduce(addVectors);
-    network.backpropagateHop(activations, hopIndex, embeddingGradients);
+  function addPositionLoss(name, {embedding}, label, embeddingGradients) {
+    const result = computePositionLoss(weights, name, embedding, label);
+    loss += result.loss;
+    const added = backpropagateMatrix(name, embedding, result.scoreGradients);
+    addScaled(embeddingGradients, added, 1);
   }
 
-  function backpropagateStep(state, stepIndex) {
-    const firstHop = stepIndex * HOPS_PER_STEP;
-    if (stepIndex >= FIRST_LOSS_STEP && stepIndex % LOSS_INTERVAL_STEPS === 0) {
-      const label = labels[firstHop + HOPS_PER_STEP - 1];
-      const stepLoss = computePosteriorLoss(state, label, filter.massGradients);
-      posteriorLosses.push(stepLoss.loss);
-      tempoScorer.addSalienceGradients(stepLoss.salienceGradients);
-    }
-    const {binGradients, tempoGradients} = filter.backpropagateStep(
-      state,
-      stepIndex,
-      modelStates[stepIndex - 1]?.posterior.totalMass ?? 1,
-    );
-    tempoScorer.addLikelihoodGradients(tempoGradients);
-    const positionGradients = backpropagatePositions(
-      state.hops.map(hop => hop.embedding),
-      binGradients,
-      backpropagateMatrix,
-    );
-    for (let hop = HOPS_PER_STEP - 1; hop >= 0; hop--) {
-      backpropagateHop(state.hops[hop], firstHop + hop, positionGradients[hop]);
-    }
-  }
+  contexts.forEach((context, step) => {
+    const label = getStepLabel(getLabel, step);
+    addPositionLoss('stepPhase', context, label, contextGradients[step]);
+    addPositionLoss('stepBar', context, label, contextGradients[step]);
+  });
+  const contextInputGradients = backpropagateNetwork(CONTEXT_NETWORK, {
+    results: contexts,
+    embeddingGradients: contextGradients,
+    backpropagateMatrix,
+  }).flatMap(inputs => splitVector(inputs, hops[0].embedding.length));
 
-  for (let index = modelStates.length - 1; index >= 0; index--) {
-    backpropagateStep(modelStates[index], index);
-  }
-  const posteriorLoss = getMean(posteriorLosses);
-  return {
-    posteriorLoss,
-    loss: posteriorLoss + phaseLossSum / posteriorLosses.length,
-    gradients: mapWeights(sum => sum / posteriorLosses.length, gradientSums),
-  };
+  hops.forEach((hop, index) => {
+    const label = getLabel(index + 1 - ONSET_DELAY_HOPS);
+    addPositionLoss('hopPhase', hop, label, hopGradients[index]);
+    addScaled(hopGradients[index], contextInputGradients[index], 1);
+  });
+  backpropagateNetwork(ONSET_NETWORK, {
+    results: hops,
+    embeddingGradients: hopGradients,
+    backpropagateMatrix,
+  });
+  return {loss, gradients, posteriorLoss: getMean(losses)};
 }

@@ -1,5 +1,4 @@
 import {AUTOCORRELATION_DECAY} from '../../../src/engine/beat/tracker/autocorrelation';
-import {HOPS_PER_STEP} from '../../../src/engine/beat/tracker/resampler';
 import {TEMPO_COUNT} from '../../../src/engine/beat/tracker/stateSpace';
 import {
   isTempoUpdateHop,
@@ -8,20 +7,13 @@ import {
   TEMPO_LIKELIHOOD_SCALE,
 } from '../../../src/engine/beat/tracker/tempoScorer';
 import {createZeroVector} from '../../../src/engine/beat/tracker/vectors';
-
-/** Adds `scale * values` to `target`, from `startIndex` on. */
-function addScaled(target, values, scale, startIndex = 0) {
-  for (let index = 0; index < values.length; index++) {
-    target[startIndex + index] += scale * values[index];
-  }
-}
+import {addScaled} from './vectorSums';
 
 /** The backward pass of `autocorrelation.js` over a whole `signal`. */
 function createAutocorrelationBackward(signal) {
   const lagGradients = createZeroVector(LAG_COUNT);
   const signalGradients = new Float64Array(signal.length);
 
-  /** Returns the gradient of `signal[hopIndex]`. */
   function backpropagateHop(hopIndex) {
     const lagCount = Math.min(LAG_COUNT, hopIndex + 1);
     for (let lag = 0; lag < lagCount; lag++) {
@@ -30,15 +22,13 @@ function createAutocorrelationBackward(signal) {
       signalGradients[hopIndex - lag] += productGradient * signal[hopIndex];
       lagGradients[lag] *= AUTOCORRELATION_DECAY;
     }
-    return signalGradients[hopIndex];
   }
 
-  return {lagGradients, backpropagateHop};
+  return {lagGradients, signalGradients, backpropagateHop};
 }
 
 /** The backward pass of `tempoScorer.js`. */
-export function createTempoBackward(modelStates, backpropagateMatrix) {
-  const hops = modelStates.flatMap(state => state.hops);
+export function createTempoBackward(hops, backpropagateMatrix) {
   const channels = hops[0].accents.map((_, accentIndex) =>
     createAutocorrelationBackward(
       Float64Array.from(hops, hop => hop.accents[accentIndex]),
@@ -47,6 +37,7 @@ export function createTempoBackward(modelStates, backpropagateMatrix) {
   // These sum over the hops that share one update of the scores.
   const likelihoodGradients = createZeroVector(TEMPO_COUNT);
   const salienceGradients = createZeroVector(TEMPO_COUNT);
+  let remainingHopCount = hops.length;
 
   function backpropagateScore({features}, tempoIndex) {
     const featureGradients = backpropagateMatrix('tempo', features, [
@@ -67,15 +58,21 @@ export function createTempoBackward(modelStates, backpropagateMatrix) {
     }
   }
 
-  /** Returns the gradients of the hop's accents. */
   function backpropagateHop(hopIndex) {
     if (isTempoUpdateHop(hopIndex)) {
-      const {tempoScores} = modelStates[Math.floor(hopIndex / HOPS_PER_STEP)];
-      tempoScores.forEach(backpropagateScore);
+      hops[hopIndex].tempoScores.forEach(backpropagateScore);
       likelihoodGradients.fill(0);
       salienceGradients.fill(0);
     }
-    return channels.map(channel => channel.backpropagateHop(hopIndex));
+    channels.forEach(channel => channel.backpropagateHop(hopIndex));
+  }
+
+  /** Later gradients are those of the scores after `hopCount` hops. */
+  function rewindTo(hopCount) {
+    while (remainingHopCount > hopCount) {
+      remainingHopCount -= 1;
+      backpropagateHop(remainingHopCount);
+    }
   }
 
   return {
@@ -83,6 +80,8 @@ export function createTempoBackward(modelStates, backpropagateMatrix) {
       addScaled(likelihoodGradients, gradients, TEMPO_LIKELIHOOD_SCALE),
     addSalienceGradients: gradients =>
       addScaled(salienceGradients, gradients, 1),
-    backpropagateHop,
+    rewindTo,
+    getAccentGradients: hopIndex =>
+      channels.map(channel => channel.signalGradients[hopIndex]),
   };
 }

@@ -47,7 +47,7 @@ export function computePosteriorLoss(
   const creditedStates = listCreditedStates(label);
   addTerm(1, creditedStates);
   addTerm(
-    BAR_LOSS_WEIGHT,
+    label.cycleLength > 1 ? BAR_LOSS_WEIGHT : 0,
     creditedStates.filter(state => state.isBarCorrect),
   );
   scales.forEach((scale, tempoIndex) => {

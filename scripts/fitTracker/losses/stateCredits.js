@@ -1,5 +1,4 @@
 import {
-  BEATS_PER_BAR,
   BINS_PER_BAR,
   BINS_PER_BEAT,
   PERIODS_HOPS,
@@ -10,43 +9,29 @@ import {clamp} from '../../../src/utils/math';
 const TEMPO_ERROR_OCTAVES = {full: 0.07, none: 0.13};
 const TIMING_ERROR_HOPS = {full: 1, none: 3};
 const OCTAVE_ERROR_CREDIT = 0.05;
-// The lights pulse on every second beat of a shorter period (185 BPM), so there
-// half the tempo is as good as the annotated one.
-const MIN_PULSED_PERIOD_HOPS = 14;
 
 const getErrorCredit = (error, {full, none}) =>
   clamp((none - Math.abs(error)) / (none - full), 0, 1);
-
-/** `octave` is 1 at half the annotated tempo, and -1 at double. */
-function getOctaveCredit(octave, label) {
-  const isAcceptedHalfTempo =
-    octave === 1 && label.periodHops < MIN_PULSED_PERIOD_HOPS;
-  if (octave === 0 || isAcceptedHalfTempo) {
-    return 1;
-  }
-  return Math.abs(octave) === 1 ? OCTAVE_ERROR_CREDIT : 0;
-}
 
 /**
  * Lists the states that agree with `label` as `{tempoIndex, stateIndex, credit,
  * isBarCorrect}`. `credit` is above 0 and at most 1, and ignores the bar.
  */
 export function listCreditedStates(label) {
-  const hasBar =
-    label.barPosition !== null && label.periodHops >= MIN_PULSED_PERIOD_HOPS;
   const states = [];
   PERIODS_HOPS.forEach((periodHops, tempoIndex) => {
     const logRatio = Math.log2(periodHops / label.periodHops);
-    const octave = Math.round(logRatio);
+    // 1 at half the annotated tempo, and -1 at double.
+    const octave = clamp(Math.round(logRatio), -1, 1);
     const tempoCredit =
-      getOctaveCredit(octave, label) *
+      (octave === 0 ? 1 : OCTAVE_ERROR_CREDIT) *
       getErrorCredit(logRatio - octave, TEMPO_ERROR_OCTAVES);
     if (tempoCredit === 0) {
       return;
     }
-    // Phases are compared in cycles of the faster of the two tempos.
+    // Positions are compared in cycles of the faster of the two tempos.
     const cycleHops = Math.min(periodHops, label.periodHops);
-    const labelCycles = label.phase * (octave < 0 ? 2 : 1);
+    const labelCycles = label.position * (octave < 0 ? 2 : 1);
     for (let bin = 0; bin < BINS_PER_BAR; bin++) {
       const cycles = (bin / BINS_PER_BEAT) * (octave > 0 ? 2 : 1) - labelCycles;
       const wholeCycles = Math.round(cycles);
@@ -57,10 +42,7 @@ export function listCreditedStates(label) {
           tempoIndex,
           stateIndex: tempoIndex * BINS_PER_BAR + bin,
           credit,
-          isBarCorrect:
-            hasBar &&
-            octave === 0 &&
-            (wholeCycles - label.barPosition) % BEATS_PER_BAR === 0,
+          isBarCorrect: octave === 0 && wholeCycles % label.cycleLength === 0,
         });
       }
     }

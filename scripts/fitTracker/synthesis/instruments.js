@@ -1,16 +1,11 @@
 import {ANALYSIS_SAMPLE_RATE} from '../../../src/engine/beat/tracker/resampler';
-import {
-  applyHighPass,
-  applyLowPass,
-  countSamples,
-} from '../augmentation/filters';
+import {applyHighPass, applyLowPass, countSamples} from './filters';
 
 // A note is rendered until its envelope has fallen by about 43 dB.
 const RENDERED_DECAY_COUNT = 5;
 const CLICK_DECAY_PER_SECOND = 200;
 
 const sampleSine = cycles => Math.sin(2 * Math.PI * cycles);
-const sampleSawtooth = cycles => 2 * (cycles - Math.floor(cycles)) - 1;
 
 function renderNote(
   waveform,
@@ -71,22 +66,11 @@ export const renderCymbal = (sampler, decaySeconds) =>
     sampler.drawLogUniform(1500, 8000),
   );
 
-/** Returns a function that renders `frequenciesHz` on detuned sawtooths. */
-export function createSynthesizer(sampler, cutoffHz, envelope) {
-  const detuneRatio = 1 + sampler.drawLogUniform(0.0005, 0.01);
-
-  function sampleChord(frequenciesHz, seconds) {
-    let sum = 0;
-    for (let index = 0; index < frequenciesHz.length; index++) {
-      const cycles = frequenciesHz[index] * seconds;
-      sum += sampleSawtooth(cycles) + sampleSawtooth(detuneRatio * cycles);
-    }
-    return sum;
-  }
-
-  return frequenciesHz =>
-    applyLowPass(
-      renderNote(seconds => sampleChord(frequenciesHz, seconds), envelope),
-      cutoffHz,
-    );
+export function renderTom(sampler) {
+  const toneHz = sampler.drawLogUniform(90, 900);
+  const noiseGain = sampler.drawLogUniform(0.02, 0.5);
+  return renderNote(
+    seconds => sampleSine(toneHz * seconds) + noiseGain * sampler.drawNoise(),
+    {decaySeconds: sampler.drawUniform(0.015, 0.08)},
+  );
 }

@@ -1,12 +1,8 @@
 // The recordings of other sounds are of few kinds. These teach the music gate
 // that sharp onsets with no rhythm are not music, whatever their timbre.
-import {countSamples, mixAtRms, mixSamples} from '../augmentation/filters';
-import {
-  createSynthesizer,
-  renderCymbal,
-  renderKick,
-  renderSnare,
-} from './instruments';
+import {countSamples, mixAtRms, mixSamples} from './filters';
+import {renderCymbal, renderKick, renderSnare} from './instruments';
+import {createSynthesizer} from './synthesizer';
 
 const MAX_SOURCE_COUNT = 3;
 const MEAN_INTERVAL_SECONDS = [0.1, 1.2];
@@ -14,15 +10,15 @@ const BACKGROUND_GAIN = [0.002, 0.2];
 
 function createToneSource(sampler) {
   const centerHz = sampler.drawLogUniform(90, 1500);
-  const renderChord = createSynthesizer(
-    sampler,
-    sampler.drawLogUniform(500, 6000),
-    {
-      attackSeconds: sampler.drawLogUniform(0.002, 0.08),
-      decaySeconds: sampler.drawLogUniform(0.03, 0.2),
-    },
-  );
-  return () => renderChord([centerHz * sampler.drawLogUniform(0.75, 1.33)]);
+  const getChord = createSynthesizer(sampler, {
+    cutoffHz: sampler.drawLogUniform(500, 6000),
+    attackSeconds: sampler.drawLogUniform(0.002, 0.08),
+  });
+  return () =>
+    getChord(
+      [centerHz * sampler.drawLogUniform(0.75, 1.33)],
+      sampler.drawLogUniform(0.1, 0.6),
+    );
 }
 
 /** Returns a function that renders one event of a random kind of sound. */

@@ -3,31 +3,40 @@
 import {convertToAmplitude} from '../../../src/engine/beat/decibels';
 import {ANALYSIS_SAMPLE_RATE} from '../../../src/engine/beat/tracker/resampler';
 import {BEATS_PER_BAR} from '../../../src/engine/beat/tracker/stateSpace';
-import {countSamples, mixAtRms, mixSamples} from '../augmentation/filters';
-import {
-  listDrumParts,
-  listPitchedParts,
-  STEPS_PER_BAR,
-  STEPS_PER_PHRASE,
-} from './parts';
-import {STYLES_BY_KIND} from './styles';
+import {countSamples, mixAtRms, mixSamples} from './filters';
+import {listDrumParts, listPitchedParts, SIXTEENTHS_PER_PHRASE} from './parts';
+import {STYLES} from './styles';
 
-const STEPS_PER_BEAT = STEPS_PER_BAR / BEATS_PER_BAR;
+const SIXTEENTHS_PER_BEAT = 4;
 const MUTED_PHRASE_PROBABILITY = 0.12;
-const SIDECHAIN_PROBABILITY = 0.5;
+const SIDECHAIN_PROBABILITY = 0.3;
+const DRUMS_PROBABILITY = 0.88;
+const SWING_PROBABILITY = 0.2;
+const MAX_SWING_SIXTEENTHS = 1 / 3;
 
-function renderPart({pattern, getNote}, {stepSeconds, sampleCount}, sampler) {
+/** Returns the sixteenths from the note at `index` of `pattern` to the next. */
+const getNoteLength = (pattern, index) =>
+  pattern.repeat(2).indexOf('x', index + 1) - index;
+
+function renderPart({pattern, getNote}, grid, sampler) {
+  const {sixteenthSeconds, sixteenthCount, swingSixteenths, sampleCount} = grid;
   const samples = new Float32Array(sampleCount);
   const minVelocity = sampler.drawUniform(0.6, 1);
   let isMuted = false;
-  for (let step = 0; countSamples(step * stepSeconds) < sampleCount; step++) {
-    if (step % STEPS_PER_PHRASE === 0) {
+  for (let sixteenth = 0; sixteenth < sixteenthCount; sixteenth++) {
+    if (sixteenth % SIXTEENTHS_PER_PHRASE === 0) {
       isMuted = sampler.drawBoolean(MUTED_PHRASE_PROBABILITY);
     }
-    if (!isMuted && pattern[step % pattern.length] === 'x') {
-      const velocity = sampler.drawUniform(minVelocity, 1);
-      const startIndex = countSamples(step * stepSeconds);
-      mixSamples(samples, getNote(step), velocity, startIndex);
+    const patternIndex = sixteenth % pattern.length;
+    if (!isMuted && pattern[patternIndex] === 'x') {
+      const start = sixteenth + swingSixteenths * (sixteenth % 2);
+      const length = getNoteLength(pattern, patternIndex);
+      mixSamples(
+        samples,
+        getNote(sixteenth, length * sixteenthSeconds),
+        sampler.drawUniform(minVelocity, 1),
+        countSamples(start * sixteenthSeconds),
+      );
     }
   }
   return samples;
@@ -45,8 +54,13 @@ function applySidechain(samples, periodSeconds, sampler) {
 }
 
 function renderSong({style, periodSeconds, durationSeconds}, sampler) {
+  const sixteenthSeconds = periodSeconds / SIXTEENTHS_PER_BEAT;
   const grid = {
-    stepSeconds: periodSeconds / STEPS_PER_BEAT,
+    sixteenthSeconds,
+    sixteenthCount: Math.ceil(durationSeconds / sixteenthSeconds),
+    swingSixteenths: sampler.drawBoolean(SWING_PROBABILITY)
+      ? sampler.drawUniform(0, MAX_SWING_SIXTEENTHS)
+      : 0,
     sampleCount: countSamples(durationSeconds),
   };
   const samples = new Float32Array(grid.sampleCount);
@@ -58,17 +72,19 @@ function renderSong({style, periodSeconds, durationSeconds}, sampler) {
     }
   }
 
-  listPitchedParts(grid.stepSeconds, sampler).forEach(addPart);
+  listPitchedParts(sampler).forEach(addPart);
   if (sampler.drawBoolean(SIDECHAIN_PROBABILITY)) {
     applySidechain(samples, periodSeconds, sampler);
   }
-  listDrumParts(style, sampler).forEach(addPart);
+  if (sampler.drawBoolean(DRUMS_PROBABILITY)) {
+    listDrumParts(style, sampler).forEach(addPart);
+  }
   return samples;
 }
 
 /** Draws a random song: `{renderSamples, beatTimesSeconds, barPositions}`. */
-export function composeSong(kind, durationSeconds, sampler) {
-  const style = sampler.drawItem(STYLES_BY_KIND[kind]);
+export function composeSong(durationSeconds, sampler) {
+  const style = sampler.drawItem(STYLES);
   const periodSeconds = 60 / sampler.drawUniform(...style.tempoBpm);
   const beatIndices = Array.from(
     {length: Math.ceil(durationSeconds / periodSeconds)},

@@ -4,7 +4,7 @@ import {MIN_BEAT_INTERVAL_MS} from './beatDetector';
 // The search starts this long before the earliest beat that can still be met,
 // so that a beat which is almost due keeps its whole probability.
 const SEARCH_MARGIN_MS = 70;
-// Just over one period at the slowest tracked tempo, 55 BPM.
+// Just over one period at the slowest tracked tempo, 60 BPM.
 const DETECTOR_FALLBACK_MS = 1100;
 
 /**

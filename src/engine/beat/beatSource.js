@@ -22,8 +22,6 @@ import {createPredictionGate} from './predictionGate';
  * @property {?number} barPosition The best estimate, from 0 (the downbeat) to 3.
  *   Null for a detected beat.
  * @property {boolean} isBarConfident Whether `barPosition` is fit to show.
- * @property {number} energy From 0 to 1, relative to this song: about 0.8 for
- *   steady music, at most 0.6 in most breakdowns, and 1 at a drop.
  * @property {'calm'|'build'|'drop'|'full'} section 'calm' is a breakdown or an
  *   intro, 'build' its rising end, and 'drop' the one beat on which the music
  *   returns. Music of steady energy is 'full'.

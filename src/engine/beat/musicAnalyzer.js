@@ -1,33 +1,35 @@
 import {createRegisterLevels} from './sections/registerLevels';
 import {createSectionTracker} from './sections/sectionTracker';
 import {createBeatTracker} from './tracker/beatTracker';
-import {createResampler, HOP_MS, HOPS_PER_STEP} from './tracker/resampler';
+import {createResampler, HOP_MS} from './tracker/resampler';
 import {createSpectra} from './tracker/spectra';
 
 /** Feeds the beat tracker and the section tracker from one stream of spectra. */
 export function createMusicAnalyzer(sampleRate) {
   const {measureSpectra} = createSpectra();
-  const beatTracker = createBeatTracker();
+  const beatTracker = createBeatTracker(handleStep);
   const registerLevels = createRegisterLevels();
   const sectionTracker = createSectionTracker();
   const resampler = createResampler(sampleRate, analyzeHop);
-  let hopCount = 0;
+  let hopsSinceStep = 0;
   let hasNewStep = false;
   let samplesEndMs = 0;
 
   function analyzeHop(hop) {
     const spectra = measureSpectra(hop);
-    beatTracker.addSpectra(spectra);
+    hopsSinceStep += 1;
     registerLevels.addBands(spectra.bands);
-    hopCount += 1;
-    if (hopCount % HOPS_PER_STEP === 0) {
-      hasNewStep = true;
-      sectionTracker.updateSection(
-        registerLevels.getLevels(),
-        samplesEndMs,
-        beatTracker.isMusic(),
-      );
-    }
+    beatTracker.addSpectra(spectra);
+  }
+
+  function handleStep() {
+    hasNewStep = true;
+    hopsSinceStep = 0;
+    sectionTracker.updateSection(
+      registerLevels.getLevels(),
+      samplesEndMs,
+      beatTracker.isMusic(),
+    );
   }
 
   /**
@@ -42,8 +44,7 @@ export function createMusicAnalyzer(sampleRate) {
   }
 
   function predictBeat(earliestMs) {
-    const pendingMs =
-      (hopCount % HOPS_PER_STEP) * HOP_MS + resampler.getPendingMs();
+    const pendingMs = hopsSinceStep * HOP_MS + resampler.getPendingMs();
     return beatTracker.predictBeat(earliestMs, samplesEndMs - pendingMs);
   }
 

@@ -1,34 +1,57 @@
 import {createForwardFilter} from './forwardFilter';
-import {createOnsetNetwork} from './onsetNetwork';
+import {CONTEXT_NETWORK, ONSET_NETWORK} from './networkLayouts';
 import {scorePositions} from './positionScorer';
 import {HOPS_PER_STEP} from './resampler';
+import {createResidualNetwork} from './residualNetwork';
 import {findTempoPeak} from './tempoPeak';
 import {createTempoScorer} from './tempoScorer';
+import {multiplyMatrix} from './vectors';
+
+/** A step is filtered this long after its end, so no frame bears its whole cost. */
+export const FILTER_DELAY_HOPS = 2;
+// The weights of a constant input are a network's biases.
+const BIAS_INPUT = [1];
 
 /**
  * The tracker's fitted part: from onset features to a posterior over states.
- * @param {(modelState: object) => void} onStep Called after a step's last hop.
+ * @param {(modelState: object) => void} onStep Called once a step is filtered.
  */
 export function createBeatModel(weights, onStep) {
-  const network = createOnsetNetwork(weights);
+  const embedHop = createResidualNetwork(weights, ONSET_NETWORK);
+  const embedStep = createResidualNetwork(weights, CONTEXT_NETWORK);
   const tempoScorer = createTempoScorer(weights);
   const filter = createForwardFilter();
   let hops = [];
+  let scoredStep = null;
+
+  function scoreStep() {
+    const embeddings = hops.map(hop => hop.embedding);
+    const context = embedStep([].concat(...embeddings, BIAS_INPUT));
+    const likelihoodsByGroup = scorePositions(weights, {hops, context});
+    scoredStep = {hops, context, likelihoodsByGroup};
+    hops = [];
+  }
+
+  function filterStep(tempoScores) {
+    const {likelihoodsByGroup} = scoredStep;
+    const posterior = filter.updatePosterior(likelihoodsByGroup, tempoScores);
+    const tempoPeak = findTempoPeak(posterior, tempoScores);
+    onStep({...scoredStep, tempoScores, posterior, tempoPeak});
+  }
 
   /** Call once per hop. */
   function addFeatures(features) {
-    const activations = network.computeActivations(features);
-    const tempoScores = tempoScorer.scoreTempos(activations.accents);
-    hops.push(activations);
-    if (hops.length < HOPS_PER_STEP) {
-      return;
+    const {embedding, inputs, activations} = embedHop(
+      features.inputs.concat(BIAS_INPUT),
+    );
+    const accents = multiplyMatrix(weights.accent, embedding);
+    const tempoScores = tempoScorer.scoreTempos(accents);
+    hops.push({features, embedding, inputs, activations, accents, tempoScores});
+    if (hops.length === HOPS_PER_STEP) {
+      scoreStep();
+    } else if (hops.length === FILTER_DELAY_HOPS && scoredStep) {
+      filterStep(tempoScores);
     }
-    const embeddings = hops.map(hop => hop.embedding);
-    const binLikelihoods = scorePositions(weights, embeddings);
-    const posterior = filter.updatePosterior(binLikelihoods, tempoScores);
-    const tempoPeak = findTempoPeak(posterior, tempoScores);
-    onStep({hops, binLikelihoods, tempoScores, posterior, tempoPeak});
-    hops = [];
   }
 
   return {addFeatures, autocorrelations: tempoScorer.autocorrelations};

@@ -1,3 +1,4 @@
+import {FILTER_DELAY_HOPS} from './beatModel';
 import {predictNextBeat} from './beatPrediction';
 import {refinePeriod} from './periodRefinement';
 import {HOP_MS} from './resampler';
@@ -11,8 +12,11 @@ const BAR_PROBABILITY_THRESHOLDS = {on: 0.75, off: 0.5};
 
 const applyHysteresis = (isOn, value, {on, off}) => value > (isOn ? off : on);
 
-/** Predicts beats and bars. docs/beat-tracking.md describes the stages. */
-export function createBeatTracker() {
+/**
+ * Predicts beats and bars. docs/beat-tracking.md describes the stages.
+ * @param {() => void} onUpdate Called once per step, when the prediction changes.
+ */
+export function createBeatTracker(onUpdate) {
   const {addSpectra, autocorrelations} = createStepAnalyzer(
     weights,
     handleStep,
@@ -25,15 +29,17 @@ export function createBeatTracker() {
     modelState = nextModelState;
     const musicScore = getDotProduct(weights.music, musicFeatures, 0);
     isMusic = applyHysteresis(isMusic, musicScore, MUSIC_THRESHOLDS);
+    onUpdate();
   }
 
   /**
-   * Returns the most probable first beat after `earliestMs`. At least one step
-   * must have been analyzed, and `stepEndMs` is the end of the last.
+   * Returns the most probable first beat after `earliestMs`. `updateMs` is the
+   * time in the audio of the last `onUpdate`, which must have been called.
    * @returns {{timeMs: number, periodMs: number, probability: number,
    *   barPosition: number, isBarConfident: boolean}}
    */
-  function predictBeat(earliestMs, stepEndMs) {
+  function predictBeat(earliestMs, updateMs) {
+    const stepEndMs = updateMs - FILTER_DELAY_HOPS * HOP_MS;
     const beat = predictNextBeat(modelState, (earliestMs - stepEndMs) / HOP_MS);
     isBarConfident = applyHysteresis(
       isBarConfident,

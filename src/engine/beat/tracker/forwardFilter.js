@@ -1,4 +1,5 @@
-import {STATE_COUNT, TEMPO_COUNT} from './stateSpace';
+import {getGroupIndex} from './positionScorer';
+import {BINS_PER_BAR, STATE_COUNT, TEMPO_COUNT} from './stateSpace';
 import {
   countAdvancedBins,
   diffuseMasses,
@@ -17,14 +18,15 @@ export function createForwardFilter() {
   let stepIndex = 0;
 
   /** Call once per step. Returns the new posterior, which reuses `masses`. */
-  function updatePosterior(binLikelihoods, tempoScores) {
+  function updatePosterior(likelihoodsByGroup, tempoScores) {
     diffuseMasses(masses, diffusedMasses, stepIndex);
     const jumpMass = JUMP_PROBABILITY * posterior.totalMass;
-    const binCount = binLikelihoods.length;
+    const binCount = BINS_PER_BAR;
     const tempoMasses = [];
     let totalMass = 0;
     for (let tempoIndex = 0; tempoIndex < TEMPO_COUNT; tempoIndex++) {
       const startIndex = tempoIndex * binCount;
+      const binLikelihoods = likelihoodsByGroup[getGroupIndex(tempoIndex)];
       const advance = countAdvancedBins(tempoIndex, stepIndex);
       // Dividing by the previous total prevents overflow and underflow.
       const scale = tempoScores[tempoIndex].likelihood / posterior.totalMass;

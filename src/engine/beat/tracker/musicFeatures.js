@@ -1,6 +1,5 @@
 import {clamp} from '../../../utils/math';
 import {getMean} from '../../../utils/statistics';
-import {CHANNEL_COUNT, FIRST_LEVEL_INDEX} from './onsetFeatures';
 import {createPeriodicityMeter} from './periodicity';
 import {HOPS_PER_STEP, STEP_MS} from './resampler';
 import {createRunningMean} from './runningStatistics';
@@ -35,9 +34,9 @@ function measureConfidence({masses, tempoMasses}, {tempoIndex, probability}) {
 
 /** Speech has pauses, so its levels vary more, and are mostly below their mean. */
 function measureDynamics({features}) {
-  const deviations = features
-    .slice(FIRST_LEVEL_INDEX, FIRST_LEVEL_INDEX + CHANNEL_COUNT)
-    .map(level => clamp(level, -MAX_LEVEL_DEVIATION, MAX_LEVEL_DEVIATION));
+  const deviations = features.levels.map(level =>
+    clamp(level, -MAX_LEVEL_DEVIATION, MAX_LEVEL_DEVIATION),
+  );
   const meanDeviation = getMean(deviations);
   return [
     meanDeviation,
@@ -61,7 +60,7 @@ export function createMusicFeatures() {
   const updateSlowMeans = createRunningMean(SLOW_TIME_CONSTANT_STEPS);
 
   return function extractMusicFeatures({hops, posterior, tempoPeak}, pitches) {
-    const fluxes = hops.map(hop => hop.features.slice(0, CHANNEL_COUNT));
+    const fluxes = hops.map(hop => hop.features.flux);
     const embeddings = hops.map(hop => hop.embedding);
     const rhythm = measureFlux(fluxes, tempoPeak.periodHops).concat(
       measureEmbeddings(embeddings, tempoPeak.periodHops),

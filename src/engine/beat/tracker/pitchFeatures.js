@@ -1,7 +1,7 @@
 import {getMean, getSum} from '../../../utils/statistics';
 import {createRunningMean} from './runningStatistics';
 import {PITCH_COUNT, SEMITONES_PER_OCTAVE} from './spectra';
-import {createZeroVector, getCosineSimilarity} from './vectors';
+import {createZeroVector, getCosineSimilarity, splitVector} from './vectors';
 
 const BASS_PITCH_COUNT = 2 * SEMITONES_PER_OCTAVE;
 const NEIGHBOR_DISTANCE_SEMITONES = 2;
@@ -10,9 +10,6 @@ const LEVEL_TIME_CONSTANT = 32;
 const NOTE_TIME_CONSTANTS = [3, 12];
 const CHROMA_TIME_CONSTANTS = [2, 5, 14];
 const PEAK_DECAY_PER_STEP = 0.96;
-
-/** Six for the bass, and six for the chords above it. */
-export const PITCH_FEATURE_COUNT = 12;
 
 /** Keeps what stands out from its neighbors: notes, but not drums. */
 const listNoteStrengths = (pitches, meanMagnitude) =>
@@ -40,12 +37,18 @@ function sumRises(values, references) {
   return sum;
 }
 
+const sumOctaveRises = (values, references) =>
+  splitVector(values, SEMITONES_PER_OCTAVE).map((octaveValues, octave) =>
+    sumRises(octaveValues, references.slice(octave * SEMITONES_PER_OCTAVE)),
+  );
+
 const getChromaDistance = (first, second) =>
   Math.sqrt(Math.max(0, 1 - getCosineSimilarity(first, second)));
 
 function createRangeFeatures(pitchCount) {
   const noteAverages = NOTE_TIME_CONSTANTS.map(createRunningMean);
   const chromaAverages = CHROMA_TIME_CONSTANTS.map(createRunningMean);
+  let previousNotes = createZeroVector(pitchCount);
   let previousMeans = createZeroVector(pitchCount);
   let peaks = createZeroVector(pitchCount);
 
@@ -53,6 +56,9 @@ function createRangeFeatures(pitchCount) {
     const [shortMeans, longMeans] = noteAverages.map(update => update(notes));
     const chroma = foldToChroma(notes);
     const chromaMeans = chromaAverages.map(update => update(chroma));
+    const heldNotes = notes.map((note, index) =>
+      Math.min(note, previousNotes[index]),
+    );
     const features = [
       sumRises(notes, previousMeans),
       sumRises(notes, peaks),
@@ -60,7 +66,11 @@ function createRangeFeatures(pitchCount) {
       getSum(notes),
       getChromaDistance(chromaMeans[0], chromaMeans[1]),
       getChromaDistance(chromaMeans[1], chromaMeans[2]),
-    ];
+    ].concat(
+      sumOctaveRises(heldNotes, longMeans),
+      sumOctaveRises(previousMeans, notes),
+    );
+    previousNotes = notes;
     previousMeans = shortMeans;
     peaks = peaks.map((peak, index) =>
       Math.max(PEAK_DECAY_PER_STEP * peak, notes[index]),
@@ -70,7 +80,8 @@ function createRangeFeatures(pitchCount) {
 }
 
 /**
- * Measures new notes and changes of harmony, which mostly fall on downbeats.
+ * Measures the starts and ends of notes, and changes of harmony, which mostly fall
+ * on downbeats.
  * Call the result once per step, with the semitone magnitudes.
  */
 export function createPitchFeatures() {

@@ -1,22 +1,22 @@
 import {clamp} from '../../../utils/math';
 import {HOP_MS} from './resampler';
 
-const TIME_CONSTANT_HOPS = 3000 / HOP_MS;
+export const LONG_TIME_CONSTANT_HOPS = 3000 / HOP_MS;
 const MIN_VARIANCE = 1e-4;
 const MAX_Z_SCORE = 4;
 
-/** Returns the weight of the newest value in a running mean of `hopCount` values. */
-export const getSmoothingRate = hopCount =>
-  1 / Math.min(hopCount, TIME_CONSTANT_HOPS);
+/** Returns the weight of the newest of `valueCount` values in a running mean. */
+export const getSmoothingRate = (valueCount, timeConstant) =>
+  1 / Math.min(valueCount, timeConstant);
 
-/** Exponential moving average of a vector. Call the result once per hop. */
-export function createRunningMean(timeConstantHops = TIME_CONSTANT_HOPS) {
-  let hopCount = 0;
+/** Exponential moving average of a vector. `timeConstant` is in calls. */
+export function createRunningMean(timeConstant) {
+  let valueCount = 0;
   let means = null;
 
   return function updateMeans(values) {
-    hopCount += 1;
-    const rate = getSmoothingRate(Math.min(hopCount, timeConstantHops));
+    valueCount += 1;
+    const rate = getSmoothingRate(valueCount, timeConstant);
     means = (means ?? values).map(
       (mean, index) => mean + rate * (values[index] - mean),
     );
@@ -24,9 +24,9 @@ export function createRunningMean(timeConstantHops = TIME_CONSTANT_HOPS) {
   };
 }
 
-/** Subtracts each element's running mean. Call the result once per hop. */
-export function createMeanRemover() {
-  const updateMeans = createRunningMean();
+/** Subtracts each element's running mean. `timeConstant` is in calls. */
+export function createMeanRemover(timeConstant) {
+  const updateMeans = createRunningMean(timeConstant);
 
   return function removeMeans(values) {
     const means = updateMeans(values);
@@ -36,8 +36,8 @@ export function createMeanRemover() {
 
 /** Converts each element to a running z-score. Call the result once per hop. */
 export function createStandardizer() {
-  const removeMeans = createMeanRemover();
-  const updateVariances = createRunningMean();
+  const removeMeans = createMeanRemover(LONG_TIME_CONSTANT_HOPS);
+  const updateVariances = createRunningMean(LONG_TIME_CONSTANT_HOPS);
 
   return function standardizeValues(values) {
     const deviations = removeMeans(values);

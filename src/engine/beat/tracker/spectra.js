@@ -28,6 +28,7 @@ const ONSET_SPECTRUM = {
 // One more band holds the cymbals, which a crowd masks least. A filter costs far
 // less than an FFT of twice the size.
 const TREBLE_CUTOFF_HZ = 7000;
+const TREBLE_RANGE = {centerHz: 8500, widthHz: 3000};
 // The magnitude in the onset spectrum of white noise with an RMS of 1.
 const TREBLE_GAIN = 14;
 export const BAND_COUNT = ONSET_SPECTRUM.bands.length + 1;
@@ -54,7 +55,19 @@ const PITCH_SPECTRUM = {
   bands: Array.from({length: PITCH_COUNT}, (_, index) => getPitchBand(index)),
 };
 
-export function createSpectra() {
+/** Returns the `centerHz` and `widthHz` of each band of a spectrum. */
+function listBandRanges({fftSize, decimation, bands}) {
+  const binHz = ANALYSIS_SAMPLE_RATE / decimation / fftSize;
+  return bands.map(({startBin, endBin}) => ({
+    centerHz: (binHz * (startBin + endBin - 1)) / 2,
+    widthHz: binHz * (endBin - startBin),
+  }));
+}
+
+export const BAND_RANGES = [...listBandRanges(ONSET_SPECTRUM), TREBLE_RANGE];
+export const PITCH_RANGES = listBandRanges(PITCH_SPECTRUM);
+
+export function createSpectra(pitchIntervalHops = HOPS_PER_STEP) {
   const onsetSpectrum = createBandSpectrum(ONSET_SPECTRUM);
   const pitchSpectrum = createBandSpectrum(PITCH_SPECTRUM);
   const trebleFilter = createHighPassFilter(
@@ -64,14 +77,14 @@ export function createSpectra() {
   let hopIndex = 0;
 
   /**
-   * Call once per hop. Returns the magnitudes of the onset `bands` and, on the
-   * first hop of a step, of the semitone `pitches` (otherwise null).
+   * Call once per hop. Returns the magnitudes of the onset `bands` and, every
+   * `pitchIntervalHops`, of the semitone `pitches` (otherwise null).
    */
   function measureSpectra(hop) {
     onsetSpectrum.addHop(hop);
     pitchSpectrum.addHop(hop);
     const treble = TREBLE_GAIN * trebleFilter.measureRms(hop) + MIN_MAGNITUDE;
-    const hasPitches = hopIndex % HOPS_PER_STEP === 0;
+    const hasPitches = hopIndex % pitchIntervalHops === 0;
     hopIndex += 1;
     return {
       bands: onsetSpectrum.measureBands().concat(treble),

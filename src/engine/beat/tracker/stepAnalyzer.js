@@ -7,7 +7,7 @@ import {createOnsetFeatures} from './onsetFeatures';
  * @param {(modelState: object, musicFeatures: number[]) => void} onStep
  */
 export function createStepAnalyzer(weights, onStep) {
-  const {extractFeatures} = createOnsetFeatures();
+  const extractFeatures = createOnsetFeatures();
   const extractMusicFeatures = createMusicFeatures();
   let pitches = null;
   const {addFeatures, autocorrelations} = createBeatModel(weights, modelState =>

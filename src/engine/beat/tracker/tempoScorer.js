@@ -1,16 +1,14 @@
 import {getSum} from '../../../utils/statistics';
 import {createAutocorrelation} from './autocorrelation';
-import {PERIODS_HOPS, TEMPO_COUNT, TEMPO_RATIO} from './stateSpace';
+import {PERIODS_HOPS, standardizeTempo, TEMPO_RATIO} from './stateSpace';
 import {getDotProduct, multiplyMatrix} from './vectors';
 
 const UPDATE_INTERVAL_HOPS = 16;
-// The first and last hops of a step already have costly work.
+// The other hops of a step already have costly work.
 const FIRST_UPDATE_HOP = 2;
 /** A likelihood is applied on every step, so its score is scaled down. */
 export const TEMPO_LIKELIHOOD_SCALE = 0.04;
 const PERIOD_MULTIPLES = [1 / 4, 1 / 3, 1 / 2, 2 / 3, 3 / 4, 1, 3 / 2, 2, 3, 4];
-// Scales the log tempo to a variance of about 1.
-const LOG_TEMPO_RANGE = 3.4;
 const PRIOR_TERM_COUNT = 2;
 
 /** Returns a triangular window around `centerLag` that spans adjacent tempos. */
@@ -46,7 +44,7 @@ function listTempoFeatures(autocorrelations, tempoIndex) {
       features.push(getDotProduct(lagWeights, correlations, startLag));
     });
   });
-  const logTempo = LOG_TEMPO_RANGE * (tempoIndex / (TEMPO_COUNT - 1) - 0.5);
+  const logTempo = standardizeTempo(tempoIndex);
   features.push(logTempo, logTempo ** 2);
   return features;
 }

@@ -26,20 +26,30 @@ const createAxis = ({tempoOffset = 0, binOffset = 0, probability}) => ({
   probability,
 });
 
-// Steps take the axes in turn, which costs a quarter of diffusing along them all.
-const DIFFUSION_AXES = [
-  createAxis({tempoOffset: 1, probability: 0.06}),
-  // A bar of three or five beats.
-  createAxis({binOffset: BINS_PER_BEAT, probability: 0.003}),
-  createAxis({binOffset: 1, probability: 0.08}),
-  // A bar of two beats.
-  createAxis({binOffset: 2 * BINS_PER_BEAT, probability: 0.002}),
-];
+const TEMPO_AXIS = createAxis({tempoOffset: 1, probability: 0.12});
+// The drift of music whose tempo lies between two of the model's.
+const DRIFT_AXIS = createAxis({binOffset: 1, probability: 0.22});
+// A bar of three or five beats. Two of these make a bar of two.
+const BAR_LENGTH_AXIS = createAxis({
+  binOffset: BINS_PER_BEAT,
+  probability: 0.01,
+});
+// Diffusion is costly, so steps take these in turn, and half of them have none.
+const AXIS_CYCLE = [
+  TEMPO_AXIS,
+  DRIFT_AXIS,
+  BAR_LENGTH_AXIS,
+  DRIFT_AXIS,
+].flatMap(axis => [axis, null]);
 
 /** Writes the diffused `masses` to `outputs`. The operation is symmetric. */
 export function diffuseMasses(masses, outputs, stepIndex) {
-  const {lowerIndices, upperIndices, probability} =
-    DIFFUSION_AXES[stepIndex % DIFFUSION_AXES.length];
+  const axis = AXIS_CYCLE[stepIndex % AXIS_CYCLE.length];
+  if (axis === null) {
+    outputs.set(masses);
+    return;
+  }
+  const {lowerIndices, upperIndices, probability} = axis;
   const stayProbability = 1 - 2 * probability;
   const stateCount = masses.length;
   for (let index = 0; index < stateCount; index++) {

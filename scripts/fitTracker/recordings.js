@@ -1,0 +1,65 @@
+// A recording is `{spectrogram, beatGrid}`. Only music has a `beatGrid`.
+import {readFileSync} from 'node:fs';
+import {decodeAudio} from '../../bench/beats/ffmpeg';
+import {getCachedFloats} from '../../bench/beats/fileCache';
+import {
+  ANALYSIS_SAMPLE_RATE,
+  createResampler,
+} from '../../src/engine/beat/tracker/resampler';
+import {createBeatGrid} from './beatGrid';
+import {createSampler} from './sampling';
+import {analyzeSamples} from './spectrograms';
+import {countSamples} from './synthesis/filters';
+import {renderIrregularSounds} from './synthesis/irregularSounds';
+import {composeSong} from './synthesis/song';
+
+const SYNTHESIZED_SECONDS = 20;
+
+/** Returns `samples` at the analysis rate. */
+export function resampleSignal({samples, sampleRate}) {
+  const outputs = new Float32Array(
+    Math.ceil((samples.length * ANALYSIS_SAMPLE_RATE) / sampleRate),
+  );
+  let outputCount = 0;
+  createResampler(sampleRate, hop => {
+    outputs.set(hop, outputCount);
+    outputCount += hop.length;
+  }).addSamples(samples);
+  return outputs.subarray(0, outputCount);
+}
+
+const getSpectrogram = (cacheDirectory, key, renderSamples) =>
+  getCachedFloats(cacheDirectory, ['spectrogram', key], () =>
+    analyzeSamples(renderSamples()),
+  );
+
+export const loadClipRecording = (clip, cacheDirectory) => ({
+  spectrogram: getSpectrogram(cacheDirectory, readFileSync(clip.filePath), () =>
+    resampleSignal(decodeAudio(clip.filePath, {cacheDirectory})),
+  ),
+  beatGrid: clip.beatTimesSeconds && createBeatGrid(clip),
+});
+
+export function createSongRecording(index, cacheDirectory) {
+  const seed = `song ${index}`;
+  const song = composeSong(SYNTHESIZED_SECONDS, createSampler(seed));
+  return {
+    spectrogram: getSpectrogram(cacheDirectory, seed, song.renderSamples),
+    beatGrid: createBeatGrid(song),
+  };
+}
+
+export function createIrregularRecording(index, cacheDirectory) {
+  const seed = `irregular ${index}`;
+  return {
+    spectrogram: getSpectrogram(cacheDirectory, seed, () =>
+      renderIrregularSounds(SYNTHESIZED_SECONDS, createSampler(seed)),
+    ),
+  };
+}
+
+export function createWhiteNoiseRecording() {
+  const samples = new Float32Array(countSamples(SYNTHESIZED_SECONDS));
+  const {drawNoise} = createSampler('white noise');
+  return {spectrogram: analyzeSamples(samples.map(drawNoise))};
+}
