@@ -12,7 +12,7 @@ function findCycleLength(barPositions) {
 
 /**
  * Converts between seconds and a position in beats, and extrapolates beyond the
- * annotations. A position gives that in the bar modulo `cycleLength`.
+ * annotations. `position % cycleLength` is known to be 0 on a downbeat.
  */
 export function createBeatGrid({beatTimesSeconds: times, barPositions}) {
   const firstPosition = barPositions?.[0] ?? 0;

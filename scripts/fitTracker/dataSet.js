@@ -3,7 +3,8 @@ import {
   createIrregularRecording,
   createSongRecording,
   createWhiteNoiseRecording,
-  loadClipRecording,
+  loadMusicRecording,
+  loadSoundRecording,
 } from './recordings';
 
 // A genre with fewer clips is drawn less often, so that none is memorized.
@@ -26,12 +27,12 @@ const IRREGULAR_SOUNDS = {
 const getGenre = clip => clip.name.split('_')[0];
 
 /** Returns the recordings of one directory's `clips`, weighted to balance genres. */
-const loadDirectory = (clips, cacheDirectory) =>
+const loadDirectory = (clips, loadRecording) =>
   clips.map(clip => {
     const genre = getGenre(clip);
     const {length} = clips.filter(other => getGenre(other) === genre);
     return {
-      ...loadClipRecording(clip, cacheDirectory),
+      ...loadRecording(clip),
       weight:
         (GENRE_WEIGHTS[genre] ?? 1) / Math.max(length, FULL_GENRE_CLIP_COUNT),
     };
@@ -44,8 +45,10 @@ const loadDirectory = (clips, cacheDirectory) =>
  *   The clips of each directory.
  */
 export function loadDataSet(clipLists, cacheDirectory) {
-  const loadClips = lists =>
-    lists.flatMap(clips => loadDirectory(clips, cacheDirectory));
+  const loadClips = (lists, loadRecording = loadSoundRecording) =>
+    lists.flatMap(clips =>
+      loadDirectory(clips, clip => loadRecording(clip, cacheDirectory)),
+    );
 
   function addSynthesized(recordings, {count, weightRatio, createRecording}) {
     const clipWeight = getSum(recordings.map(({weight}) => weight));
@@ -58,7 +61,10 @@ export function loadDataSet(clipLists, cacheDirectory) {
   }
 
   return {
-    music: addSynthesized(loadClips(clipLists.music), SYNTHESIZED_SONGS),
+    music: addSynthesized(
+      loadClips(clipLists.music, loadMusicRecording),
+      SYNTHESIZED_SONGS,
+    ),
     nonMusic: addSynthesized(loadClips(clipLists.nonMusic), IRREGULAR_SOUNDS),
     crowds: loadClips(clipLists.crowds),
     whiteNoise: createWhiteNoiseRecording(),

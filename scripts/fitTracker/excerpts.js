@@ -19,10 +19,10 @@ const PERIOD_WINDOW_BEATS = 3;
  * @typedef {object} Label
  * @property {number} position In beats.
  * @property {number} periodHops
- * @property {number} cycleLength `position` gives that in the bar modulo this.
+ * @property {number} cycleLength `position % cycleLength` is 0 on a downbeat.
  */
 
-/** Music that is too fast for the tracker is labelled on its first and third beats. */
+/** Music that is too fast for the tracker is labelled at half its tempo. */
 export function createLabeler(beatGrid, getSeconds) {
   const getPosition = hops => beatGrid.getPosition(getSeconds(hops));
   const secondsPerHop = getSeconds(1) - getSeconds(0);

@@ -5,11 +5,11 @@ import {listClips} from '../../bench/beats/clips';
 import {
   parseIntegerOption,
   parseOutputOption,
-  readJsonFile,
   runCommand,
   UsageError,
 } from '../../bench/beats/commandLine';
 import {getFoldIndex} from '../../bench/beats/folds';
+import {readWeightsFile, validateWeights} from '../../bench/beats/weightsFile';
 import appWeights from '../../src/engine/beat/tracker/weights.json';
 import {getMean} from '../../src/utils/statistics';
 import {loadDataSet} from './dataSet';
@@ -117,7 +117,8 @@ function fitBeatModel(dataSet, stepCount) {
 async function fitTracker(values) {
   const stepCount = parseIntegerOption(values, 'steps', {min: 1, max: 100000});
   const outputPath = parseOutputOption(values, 'output');
-  const givenModel = values['beat-model'] && readJsonFile(values['beat-model']);
+  const givenModel =
+    values['beat-model'] && readWeightsFile(values['beat-model']);
   const listOptionClips = name =>
     values[name].map(directory => listClips(directory, name));
   const clipLists = {
@@ -125,6 +126,12 @@ async function fitTracker(values) {
     nonMusic: listOptionClips('non-music'),
     crowds: listOptionClips('crowds'),
   };
+  if (clipLists.music.flat().length === 0) {
+    throw new UsageError(`--fold ${values.fold} leaves no clip to fit`);
+  }
+  if (givenModel && clipLists.nonMusic.length === 0) {
+    throw new UsageError('--beat-model needs --non-music');
+  }
 
   console.log(`Analyzing ${clipLists.music.flat().length} clips`);
   const dataSet = loadDataSet(clipLists, values.cache);
@@ -133,7 +140,9 @@ async function fitTracker(values) {
     dataSet.nonMusic.length === 0
       ? appWeights.music
       : fitMusicWeights(beatModel, dataSet, createSampler('gate'));
-  const json = JSON.stringify(roundWeights({...beatModel, music}));
+  const weights = roundWeights({...beatModel, music});
+  validateWeights(weights, 'The fit');
+  const json = JSON.stringify(weights);
   writeFileSync(outputPath, await format(json, {parser: 'json'}));
   console.log(`Wrote ${outputPath}`);
 }

@@ -1,5 +1,6 @@
 // A recording is `{spectrogram, beatGrid}`. Only music has a `beatGrid`.
 import {readFileSync} from 'node:fs';
+import {UsageError} from '../../bench/beats/commandLine';
 import {decodeAudio} from '../../bench/beats/ffmpeg';
 import {getCachedFloats} from '../../bench/beats/fileCache';
 import {
@@ -8,12 +9,17 @@ import {
 } from '../../src/engine/beat/tracker/resampler';
 import {createBeatGrid} from './beatGrid';
 import {createSampler} from './sampling';
-import {analyzeSamples} from './spectrograms';
+import {
+  analyzeSamples,
+  countFrames,
+  RECORDED_FRAME_SECONDS,
+} from './spectrograms';
 import {countSamples} from './synthesis/filters';
 import {renderIrregularSounds} from './synthesis/irregularSounds';
 import {composeSong} from './synthesis/song';
 
 const SYNTHESIZED_SECONDS = 20;
+const MIN_CLIP_SECONDS = 1;
 
 /** Returns `samples` at the analysis rate. */
 export function resampleSignal({samples, sampleRate}) {
@@ -33,12 +39,31 @@ const getSpectrogram = (cacheDirectory, key, renderSamples) =>
     analyzeSamples(renderSamples()),
   );
 
-export const loadClipRecording = (clip, cacheDirectory) => ({
+function decodeClip({filePath}, cacheDirectory) {
+  const samples = resampleSignal(decodeAudio(filePath, {cacheDirectory}));
+  if (samples.length < countSamples(MIN_CLIP_SECONDS)) {
+    throw new UsageError(`${filePath} is shorter than ${MIN_CLIP_SECONDS} s`);
+  }
+  return samples;
+}
+
+export const loadSoundRecording = (clip, cacheDirectory) => ({
   spectrogram: getSpectrogram(cacheDirectory, readFileSync(clip.filePath), () =>
-    resampleSignal(decodeAudio(clip.filePath, {cacheDirectory})),
+    decodeClip(clip, cacheDirectory),
   ),
-  beatGrid: clip.beatTimesSeconds && createBeatGrid(clip),
 });
+
+export function loadMusicRecording(clip, cacheDirectory) {
+  const {spectrogram} = loadSoundRecording(clip, cacheDirectory);
+  const beatGrid = createBeatGrid(clip);
+  const audioSeconds = countFrames(spectrogram) * RECORDED_FRAME_SECONDS;
+  if (beatGrid.endSeconds > audioSeconds + beatGrid.periodSeconds) {
+    throw new UsageError(
+      `${clip.filePath} ends before its last beat at ${beatGrid.endSeconds} s`,
+    );
+  }
+  return {spectrogram, beatGrid};
+}
 
 export function createSongRecording(index, cacheDirectory) {
   const seed = `song ${index}`;

@@ -1,6 +1,6 @@
 import {BEATS_PER_BAR} from '../../../src/engine/beat/tracker/stateSpace';
 import {filterSpectrogram, measurePower} from '../spectrograms';
-import {mixSamples} from '../synthesis/filters';
+import {addScaled} from '../vectorSums';
 import {drawGainCurve} from './mixing';
 import {EXCERPT_HOP_COUNT, playRecording} from './playback';
 
@@ -53,7 +53,7 @@ export function mixSecondSong(
   const {maxGainDb, segmentCount} = CROSSOVER;
   const getGain = drawGainCurve(maxGainDb, segmentCount, sampler);
   const mix = filterSpectrogram(spectrogram, getGain);
-  mixSamples(
+  addScaled(
     mix,
     filterSpectrogram(second, frequencyHz => 1 / getGain(frequencyHz)),
     measurePower(spectrogram) / measurePower(second),

@@ -1,7 +1,7 @@
 import {convertToAmplitude} from '../../../src/engine/beat/decibels';
 import {interpolateLinear} from '../../../src/utils/math';
 import {filterSpectrogram, FREQUENCIES_HZ, measurePower} from '../spectrograms';
-import {mixSamples} from '../synthesis/filters';
+import {addScaled} from '../vectorSums';
 
 const MIN_HZ = Math.min(...FREQUENCIES_HZ);
 const MAX_HZ = Math.max(...FREQUENCIES_HZ);
@@ -36,4 +36,4 @@ export const applyRandomEqualizer = (spectrogram, maxGainDb, sampler) =>
 
 /** Adds the spectrogram `source` to `target`, scaled to `power`. */
 export const mixAtPower = (target, source, power) =>
-  mixSamples(target, source, power / measurePower(source));
+  addScaled(target, source, power / measurePower(source));

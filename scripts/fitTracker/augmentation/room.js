@@ -5,7 +5,7 @@ import {
   FREQUENCIES_HZ,
   HOP_SECONDS,
 } from '../spectrograms';
-import {mixSamples} from '../synthesis/filters';
+import {addScaled} from '../vectorSums';
 import {
   applyRandomEqualizer,
   convertToPower,
@@ -49,11 +49,11 @@ export function applyRandomRoom(spectrogram, whiteNoise, sampler) {
   if (sampler.drawBoolean(ECHO.probability)) {
     const delayHops = 1 + sampler.drawIndex(ECHO.maxDelayHops);
     const gain = sampler.drawUniform(0, ECHO.maxGain);
-    mixSamples(mix, spectrogram, gain, delayHops * FRAME_LENGTH);
+    addScaled(mix, spectrogram, gain, delayHops * FRAME_LENGTH);
   }
   const rt60Seconds = sampler.drawLogUniform(...RT60_SECONDS);
   const tail = renderTail(mix, whiteNoise, rt60Seconds);
-  mixSamples(
+  addScaled(
     mix,
     applyRandomEqualizer(tail, MAX_TAIL_EQUALIZER_DB, sampler),
     convertToPower(sampler.drawUniform(...TAIL_LEVEL_DB)),

@@ -8,10 +8,10 @@ import {splitVector} from '../../../src/engine/beat/tracker/vectors';
 import {getMean, getSum} from '../../../src/utils/statistics';
 import {computePositionLoss} from '../losses/positionLoss';
 import {mapWeights} from '../weights';
+import {addScaled} from '../vectorSums';
 import {createMatrixBackward} from './matrixGradient';
 import {backpropagateNetwork} from './networkGradient';
 import {backpropagatePosteriors, getStepLabel} from './posteriorGradient';
-import {addScaled} from './vectorSums';
 
 function listModelStates(weights, features) {
   const modelStates = [];

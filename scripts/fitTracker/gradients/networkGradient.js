@@ -3,7 +3,7 @@ import {
   createZeroVector,
   splitVector,
 } from '../../../src/engine/beat/tracker/vectors';
-import {addScaled} from './vectorSums';
+import {addScaled} from '../vectorSums';
 
 function backpropagateMeanRemoval(gradientsByTime, timeConstant) {
   const meanGradients = createZeroVector(gradientsByTime[0].length);

@@ -13,7 +13,7 @@ import {
   createZeroVector,
   splitVector,
 } from '../../../src/engine/beat/tracker/vectors';
-import {addScaled} from './vectorSums';
+import {addScaled} from '../vectorSums';
 
 const foldToBeat = barValues =>
   splitVector(barValues, BINS_PER_BEAT).reduce(addVectors);

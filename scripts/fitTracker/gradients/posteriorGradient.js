@@ -5,10 +5,10 @@ import {
 } from '../../../src/engine/beat/tracker/resampler';
 import {STATE_DELAY_HOPS} from '../../../src/engine/beat/tracker/stateSpace';
 import {computePosteriorLoss} from '../losses/posteriorLoss';
+import {addScaled} from '../vectorSums';
 import {createFilterBackward} from './filterGradient';
 import {backpropagatePositions} from './positionGradient';
 import {createTempoBackward} from './tempoGradient';
-import {addScaled} from './vectorSums';
 
 // The tracker needs a few beats to lock, so earlier posteriors have no loss.
 const FIRST_LOSS_STEP = 2500 / STEP_MS;

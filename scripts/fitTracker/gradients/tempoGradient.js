@@ -7,7 +7,7 @@ import {
   TEMPO_LIKELIHOOD_SCALE,
 } from '../../../src/engine/beat/tracker/tempoScorer';
 import {createZeroVector} from '../../../src/engine/beat/tracker/vectors';
-import {addScaled} from './vectorSums';
+import {addScaled} from '../vectorSums';
 
 /** The backward pass of `autocorrelation.js` over a whole `signal`. */
 function createAutocorrelationBackward(signal) {

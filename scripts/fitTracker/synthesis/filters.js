@@ -1,5 +1,6 @@
 // Every array of samples here is at the tracker's analysis rate.
 import {ANALYSIS_SAMPLE_RATE} from '../../../src/engine/beat/tracker/resampler';
+import {addScaled} from '../vectorSums';
 
 export const countSamples = seconds =>
   Math.round(seconds * ANALYSIS_SAMPLE_RATE);
@@ -12,18 +13,10 @@ export function measureRms(samples) {
   return Math.sqrt(squareSum / samples.length);
 }
 
-/** Adds `gain * samples` to `target` from `startIndex` on, as far as it fits. */
-export function mixSamples(target, samples, gain, startIndex = 0) {
-  const count = Math.min(samples.length, target.length - startIndex);
-  for (let index = 0; index < count; index++) {
-    target[startIndex + index] += gain * samples[index];
-  }
-}
-
 /** Adds `samples` to `target`, scaled to `rms`. Silence adds nothing. */
 export function mixAtRms(target, samples, rms) {
   const sourceRms = measureRms(samples);
-  mixSamples(target, samples, sourceRms > 0 ? rms / sourceRms : 0);
+  addScaled(target, samples, sourceRms > 0 ? rms / sourceRms : 0);
 }
 
 /** Second-order Butterworth filter. `sign` is 1 for low-pass, -1 for high-pass. */

@@ -1,6 +1,7 @@
 // The recordings of other sounds are of few kinds. These teach the music gate
 // that sharp onsets with no rhythm are not music, whatever their timbre.
-import {countSamples, mixAtRms, mixSamples} from './filters';
+import {addScaled} from '../vectorSums';
+import {countSamples, mixAtRms} from './filters';
 import {renderCymbal, renderKick, renderSnare} from './instruments';
 import {createSynthesizer} from './synthesizer';
 
@@ -43,7 +44,7 @@ function renderEvents(durationSeconds, sampler) {
     seconds < durationSeconds;
     seconds += drawInterval()
   ) {
-    mixSamples(
+    addScaled(
       samples,
       renderEvent(),
       sampler.drawLogUniform(0.25, 1),

@@ -3,7 +3,8 @@
 import {convertToAmplitude} from '../../../src/engine/beat/decibels';
 import {ANALYSIS_SAMPLE_RATE} from '../../../src/engine/beat/tracker/resampler';
 import {BEATS_PER_BAR} from '../../../src/engine/beat/tracker/stateSpace';
-import {countSamples, mixAtRms, mixSamples} from './filters';
+import {addScaled} from '../vectorSums';
+import {countSamples, mixAtRms} from './filters';
 import {listDrumParts, listPitchedParts, SIXTEENTHS_PER_PHRASE} from './parts';
 import {STYLES} from './styles';
 
@@ -31,7 +32,7 @@ function renderPart({pattern, getNote}, grid, sampler) {
     if (!isMuted && pattern[patternIndex] === 'x') {
       const start = sixteenth + swingSixteenths * (sixteenth % 2);
       const length = getNoteLength(pattern, patternIndex);
-      mixSamples(
+      addScaled(
         samples,
         getNote(sixteenth, length * sixteenthSeconds),
         sampler.drawUniform(minVelocity, 1),

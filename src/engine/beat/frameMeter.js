@@ -11,8 +11,8 @@ export function createFrameMeter(sampleRate) {
   let filter = createHighPassFilter(sampleRate, CUTOFF_HZ);
 
   /**
-   * Returns `{rms, samples}`. A NaN or out-of-range sample is replaced by 0,
-   * since it would stay in every running average.
+   * Returns `{rms, samples}`. If the RMS is NaN or out of range, so are some
+   * samples. They become 0, since they would stay in every running average.
    */
   function measureFrame(samples) {
     const rms = filter.measureRms(samples);

@@ -7,7 +7,7 @@ import {findTempoPeak} from './tempoPeak';
 import {createTempoScorer} from './tempoScorer';
 import {multiplyMatrix} from './vectors';
 
-/** A step is filtered this long after its end, so no frame bears its whole cost. */
+/** Filtering runs this many hops after scoring, to spread the CPU cost. */
 export const FILTER_DELAY_HOPS = 2;
 // The weights of a constant input are a network's biases.
 const BIAS_INPUT = [1];

@@ -33,7 +33,7 @@ function buildHistograms({posterior, tempoScores}, earliestHops, minMass) {
       bin / BINS_PER_BEAT + (STATE_DELAY_HOPS + earliestHops) / periodHops;
     const nextBeat = Math.ceil(beats);
     const delayHops = (nextBeat - beats) * periodHops;
-    const barPosition = (nextBeat + BEATS_PER_BAR) % BEATS_PER_BAR;
+    const barPosition = nextBeat % BEATS_PER_BAR;
     const index = PADDING_HOPS + Math.round(delayHops);
     beatMasses[index] += mass;
     delaySums[index] += mass * delayHops;

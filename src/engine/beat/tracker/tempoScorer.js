@@ -4,7 +4,7 @@ import {PERIODS_HOPS, standardizeTempo, TEMPO_RATIO} from './stateSpace';
 import {getDotProduct, multiplyMatrix} from './vectors';
 
 const UPDATE_INTERVAL_HOPS = 16;
-// The other hops of a step already have costly work.
+// In a step, hop 0 measures pitches, hop 1 filters and hop 3 scores positions.
 const FIRST_UPDATE_HOP = 2;
 /** A likelihood is applied on every step, so its score is scaled down. */
 export const TEMPO_LIKELIHOOD_SCALE = 0.04;
