@@ -1,4 +1,4 @@
-import {BEATS_PER_BAR} from '../../src/engine/beat/tracker/stateSpace';
+import {BEATS_PER_BAR} from '../../src/constants/meter';
 import {clamp, interpolateLinear} from '../../src/utils/math';
 
 /** Returns 4 or 2 if the annotated bars repeat in that many beats, and else 1. */

@@ -1,4 +1,4 @@
-import {BEATS_PER_BAR} from '../../../src/engine/beat/tracker/stateSpace';
+import {BEATS_PER_BAR} from '../../../src/constants/meter';
 import {filterSpectrogram, measurePower} from '../spectrograms';
 import {addScaled} from '../vectorSums';
 import {drawGainCurve} from './mixing';

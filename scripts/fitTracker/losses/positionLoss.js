@@ -2,11 +2,9 @@
 // matrix that the app does not use. The posterior's loss vanishes on the songs
 // that are already tracked, so without these the networks would learn only from
 // the ambiguous ones.
+import {BEATS_PER_BAR} from '../../../src/constants/meter';
 import {SIXTEENTHS_PER_BAR} from '../../../src/engine/beat/tracker/positionScorer';
-import {
-  BEATS_PER_BAR,
-  BINS_PER_BEAT,
-} from '../../../src/engine/beat/tracker/stateSpace';
+import {BINS_PER_BEAT} from '../../../src/engine/beat/tracker/stateSpace';
 import {multiplyMatrix} from '../../../src/engine/beat/tracker/vectors';
 import {getSum} from '../../../src/utils/statistics';
 

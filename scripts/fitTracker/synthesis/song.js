@@ -1,8 +1,8 @@
 // Annotated electronic music is scarce. Without these songs the tracker takes a
 // loud off-beat bass or hi-hat for the beat.
+import {BEATS_PER_BAR} from '../../../src/constants/meter';
 import {convertToAmplitude} from '../../../src/engine/beat/decibels';
 import {ANALYSIS_SAMPLE_RATE} from '../../../src/engine/beat/tracker/resampler';
-import {BEATS_PER_BAR} from '../../../src/engine/beat/tracker/stateSpace';
 import {addScaled} from '../vectorSums';
 import {countSamples, mixAtRms} from './filters';
 import {listDrumParts, listPitchedParts, SIXTEENTHS_PER_PHRASE} from './parts';

@@ -1,4 +1,4 @@
-import {BEATS_PER_BAR} from './beatTiming';
+import {BEATS_PER_BAR} from '../../constants/meter';
 
 // Above 180 BPM only two beats of a bar arrive, so two bars count as one.
 const MIN_BAR_BEAT_COUNT = 3;

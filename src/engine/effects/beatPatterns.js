@@ -1,5 +1,5 @@
+import {BEATS_PER_BAR} from '../../constants/meter';
 import {clamp} from '../../utils/math';
-import {BEATS_PER_BAR} from './beatTiming';
 
 const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
 const MIN_CHASE_SPACING = 3;

@@ -1,4 +1,5 @@
-import {BEATS_PER_BAR, DEFAULT_PERIOD_MS} from './beatTiming';
+import {BEATS_PER_BAR} from '../../constants/meter';
+import {DEFAULT_PERIOD_MS} from './beatTiming';
 
 const STEPS_PER_BEAT = {half: 0.5, normal: 1, double: 2};
 // The depth of the other steps of a bar, relative to its downbeat.

@@ -4,8 +4,6 @@ export const DEFAULT_PERIOD_MS = 500;
 /** The length of the slow swell that replaces pulses. */
 export const SWELL_BEAT_COUNT = 8;
 
-export const BEATS_PER_BAR = 4;
-
 const MAX_PULSE_BPM = 180;
 export const MIN_PULSE_PERIOD_MS = 60000 / MAX_PULSE_BPM;
 // The tracker's tempo is an estimate, so 180 BPM may be reported as 181.

@@ -1,6 +1,6 @@
+import {BEATS_PER_BAR} from '../../../constants/meter';
 import {STEP_MS} from '../tracker/resampler';
 import {createRunningMean} from '../tracker/runningStatistics';
-import {BEATS_PER_BAR} from '../tracker/stateSpace';
 import {getDotProduct} from '../tracker/vectors';
 import {getWeightedMean} from './intensityMeter';
 

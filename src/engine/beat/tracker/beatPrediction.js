@@ -1,5 +1,5 @@
+import {BEATS_PER_BAR} from '../../../constants/meter';
 import {
-  BEATS_PER_BAR,
   BINS_PER_BAR,
   BINS_PER_BEAT,
   PERIODS_HOPS,

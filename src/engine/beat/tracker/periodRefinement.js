@@ -1,5 +1,6 @@
+import {BEATS_PER_BAR} from '../../../constants/meter';
 import {getSum} from '../../../utils/statistics';
-import {BEATS_PER_BAR, TEMPO_RATIO} from './stateSpace';
+import {TEMPO_RATIO} from './stateSpace';
 
 /**
  * Refines `periodHops`, which the tempo grid biases by up to 1.4%, to the

@@ -1,5 +1,6 @@
 // The hidden Markov model's states. A state is a tempo and a position in the
 // bar; its index is `tempoIndex * BINS_PER_BAR + bin`, and bin 0 is the downbeat.
+import {BEATS_PER_BAR} from '../../../constants/meter';
 import {ONSET_DELAY_HOPS} from './networkLayouts';
 import {HOP_MS, HOPS_PER_STEP} from './resampler';
 
@@ -20,7 +21,6 @@ export const PERIODS_HOPS = Array.from({length: TEMPO_COUNT}, (_, index) =>
 export const standardizeTempo = tempoIndex =>
   Math.sqrt(12) * (tempoIndex / (TEMPO_COUNT - 1) - 0.5);
 
-export const BEATS_PER_BAR = 4;
 /** At a typical tempo, 129 BPM, the position advances by one bin per hop. */
 export const BINS_PER_BEAT = 20;
 export const BINS_PER_BAR = BEATS_PER_BAR * BINS_PER_BEAT;
