@@ -7,7 +7,7 @@ import {getDotProduct} from './vectors';
 import weights from './weights.json';
 
 // Log-odds of music.
-const MUSIC_THRESHOLDS = {on: 0.5, off: -2.5};
+const MUSIC_THRESHOLDS = {on: 1.25, off: -2.5};
 const BAR_PROBABILITY_THRESHOLDS = {on: 0.75, off: 0.5};
 
 const applyHysteresis = (isOn, value, {on, off}) => value > (isOn ? off : on);
