@@ -55,7 +55,8 @@ export function describeReleaseBundle(platform) {
         'node_modules/hermes-compiler/hermesc',
         hermescPath,
       ),
-      ['-emit-binary', '-O', '-w', '-out', bytecodePath, bundlePath],
+      // Optimization finds no further error, and takes most of the time.
+      ['-emit-binary', '-O0', '-w', '-out', bytecodePath, bundlePath],
     );
 
     expect(statSync(bytecodePath).size).toBeGreaterThan(0);
