@@ -50,7 +50,7 @@ const createScreenshotProject = (name, device) => ({
 module.exports = defineConfig({
   outputDir: `test-results/${previewPort}`,
   fullyParallel: true,
-  workers: '100%',
+  workers: '75%',
   timeout: 90000,
   expect: {timeout: 20000},
   reporter: 'list',

@@ -10,13 +10,15 @@ test.beforeEach(({page}) => page.clock.install());
 /** Taps `firstControl` and then `secondControl`, TAP_INTERVAL_MS apart on the page's clock. */
 async function tapTwice(page, firstControl, secondControl = firstControl) {
   await firstControl.hover();
+  await page.clock.pauseAt(
+    (await page.evaluate(() => Date.now())) + PAUSE_DELAY_MS,
+  );
+  // A control in a sheet moves until the sheet's animation ends.
+  await page.clock.runFor(SHEET_ANIMATION_MS);
   const boxes = [
     await firstControl.boundingBox(),
     await secondControl.boundingBox(),
   ];
-  await page.clock.pauseAt(
-    (await page.evaluate(() => Date.now())) + PAUSE_DELAY_MS,
-  );
   for (const {x, y, width, height} of boxes) {
     await page.mouse.click(x + width / 2, y + height / 2);
     await page.clock.runFor(TAP_INTERVAL_MS);
