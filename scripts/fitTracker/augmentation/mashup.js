@@ -18,9 +18,8 @@ function findBarShifts(beatGrid, startPosition, endPosition) {
 }
 
 /**
- * Mixes one of `recordings` into an excerpt, bar on bar, as a DJ would. Each
- * song leads in some of the frequencies. Without a suitable one, the result is
- * `spectrogram`.
+ * Mixes one of `recordings` into an excerpt, with their bars aligned and
+ * reciprocal gain curves. If none is suitable, the result is `spectrogram`.
  * @param {(hops: number) => number} excerpt.getPosition In beats of `beatGrid`.
  */
 export function mixSecondSong(

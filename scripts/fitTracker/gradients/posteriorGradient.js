@@ -22,8 +22,8 @@ export const getStepLabel = (getLabel, stepIndex) =>
 /**
  * Returns the `losses` of the posteriors, and their sum's gradients for the
  * embedding of each hop and of each step.
- * @param {object[]} modelStates The last one is not scored. It supplies the hops
- *   by which the filter is delayed.
+ * @param {object[]} modelStates The last one has no loss, since its tempo scores
+ *   belong to a hop after the last recorded one.
  */
 export function backpropagatePosteriors(
   modelStates,
