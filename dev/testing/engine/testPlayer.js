@@ -92,11 +92,12 @@ export async function startTestPlayer({
 
   /**
    * Supplies predicted beats, and returns the times at which they are audible.
-   * They have a bar position only with a `firstBarPosition`.
+   * They have a bar position only with a `firstBarPosition`. Further options are
+   * fields of each beat, such as its `section`.
    */
   async function playBeats(
     beatCount,
-    {tempoBpm = 120, section = 'full', firstBarPosition} = {},
+    {tempoBpm = 120, firstBarPosition, ...labels} = {},
   ) {
     const periodMs = 60000 / tempoBpm;
     const leadMs = settings.latencyMs + getMaxEarlyMs(context.enabledLights);
@@ -108,7 +109,8 @@ export async function startTestPlayer({
       host.handleBeat({
         timeMs: performance.now() + leadMs,
         periodMs,
-        section,
+        section: 'full',
+        ...labels,
         barPosition: isBarConfident ? (firstBarPosition + count - 1) % 4 : null,
         isBarConfident,
       });

@@ -25,6 +25,8 @@ import {createPredictionGate} from './predictionGate';
  * @property {'calm'|'build'|'drop'|'full'} section 'calm' is a breakdown or an
  *   intro, 'build' its rising end, and 'drop' the one beat on which the music
  *   returns. Music of steady energy is 'full'.
+ * @property {boolean} isDropPossible Whether a breakdown or an intro may end on
+ *   this beat. A beat is emitted before it is heard, so this cannot be known.
  */
 
 /**

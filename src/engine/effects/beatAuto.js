@@ -23,16 +23,14 @@ const CALM_DEPTH = 0.2;
 const MAX_BUILD_DEPTH = 0.6;
 const BUILD_BEAT_COUNT = 24;
 // A calm beat undoes only part of a build, since the section estimate is noisy.
-const BUILD_INCREMENTS = {build: 1, calm: -2};
-// A breakdown of one bar is found at most this many beats before the music returns.
-const MAX_SHORT_BREAKDOWN_BEAT_COUNT = 2;
+// A drop undoes none, since the build goes on if the drop was predicted too early.
+const BUILD_INCREMENTS = {build: 1, calm: -2, drop: 0, full: -BUILD_BEAT_COUNT};
 
 /** Chooses Auto's pattern and depth from the section of the song. */
 export function createAutoSelector() {
   const trigger = createChangeTrigger(MAX_PATTERN_BEAT_COUNT);
   let pattern = null;
   let buildBeatCount = 0;
-  let breakdownBeatCount = Infinity;
 
   function getNextPattern({section = 'full'}, isSparse) {
     const patterns = (isSparse ? SPARSE_SECTION_PATTERNS : SECTION_PATTERNS)[
@@ -41,26 +39,16 @@ export function createAutoSelector() {
     return patterns[(patterns.indexOf(pattern) + 1) % patterns.length];
   }
 
-  function updateDepth({section, barPosition}) {
-    if (!(section in BUILD_INCREMENTS)) {
-      buildBeatCount = 0;
-      breakdownBeatCount = 0;
-      return 1;
-    }
-    // A beat is played before it is heard, so a breakdown's end must be assumed.
-    const canEndShortBreakdown =
-      barPosition === 0 && breakdownBeatCount <= MAX_SHORT_BREAKDOWN_BEAT_COUNT;
-    breakdownBeatCount += 1;
-    if (canEndShortBreakdown) {
-      return 1;
-    }
+  function updateDepth({section = 'full'}) {
     buildBeatCount = clamp(
       buildBeatCount + BUILD_INCREMENTS[section],
       0,
       BUILD_BEAT_COUNT,
     );
     const progress = buildBeatCount / BUILD_BEAT_COUNT;
-    return interpolateLinear(CALM_DEPTH, MAX_BUILD_DEPTH, progress);
+    return section === 'full'
+      ? 1
+      : interpolateLinear(CALM_DEPTH, MAX_BUILD_DEPTH, progress);
   }
 
   /**
@@ -71,11 +59,10 @@ export function createAutoSelector() {
     if (trigger.addBeat(beat) || pattern === null) {
       pattern = getNextPattern(beat, isSparse);
     }
-    return {
-      pattern,
-      depth: updateDepth(beat),
-      isUnison: beat.section === 'drop',
-    };
+    const depth = updateDepth(beat);
+    return beat.section === 'drop' || beat.isDropPossible
+      ? {pattern, depth: 1, isUnison: true}
+      : {pattern, depth, isUnison: false};
   }
 
   return {selectStyle};

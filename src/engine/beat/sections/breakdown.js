@@ -1,16 +1,14 @@
-import {BEATS_PER_BAR} from '../../../constants/meter';
 import {STEP_MS} from '../tracker/resampler';
 import {createRunningMean} from '../tracker/runningStatistics';
 import {getDotProduct} from '../tracker/vectors';
 import {getWeightedMean} from './intensityMeter';
+import {countBars} from './phraseTracker';
 
 // Risers and snare rolls raise the middle and the treble.
 const BUILD_WEIGHTS = [0, 0, 0.4, 0.6];
 const BUILD_TIME_CONSTANT_STEPS = 1000 / STEP_MS;
 const BUILD_RISE_DB = {on: 4, off: 1.5};
-const PHRASE_BAR_COUNT = 8;
-// Most drops follow a small rise at least. A lowered volume has none.
-const MIN_PHRASE_END_RISE_DB = 1.5;
+const USUAL_BAR_COUNT = 8;
 // A shorter breakdown is a fill.
 const MIN_DURATION_MS = 3500;
 // With a smaller rise, the breakdown ended only because the references fell.
@@ -38,14 +36,11 @@ export function createBreakdown(startMs) {
     timeMs - startMs > MIN_DURATION_MS &&
     getWeightedMean(fastDb) - minLevelDb > MIN_DROP_RISE_DB;
 
-  /** Most breakdowns end on the downbeat that completes a phrase. */
-  function isDropExpected({timeMs, periodMs, barPosition}) {
-    if (buildRiseDb < MIN_PHRASE_END_RISE_DB || barPosition !== 0) {
-      return false;
-    }
-    const barCount = Math.round((timeMs - startMs) / periodMs / BEATS_PER_BAR);
-    return barCount > 0 && barCount % PHRASE_BAR_COUNT === 0;
+  /** Breakdowns often last one bar, or a multiple of eight. */
+  function hasUsualLength(downbeat) {
+    const barCount = countBars(startMs, downbeat);
+    return barCount === 1 || (barCount > 0 && barCount % USUAL_BAR_COUNT === 0);
   }
 
-  return {addLevels, endsInDrop, isDropExpected, isBuild: () => isBuild};
+  return {addLevels, endsInDrop, hasUsualLength, isBuild: () => isBuild};
 }

@@ -1,6 +1,7 @@
 import {createBreakdown} from './breakdown';
 import {createIntensityMeter} from './intensityMeter';
 import {createIntroDetector} from './introDetector';
+import {createPhraseTracker} from './phraseTracker';
 import {SLOW_WINDOW_MS} from './registerLevels';
 
 const BREAKDOWN_START_DB = -4.5;
@@ -20,6 +21,7 @@ const MIN_DROP_INTERVAL_MS = 1500;
 export function createSectionTracker() {
   const meter = createIntensityMeter();
   const introDetector = createIntroDetector();
+  const phraseTracker = createPhraseTracker(meter.getSurgeDb);
   let breakdown = null;
   let isSurge = false;
   let isDropPending = false;
@@ -71,6 +73,7 @@ export function createSectionTracker() {
     }
     meter.adaptReferences(levels.slowDb, breakdown !== null);
     introDetector.addLevels(levels, isMusic);
+    phraseTracker.addLevels(levels.slowDb, timeMs);
 
     const fastIntensityDb = meter.getIntensityDb(levels.fastDb);
     const isFullIntensity = fastIntensityDb > BREAKDOWN_END_DB.fast;
@@ -90,25 +93,33 @@ export function createSectionTracker() {
     }
   }
 
-  function getSection(beat) {
-    if (isDropPending || breakdown?.isDropExpected(beat)) {
+  const isQuiet = () => breakdown !== null || introDetector.isIntro();
+
+  const canBeDrop = beat =>
+    beat.barPosition === 0 &&
+    isQuiet() &&
+    (breakdown?.hasUsualLength(beat) || phraseTracker.isPhraseStart(beat));
+
+  function getSection(isDropPossible) {
+    if (isDropPending) {
       return 'drop';
     }
     if (breakdown?.isBuild()) {
-      return 'build';
+      return isDropPossible ? 'drop' : 'build';
     }
-    return breakdown || introDetector.isIntro() ? 'calm' : 'full';
+    return isQuiet() ? 'calm' : 'full';
   }
 
-  /** Call once per emitted beat. Returns its `section`. */
+  /** Call once per emitted beat. Returns its `section` and `isDropPossible`. */
   function labelBeat(beat) {
-    const section = getSection(beat);
+    const isDropPossible = canBeDrop(beat);
+    const section = getSection(isDropPossible);
     if (section === 'drop') {
       isDropPending = false;
       lastDropMs = beat.timeMs;
       introDetector.endIntro();
     }
-    return {section};
+    return {section, isDropPossible};
   }
 
   return {updateSection, labelBeat, isDropPending: () => isDropPending};

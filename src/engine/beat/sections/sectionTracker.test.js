@@ -80,6 +80,14 @@ test('marks a drop with no build on its second beat', () => {
   expect(listDropIndices(beats)).toEqual([33]);
 });
 
+test('allows for a drop after the first and the fourth bar of a breakdown', () => {
+  const beats = playTracks([fullTrack, fullTrack, melodyTrack, fullTrack]);
+
+  expect(beats.filter(beat => beat.isDropPossible).map(getBeatIndex)).toEqual([
+    36, 48,
+  ]);
+});
+
 test('marks the end of an intro as a drop', () => {
   const beats = playTracks([melodyTrack, melodyTrack, fullTrack]);
 

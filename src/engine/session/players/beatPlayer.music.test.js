@@ -77,13 +77,26 @@ describe('Auto', () => {
     expect(listBrightnesses(writes)).toEqual([32, 15, 28, 15, 28, 15, 28, 15]);
   });
 
-  test('plays only the first downbeat of a calm section at full depth, as it may end a one-bar breakdown', async () => {
+  test('raises every light fully on a calm beat that may be a drop', async () => {
+    const {playBeats, lights} = await startPlayer(AUTO, createLights(5));
+    await playBeats(8, {section: 'calm'});
+    const writes = recordWrites(lights);
+
+    await playBeats(1, {section: 'calm', isDropPossible: true});
+
+    expect(
+      listBrightnesses(writes).filter(brightness => brightness === 100),
+    ).toHaveLength(5);
+  });
+
+  test('continues a build at its depth after a drop that did not come', async () => {
     const {playBeats, writes} = await startPlayer(AUTO);
-    await playBeats(3, {firstBarPosition: 0});
+    await playBeats(32, {section: 'build'});
+    await playBeats(1, {section: 'drop'});
 
-    await playBeats(6, {section: 'calm', firstBarPosition: 3});
+    await playBeats(1, {section: 'build'});
 
-    expect(listPeaks(writes).slice(3)).toEqual([28, 100, 28, 28, 28, 32]);
+    expect(listPeaks(writes).slice(-3)).toEqual([66, 100, 66]);
   });
 
   test('raises the peak brightness during a build', async () => {
