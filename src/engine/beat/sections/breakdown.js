@@ -1,3 +1,4 @@
+import {applyHysteresis} from '../hysteresis';
 import {STEP_MS} from '../tracker/resampler';
 import {createRunningMean} from '../tracker/runningStatistics';
 import {getDotProduct} from '../tracker/vectors';
@@ -28,7 +29,7 @@ export function createBreakdown(startMs) {
     minBuildDb = Math.min(minBuildDb, buildDb);
     minLevelDb = Math.min(minLevelDb, getWeightedMean(slowDb));
     buildRiseDb = buildDb - minBuildDb;
-    isBuild = buildRiseDb > BUILD_RISE_DB[isBuild ? 'off' : 'on'];
+    isBuild = applyHysteresis(isBuild, buildRiseDb, BUILD_RISE_DB);
   }
 
   /** Returns whether a return to full intensity at `timeMs` is a drop. */

@@ -1,3 +1,4 @@
+import {applyHysteresis} from '../hysteresis';
 import {FILTER_DELAY_HOPS} from './beatModel';
 import {predictNextBeat} from './beatPrediction';
 import {refinePeriod} from './periodRefinement';
@@ -9,8 +10,6 @@ import weights from './weights.json';
 // Log-odds of music.
 const MUSIC_THRESHOLDS = {on: 1.25, off: -2.5};
 const BAR_PROBABILITY_THRESHOLDS = {on: 0.75, off: 0.5};
-
-const applyHysteresis = (isOn, value, {on, off}) => value > (isOn ? off : on);
 
 /**
  * Predicts beats and bars. docs/beat-tracking.md describes the stages.
