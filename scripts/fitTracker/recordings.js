@@ -1,5 +1,6 @@
 // A recording is `{spectrogram, beatGrid}`. Only music has a `beatGrid`.
-import {readFileSync} from 'node:fs';
+import {readdirSync, readFileSync} from 'node:fs';
+import path from 'node:path';
 import {UsageError} from '../../bench/beats/commandLine';
 import {decodeAudio} from '../../bench/beats/ffmpeg';
 import {getCachedFloats} from '../../bench/beats/fileCache';
@@ -20,6 +21,21 @@ import {composeSong} from './synthesis/song';
 
 const SYNTHESIZED_SECONDS = 20;
 const MIN_CLIP_SECONDS = 1;
+const SYNTHESIS_DIRECTORY = path.join(__dirname, 'synthesis');
+const TRACKER_DIRECTORY = path.join(__dirname, '../../src/engine/beat/tracker');
+const readFiles = (directory, names = readdirSync(directory)) =>
+  names.map(name => readFileSync(path.join(directory, name)));
+// A change to any of this code invalidates the cached spectrograms.
+const SPECTROGRAM_SOURCES = [
+  ...readFiles(SYNTHESIS_DIRECTORY),
+  ...readFiles(__dirname, ['recordings.js', 'sampling.js', 'spectrograms.js']),
+  ...readFiles(TRACKER_DIRECTORY, [
+    'bandSpectrum.js',
+    'resampler.js',
+    'spectra.js',
+    '../highPassFilter.js',
+  ]),
+];
 
 /** Returns `samples` at the analysis rate. */
 export function resampleSignal({samples, sampleRate}) {
@@ -35,7 +51,7 @@ export function resampleSignal({samples, sampleRate}) {
 }
 
 const getSpectrogram = (cacheDirectory, key, renderSamples) =>
-  getCachedFloats(cacheDirectory, ['spectrogram', key], () =>
+  getCachedFloats(cacheDirectory, [...SPECTROGRAM_SOURCES, key], () =>
     analyzeSamples(renderSamples()),
   );
 
