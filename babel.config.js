@@ -12,7 +12,14 @@ module.exports = {
         test: {
           // A module loads on first use, as with Metro's inline requires.
           presets: [
-            [REACT_NATIVE_PRESET, {lazyImportExportTransform: () => true}],
+            [
+              REACT_NATIVE_PRESET,
+              {
+                lazyImportExportTransform: () => true,
+                // Classes are left as they are, which compiles and runs faster.
+                unstable_transformProfile: 'hermes-stable',
+              },
+            ],
           ],
           // Jest runs worklets as ordinary functions.
           plugins: [

@@ -1,6 +1,6 @@
 import Alea from 'alea';
+import {BEATS_PER_BAR} from '../src/constants/meter';
 
-const BEATS_PER_BAR = 4;
 const SEMITONES_PER_OCTAVE = 12;
 const A4_HZ = 440;
 const A4_MIDI_NOTE = 69;

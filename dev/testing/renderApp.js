@@ -16,7 +16,8 @@ import {createStoredItems} from '../seeds/storedItems';
 
 // Long enough for storage writes, a navigation and a sheet's first frame.
 const UPDATE_DURATION_MS = 100;
-const FRAME_INTERVAL_MS = 16;
+// Coarser than a screen's, since every frame runs each animation.
+const FRAME_INTERVAL_MS = 33;
 
 // Worklets' version runs 1,000 frames per simulated second.
 globalThis.requestAnimationFrame = callback =>
