@@ -24,7 +24,7 @@ import {createPredictionGate} from './predictionGate';
  * @property {boolean} isBarConfident Whether `barPosition` is fit to show.
  * @property {'calm'|'build'|'drop'|'full'} section 'calm' is a breakdown or an
  *   intro, 'build' its rising end, and 'drop' the one beat on which the music
- *   returns. Music of steady energy is 'full'.
+ *   returns, or is expected to. Music of steady energy is 'full'.
  * @property {boolean} isDropPossible Whether a breakdown or an intro may end on
  *   this beat. A beat is emitted before it is heard, so this cannot be known.
  */
