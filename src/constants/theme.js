@@ -32,6 +32,7 @@ export const COLORS = {
   black: '#000000',
   white: '#FFFFFF',
   warmWhite: '#FFD9A8',
+  grayscaleTint: '#8090B0',
 };
 
 export const GRADIENTS = {
