@@ -93,11 +93,12 @@ export function createSectionTracker() {
     }
   }
 
-  const isQuiet = () => breakdown !== null || introDetector.isIntro();
+  const isBreakdownOrIntro = () =>
+    breakdown !== null || introDetector.isIntro();
 
   const canBeDrop = beat =>
     beat.barPosition === 0 &&
-    isQuiet() &&
+    isBreakdownOrIntro() &&
     (breakdown?.hasUsualLength(beat) || phraseTracker.isPhraseStart(beat));
 
   function getSection(isDropPossible) {
@@ -107,7 +108,7 @@ export function createSectionTracker() {
     if (breakdown?.isBuild()) {
       return isDropPossible ? 'drop' : 'build';
     }
-    return isQuiet() ? 'calm' : 'full';
+    return isBreakdownOrIntro() ? 'calm' : 'full';
   }
 
   /** Call once per emitted beat. Returns its `section` and `isDropPossible`. */

@@ -80,7 +80,7 @@ test('marks a drop with no build on its second beat', () => {
   expect(listDropIndices(beats)).toEqual([33]);
 });
 
-test('allows for a drop after the first and the fourth bar of a breakdown', () => {
+test('sets isDropPossible after the first and the fourth bar of a breakdown', () => {
   const beats = playTracks([fullTrack, fullTrack, melodyTrack, fullTrack]);
 
   expect(beats.filter(beat => beat.isDropPossible).map(getBeatIndex)).toEqual([

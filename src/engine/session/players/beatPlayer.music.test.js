@@ -77,7 +77,7 @@ describe('Auto', () => {
     expect(listBrightnesses(writes)).toEqual([32, 15, 28, 15, 28, 15, 28, 15]);
   });
 
-  test('raises every light fully on a calm beat that may be a drop', async () => {
+  test('raises every light fully on a calm beat with isDropPossible', async () => {
     const {playBeats, lights} = await startPlayer(AUTO, createLights(5));
     await playBeats(8, {section: 'calm'});
     const writes = recordWrites(lights);
@@ -89,7 +89,7 @@ describe('Auto', () => {
     ).toHaveLength(5);
   });
 
-  test('continues a build at its depth after a drop that did not come', async () => {
+  test('continues a build at its depth after a mispredicted drop', async () => {
     const {playBeats, writes} = await startPlayer(AUTO);
     await playBeats(32, {section: 'build'});
     await playBeats(1, {section: 'drop'});
